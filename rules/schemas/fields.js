@@ -1,0 +1,96 @@
+import * as v from 'valibot';
+import { countCharacters } from '../text.js';
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Trimmed text of at most `max` characters. With `whenEmpty`, it is required. */
+export const text = (max, whenEmpty) =>
+  v.pipe(
+    v.string(whenEmpty ?? 'Enter some text.'),
+    v.trim(),
+    v.minLength(whenEmpty ? 1 : 0, whenEmpty),
+    v.check((value) => !UNSTORABLE.test(value), 'This has a character that can’t be saved.'),
+    v.check(
+      (value) => value.length <= max || countCharacters(value) <= max,
+      () => `Use at most ${max.toLocaleString('en-US')} characters.`,
+    ),
+  );
+
+export const numberBetween = (min, max, message = `Enter a number from ${min} to ${max}.`) =>
+  v.custom((value) => Number.isFinite(value) && value >= min && value <= max, message);
+
+export const wholeBetween = (min, max, message = `Enter a whole number from ${min} to ${max}.`) =>
+  v.custom((value) => Number.isInteger(value) && value >= min && value <= max, message);
+
+/** A word whose case and outer spaces don't matter. */
+export const keyword = (message, ...checks) =>
+  v.pipe(v.string(message), v.trim(), v.toLowerCase(), ...checks);
+
+/** One key of a vocabulary table. */
+export const oneOf = (table, message = `Choose one of: ${Object.keys(table).join(', ')}.`) =>
+  keyword(message, v.values(Object.keys(table), message));
+
+/** A list of at most `max` items, whose length is checked before they are. With `whenEmpty`, it needs one. */
+export const listUpTo = (max, item, whenEmpty) =>
+  v.pipe(
+    v.custom(Array.isArray, whenEmpty ?? 'Give a list.'),
+    v.minLength(whenEmpty ? 1 : 0, whenEmpty),
+    v.maxLength(max, `Give at most ${max}.`),
+    v.array(item),
+  );
+
+/** The same without repeats. */
+export const setUpTo = (...list) =>
+  v.pipe(
+    listUpTo(...list),
+    v.transform((items) => [...new Set(items)]),
+  );
+
+/** A missing or null value becomes `fallback`. */
+export const optional = (schema, fallback = null) =>
+  v.optional(v.nullable(schema, fallback ?? undefined), fallback);
+
+export const flag = (fallback) => optional(v.boolean('Give true or false.'), fallback);
+
+export const uuid = keyword('This isn’t a valid id.', v.uuid('This isn’t a valid id.'));
+
+/** The stable id of something that the instructor publishes, such as `goblet-squat`. */
+export const slug = keyword(
+  'Give an id.',
+  v.regex(/^[a-z0-9][a-z0-9_-]{0,99}$/, 'An id is up to 100 letters, digits and hyphens.'),
+);
+
+// Date would read February 30 as March 2.
+const startsWithRealDay = (value) =>
+  new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+
+const calendarText = (pattern, message) =>
+  v.pipe(
+    v.string(message),
+    v.trim(),
+    v.check(
+      (value) =>
+        pattern.test(value) && startsWithRealDay(value) && !Number.isNaN(Date.parse(value)),
+      message,
+    ),
+  );
+
+export const day = calendarText(/^(19|2\d)\d\d-\d\d-\d\d$/, 'Enter a date like 2027-01-04.');
+
+export const instant = v.pipe(
+  calendarText(
+    /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/,
+    'Give a time with its zone, like 2027-01-04T09:00:00Z.',
+  ),
+  v.transform((value) => new Date(value).toISOString()),
+);
+
+/** A rule over a whole record, whose message shows at one `field`. It waits until the fields are right. */
+export const ruleAt = (field, holds, message) =>
+  v.forward(
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.issues && !holds(dataset.value)) addIssue({ message });
+    }),
+    [field],
+  );

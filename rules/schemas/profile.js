@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import { UNIT_SYSTEMS } from '../units.js';
+import { EQUIPMENT_CHOICES, GO_EASY_CHOICES, GOALS, LEVELS } from '../vocabulary.js';
+import { displayName } from './account.js';
+import { numberBetween, oneOf, ruleAt, setUpTo, wholeBetween } from './fields.js';
+
+export const dumbbellKg = numberBetween(
+  0.2,
+  100,
+  'A dumbbell weighs 0.25 to 100 kg (0.5 to 220 lb).',
+);
+
+const ascending = v.transform((numbers) => [...numbers].sort((a, b) => a - b));
+
+const trainingAnswers = {
+  goal: oneOf(GOALS, 'Choose a goal.'),
+  level: oneOf(LEVELS, 'Choose a level.'),
+  equipment: v.pipe(
+    setUpTo(3, oneOf(EQUIPMENT_CHOICES, 'Choose bands, dumbbells or no equipment.')),
+    v.filterItems((item) => item !== 'none'),
+  ),
+  dumbbellsKg: v.pipe(setUpTo(40, dumbbellKg), ascending),
+  units: oneOf(UNIT_SYSTEMS),
+  daysPerWeek: wholeBetween(2, 5, 'Choose two to five days a week.'),
+  weekdays: v.pipe(setUpTo(7, wholeBetween(1, 7, 'Choose days from Monday to Sunday.')), ascending),
+  goEasyOn: setUpTo(5, oneOf(GO_EASY_CHOICES)),
+};
+
+const weekdaysMatch = ruleAt(
+  'weekdays',
+  ({ weekdays, daysPerWeek }) => !weekdays || weekdays.length === daysPerWeek,
+  'Pick one weekday for each day that you train.',
+);
+
+export const trainingAnswersSchema = v.pipe(v.object(trainingAnswers), weekdaysMatch);
+
+/** Any part of her profile; what is left out stays as it is. */
+export const profileChangeSchema = v.pipe(
+  v.partial(
+    v.object({
+      ...trainingAnswers,
+      displayName,
+      birthYear: v.nullable(wholeBetween(1900, 2100, 'Enter a year like 1990.')),
+    }),
+  ),
+  weekdaysMatch,
+);

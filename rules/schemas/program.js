@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import { GOALS, LEVELS, METHOD_WORKOUTS } from '../vocabulary.js';
+import { description, recordRules, title } from './catalog.js';
+import { flag, instant, listUpTo, oneOf, optional, setUpTo, slug, wholeBetween } from './fields.js';
+
+const programDaySchema = v.strictObject({
+  dayIndex: wholeBetween(1, 366),
+  restDay: flag(false),
+  title: optional(title),
+  classIds: optional(listUpTo(5, slug), []),
+  // The same workout for each kind of equipment, in place of `classIds`. Any one completes the day.
+  versions: optional(v.strictObject({ none: slug, bands: slug, dumbbells: slug })),
+});
+
+function* dayProblems({ days, blockNumber }) {
+  for (const [index, { dayIndex, restDay, classIds, versions }] of days.entries()) {
+    if (dayIndex !== index + 1) {
+      yield [['days', index, 'dayIndex'], `Days count up from 1, so this is day ${index + 1}.`];
+    }
+    if ([restDay, classIds.length, versions].filter(Boolean).length !== 1) {
+      yield [['days', index], 'Give exactly one of restDay, classIds and versions.'];
+    }
+  }
+  if (days.every(({ restDay }) => restDay)) yield [['days'], 'A program needs a training day.'];
+  const workouts = days.filter(({ restDay }) => !restDay);
+  if (
+    blockNumber &&
+    (workouts.length !== 2 * METHOD_WORKOUTS.length || !workouts.every(({ versions }) => versions))
+  ) {
+    yield [['days'], 'A method block is two weeks of four workouts, each with its versions.'];
+  }
+}
+
+export const programSchema = v.pipe(
+  v.strictObject({
+    id: slug,
+    title,
+    description,
+    // Set on the blocks of the four-day method, and on nothing else.
+    blockNumber: optional(wholeBetween(1, 10_000)),
+    level: optional(oneOf(LEVELS)),
+    goals: optional(setUpTo(3, oneOf(GOALS)), []),
+    publishedAt: instant,
+    days: listUpTo(366, programDaySchema, 'List the days.'),
+  }),
+  recordRules(dayProblems),
+);

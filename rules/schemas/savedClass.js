@@ -1,0 +1,4 @@
+import * as v from 'valibot';
+import { slug } from './fields.js';
+
+export const savedClassSchema = v.object({ classId: slug });

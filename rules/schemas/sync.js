@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { SYNC_BATCH_SIZE } from '../sync.js';
+import { deviceSchema } from './device.js';
+import { enrollmentSchema } from './enrollment.js';
+import { flag, instant, listUpTo, optional, uuid } from './fields.js';
+import { measurementSchema } from './measurement.js';
+import { savedClassSchema } from './savedClass.js';
+import { shoppingItemSchema } from './shoppingItem.js';
+import { workoutLogSchema } from './workoutLog.js';
+
+const RECORD_SCHEMAS = {
+  workoutLog: workoutLogSchema,
+  measurement: measurementSchema,
+  shoppingItem: shoppingItemSchema,
+  enrollment: enrollmentSchema,
+  savedClass: savedClassSchema,
+  device: deviceSchema,
+};
+
+const version = {
+  kind: v.picklist(Object.keys(RECORD_SCHEMAS), 'This kind of record can’t be saved.'),
+  id: uuid,
+  updatedAt: instant,
+  deleted: flag(false),
+};
+
+const withoutData = v.object(version);
+const editsByKind = new Map(
+  Object.entries(RECORD_SCHEMAS).map(([kind, data]) => [kind, v.object({ ...version, data })]),
+);
+
+export const changeSchema = v.lazy(
+  (change) => (!change?.deleted && editsByKind.get(change?.kind)) || withoutData,
+);
+
+const NOT_A_CURSOR = 'This isn’t a valid cursor.';
+
+/** Changes are checked one by one with `changeSchema`, so that a bad one never holds up the rest. */
+export const syncRequestSchema = v.object({
+  cursor: optional(v.pipe(v.string(NOT_A_CURSOR), v.regex(/^\d{1,15}$/, NOT_A_CURSOR))),
+  changes: optional(listUpTo(SYNC_BATCH_SIZE, v.unknown()), []),
+});
