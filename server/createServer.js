@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createContext } from './createContext.js';
+import { startChat } from './features/messages/chat.js';
+import { createHttpApp } from './http/createHttpApp.js';
+import { SetupError } from './settings.js';
+
+const SHUTDOWN_GRACE_MS = 3000;
+
+/**
+ * Migrates the database and starts listening. Everything from outside is handed in:
+ * `webApp` is the middleware that serves the web app, and `createContext` lists the rest.
+ */
+export async function createServer({ webApp, ...parts }) {
+  const context = await createContext(parts);
+  const httpServer = http.createServer(createHttpApp(context, webApp));
+  const chat = await startChat(httpServer, context);
+
+  async function close() {
+    const drained = new Promise((resolve) => httpServer.close(resolve));
+    // Requests under way may finish, but a paused video would hold its connection for ever.
+    const cutOff = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await Promise.all([chat.close(), drained]);
+    clearTimeout(cutOff);
+    await context.close();
+  }
+
+  try {
+    await once(httpServer.listen(context.settings.port), 'listening');
+  } catch (error) {
+    await close();
+    throw new SetupError(
+      `Can’t listen on port ${context.settings.port} (${error.code}). Set PORT to a free one.`,
+    );
+  }
+  return { context, close };
+}

@@ -1,0 +1,41 @@
+import { DataTypes } from 'sequelize';
+import { TEXT_LIST, textKey, uuidKey } from '../columns.js';
+
+const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
+
+export function define(sequelize) {
+  sequelize.define('Member', {
+    id: uuidKey(),
+    email: TEXT,
+    passwordHash: TEXT,
+    displayName: TEXT,
+    avatar: TEXT,
+    goal: TEXT,
+    level: TEXT,
+    equipment: TEXT_LIST,
+    dumbbellsKg: ARRAY(DOUBLE),
+    daysPerWeek: INTEGER,
+    weekdays: ARRAY(INTEGER),
+    goEasyOn: TEXT_LIST,
+    units: TEXT,
+    birthYear: INTEGER,
+    createdAt: DATE,
+  });
+  sequelize.define('Session', { id: uuidKey(), memberId: UUID, expiresAt: DATE });
+  sequelize.define('RefreshToken', { hash: textKey(), sessionId: UUID, generation: INTEGER });
+  sequelize.define('SignInCode', {
+    memberId: uuidKey(),
+    hash: TEXT,
+    tries: INTEGER,
+    expiresAt: DATE,
+  });
+  sequelize.define('Purchase', {
+    id: textKey(),
+    memberId: UUID,
+    productId: TEXT,
+    source: TEXT,
+    expiresAt: DATE,
+    trialEndsAt: DATE,
+    revoked: BOOLEAN,
+  });
+}

@@ -1,0 +1,17 @@
+import { DataTypes } from 'sequelize';
+import { TEXT_LIST, textKey } from '../columns.js';
+
+const { DATE, INTEGER, JSONB, TEXT } = DataTypes;
+
+export function define(sequelize) {
+  sequelize.define('Program', {
+    id: textKey(),
+    title: TEXT,
+    description: TEXT,
+    blockNumber: INTEGER,
+    level: TEXT,
+    goals: TEXT_LIST,
+    publishedAt: DATE,
+    days: JSONB,
+  });
+}

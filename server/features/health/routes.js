@@ -1,0 +1,6 @@
+export const healthRoutes = ({ db }) => ({
+  'GET /health': async (request, response) => {
+    await db.sequelize.authenticate();
+    response.json({ ok: true });
+  },
+});

@@ -1,0 +1,59 @@
+import { check } from '@fourte/rules/schemas/check';
+import { changeSchema } from '@fourte/rules/schemas/sync';
+import { SYNC_BATCH_SIZE } from '@fourte/rules/sync';
+
+const newerOf = (column) =>
+  `${column} = CASE WHEN excluded.updated_at >= records.updated_at THEN excluded.${column} ELSE records.${column} END`;
+
+// Raising her counter locks her row until the commit, so revisions appear in order and no pull skips one.
+// A change that loses still takes a revision, which sends the winner back to the device that lost.
+// A time in the future counts as now, so that a fast clock can't lock a record.
+const UPSERT = `
+  WITH counter AS (
+    UPDATE members SET sync_revision = sync_revision + $3 WHERE id = $1 RETURNING sync_revision - $3 AS base
+  )
+  INSERT INTO records (member_id, id, kind, revision, updated_at, deleted, data)
+  SELECT $1, id, kind, base + ordinality, LEAST("updatedAt", $4), deleted, data
+  FROM counter, ROWS FROM (
+    json_to_recordset($2) AS (id uuid, kind text, "updatedAt" timestamptz, deleted boolean, data json)
+  ) WITH ORDINALITY
+  ON CONFLICT (member_id, id) DO UPDATE
+  SET revision = excluded.revision, ${['kind', 'updated_at', 'deleted', 'data'].map(newerOf).join(', ')}`;
+
+/** Stores the valid changes, the last write winning for each record, and returns the rejected ones. */
+export async function pushChanges({ db, now }, memberId, changes) {
+  const latest = new Map();
+  const rejected = [];
+  for (const change of changes) {
+    const { value: valid, problems } = check(changeSchema, change);
+    if (problems) {
+      rejected.push({
+        id: typeof change?.id === 'string' ? change.id : null,
+        message: problems[0].message,
+      });
+    } else if (!(latest.get(valid.id)?.updatedAt > valid.updatedAt)) latest.set(valid.id, valid);
+  }
+  if (latest.size > 0) {
+    await db.select(UPSERT, [
+      memberId,
+      JSON.stringify([...latest.values()]),
+      latest.size,
+      new Date(now()),
+    ]);
+  }
+  return rejected;
+}
+
+export async function pullChanges({ db }, memberId, cursor) {
+  const rows = await db.select(
+    `SELECT revision, kind, id, updated_at AS "updatedAt", deleted, data FROM records
+     WHERE member_id = $1 AND revision > $2 ORDER BY revision LIMIT $3`,
+    [memberId, cursor ?? 0, SYNC_BATCH_SIZE + 1],
+  );
+  const page = rows.slice(0, SYNC_BATCH_SIZE);
+  return {
+    cursor: page.at(-1)?.revision ?? cursor ?? '0',
+    changes: page.map(({ revision, ...change }) => change),
+    hasMore: rows.length > page.length,
+  };
+}

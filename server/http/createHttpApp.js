@@ -1,0 +1,58 @@
+import express from 'express';
+import { accountRoutes } from '../features/account/routes.js';
+import { authRoutes } from '../features/auth/routes.js';
+import { classRoutes } from '../features/classes/routes.js';
+import { communityRoutes } from '../features/community/routes.js';
+import { healthRoutes } from '../features/health/routes.js';
+import { liveRoutes } from '../features/live/routes.js';
+import { mediaRoutes } from '../features/media/routes.js';
+import { messageRoutes } from '../features/messages/routes.js';
+import { nutritionRoutes } from '../features/nutrition/routes.js';
+import { photoRoutes } from '../features/photos/routes.js';
+import { profileRoutes } from '../features/profile/routes.js';
+import { programRoutes } from '../features/programs/routes.js';
+import { purchaseRoutes } from '../features/purchases/routes.js';
+import { syncRoutes } from '../features/sync/routes.js';
+import { notFound } from '../services/refusal.js';
+import { sendErrors } from './errors.js';
+import { requireMember } from './requireMember.js';
+import { securityHeaders } from './securityHeaders.js';
+
+// Each feature gives a table from "METHOD /path" to its handler, or to a list of handlers.
+export const OPEN_FEATURES = [mediaRoutes, authRoutes, healthRoutes];
+export const MEMBER_FEATURES = [
+  classRoutes,
+  syncRoutes,
+  programRoutes,
+  purchaseRoutes,
+  profileRoutes,
+  accountRoutes,
+  photoRoutes,
+  liveRoutes,
+  nutritionRoutes,
+  communityRoutes,
+  messageRoutes,
+];
+
+export function createHttpApp(context, webApp) {
+  const app = express();
+  app.disable('x-powered-by').disable('etag').set('trust proxy', context.settings.proxyHops);
+  app.use(securityHeaders(context.settings));
+
+  function mount(features, ...guards) {
+    for (const [route, handlers] of features.flatMap((routesOf) =>
+      Object.entries(routesOf(context)),
+    )) {
+      const [method, path] = route.split(' ');
+      app[method.toLowerCase()](path, ...guards, handlers);
+    }
+  }
+  mount(MEMBER_FEATURES, requireMember(context));
+  mount(OPEN_FEATURES);
+
+  app.get('/', (request, response) => response.redirect('/app/'));
+  if (webApp) app.use(webApp);
+  app.use((request, response, next) => next(notFound('page')));
+  app.use(sendErrors(context.log));
+  return app;
+}

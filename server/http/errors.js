@@ -1,0 +1,32 @@
+import { ConnectionError, ForeignKeyConstraintError } from 'sequelize';
+import { notFound, Refusal } from '../services/refusal.js';
+
+/** The refusal that a member gets for any error. What wasn't expected is logged and not shown. */
+export function toRefusal(error, log) {
+  if (error instanceof Refusal) return error;
+  // What the request pointed at was deleted while it ran.
+  if (error instanceof ForeignKeyConstraintError || error.status === 404) return notFound('item');
+  if (error.status === 413) {
+    return new Refusal(413, 'too_large', 'That’s too much to send at once.');
+  }
+  if (error.status >= 400 && error.status < 500) {
+    return new Refusal(error.status, 'unreadable', 'We couldn’t read that request.');
+  }
+  log.error({ err: error }, 'A request failed');
+  return error instanceof ConnectionError
+    ? new Refusal(503, 'unavailable', 'Fourte is unavailable for a moment. Please try again.')
+    : new Refusal(500, 'failed', 'Something went wrong on our side. Please try again.');
+}
+
+export const sendErrors = (log) => (error, request, response, next) => {
+  if (response.headersSent) return next(error);
+  const refusal = toRefusal(error, log);
+  // The path alone: a query can hold a signature.
+  log.info({ method: request.method, path: request.path, status: refusal.status }, refusal.code);
+  if (refusal.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
+  response
+    .status(refusal.status)
+    .set('Cache-Control', 'no-store')
+    .type('json')
+    .json({ error: refusal });
+};

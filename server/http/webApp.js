@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
+import { SetupError } from '../settings.js';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+
+function setCacheHeaders(response, file) {
+  const lasting = HASHED_NAME.test(path.basename(file));
+  response.setHeader('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+}
+
+/** Serves a built web app: its files from the root, and its page for every address under /app. */
+export function serveWebApp(folder) {
+  if (!existsSync(path.join(folder, 'index.html'))) {
+    throw new SetupError('The web app isn’t built yet. Run "npm run build" first.');
+  }
+  return Router()
+    .get('/app{/*screen}', (request, response, next) => {
+      request.url = '/index.html';
+      next();
+    })
+    .use(
+      serveCompressed(folder, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { cacheControl: false, redirect: false, setHeaders: setCacheHeaders },
+      }),
+    );
+}

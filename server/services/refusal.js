@@ -1,0 +1,40 @@
+import { check } from '@fourte/rules/schemas/check';
+
+/** An expected "no", with a message that a member can read. Routes and sockets send it as `{error}`. */
+export class Refusal extends Error {
+  constructor(status, code, message, { fields, retryAfterSec } = {}) {
+    super(message);
+    Object.assign(this, { status, code, fields, retryAfterSec });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** `fields` maps each field's path to its message. */
+export const invalid = (fields) =>
+  new Refusal(400, 'invalid', Object.values(fields)[0], { fields });
+
+export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
+
+export const planNeeded = () =>
+  new Refusal(403, 'plan_needed', 'This needs an active Fourte plan.');
+
+export const notFound = (thing) => new Refusal(404, 'not_found', `We couldn’t find that ${thing}.`);
+
+/** The input as its schema cleans it, or a refusal that names each bad field. */
+export function validate(schema, input) {
+  const { value, problems } = check(schema, input ?? {});
+  if (!problems) return value;
+  const fields = {};
+  for (const { path, message } of problems) fields[path[0] ?? 'input'] ??= message;
+  throw invalid(fields);
+}
+
+/** An id from a path. One of the wrong form names nothing, so it is not found. */
+export function validateId(schema, id, thing) {
+  const { value, problems } = check(schema, id);
+  if (problems) throw notFound(thing);
+  return value;
+}

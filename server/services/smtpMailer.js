@@ -1,0 +1,6 @@
+import nodemailer from 'nodemailer';
+
+export function createSmtpMailer({ url, from }) {
+  const transport = nodemailer.createTransport(url, { from });
+  return { send: (mail) => transport.sendMail(mail) };
+}
