@@ -1,0 +1,33 @@
+import { signInSchema } from '@fourte/rules/schemas/account';
+import { Button } from '@/shared/components/Button';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useServices } from '@/shared/state/useServices';
+import { AccountForm } from '../components/AccountForm';
+import { EmailField, PasswordField } from '../components/CredentialFields';
+
+export function SignInScreen({ navigation }) {
+  const { auth } = useServices();
+  const form = useSchemaForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: auth.signIn,
+  });
+  return (
+    <AccountForm
+      form={form}
+      eyebrow="Welcome back"
+      title="Sign in"
+      submitLabel="Sign in"
+      after={
+        <Button
+          label="Forgot it? Email me a code"
+          variant="quiet"
+          onPress={() => navigation.navigate('EmailCode')}
+        />
+      }
+    >
+      <EmailField control={form.control} />
+      <PasswordField control={form.control} onSubmitEditing={form.submit} />
+    </AccountForm>
+  );
+}

@@ -1,0 +1,42 @@
+import { signUpSchema } from '@fourte/rules/schemas/account';
+import { Button } from '@/shared/components/Button';
+import { FormField } from '@/shared/components/FormField';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useServices } from '@/shared/state/useServices';
+import { AccountForm } from '../components/AccountForm';
+import { EmailField, PasswordField } from '../components/CredentialFields';
+
+export function SignUpScreen({ navigation }) {
+  const { auth } = useServices();
+  const form = useSchemaForm({
+    schema: signUpSchema,
+    defaultValues: { displayName: '', email: '', password: '' },
+    onSubmit: auth.signUp,
+  });
+  return (
+    <AccountForm
+      form={form}
+      eyebrow="Welcome to Fourte"
+      title="Create your account"
+      intro="Other members see only your name and photo."
+      submitLabel="Create account"
+      after={
+        <Button
+          label="I already have an account"
+          variant="quiet"
+          onPress={() => navigation.replace('SignIn')}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
+      <EmailField control={form.control} />
+      <PasswordField control={form.control} isNew onSubmitEditing={form.submit} />
+    </AccountForm>
+  );
+}

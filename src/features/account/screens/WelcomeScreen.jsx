@@ -1,0 +1,58 @@
+import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
+import { StyleSheet, Text, View } from 'react-native';
+import { BrandMark } from '@/shared/components/BrandMark';
+import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
+import { Disc } from '@/shared/components/Disc';
+import { Page } from '@/shared/components/Page';
+import { Row } from '@/shared/components/Row';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { arrange, sizes, spacing, text, tint, trainingColors } from '@/shared/theme';
+
+export function WelcomeScreen({ navigation }) {
+  const { isPhone } = useFormFactor();
+  const buttons = (
+    <>
+      <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
+      <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+    </>
+  );
+  const pitch = (
+    <View style={styles.pitch}>
+      <View style={arrange.row}>
+        <BrandMark size={28} />
+        <Text style={text.heading}>Fourte</Text>
+      </View>
+      <Text role="heading" aria-level={1} style={isPhone ? text.title : text.display}>
+        Stronger in under three hours a week
+      </Text>
+      <Text style={text.secondary}>
+        Home workouts and easy recipes for women, fitted to your level and to what you own.
+      </Text>
+      {!isPhone && buttons}
+    </View>
+  );
+  const week = METHOD_WORKOUTS.map(({ title, focus }, index) => (
+    <Row
+      key={title}
+      title={title}
+      detail={focus}
+      leading={<Disc number={index + 1} color={trainingColors[index]} />}
+      style={[isPhone && styles.compact, { backgroundColor: tint(trainingColors[index]) }]}
+    />
+  ));
+
+  return (
+    <Page width="page" footer={isPhone && buttons}>
+      <View style={styles.middle}>
+        <Columns first={pitch} second={week} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  pitch: { gap: spacing.md, maxWidth: 440, paddingBottom: spacing.sm },
+  compact: { paddingVertical: sizes.rowGap },
+});

@@ -1,0 +1,3 @@
+export { EmailCodeScreen } from './EmailCodeScreen';
+export { SignInScreen } from './SignInScreen';
+export { SignUpScreen } from './SignUpScreen';

@@ -1,0 +1,2 @@
+// React Navigation reads a browser's address directly.
+export const linkPrefixes = [];

@@ -1,0 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
+
+// react-query follows the browser's events by itself, but assumes that it starts online.
+export function watchPresence() {
+  onlineManager.setOnline(navigator.onLine);
+}

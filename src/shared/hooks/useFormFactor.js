@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { breakpoints } from '../theme';
+
+export function useFormFactor() {
+  const { width } = useWindowDimensions();
+  return { isPhone: width < breakpoints.tablet, isDesktop: width >= breakpoints.desktop };
+}

@@ -1,0 +1,4 @@
+export { arrange } from './arrange';
+export { highlight, surfaces } from './surfaces';
+export { breakpoints, colors, radius, sizes, spacing, tint, trainingColors } from './tokens';
+export { text } from './typography';

@@ -1,0 +1,39 @@
+export const colors = {
+  background: '#120E14',
+  surface: '#1C171F',
+  raised: '#27202B',
+  border: '#382F3D',
+  text: '#FAF5F7',
+  textSecondary: '#B5A9B8',
+  onColor: '#1A0F14',
+  accent: '#FF7A85',
+  lilac: '#B79CFF',
+  warm: '#FFB86B',
+  success: '#6FD8B5',
+  danger: '#FF9AA2',
+  scrim: '#0A070BB8',
+  clear: 'transparent',
+};
+
+/** The colors of the four training days, in order. */
+export const trainingColors = [colors.accent, colors.lilac, colors.warm, colors.success];
+
+/** A wash of a color, faint enough that any text on it keeps its contrast. */
+export const tint = (color) => `${color}1A`;
+
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 };
+
+export const radius = { sm: 10, md: 14, lg: 20, pill: 999 };
+
+export const sizes = {
+  target: 44,
+  button: 54,
+  icon: 20,
+  rowGap: 12,
+  // The widest that a form, a column of reading and a whole page may grow.
+  form: 520,
+  reading: 760,
+  page: 1180,
+};
+
+export const breakpoints = { tablet: 700, desktop: 1100 };

@@ -1,0 +1,29 @@
+import { WelcomeScreen } from '@/features/account';
+import { TodayScreen } from '@/features/today';
+import { Loaded } from '@/shared/components/Loaded';
+import { Page } from '@/shared/components/Page';
+import { ErrorBoundary } from './ErrorBoundary';
+import { useSecondLoad } from './useSecondLoad';
+
+const FIRST_SCREENS = { Welcome: WelcomeScreen, Today: TodayScreen };
+
+function LaterScreen(props) {
+  const secondLoad = useSecondLoad();
+  const Screen = secondLoad.data?.[`${props.route.name}Screen`];
+  if (Screen) return <Screen {...props} />;
+  return (
+    <Page>
+      <Loaded query={secondLoad} />
+    </Page>
+  );
+}
+
+/** Draws the screen that a route names. */
+export function RouteScreen(props) {
+  const Screen = FIRST_SCREENS[props.route.name] ?? LaterScreen;
+  return (
+    <ErrorBoundary>
+      <Screen {...props} />
+    </ErrorBoundary>
+  );
+}

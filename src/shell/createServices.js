@@ -1,0 +1,18 @@
+import { createApi } from '@/services/api';
+import { createAuth } from '@/services/auth';
+import { createHttpClient } from '@/services/httpClient';
+import { createServerClock } from '@/services/serverClock';
+import { serverUrl } from '@/services/serverUrl';
+import { tokenVault } from '@/storage/tokenVault';
+
+/**
+ * The app's outside parts.
+ *
+ * @param [adapters.billing] - A store's Billing. Without one, plans can't be bought in the app.
+ * @param [adapters.myzone] - Myzone's HeartRateSource. Without one, a belt can't be linked.
+ * @param [adapters.send] - What carries requests to the server; see `createHttpClient`.
+ */
+export function createServices({ send = createHttpClient(serverUrl), ...adapters } = {}) {
+  const auth = createAuth(send, tokenVault);
+  return { auth, api: createApi(send, auth), clock: createServerClock(), ...adapters };
+}

@@ -1,0 +1,33 @@
+import * as SecureStore from 'expo-secure-store';
+import Storage from 'expo-sqlite/kv-store';
+
+const TOKENS_KEY = 'fourte.tokens';
+const PROFILE_KEY = 'fourte.profile';
+
+// A refresh can happen while the phone is locked, as when she is casting.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/**
+ * Keeps the session: `{profile, accessToken, refreshToken, owesSignOut}`, each of them optional.
+ * The profile stays out of the keychain, which outlives the app on iOS, so a new install starts signed out.
+ */
+export const tokenVault = {
+  headers: {},
+
+  async read() {
+    const [tokens, profile] = await Promise.all([
+      SecureStore.getItemAsync(TOKENS_KEY, KEYCHAIN),
+      Storage.getItemAsync(PROFILE_KEY),
+    ]);
+    return { ...JSON.parse(tokens), profile: JSON.parse(profile) };
+  },
+
+  async write({ profile = null, ...tokens }) {
+    await SecureStore.setItemAsync(TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN);
+    await Storage.setItemAsync(PROFILE_KEY, JSON.stringify(profile));
+  },
+
+  // A phone runs one copy of the app, so there is no other to wait for or to hear from.
+  inTurn: (work) => work(),
+  watch() {},
+};

@@ -1,0 +1,27 @@
+const KEY = 'fourte.session';
+
+const readSession = () => JSON.parse(localStorage.getItem(KEY)) ?? {};
+
+/** No token is ever put in web storage: the refresh token is an HttpOnly cookie, and the other is in memory. */
+export const tokenVault = {
+  headers: { 'X-Refresh-Token': 'cookie' },
+
+  read: async () => readSession(),
+
+  async write({ profile, owesSignOut }) {
+    if (profile || owesSignOut) localStorage.setItem(KEY, JSON.stringify({ profile, owesSignOut }));
+    else localStorage.removeItem(KEY);
+  },
+
+  /** Tabs share the cookie, so they refresh it one at a time. */
+  inTurn: (work) => navigator.locks.request(KEY, work),
+
+  /** Signing in or out in one tab does so in all. */
+  watch(onChange) {
+    window.addEventListener('storage', ({ key, oldValue }) => {
+      if (key !== KEY) return;
+      const session = readSession();
+      if (session.profile?.id !== JSON.parse(oldValue)?.profile?.id) onChange(session);
+    });
+  },
+};

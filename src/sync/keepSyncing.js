@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@fourte/rules/days';
+import { awaitsUpload } from '@fourte/rules/sync';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { reportProblem } from '@/services/reportProblem';
+
+const FIRST_RETRY_MS = 1000;
+
+/** Syncs now, after each edit, on coming back online or to the app, and every minute. Returns `stop`. */
+export function keepSyncing(sync, entries) {
+  let timer;
+  let failures = 0;
+  let stopped = false;
+
+  async function attempt() {
+    if (!onlineManager.isOnline()) return;
+    try {
+      await sync();
+      failures = 0;
+    } catch (error) {
+      // Closing her store fails an exchange that is under way. Its records stay pending.
+      if (!stopped) reportProblem(error);
+      failures += 1;
+    }
+    clearTimeout(timer);
+    const wait =
+      failures > 0 ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), MINUTE_MS) : MINUTE_MS;
+    if (!stopped) timer = setTimeout(attempt, wait);
+  }
+
+  const subscriptions = [
+    onlineManager.subscribe(attempt),
+    focusManager.subscribe(attempt),
+    entries.subscribe((changed) => [...changed.values()].some(awaitsUpload) && attempt()),
+  ];
+  attempt();
+
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}
