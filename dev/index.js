@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { createServices } from '@/shell/createServices';
+import { App } from '../App';
+import { createMyzoneStub } from './standIns/myzoneStub';
+import { createSandboxBilling } from './standIns/sandboxBilling';
+
+const services = createServices({ billing: createSandboxBilling(), myzone: createMyzoneStub() });
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,1 @@
+export const serveSampleStream = () => (request, response, next) => next();

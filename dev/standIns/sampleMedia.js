@@ -1,0 +1,1 @@
+export { createMediaFolder as createSampleMedia } from '@fourte/server/services/mediaFolder';

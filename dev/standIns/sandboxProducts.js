@@ -1,0 +1,42 @@
+import { DAY_MS } from '@fourte/rules/days';
+
+export const SANDBOX_PRODUCTS = [
+  {
+    id: 'monthly',
+    title: 'Monthly',
+    source: 'subscription',
+    price: '$19.99',
+    period: 'month',
+    trialText: '7 days free',
+    days: 30,
+    trialDays: 7,
+  },
+  {
+    id: 'twelve_weeks',
+    title: '12-week pass',
+    source: 'one_time',
+    price: '$49.99',
+    period: '12 weeks',
+    trialText: null,
+    days: 84,
+  },
+  {
+    id: 'lifetime',
+    title: 'Lifetime',
+    source: 'one_time',
+    price: '$299.00',
+    period: null,
+    trialText: null,
+  },
+];
+
+/** What a product bought at `boughtAt` gives. The sandbox store and its verifier must agree on it. */
+export function termsOf({ id, source, days, trialDays = 0 }, boughtAt) {
+  const after = (count) => new Date(boughtAt + count * DAY_MS).toISOString();
+  return {
+    productId: id,
+    source,
+    expiresAt: days ? after(trialDays + days) : null,
+    trialEndsAt: trialDays ? after(trialDays) : null,
+  };
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import getPort from 'get-port';
+import { createDevServer } from '../../dev/createDevServer.js';
+import { createDatabaseIfMissing, dropDatabase, siblingUrl } from '../../dev/databases.js';
+import { readDevEnvironment } from '../../dev/environment.js';
+import { publish, seedOnce } from '../../dev/seed/seedOnce.js';
+import { createClient } from './client.js';
+
+export async function freeAddress() {
+  const port = await getPort();
+  return { PORT: String(port), PUBLIC_URL: `http://localhost:${port}` };
+}
+
+/** Settings for a server with a throw-away database and media folder. */
+export async function createScratch() {
+  const defaults = readDevEnvironment();
+  const environment = {
+    ...(await freeAddress()),
+    TOKEN_SECRET: defaults.TOKEN_SECRET,
+    DATABASE_URL: siblingUrl(defaults.DATABASE_URL, `fourte_test_${randomUUID().slice(0, 8)}`),
+    MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'fourte-media-')),
+  };
+  await createDatabaseIfMissing(environment.DATABASE_URL);
+  return {
+    environment,
+    remove: () =>
+      Promise.all([
+        dropDatabase(environment.DATABASE_URL),
+        rm(environment.MEDIA_DIR, { recursive: true, maxRetries: 3 }),
+      ]),
+  };
+}
+
+/**
+ * The real server in this process, on a throw-away database, with a clock that a test can move.
+ *
+ * @param [options.samples] - Seeds what `npm run dev` seeds.
+ * @param [options.content] - `{kind: records}` to publish. Other options go to `createDevServer`.
+ */
+export async function startServer({ samples, content, ...parts } = {}) {
+  const { environment, remove } = await createScratch();
+  let clockShift = 0;
+  const { context, close } = await createDevServer(environment, {
+    now: () => Date.now() + clockShift,
+    ...parts,
+  });
+  const stop = () => close().then(remove);
+  try {
+    if (samples) await seedOnce(context);
+    if (content) await publish(context, content);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return {
+    ...createClient(environment.PUBLIC_URL),
+    environment,
+    context,
+    publish: (more) => publish(context, more),
+    /** Sets the server's clock this far from the real one. */
+    shiftClock(milliseconds) {
+      clockShift = milliseconds;
+    },
+    close: stop,
+  };
+}
