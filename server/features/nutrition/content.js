@@ -1,1 +1,18 @@
-export const nutritionContent = {};
+import { guideSchema, mealPlanSchema, recipeSchema } from '@fourte/rules/schemas/nutrition';
+
+export const nutritionContent = {
+  recipes: { model: 'Recipe', schema: recipeSchema },
+  guides: { model: 'Guide', schema: guideSchema },
+  mealPlans: {
+    model: 'MealPlan',
+    schema: mealPlanSchema,
+    references: ({ days }) =>
+      days.flatMap(({ recipeIds }, dayIndex) =>
+        recipeIds.map((id, index) => ({
+          field: `days.${dayIndex}.recipeIds.${index}`,
+          kind: 'recipes',
+          id,
+        })),
+      ),
+  },
+};

@@ -1,1 +1,25 @@
-export const nutritionRoutes = () => ({});
+import { packJson, sendPacked } from '../../http/packedJson.js';
+import { previewGuide, previewMealPlan, previewRecipe } from './previews.js';
+
+export function nutritionRoutes({ db, contentCache, entitlements }) {
+  /** Packs a list twice: whole, and with previews in place of its premium records. */
+  function listRoute(model, order, toPreview) {
+    const readLists = contentCache.keep(async () => {
+      const rows = await model.findAll({ order: [order, 'id'], raw: true });
+      const previews = rows.map((row) => (row.premium ? toPreview(row) : row));
+      return { value: { whole: await packJson(rows), previews: await packJson(previews) } };
+    });
+
+    return async (request, response) => {
+      const { active } = await entitlements.read(request.memberId);
+      const { whole, previews } = await readLists();
+      sendPacked(request, response, active ? whole : previews);
+    };
+  }
+
+  return {
+    'GET /recipes': listRoute(db.Recipe, 'title', previewRecipe),
+    'GET /guides': listRoute(db.Guide, 'title', previewGuide),
+    'GET /meal-plans': listRoute(db.MealPlan, 'month', previewMealPlan),
+  };
+}

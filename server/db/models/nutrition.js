@@ -1,0 +1,30 @@
+import { DataTypes } from 'sequelize';
+import { TEXT_LIST, textKey } from '../columns.js';
+
+const { BOOLEAN, INTEGER, JSONB, TEXT } = DataTypes;
+
+export function define(sequelize) {
+  const audience = { goals: TEXT_LIST, premium: BOOLEAN };
+  sequelize.define('Recipe', {
+    id: textKey(),
+    title: TEXT,
+    description: TEXT,
+    kcal: INTEGER,
+    protein: INTEGER,
+    minutes: INTEGER,
+    servings: INTEGER,
+    tags: TEXT_LIST,
+    ingredients: JSONB,
+    steps: TEXT_LIST,
+    ...audience,
+  });
+  sequelize.define('Guide', {
+    id: textKey(),
+    title: TEXT,
+    description: TEXT,
+    kind: TEXT,
+    sections: JSONB,
+    ...audience,
+  });
+  sequelize.define('MealPlan', { id: textKey(), month: TEXT, days: JSONB, ...audience });
+}
