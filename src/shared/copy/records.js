@@ -1,0 +1,9 @@
+/** What a member calls each kind of synced record: one, and several where an "s" won't do. */
+export const RECORD_NAMES = {
+  workoutLog: ['workout'],
+  measurement: ['measurement'],
+  shoppingItem: ['shopping item'],
+  enrollment: ['program'],
+  savedClass: ['saved class', 'saved classes'],
+  device: ['monitor'],
+};
