@@ -1,13 +1,13 @@
 import { useDownloadUpkeep } from '@/features/downloads';
 import { useChatConnection } from '@/features/messages';
+import { usePlanUpkeep } from '@/features/paywall';
 import { useTrainingReminders } from '@/features/settings';
 import { useMoves } from '@/shared/state/useCatalog';
-import { useEntitlement } from '@/shared/state/useEntitlement';
 
 /** What runs for as long as she is signed in, whichever screen is open. */
 export function BackgroundWork() {
-  // Both are fetched at launch, so that they are on the device when the network isn't there.
-  useEntitlement();
+  usePlanUpkeep();
+  // Fetched at launch, so that the moves are on the device when the network isn't there.
   useMoves();
   useDownloadUpkeep();
   useChatConnection();

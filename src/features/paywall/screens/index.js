@@ -1,1 +1,2 @@
-export {};
+export { LegalScreen } from './LegalScreen';
+export { PaywallScreen } from './PaywallScreen';

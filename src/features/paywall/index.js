@@ -1,0 +1,2 @@
+export { usePlanUpkeep } from './hooks/usePlanUpkeep';
+export { useProducts } from './hooks/useProducts';

@@ -1,0 +1,94 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Store from 'lucide-react-native/icons/store';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Loaded } from '@/shared/components/Loaded';
+import { Page } from '@/shared/components/Page';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { paywallCopy } from '@/shared/copy/paywall';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useGoBack } from '@/shared/hooks/useGoBack';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { useServices } from '@/shared/state/useServices';
+import { arrange, spacing } from '@/shared/theme';
+import { CheckoutButton } from '../components/CheckoutButton';
+import { PlanBenefits } from '../components/PlanBenefits';
+import { PlanChoice } from '../components/PlanChoice';
+import { useCheckout } from '../hooks/useCheckout';
+import { useProducts } from '../hooks/useProducts';
+
+const findChosen = (products, chosenId) =>
+  products.find(({ id }) => id === chosenId) ??
+  products.find(({ source }) => source === 'subscription') ??
+  products[0];
+
+export function PaywallScreen({ navigation }) {
+  const { isPhone } = useFormFactor();
+  const { billing } = useServices();
+  const { entitlement, entitled } = useEntitlement();
+  const close = useGoBack();
+  const checkout = useCheckout(() => navigation.isFocused() && close());
+  const productsQuery = useProducts();
+  const [chosenId, setChosenId] = useState(null);
+
+  const chosen = findChosen(productsQuery.data ?? [], chosenId);
+  const isAllSet = entitled && !checkout.busy;
+  const isSelling = Boolean(billing) && !isAllSet;
+  const mainButton = isSelling && <CheckoutButton checkout={checkout} product={chosen} />;
+  const closeButton = <RoundButton icon={X} label="Close" onPress={close} />;
+  const link = (label, onPress) => <Button variant="quiet" label={label} onPress={onPress} />;
+
+  const pitch = (
+    <>
+      <View style={styles.top}>
+        <View style={arrange.fill}>
+          <PageTitle
+            eyebrow="Fourte membership"
+            title="Get stronger in less time"
+            intro={entitlement?.productId && !entitlement.active && paywallCopy.ended}
+          />
+        </View>
+        {isPhone && closeButton}
+      </View>
+      <PlanBenefits />
+    </>
+  );
+  const offer = (
+    <>
+      {isAllSet && <EmptyCard icon={BadgeCheck} {...paywallCopy.allSet} />}
+      {!isAllSet && !billing && <EmptyCard icon={Store} {...paywallCopy.noStore} />}
+      {isSelling && (
+        <Loaded query={productsQuery}>
+          {(products) => <PlanChoice products={products} chosen={chosen} onChoose={setChosenId} />}
+        </Loaded>
+      )}
+      {!isPhone && mainButton}
+      <View style={styles.links}>
+        {isSelling && link('Restore', checkout.restore)}
+        {link('Terms', () => navigation.navigate('Legal', { page: 'terms' }))}
+        {link('Privacy', () => navigation.navigate('Legal', { page: 'privacy' }))}
+      </View>
+    </>
+  );
+
+  return (
+    <Page width="page" footer={isPhone && mainButton}>
+      {!isPhone && <View style={styles.corner}>{closeButton}</View>}
+      <View style={!isPhone && styles.middle}>
+        <Columns first={pitch} second={offer} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', gap: spacing.md },
+  corner: { alignItems: 'flex-end' },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

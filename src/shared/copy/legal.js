@@ -1,0 +1,33 @@
+/** Each page's title, and its paragraphs by heading. */
+export const legalPages = {
+  terms: {
+    title: 'Terms of use',
+    paragraphs: {
+      'Your account':
+        'Fourte offers home workout classes, recipes and a community. Your account is for you alone, so keep your password to yourself. You can delete it at any time in Settings.',
+      'Your health':
+        'Classes and nutrition guides are general guidance, not medical advice. Ask your doctor before you start if you’re pregnant, have recently given birth, or have an injury or a health condition. Stop if anything hurts or you feel dizzy.',
+      'Plans and billing':
+        'The store where you buy a plan handles payment and refunds. A subscription renews until you cancel it there, and a free trial turns into a paid subscription unless you cancel first. One-time plans never renew. Deleting your account doesn’t cancel a subscription.',
+      'Classes and downloads':
+        'Classes, recipes and guides are for your personal use. Downloads play for up to 30 days without a connection. If your plan ends they lock, and your workout history stays yours.',
+      Community:
+        'Be kind, and post only what’s yours to share. Harassment, hate, spam and explicit content aren’t allowed. You can report a post or a member, and block anyone. We may hide posts that break these rules.',
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    paragraphs: {
+      'What we keep':
+        'Your email, name and photo; your training answers, including anything you go easy on; your workouts, measurements and lists; your posts and messages; and which plan you have. If you link a heart rate monitor, we also keep its identifier, your birth year, and each workout’s average heart rate and effort points.',
+      'What it’s for':
+        'To fit classes to you, show your progress and keep your devices in step. Fourte has no ads and no trackers. Card details stay with the store, and we email you only when you ask for a sign-in code.',
+      'What others see':
+        'Other members see your name, your photo, and what you post or comment. Your training answers, workouts and measurements are never shown to them. Messages are stored by Fourte and shown only to you and the member you write to.',
+      'On your device':
+        'Fourte asks for photos, Bluetooth or notifications only when you use something that needs them. Location data is removed from the photos you share. Reminders are set on your device.',
+      'Deleting it all':
+        'Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone.',
+    },
+  },
+};

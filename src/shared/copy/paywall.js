@@ -1,0 +1,17 @@
+export const paywallCopy = {
+  noStore: {
+    title: 'Plans can’t be bought here yet',
+    message:
+      'The free classes and recipes are yours to enjoy. If you already have a plan, sign in with the account that has it.',
+  },
+  noProducts: {
+    title: 'No plans on offer right now',
+    message: 'Please look again later. The free classes are open to you in the meantime.',
+  },
+  allSet: { title: 'You’re all set', message: 'Your plan is active, and everything is unlocked.' },
+  ended: 'Your plan has ended. Your workouts and progress are right where you left them.',
+  unconfirmed:
+    'The store took your purchase, but we couldn’t unlock it yet. You won’t be charged again.',
+  nothingToRestore: 'We found no purchase on this store account.',
+  purchaseEnded: 'That purchase has ended. Choose a plan to keep going.',
+};
