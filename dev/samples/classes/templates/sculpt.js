@@ -1,0 +1,91 @@
+export const SCULPT_TEMPLATES = [
+  {
+    about: 'Slow reps and a long squeeze, all for your glutes.',
+    moveIds: [
+      'weighted-bridge',
+      'romanian-deadlift',
+      'donkey-kick',
+      'sumo-deadlift',
+      'reverse-lunge',
+      'side-lying-leg-lift',
+      'goblet-squat',
+    ],
+    minutes: {
+      beginner: { 'Glute Groundwork': 20 },
+      intermediate: { 'Lift and Squeeze': 30 },
+      advanced: { 'Glute Summit': 40 },
+    },
+  },
+  {
+    about: 'Light weights and steady tension for your arms and shoulders.',
+    moveIds: [
+      'lateral-raise',
+      'biceps-curl',
+      'triceps-kickback',
+      'overhead-press',
+      'hinged-y-raise',
+      'bent-over-row',
+      'goalpost-press',
+    ],
+    minutes: {
+      beginner: { 'Coffee Break Arms': 10 },
+      intermediate: { 'Posture and Shoulders': 25 },
+      advanced: { 'Arms to the Finish': 30 },
+    },
+    free: ['Coffee Break Arms'],
+  },
+  {
+    about: 'Dumbbells load the lift, and a band keeps the tension on between sets.',
+    moveIds: [
+      'goblet-squat',
+      'band-pull-apart',
+      'romanian-deadlift',
+      'band-chest-press',
+      'bent-over-row',
+      'lateral-band-walk',
+      'overhead-press',
+      'band-kickback',
+    ],
+    minutes: {
+      beginner: { 'Bells and Bands': 22 },
+      intermediate: { 'Double Resistance': 35, 'Lunch Hour Sculpt': 28 },
+      advanced: { 'The Full Kit': 45 },
+    },
+  },
+  {
+    about: 'Upper and lower body take turns, so one rests while the other works.',
+    moveIds: [
+      'bodyweight-squat',
+      'goalpost-press',
+      'glute-bridge',
+      'push-up',
+      'single-leg-deadlift',
+      'hinged-y-raise',
+      'side-lunge',
+      'chair-dip',
+    ],
+    minutes: {
+      beginner: { 'Head-to-Toe Express': 18, 'Hotel Room Sculpt': 15 },
+      intermediate: { 'Tempo Sculpt': 30 },
+      advanced: { 'Time Under Tension': 38 },
+    },
+    free: ['Head-to-Toe Express'],
+  },
+  {
+    about: 'Every move is done on your feet, with a pair of dumbbells.',
+    moveIds: [
+      'sumo-deadlift',
+      'overhead-press',
+      'romanian-deadlift',
+      'bent-over-row',
+      'farmer-march',
+      'biceps-curl',
+      'calf-raise',
+    ],
+    minutes: {
+      beginner: { 'Stand and Sculpt': 16 },
+      intermediate: { 'Upright and Strong': 26 },
+      advanced: { 'Standing Ovation': 36 },
+    },
+  },
+];

@@ -1,0 +1,48 @@
+export const BARRE_MOVES = {
+  'wide-plie': {
+    name: 'Wide plié',
+    cue: 'Knees over toes, spine tall',
+    bodyParts: ['legs', 'glutes'],
+    demands: ['deep_knee_bend'],
+    easier: ['Demi-plié', 'Bend only a little'],
+    harder: ['Plié on tiptoe', 'Keep your heels lifted'],
+  },
+  releve: {
+    name: 'Relevé',
+    cue: 'Heels together, rise and lengthen',
+    bodyParts: ['legs'],
+    easier: ['Low relevé', 'Lift your heels an inch'],
+    harder: ['Free relevé', 'Let go of the chair'],
+  },
+  'arabesque-lift': {
+    name: 'Arabesque lift',
+    cue: 'Long leg behind you, chest lifted',
+    bodyParts: ['glutes', 'back'],
+    isOneSided: true,
+    easier: ['Back tendu', 'Keep your toes on the floor'],
+    harder: ['Arabesque pulse', 'Stay at the top and pulse'],
+  },
+  'side-leg-sweep': {
+    name: 'Side leg sweep',
+    cue: 'Point, lift and lower with control',
+    bodyParts: ['glutes', 'legs'],
+    isOneSided: true,
+    easier: ['Side tendu', 'Slide your toes along the floor'],
+    harder: ['Side sweep on tiptoe', 'Lift your standing heel'],
+  },
+  developpe: {
+    name: 'Développé',
+    cue: 'Draw the knee up, then unfold',
+    bodyParts: ['legs', 'core'],
+    isOneSided: true,
+    easier: ['Knee lift', 'Leave out the extension'],
+    harder: ['Développé hold', 'Stay long for four counts'],
+  },
+  'ballet-arms': {
+    name: 'Ballet arms',
+    cue: 'Round, lift, open and float down',
+    bodyParts: ['shoulders', 'arms', 'back'],
+    easier: ['Low ballet arms', 'Stay below shoulder height'],
+    harder: ['Ballet arms on tiptoe', 'Balance as you move'],
+  },
+};
