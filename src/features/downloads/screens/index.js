@@ -1,1 +1,1 @@
-export {};
+export { DownloadsScreen } from './DownloadsScreen';

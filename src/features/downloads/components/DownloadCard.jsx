@@ -1,0 +1,79 @@
+import { isPending, isStored } from '@fourte/rules/downloads';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card } from '@/shared/components/Card';
+import { FieldError } from '@/shared/components/FieldError';
+import { Notice } from '@/shared/components/Notice';
+import { Picture } from '@/shared/components/Picture';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Tappable } from '@/shared/components/Tappable';
+import { useAction } from '@/shared/hooks/useAction';
+import { useDeviceValue } from '@/shared/state/useDeviceValue';
+import { arrange, colors, radius, sizes, text } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { formatBytes } from '@/shared/utils/formatBytes';
+import { useClassPicture } from '../hooks/useClassPicture';
+import { useDownloadLock } from '../hooks/useDownloadedClass';
+import { useDownloadShelf } from '../hooks/useDownloadShelf';
+import { useStartDownloads } from '../hooks/useStartDownloads';
+import { lessonKey } from '../utils/downloadShelf';
+import { DownloadProgress } from './DownloadProgress';
+import { RemoveDownloadSheet } from './RemoveDownloadSheet';
+
+export function DownloadCard({ download }) {
+  const { classId, bytes, failure } = download;
+  const navigation = useNavigation();
+  const [lesson] = useDeviceValue(lessonKey(classId));
+  const picture = useClassPicture(lesson);
+  const lock = useDownloadLock(download);
+  const shelf = useDownloadShelf();
+  const cancel = useAction(() => shelf.remove([classId]));
+  const retry = useStartDownloads([classId]);
+  const [isRemoving, setRemoving] = useState(false);
+  const { title, durationMin } = lesson;
+
+  return (
+    <Card style={styles.card}>
+      <View style={arrange.row}>
+        <Tappable
+          style={styles.summary}
+          onPress={() => navigation.navigate('ClassDetail', { classId })}
+        >
+          <Picture uri={picture} style={styles.picture} />
+          <View style={arrange.fill}>
+            <Text style={text.subheading}>{title}</Text>
+            <Text style={text.secondary}>{dotted(`${durationMin} min`, formatBytes(bytes))}</Text>
+            {lock && <Text style={styles.locked}>Locked</Text>}
+          </View>
+        </Tappable>
+        {isStored(download) ? (
+          <RoundButton icon={Trash} label={`Remove ${title}`} onPress={() => setRemoving(true)} />
+        ) : (
+          <RoundButton icon={X} label={`Cancel ${title}`} onPress={cancel.run} />
+        )}
+      </View>
+      {isPending(download) && <DownloadProgress downloads={[download]} />}
+      {failure && (
+        <Notice
+          tone="error"
+          message={retry.failure ?? failure}
+          action={{ label: retry.busy ? 'Retrying…' : 'Retry', onPress: retry.run }}
+        />
+      )}
+      <FieldError message={cancel.failure} />
+      {isRemoving && (
+        <RemoveDownloadSheet title={title} download={download} onClose={() => setRemoving(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: sizes.rowGap },
+  summary: { ...arrange.row, ...arrange.fill, gap: sizes.rowGap },
+  picture: { width: 84, height: 64, borderRadius: radius.sm },
+  locked: { ...text.captionStrong, color: colors.warm },
+});

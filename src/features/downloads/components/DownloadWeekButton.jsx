@@ -1,0 +1,38 @@
+import { isPending, takesRoom } from '@fourte/rules/downloads';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/FieldError';
+import { Notice } from '@/shared/components/Notice';
+import { useDownloadedIds, useDownloads } from '../hooks/useDownloads';
+import { useStartDownloads } from '../hooks/useStartDownloads';
+import { UnderWayCard } from './UnderWayCard';
+
+/** Downloads whichever of a week's classes aren't on the device yet. */
+export function DownloadWeekButton({ classIds }) {
+  const downloads = useDownloads().filter(({ classId }) => classIds.includes(classId));
+  const storedIds = useDownloadedIds();
+  const missingIds = [...new Set(classIds)].filter((classId) => !storedIds.has(classId));
+  const start = useStartDownloads(missingIds);
+
+  if (classIds.length === 0) return null;
+  if (missingIds.length === 0) {
+    return <Notice tone="success" icon={CircleCheck} message="This week is downloaded." />;
+  }
+  return (
+    <>
+      {downloads.some(isPending) ? (
+        <UnderWayCard title="Downloading this week" downloads={downloads.filter(takesRoom)} />
+      ) : (
+        <Button
+          label="Download this week"
+          icon={Download}
+          variant="secondary"
+          busy={start.busy}
+          onPress={start.run}
+        />
+      )}
+      <FieldError message={start.failure ?? downloads.find(({ failure }) => failure)?.failure} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { Chip } from '@/shared/components/Chip';
+import { Columns } from '@/shared/components/Columns';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { Page } from '@/shared/components/Page';
+import { downloadsCopy } from '@/shared/copy/downloads';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { DownloadCard } from '../components/DownloadCard';
+import { RoomCard } from '../components/RoomCard';
+import { useDownloads } from '../hooks/useDownloads';
+import { useEraseDownloads } from '../hooks/useDownloadShelf';
+
+function NoDownloadsCard({ navigation }) {
+  const { entitlement } = useEntitlement();
+  if (entitlement?.active === false) {
+    const seePlans = { label: 'See plans', onPress: () => navigation.navigate('Paywall') };
+    return <EmptyCard icon={Download} {...downloadsCopy.needsPlan} action={seePlans} />;
+  }
+  const browse = {
+    label: 'Browse classes',
+    onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
+  };
+  return <EmptyCard icon={Download} {...downloadsCopy.empty} action={browse} />;
+}
+
+export function DownloadsScreen({ navigation }) {
+  const downloads = useDownloads();
+  const eraseDownloads = useEraseDownloads();
+  const [isClearing, setClearing] = useState(false);
+  const hasAny = downloads.length > 0;
+
+  return (
+    <Page
+      back
+      width="page"
+      eyebrow="On this device"
+      title="Downloads"
+      actions={hasAny && <Chip label="Clear all" onPress={() => setClearing(true)} />}
+    >
+      <OfflineNotice message={downloadsCopy.offline} />
+      {hasAny ? (
+        <Columns
+          first={<RoomCard downloads={downloads} />}
+          second={downloads.map((download) => (
+            <DownloadCard key={download.classId} download={download} />
+          ))}
+        />
+      ) : (
+        <NoDownloadsCard navigation={navigation} />
+      )}
+      {isClearing && (
+        <ConfirmSheet
+          destructive
+          title="Clear all downloads?"
+          message="Your workouts stay saved. You’ll need a connection to play these classes again."
+          confirmLabel="Clear downloads"
+          onConfirm={eraseDownloads}
+          onClose={() => setClearing(false)}
+        />
+      )}
+    </Page>
+  );
+}

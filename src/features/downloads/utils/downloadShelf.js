@@ -1,0 +1,53 @@
+import { admitDownload, isStored } from '@fourte/rules/downloads';
+import { newId } from '@/services/newId';
+import { ReadableError } from '@/services/ReadableError';
+import { downloadsCopy } from '@/shared/copy/downloads';
+import { classPath } from '@/shared/state/useCatalog';
+
+// The list is one device value, so that two tabs can't both take its last place.
+export const LIST_KEY = 'downloads';
+export const PROGRESS_KEY = 'downloadProgress';
+export const lessonKey = (classId) => `downloadedClass:${classId}`;
+
+export const downloadPath = (classId) => `${classPath(classId)}/download`;
+export const picturePathOf = (localPath) => `${localPath}.picture`;
+export const filesOf = ({ localPath }) => [localPath, picturePathOf(localPath)];
+
+/** Adds to her list of downloads and removes from it. `keepDownloading` fetches what is pending there. */
+export function createDownloadShelf({ api, values, folder }) {
+  async function add(classId) {
+    const [lesson, { bytes, licenseExpiresAt }, freeBytes] = await Promise.all([
+      api.get(classPath(classId)),
+      api.get(downloadPath(classId)),
+      folder.freeBytes(),
+    ]);
+    // Each attempt has its own name, so that clearing up after one never touches the next.
+    const localPath = `${newId()}.mp4`;
+    const wanted = { classId, localPath, bytes, licenseExpiresAt, thumbUrl: lesson.thumbUrl };
+    await values.update([LIST_KEY, lessonKey(classId)], (stored, key) => {
+      if (key !== LIST_KEY) return { ...lesson, videoUrl: null };
+      const { downloads, shortage } = admitDownload(stored ?? [], wanted, freeBytes);
+      if (shortage) throw new ReadableError(downloadsCopy.shortage[shortage]);
+      return downloads;
+    });
+  }
+
+  /** Removing a download that is under way cancels it, in whichever tab is fetching it. */
+  async function remove(classIds) {
+    const isChosen = ({ classId }) => classIds.includes(classId);
+    const files = (values.get(LIST_KEY) ?? []).filter(isChosen).filter(isStored).flatMap(filesOf);
+    await values.update([LIST_KEY, ...classIds.map(lessonKey)], (stored, key) =>
+      key === LIST_KEY ? stored?.filter((download) => !isChosen(download)) : undefined,
+    );
+    await Promise.all(files.map(folder.remove));
+  }
+
+  async function removeAll() {
+    const downloads = values.get(LIST_KEY);
+    if (!downloads) return;
+    await remove(downloads.map(({ classId }) => classId));
+    await folder.inTurn(folder.erase);
+  }
+
+  return { add, remove, removeAll };
+}

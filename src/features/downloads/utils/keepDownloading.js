@@ -1,0 +1,88 @@
+import { isPending, isStored } from '@fourte/rules/downloads';
+import { onlineManager } from '@tanstack/react-query';
+import { reportProblem } from '@/services/reportProblem';
+import { downloadsCopy } from '@/shared/copy/downloads';
+import { describeFailure } from '@/shared/copy/failures';
+import { filesOf, LIST_KEY, PROGRESS_KEY } from './downloadShelf';
+import { fetchClassFiles } from './fetchClassFiles';
+
+/**
+ * Fetches her pending downloads, one at a time across all tabs. One that a killed app or a sign-out
+ * cut short is still pending, so it starts again. Returns `stop`.
+ */
+export function keepDownloading({ api, clock, values, folder }) {
+  const listed = () => values.get(LIST_KEY) ?? [];
+  const isListed = (localPath) => listed().some((download) => download.localPath === localPath);
+  const nextInLine = () => onlineManager.isOnline() && listed().find(isPending);
+  let underWay;
+  let isBusy = false;
+  let stopped = false;
+
+  const amend = ({ localPath }, news) =>
+    values.update([LIST_KEY], (downloads) =>
+      downloads.map((other) => (other.localPath === localPath ? { ...other, ...news } : other)),
+    );
+
+  /** Makes the folder and the list agree. */
+  async function sweep() {
+    const names = await folder.list();
+    const stored = listed().filter(isStored);
+    const needed = stored.flatMap(filesOf);
+    await Promise.all(names.filter((name) => !needed.includes(name)).map(folder.remove));
+    for (const lost of stored.filter(({ localPath }) => !names.includes(localPath))) {
+      await amend(lost, { state: 'failed', failure: downloadsCopy.lost });
+    }
+  }
+
+  async function attempt(download) {
+    const { localPath } = download;
+    underWay = { localPath, controller: new AbortController() };
+    const { signal } = underWay.controller;
+    const onPercent = (percent) =>
+      values.update([PROGRESS_KEY], () => ({ localPath, percent })).catch(reportProblem);
+    try {
+      await fetchClassFiles({ api, folder }, download, { signal, onPercent });
+      await amend(download, { state: 'stored', downloadedAt: new Date(clock.now()).toISOString() });
+    } catch (error) {
+      if (signal.aborted) return;
+      reportProblem(error);
+      await amend(download, { state: 'failed', failure: describeFailure(error) });
+    } finally {
+      underWay = undefined;
+    }
+  }
+
+  async function takeTurn() {
+    if (stopped) return;
+    // Another tab's news can arrive after its turn has ended. Rewriting the list reads it afresh.
+    await values.update([LIST_KEY], (downloads) => downloads);
+    await sweep().catch(reportProblem);
+    while (!stopped && nextInLine()) await attempt(nextInLine());
+  }
+
+  async function askForTurn() {
+    isBusy = true;
+    try {
+      do await folder.inTurn(takeTurn);
+      while (!stopped && nextInLine());
+    } catch (error) {
+      // Signing out closes her store under whatever is being written.
+      if (!stopped) reportProblem(error);
+    }
+    isBusy = false;
+  }
+
+  function followChanges() {
+    if (underWay && !isListed(underWay.localPath)) underWay.controller.abort();
+    if (!isBusy && nextInLine()) askForTurn();
+  }
+
+  const subscriptions = [values.subscribe(followChanges), onlineManager.subscribe(followChanges)];
+  if (values.get(LIST_KEY)) askForTurn();
+
+  return () => {
+    stopped = true;
+    underWay?.controller.abort();
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}

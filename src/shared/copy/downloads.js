@@ -1,0 +1,29 @@
+import { DAY_MS } from '@fourte/rules/days';
+import { MAX_DOWNLOAD_BYTES, MAX_DOWNLOADS } from '@fourte/rules/downloads';
+import { LICENSE_MS } from '@fourte/rules/entitlement';
+import { formatBytes } from '../utils/formatBytes';
+import { failures } from './failures';
+
+export const downloadsCopy = {
+  empty: {
+    title: 'No downloads yet',
+    message: 'Tap Download on any class, and it will play wherever you are, with no connection.',
+  },
+  needsPlan: {
+    title: 'Train anywhere',
+    message: `With a plan, you can keep up to ${MAX_DOWNLOADS} classes on this device and play them with no connection.`,
+  },
+  offline: 'Offline. Workouts you log now will sync when you’re back.',
+  needsConnection: 'You’re offline. Connect to download.',
+  interrupted: 'The download stopped. Check your connection and try again.',
+  lost: 'This class is no longer on this device.',
+  shortage: {
+    tooMany: `You can keep ${MAX_DOWNLOADS} classes on this device. Remove one to make room.`,
+    tooLarge: `Downloads can take up to ${formatBytes(MAX_DOWNLOAD_BYTES)}. Remove a class to make room.`,
+    deviceFull: failures.deviceFull,
+  },
+  locked: {
+    lapsed: 'Your plan has ended. Your downloads are still here, and unlock when you renew.',
+    expired: `It’s been ${LICENSE_MS / DAY_MS} days since you were online. Connect once to unlock your downloads.`,
+  },
+};

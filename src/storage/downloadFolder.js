@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+let lastTurn = Promise.resolve();
+
+function deleteIfThere(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/**
+ * A folder of downloaded files, known by name only, because iOS moves an app's documents at each update.
+ * The browser's twin has the same interface:
+ * - `save(name, url, {signal, onProgress})` resolves to the file's size. A failure can leave part of it.
+ * - `open(name)` resolves to `{uri, release()}`.
+ * - `list()`, `remove(name)`, `erase()` and `freeBytes()`.
+ * - `inTurn(work)` runs work that must not overlap.
+ */
+export function downloadFolder(folderName) {
+  const folder = new Directory(Paths.document, folderName);
+
+  return {
+    async save(name, url, { signal, onProgress }) {
+      folder.create({ idempotent: true });
+      // A task, unlike File.downloadFileAsync, goes on while an iPhone is locked.
+      const task = File.createDownloadTask(url, new File(folder, name), {
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      });
+      const file = await new Promise((resolve, reject) => {
+        // On Android, a task that is cancelled between two reads never settles.
+        signal.addEventListener('abort', () => reject(new Error('The download was cancelled.')));
+        task.downloadAsync().then(resolve, reject);
+      });
+      return file.size;
+    },
+
+    open: async (name) => ({ uri: new File(folder, name).uri, release() {} }),
+    list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
+    remove: async (name) => deleteIfThere(new File(folder, name)),
+    erase: async () => deleteIfThere(folder),
+    // iOS gives null when it can't tell.
+    freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+
+    inTurn(work) {
+      lastTurn = lastTurn.then(work, work);
+      return lastTurn;
+    },
+  };
+}
