@@ -4,7 +4,11 @@ export const UNIT_SYSTEMS = { metric: 'kg and cm', imperial: 'lb and in' };
 
 // Values are stored unrounded in kg and cm, and rounded only to be shown.
 function defineUnit(symbol, storedPerUnit) {
-  const show = (stored) => roundTo(stored / storedPerUnit, 2);
+  // What she typed in this unit comes back as typed. A converted value needs only one decimal.
+  function show(stored) {
+    const exact = roundTo(stored / storedPerUnit, 8);
+    return exact === roundTo(exact, 2) ? exact : roundTo(exact, 1);
+  }
   return {
     symbol,
     show,

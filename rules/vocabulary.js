@@ -62,3 +62,6 @@ export const METHOD_WORKOUTS = [
 export function describeEquipment(equipment) {
   return equipment.map((item) => EQUIPMENT[item]).join(' + ') || EQUIPMENT_CHOICES.none;
 }
+
+export const describeLevel = ({ level, allLevels }) =>
+  allLevels || !level ? 'All levels' : LEVELS[level];

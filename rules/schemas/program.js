@@ -7,7 +7,8 @@ const programDaySchema = v.strictObject({
   dayIndex: wholeBetween(1, 366),
   restDay: flag(false),
   title: optional(title),
-  classIds: optional(listUpTo(5, slug), []),
+  // Three of the longest classes still fit in a week of under three hours.
+  classIds: optional(listUpTo(3, slug), []),
   // The same workout for each kind of equipment, in place of `classIds`. Any one completes the day.
   versions: optional(v.strictObject({ none: slug, bands: slug, dumbbells: slug })),
 });

@@ -11,7 +11,8 @@ const ROUTES = { Tabs: { component: MainTabs, tabs: TAB_ROUTES }, ...MEMBER_ROUT
 const PAYWALL_OVER_TODAY = { routes: [{ name: 'Tabs' }, { name: 'Paywall' }] };
 
 export function MemberNavigation() {
-  const isOnboarded = useProfile().profile.goal !== null;
+  const { goal, level, daysPerWeek } = useProfile().profile;
+  const isOnboarded = Boolean(goal && level && daysPerWeek);
   const { entitled } = useEntitlement();
   const [wasOnboarded] = useState(isOnboarded);
   const BackgroundWork = useSecondLoad().data?.BackgroundWork;

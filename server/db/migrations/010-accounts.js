@@ -7,6 +7,7 @@ export const sql = `
     avatar text,
     goal text,
     level text,
+    level_reviewed_at timestamptz,
     equipment text[] NOT NULL DEFAULT '{}',
     dumbbells_kg double precision[] NOT NULL DEFAULT '{}',
     days_per_week integer CHECK (days_per_week BETWEEN 2 AND 5),

@@ -16,6 +16,7 @@ export const sql = `
     description text NOT NULL,
     category text NOT NULL,
     level text NOT NULL,
+    all_levels boolean NOT NULL DEFAULT false,
     duration_min integer NOT NULL CHECK (duration_min BETWEEN 5 AND 45),
     body_parts text[] NOT NULL,
     equipment text[] NOT NULL,

@@ -12,6 +12,7 @@ export function define(sequelize) {
     avatar: TEXT,
     goal: TEXT,
     level: TEXT,
+    levelReviewedAt: DATE,
     equipment: TEXT_LIST,
     dumbbellsKg: ARRAY(DOUBLE),
     daysPerWeek: INTEGER,

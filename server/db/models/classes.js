@@ -20,6 +20,7 @@ export function define(sequelize) {
     description: TEXT,
     category: TEXT,
     level: TEXT,
+    allLevels: BOOLEAN,
     durationMin: INTEGER,
     bodyParts: TEXT_LIST,
     equipment: TEXT_LIST,

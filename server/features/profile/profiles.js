@@ -1,3 +1,4 @@
+import { USUAL_WEEKDAYS } from '@fourte/rules/schedule';
 import { signedOut } from '../../services/refusal.js';
 
 /** Her own profile, private answers included. */
@@ -12,6 +13,13 @@ export async function readProfile({ db, mediaLinks }, memberId) {
 }
 
 export async function changeProfile(context, memberId, answers) {
-  await context.db.Member.update(answers, { where: { id: memberId } });
+  const before = await readProfile(context, memberId);
+  const changes = { ...answers };
+  // Choosing a level again, even the same one, answers any offer to change it.
+  if (answers.level && before.level) changes.levelReviewedAt = new Date(context.now());
+  if (answers.daysPerWeek && answers.daysPerWeek !== before.weekdays.length) {
+    changes.weekdays ??= USUAL_WEEKDAYS[answers.daysPerWeek];
+  }
+  await context.db.Member.update(changes, { where: { id: memberId } });
   return readProfile(context, memberId);
 }

@@ -1,0 +1,117 @@
+import { clamp } from './numbers.js';
+
+const EASY_RPE = 7;
+const REPS_STEP = 2;
+const MAX_EXTRA_REPS = 4;
+
+// Less than any two dumbbells differ by, and more than a change of units shifts one.
+const SAME_KG = 0.06;
+
+// The nudge keeps an exact half, such as 5.25, from falling just short in binary.
+const toHalfKg = (kg) => Math.round(kg * 2 + 1e-9) / 2;
+
+/** Each exercise's `{kg, reps, targetReps, rpe, day}` entries, one a log, from logs that are oldest first. */
+export function historiesByExercise(logs) {
+  const histories = new Map();
+  for (const { loads, rpe, day } of logs) {
+    for (const [exercise, load] of new Map(loads.map((each) => [each.exercise, each]))) {
+      if (!histories.has(exercise)) histories.set(exercise, []);
+      histories.get(exercise).push({ ...load, rpe, day });
+    }
+  }
+  return histories;
+}
+
+function verdictOn(history) {
+  const { rpe, reps, targetReps } = history.at(-1);
+  if (rpe === 10 && history.at(-2)?.rpe === 10) return 'tooHard';
+  if (reps < targetReps) return 'unfinished';
+  return rpe <= EASY_RPE ? 'easy' : 'hard';
+}
+
+const extraRepsOf = ({ reps, targetReps }, usualTarget) => reps - (targetReps ?? usualTarget);
+
+const repsAfterEasy = (last, targetReps) =>
+  targetReps + Math.min(extraRepsOf(last, targetReps) + REPS_STEP, MAX_EXTRA_REPS);
+
+/**
+ * The next load for one exercise, from its entries, oldest first; null with none.
+ *
+ * @param [nextTargetReps] - The target in the class ahead, where it isn't the same as last time.
+ */
+export function suggestLoad(history, nextTargetReps) {
+  const last = history.at(-1);
+  if (!last) return null;
+  const verdict = verdictOn(history);
+  const stay = (reason) => ({ kg: last.kg, reason });
+
+  if (verdict === 'unfinished') {
+    return stay(
+      `You did ${last.reps} of ${last.targetReps} reps, so stay here until you have them all.`,
+    );
+  }
+  if (verdict === 'hard') return stay('Last time was hard work, so stay here.');
+  if (verdict === 'tooHard') {
+    const kg = toHalfKg(last.kg * 0.9);
+    const because = 'The last two took all you had, so';
+    return kg < last.kg
+      ? { kg, reason: `${because} go 10% lighter.` }
+      : stay(`${because} ease off a little.`);
+  }
+
+  const kg = toHalfKg(last.kg * 1.05);
+  if (kg > last.kg) return { kg, reason: 'You did every rep with some to spare, so go up 5%.' };
+  const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
+  return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
+    ? stay(`Even ${last.reps} reps felt easy, so you’re ready for more.`)
+    : stay(`Last time felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
+}
+
+/**
+ * The `{kg, reps}` that she can really lift next, since nobody owns a 10.5 kg dumbbell.
+ *
+ * @param ownedKg - Her dumbbells, lightest first. None for a band or bodyweight move.
+ */
+export function practicalLoad(history, targetReps, ownedKg) {
+  const last = history.at(-1);
+  if (!last) return { kg: ownedKg[0] ?? 0, reps: targetReps };
+  const suggestedKg = suggestLoad(history).kg;
+  // Without a list of her weights, the suggestion itself is the best guess.
+  const weights = ownedKg.length > 0 ? ownedKg : [suggestedKg];
+  const heaviestUpTo = (kg) => weights.filter((weight) => weight <= kg + SAME_KG).at(-1);
+  const currentKg = heaviestUpTo(last.kg) ?? (last.kg && weights[0]);
+  const extraReps = extraRepsOf(last, targetReps);
+  const verdict = verdictOn(history);
+
+  if (verdict === 'tooHard') {
+    const lighter = weights.filter((weight) => weight < last.kg - SAME_KG);
+    if (lighter.length === 0) {
+      return { kg: currentKg, reps: Math.max(1, Math.min(last.reps, targetReps) - REPS_STEP) };
+    }
+    return {
+      kg: Math.min(lighter.at(-1), heaviestUpTo(suggestedKg) ?? lighter[0]),
+      reps: targetReps,
+    };
+  }
+  if (verdict !== 'easy') {
+    return { kg: currentKg, reps: targetReps + clamp(extraReps, 0, MAX_EXTRA_REPS) };
+  }
+
+  const heavier = weights.find((weight) => weight > last.kg + SAME_KG);
+  if (heavier <= suggestedKg + SAME_KG) return { kg: heaviestUpTo(suggestedKg), reps: targetReps };
+  if (heavier && extraReps >= MAX_EXTRA_REPS) return { kg: heavier, reps: targetReps };
+  return { kg: currentKg, reps: repsAfterEasy(last, targetReps) };
+}
+
+export const usesDumbbells = (move) => move.equipment.includes('dumbbells');
+
+/** All that she is told about one move's load: the `last` entry, the `suggestion` and the `practical` load. */
+export function planLoad({ move, targetReps }, histories, profile) {
+  const history = histories.get(move.id) ?? [];
+  const ownedKg = usesDumbbells(move) && usesDumbbells(profile) ? profile.dumbbellsKg : [];
+  return {
+    last: history.at(-1),
+    suggestion: suggestLoad(history, targetReps),
+    practical: practicalLoad(history, targetReps, ownedKg),
+  };
+}
