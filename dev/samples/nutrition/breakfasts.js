@@ -1,0 +1,117 @@
+import { toRecipe } from './toRecipe.js';
+
+export const BREAKFASTS = [
+  {
+    title: 'Berry Overnight Oats',
+    description: 'Five minutes tonight, and breakfast is waiting.',
+    premium: false,
+    kcal: 430,
+    protein: 26,
+    minutes: 5,
+    servings: 1,
+    tags: ['breakfast', 'vegetarian', 'make ahead'],
+    goals: ['tone', 'strength'],
+    ingredients: '50 g rolled oats, 150 g Greek yogurt, 100 ml milk, 80 g berries, 1 tsp honey',
+    steps: [
+      'Stir the oats, yogurt, milk and honey together in a jar.',
+      'Cover and chill overnight, then top with the berries.',
+    ],
+  },
+  {
+    title: 'Spinach and Feta Scramble',
+    description: 'Soft eggs, salty feta and toast.',
+    kcal: 440,
+    protein: 29,
+    minutes: 10,
+    servings: 1,
+    tags: ['breakfast', 'vegetarian', 'quick'],
+    goals: ['lose_fat', 'tone'],
+    ingredients: '3 eggs, 50 g spinach, 30 g feta, 1 whole-grain bread slices, 0.5 tbsp olive oil',
+    steps: [
+      'Wilt the spinach in the oil over medium heat.',
+      'Beat the eggs, pour them in and stir gently until just set.',
+      'Crumble in the feta and serve on the toasted bread.',
+    ],
+  },
+  {
+    title: 'Banana Oat Pancakes',
+    description: 'Blender pancakes for a slow morning.',
+    kcal: 540,
+    protein: 31,
+    minutes: 15,
+    servings: 1,
+    tags: ['breakfast', 'vegetarian', 'high protein'],
+    goals: ['strength'],
+    ingredients:
+      '1 bananas, 2 eggs, 45 g rolled oats, 100 g cottage cheese, 0.5 tsp baking powder, 1 tsp butter',
+    steps: [
+      'Blend everything but the butter until smooth.',
+      'Melt the butter in a skillet over medium heat.',
+      'Cook small pancakes for about 2 minutes a side.',
+    ],
+  },
+  {
+    title: 'Peanut Butter Smoothie',
+    description: 'Breakfast that you can drink after an early class.',
+    kcal: 440,
+    protein: 28,
+    minutes: 5,
+    servings: 1,
+    tags: ['breakfast', 'vegetarian', 'quick'],
+    goals: ['strength'],
+    ingredients:
+      '1 bananas, 250 ml milk, 150 g Greek yogurt, 1 tbsp peanut butter, 0.25 tsp cinnamon',
+    steps: [
+      'Put everything in a blender with a few ice cubes.',
+      'Blend until smooth, adding water if it’s too thick.',
+    ],
+  },
+  {
+    title: 'Jalapeño Egg Muffins',
+    description: 'Bake once and have three mornings covered.',
+    kcal: 310,
+    protein: 24,
+    minutes: 30,
+    servings: 3,
+    tags: ['breakfast', 'vegetarian', 'make ahead'],
+    goals: ['lose_fat'],
+    ingredients:
+      '8 eggs, 1 bell peppers, 1 jalapeños, 60 g spinach, 70 g cheddar, 0.5 tbsp olive oil',
+    steps: [
+      'Heat the oven to 350°F (180°C) and oil nine muffin cups.',
+      'Chop the vegetables finely, grate the cheese and share them among the cups.',
+      'Beat the eggs with a pinch of salt, pour them over and bake for 20 minutes, until set.',
+    ],
+  },
+  {
+    title: 'Apple Pie Yogurt Bowl',
+    description: 'Warm cinnamon apple over cold, thick yogurt.',
+    kcal: 360,
+    protein: 23,
+    minutes: 5,
+    servings: 1,
+    tags: ['breakfast', 'vegetarian', 'quick'],
+    goals: ['lose_fat', 'tone'],
+    ingredients: '200 g Greek yogurt, 1 apples, 15 g walnuts, 1 tsp honey, 0.5 tsp cinnamon',
+    steps: [
+      'Dice the apple, toss it with the cinnamon and microwave for 90 seconds.',
+      'Spoon it over the yogurt and finish with the walnuts and honey.',
+    ],
+  },
+  {
+    title: 'Smoked Salmon Toast',
+    description: 'A café breakfast with no cooking.',
+    kcal: 360,
+    protein: 30,
+    minutes: 5,
+    servings: 1,
+    tags: ['breakfast', 'high protein', 'quick'],
+    goals: ['lose_fat', 'tone'],
+    ingredients:
+      '2 whole-grain bread slices, 75 g smoked salmon, 80 g cottage cheese, 0.25 cucumbers, 0.25 lemons',
+    steps: [
+      'Toast the bread and spread it with the cottage cheese.',
+      'Add sliced cucumber and the salmon, then squeeze the lemon over.',
+    ],
+  },
+].map(toRecipe);

@@ -1,0 +1,175 @@
+import { toRecipe } from './toRecipe.js';
+
+export const DINNERS = [
+  {
+    title: 'Sheet-Pan Lemon Chicken',
+    description: 'Everything roasts together while you stretch.',
+    premium: false,
+    kcal: 520,
+    protein: 42,
+    minutes: 40,
+    servings: 2,
+    tags: ['dinner', 'high protein'],
+    goals: ['lose_fat', 'tone', 'strength'],
+    ingredients:
+      '320 g chicken breast, 400 g potatoes, 250 g broccoli, 1.5 tbsp olive oil, 1 lemons, 1 tsp paprika',
+    steps: [
+      'Heat the oven to 425°F (220°C). Cube the potatoes, toss with half the oil and roast for 10 minutes.',
+      'Add the chicken and broccoli, rubbed with the remaining oil, the paprika and salt.',
+      'Roast for about 22 minutes, until the chicken reaches 165°F (74°C). Squeeze the lemon over.',
+    ],
+  },
+  {
+    title: 'Honey Soy Salmon',
+    description: 'A sticky glaze, fluffy rice and greens.',
+    kcal: 590,
+    protein: 38,
+    minutes: 25,
+    servings: 2,
+    tags: ['dinner', 'high protein'],
+    goals: ['tone', 'strength'],
+    ingredients:
+      '280 g salmon fillets, 120 g rice, 250 g green beans, 2 tbsp soy sauce, 3 tsp honey, 1 garlic cloves',
+    steps: [
+      'Heat the oven to 400°F (200°C) and start the rice.',
+      'Mix the soy sauce, honey and grated garlic, and spoon it over the salmon in a lined dish.',
+      'Bake for 12 to 15 minutes, until it flakes. Meanwhile, steam the beans.',
+    ],
+  },
+  {
+    title: 'Weeknight Turkey Chili',
+    description: 'Even better the next day.',
+    kcal: 440,
+    protein: 37,
+    minutes: 35,
+    servings: 4,
+    tags: ['dinner', 'high protein', 'make ahead'],
+    goals: ['lose_fat', 'strength'],
+    ingredients:
+      '500 g lean ground turkey, 500 g canned black beans, 800 g canned tomatoes, 1 onions, 1 bell peppers, 1 tbsp olive oil, 3 tsp chili powder',
+    steps: [
+      'Chop the onion and pepper and soften them in the oil.',
+      'Add the turkey and chili powder and cook until no pink is left.',
+      'Add the tomatoes and rinsed beans, simmer for 20 minutes and season.',
+    ],
+  },
+  {
+    title: 'Beef and Broccoli Stir-Fry',
+    description: 'Faster than takeout.',
+    kcal: 570,
+    protein: 42,
+    minutes: 20,
+    servings: 2,
+    tags: ['dinner', 'high protein'],
+    goals: ['strength'],
+    ingredients:
+      '300 g sirloin steak, 300 g broccoli, 120 g rice, 3 tbsp soy sauce, 1 tbsp sesame oil, 2 garlic cloves, 2 tsp cornstarch',
+    steps: [
+      'Start the rice. Stir the cornstarch into the soy sauce with half a cup of water.',
+      'Slice the steak thinly, sear it in the oil for 3 minutes and set it aside.',
+      'Stir-fry the broccoli and chopped garlic for 4 minutes. Add the beef and sauce and bubble until glossy.',
+    ],
+  },
+  {
+    title: 'Garlic Shrimp Pasta',
+    description: 'Ready in the time that the pasta takes.',
+    kcal: 520,
+    protein: 40,
+    minutes: 20,
+    servings: 2,
+    tags: ['dinner', 'high protein'],
+    goals: ['tone', 'strength'],
+    ingredients:
+      '150 g spaghetti, 280 g peeled shrimp, 200 g cherry tomatoes, 80 g spinach, 3 garlic cloves, 1.5 tbsp olive oil',
+    steps: [
+      'Boil the spaghetti and save a cup of its water.',
+      'Cook the sliced garlic, tomatoes and shrimp in the oil until the shrimp are pink and opaque.',
+      'Toss with the pasta, the spinach and a splash of the water.',
+    ],
+  },
+  {
+    title: 'Crispy Tofu Rice Bowl',
+    description: 'Golden tofu with a peanut and lime sauce.',
+    kcal: 630,
+    protein: 33,
+    minutes: 25,
+    servings: 2,
+    tags: ['dinner', 'vegan', 'vegetarian', 'high protein'],
+    goals: ['strength'],
+    ingredients:
+      '350 g firm tofu, 100 g rice, 200 g broccoli, 2 tbsp peanut butter, 2 tbsp soy sauce, 1 limes, 3 tsp cornstarch, 1 tbsp sesame oil',
+    steps: [
+      'Start the rice. Pat the tofu dry, cube it and toss it in the cornstarch.',
+      'Fry it in the oil for 10 minutes, turning, while you steam the broccoli.',
+      'Whisk the peanut butter, soy sauce and lime juice with a little hot water, and pour it over.',
+    ],
+  },
+  {
+    title: 'Cod Tacos with Lime Slaw',
+    description: 'Light, fresh and a little smoky.',
+    kcal: 410,
+    protein: 37,
+    minutes: 20,
+    servings: 2,
+    tags: ['dinner', 'high protein'],
+    goals: ['lose_fat', 'tone'],
+    ingredients:
+      '320 g cod fillets, 6 corn tortillas, 200 g shredded cabbage, 80 g Greek yogurt, 1 limes, 2 tsp paprika, 1 tbsp olive oil',
+    steps: [
+      'Toss the cabbage with the yogurt, lime juice and salt.',
+      'Rub the cod with the paprika and fry it in the oil for about 4 minutes a side, until it flakes.',
+      'Warm the tortillas and fill them with fish and slaw.',
+    ],
+  },
+  {
+    title: 'Chickpea Spinach Curry',
+    description: 'Creamy, mild and mostly from cans.',
+    kcal: 530,
+    protein: 19,
+    minutes: 30,
+    servings: 4,
+    tags: ['dinner', 'vegan', 'vegetarian', 'make ahead'],
+    goals: ['tone'],
+    ingredients:
+      '650 g canned chickpeas, 400 ml light coconut milk, 400 g canned tomatoes, 200 g spinach, 1 onions, 180 g rice, 2 tbsp curry powder, 1 tbsp olive oil',
+    steps: [
+      'Start the rice. Soften the chopped onion in the oil, then stir in the curry powder.',
+      'Add the rinsed chickpeas, tomatoes and coconut milk and simmer for 15 minutes.',
+      'Stir in the spinach until it wilts, and season.',
+    ],
+  },
+  {
+    title: 'Chicken Fajita Skillet',
+    description: 'Sizzling peppers and one pan to wash.',
+    kcal: 480,
+    protein: 45,
+    minutes: 20,
+    servings: 2,
+    tags: ['dinner', 'high protein'],
+    goals: ['lose_fat', 'tone'],
+    ingredients:
+      '320 g chicken breast, 2 bell peppers, 1 onions, 4 corn tortillas, 80 g Greek yogurt, 80 g salsa, 2 tsp chili powder, 1 tbsp olive oil',
+    steps: [
+      'Slice the chicken, peppers and onion and toss with the chili powder and salt.',
+      'Cook in the oil over high heat for about 10 minutes, until the chicken is cooked through.',
+      'Serve in warm tortillas with the yogurt and salsa.',
+    ],
+  },
+  {
+    title: 'White Bean Shakshuka',
+    description: 'Eggs for dinner, poached in spiced tomato.',
+    kcal: 490,
+    protein: 29,
+    minutes: 25,
+    servings: 2,
+    tags: ['dinner', 'vegetarian'],
+    goals: ['lose_fat'],
+    ingredients:
+      '4 eggs, 400 g canned tomatoes, 250 g canned white beans, 1 bell peppers, 1 onions, 40 g feta, 2 tsp paprika, 1 tbsp olive oil',
+    steps: [
+      'Soften the chopped onion and pepper in the oil with the paprika.',
+      'Add the tomatoes and rinsed beans and simmer for 8 minutes.',
+      'Crack in the eggs, cover and cook until set, about 7 minutes. Top with the feta.',
+    ],
+  },
+].map(toRecipe);
