@@ -1,1 +1,1 @@
-export {};
+export { MonitorsScreen } from './MonitorsScreen';

@@ -1,0 +1,54 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useController } from 'react-hook-form';
+import { Text } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { DayField } from '@/shared/components/DayField';
+import { FieldError } from '@/shared/components/FieldError';
+import { FormField } from '@/shared/components/FormField';
+import { Notice } from '@/shared/components/Notice';
+import { PermissionHint } from '@/shared/components/PermissionHint';
+import { Sheet } from '@/shared/components/Sheet';
+import { calendarCopy } from '@/shared/copy/calendar';
+import { useToday } from '@/shared/hooks/useToday';
+import { text } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { useClassPlan } from '../hooks/useClassPlan';
+
+function PlanFields({ control }) {
+  const { field: day } = useController({ control, name: 'day' });
+  return (
+    <>
+      <DayField label="Day" earliest={useToday()} value={day.value} onChange={day.onChange} />
+      <FormField
+        control={control}
+        name="time"
+        label="Time"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+    </>
+  );
+}
+
+export function PlanClassSheet({ lesson, onClose }) {
+  const { form, outcome } = useClassPlan(lesson, onClose);
+  const added = calendarCopy.added[outcome];
+  const footer = added ? (
+    <Button label="Done" onPress={onClose} />
+  ) : (
+    <Button label="Add" busy={form.busy} onPress={form.submit} />
+  );
+  return (
+    <Sheet title="When will you train?" footer={footer} onClose={onClose}>
+      <Text style={text.secondary}>{dotted(lesson.title, `${lesson.durationMin} min`)}</Text>
+      {added ? (
+        <Notice tone="success" icon={CalendarCheck} message={added} />
+      ) : (
+        <PlanFields control={form.control} />
+      )}
+      {outcome === 'denied' && <PermissionHint message={calendarCopy.denied} />}
+      <FieldError message={form.failure} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { useEventListener } from 'expo';
+import { VideoAirPlayButton } from 'expo-video';
+import { Platform, StyleSheet, View } from 'react-native';
+import { CastState, CastButton as SystemCastButton, useCastState } from 'react-native-google-cast';
+import { arrange, colors, highlight, sizes, surfaces } from '@/shared/theme';
+import { useChromecast } from '../hooks/useChromecast';
+import { CastFailedSheet } from './CastFailedSheet';
+
+function AirPlayButton({ player }) {
+  // A locked phone pauses the class, unless it is on the TV.
+  useEventListener(player, 'isExternalPlaybackActiveChange', ({ isExternalPlaybackActive }) => {
+    player.staysActiveInBackground = isExternalPlaybackActive;
+  });
+  return (
+    <View style={styles.circle}>
+      <VideoAirPlayButton
+        accessibilityLabel="AirPlay"
+        tint={colors.text}
+        activeTint={colors.accent}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+function ChromecastButton({ isCasting }) {
+  const castState = useCastState();
+  // An iPhone starts looking for TVs only after the first tap, which is when it asks her permission.
+  const mayFindTv =
+    Platform.OS === 'ios' || (castState && castState !== CastState.NO_DEVICES_AVAILABLE);
+  if (!mayFindTv) return null;
+  return (
+    <View style={[styles.circle, isCasting && highlight(colors.accent)]}>
+      <SystemCastButton
+        accessibilityLabel="Cast to a TV"
+        tintColor={isCasting ? colors.accent : colors.text}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+/**
+ * AirPlay and Chromecast, each only where it can work. Casting ends when this unmounts.
+ *
+ * @param props.player - The expo-video player.
+ * @param props.videoHost - A ref to the view around the video, which the browser's twin needs.
+ * @param {{url: ?string, title: string, thumbUrl: ?string, isLive: boolean}} props.media - What a TV can fetch.
+ * @param props.onRemoteChange - Gets `{deviceName, play, pause, seekTo, setMuted, watch}` while a
+ *   Chromecast plays in place of `player`, and null afterward.
+ */
+export function CastButton({ player, media, onRemoteChange }) {
+  const tv = useChromecast({ player, media, onRemoteChange });
+  return (
+    <View style={arrange.row}>
+      {Platform.OS === 'ios' && <AirPlayButton player={player} />}
+      {Boolean(media.url) && <ChromecastButton isCasting={tv.isCasting} />}
+      {tv.hasFailed && <CastFailedSheet onClose={tv.dismissFailure} />}
+    </View>
+  );
+}
+
+const target = { width: sizes.target, height: sizes.target };
+
+const styles = StyleSheet.create({
+  circle: { ...surfaces.pill, ...arrange.center, ...target },
+  control: target,
+});

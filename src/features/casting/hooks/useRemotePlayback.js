@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { chooseTv, watchRemotePlayback } from '@/services/remotePlayback';
+import { reportProblem } from '@/services/reportProblem';
+
+/** The browser's own casting of the video in `videoHost`. The element goes on steering the TV. */
+export function useRemotePlayback({ videoHost, media }) {
+  const [state, setState] = useState({ isAvailable: false, isCasting: false });
+  const [hasFailed, setFailed] = useState(false);
+
+  useEffect(() => {
+    const video = videoHost.current?.querySelector('video');
+    if (!video?.remote || !media.url) return undefined;
+    return watchRemotePlayback(video, (change) => setState((now) => ({ ...now, ...change })));
+  }, [videoHost, media.url]);
+
+  function choose() {
+    chooseTv(videoHost.current.querySelector('video')).catch((error) => {
+      reportProblem(error);
+      setFailed(true);
+    });
+  }
+
+  return {
+    canCast: Boolean(media.url) && (state.isAvailable || state.isCasting),
+    isCasting: state.isCasting,
+    choose,
+    hasFailed,
+    dismissFailure: () => setFailed(false),
+  };
+}

@@ -1,0 +1,1 @@
+export { CastButton } from './components/CastButton';

@@ -1,0 +1,38 @@
+import { birthYearFormSchema } from '@fourte/rules/schemas/device';
+import { Text } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/FieldError';
+import { FormField } from '@/shared/components/FormField';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useToday } from '@/shared/hooks/useToday';
+import { useProfile } from '@/shared/state/useProfile';
+import { text } from '@/shared/theme';
+
+export function BirthYearForm({ submitLabel, onSaved }) {
+  const { profile, changeProfile } = useProfile();
+  const form = useSchemaForm({
+    schema: birthYearFormSchema(useToday()),
+    defaultValues: { birthYear: String(profile.birthYear ?? '') },
+    async onSubmit(answer) {
+      await changeProfile(answer);
+      onSaved();
+    },
+  });
+  return (
+    <>
+      <Text style={text.secondary}>
+        Your age sets your heart rate zones and effort points. Other members never see it.
+      </Text>
+      <FormField
+        control={form.control}
+        name="birthYear"
+        label="Birth year"
+        inputMode="numeric"
+        autoComplete="birthdate-year"
+        onSubmitEditing={form.submit}
+      />
+      <FieldError message={form.failure} />
+      <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}

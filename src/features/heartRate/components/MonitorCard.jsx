@@ -1,0 +1,63 @@
+import { localDay } from '@fourte/rules/days';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { Disc } from '@/shared/components/Disc';
+import { Notice } from '@/shared/components/Notice';
+import { monitorKinds } from '@/shared/copy/heartRate';
+import { arrange, colors, spacing, text } from '@/shared/theme';
+import { formatDay } from '@/shared/utils/format';
+import { useMonitors } from '../hooks/useMonitors';
+import { LinkMonitorSheet } from './LinkMonitorSheet';
+
+const ICONS = { ble_hr: Bluetooth, myzone: HeartPulse };
+
+function statusOf({ kind, record, id }) {
+  if (!record) return monitorKinds[kind].detail;
+  return id ? `Linked ${formatDay(localDay(record.linkedAt), 'year')}` : 'Linked on another device';
+}
+
+export function MonitorCard({ monitor }) {
+  const { kind, source, record, id } = monitor;
+  const { title, unavailable } = monitorKinds[kind];
+  const { unlink } = useMonitors();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Disc icon={ICONS[kind]} color={id && colors.success} />
+        <View style={arrange.fill}>
+          <Text style={text.subheading}>{record?.name || title}</Text>
+          <Text style={text.secondary}>{statusOf(monitor)}</Text>
+        </View>
+      </View>
+      {!source && <Notice message={unavailable} />}
+      {source && !id && (
+        <Button label={`Link ${title}`} variant="secondary" onPress={() => setSheet('link')} />
+      )}
+      {record && (
+        <Button label={`Unlink ${title}`} variant="danger" onPress={() => setSheet('unlink')} />
+      )}
+      {sheet === 'link' && <LinkMonitorSheet monitor={monitor} onClose={close} />}
+      {sheet === 'unlink' && (
+        <ConfirmSheet
+          destructive
+          title={`Unlink your ${title}?`}
+          message="Classes will stop showing its heart rate. Your past workouts keep theirs."
+          confirmLabel="Unlink"
+          onConfirm={() => unlink(monitor)}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { ...arrange.row, gap: spacing.md },
+});

@@ -1,0 +1,83 @@
+import { countOf } from '@fourte/rules/text';
+import { useIsFocused } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Section } from '@/shared/components/Section';
+import { Sheet } from '@/shared/components/Sheet';
+import { heartRateCopy } from '@/shared/copy/heartRate';
+import { arrange, text } from '@/shared/theme';
+import { useZones } from '../hooks/useZones';
+import { BirthYearForm } from './BirthYearForm';
+import { HeartRateTile } from './HeartRateTile';
+
+function ZoneRow({ zone }) {
+  return (
+    <View style={arrange.spread}>
+      <View style={arrange.shrink}>
+        <Text style={[text.subheading, { color: zone.color }]}>{zone.name}</Text>
+        <Text style={text.caption}>{countOf(zone.points, 'effort point')} a minute</Text>
+      </View>
+      <Text style={text.label}>From {zone.fromBpm} bpm</Text>
+    </View>
+  );
+}
+
+function RateNowCard() {
+  // A monitor takes one connection, which a class opened over this screen needs.
+  const isFocused = useIsFocused();
+  return (
+    <Card style={arrange.spread}>
+      <Text style={text.subheading}>Right now</Text>
+      {isFocused && <HeartRateTile />}
+    </Card>
+  );
+}
+
+function ZonesCard() {
+  const zones = useZones().filter(({ points }) => points > 0);
+  const [isEditing, setEditing] = useState(false);
+  const edit = () => setEditing(true);
+  const close = () => setEditing(false);
+  return (
+    <>
+      {zones.length === 0 ? (
+        <EmptyCard
+          {...heartRateCopy.noBirthYear}
+          action={{ label: 'Add birth year', onPress: edit }}
+        />
+      ) : (
+        <Card>
+          {zones.map((zone) => (
+            <ZoneRow key={zone.name} zone={zone} />
+          ))}
+          <Text style={text.caption}>Zones are an estimate from your age. Go by how you feel.</Text>
+          <Button label="Change birth year" variant="quiet" onPress={edit} />
+        </Card>
+      )}
+      {isEditing && (
+        <Sheet title="Your birth year" onClose={close}>
+          <BirthYearForm submitLabel="Save" onSaved={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function ZonesSection({ hasMonitor }) {
+  return (
+    <Section title="Your zones">
+      {hasMonitor ? (
+        <>
+          <RateNowCard />
+          <ZonesCard />
+        </>
+      ) : (
+        <EmptyCard icon={Gauge} {...heartRateCopy.noMonitor} />
+      )}
+    </Section>
+  );
+}

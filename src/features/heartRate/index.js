@@ -1,0 +1,1 @@
+export { HeartRateTile } from './components/HeartRateTile';

@@ -1,0 +1,26 @@
+import { Columns } from '@/shared/components/Columns';
+import { Page } from '@/shared/components/Page';
+import { Section } from '@/shared/components/Section';
+import { MonitorCard } from '../components/MonitorCard';
+import { ZonesSection } from '../components/ZonesSection';
+import { useMonitors } from '../hooks/useMonitors';
+
+export function MonitorsScreen() {
+  const { monitors } = useMonitors();
+  return (
+    <Page back width="page" eyebrow="Settings" title="Heart rate monitors">
+      <Columns
+        first={
+          <Section title="Your monitors">
+            {monitors.map((monitor) => (
+              <MonitorCard key={monitor.kind} monitor={monitor} />
+            ))}
+          </Section>
+        }
+        second={
+          <ZonesSection hasMonitor={monitors.some(({ source, record }) => source && record)} />
+        }
+      />
+    </Page>
+  );
+}
