@@ -15,7 +15,7 @@ export function isUnreported(storePurchase, entitlement, wantedProductId) {
 /** A product's line in the list, its terms in full, and what its button says. */
 export function describeOffer({ source, price, period, trialText }) {
   const isSubscription = source === 'subscription';
-  const charge = isSubscription ? `${price} every ${period}` : `${price} once`;
+  const charge = isSubscription ? `${price}/${period}` : `${price} once`;
   const cost = trialText ? `${trialText}, then ${charge}` : charge;
   const length = period ? `${period} of access. It doesn’t renew.` : 'Access with no end date.';
   return {
