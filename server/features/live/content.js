@@ -1,1 +1,3 @@
-export const liveContent = {};
+import { liveSessionSchema } from '@fourte/rules/schemas/liveSession';
+
+export const liveContent = { liveSessions: { model: 'LiveSession', schema: liveSessionSchema } };
