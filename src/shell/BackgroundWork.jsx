@@ -1,4 +1,5 @@
 import { useDownloadUpkeep } from '@/features/downloads';
+import { useLiveAlertUpkeep } from '@/features/live/hooks/useLiveAlerts';
 import { useChatConnection } from '@/features/messages';
 import { usePlanUpkeep } from '@/features/paywall';
 import { useTrainingReminders } from '@/features/settings';
@@ -12,5 +13,6 @@ export function BackgroundWork() {
   useDownloadUpkeep();
   useChatConnection();
   useTrainingReminders();
+  useLiveAlertUpkeep();
   return null;
 }

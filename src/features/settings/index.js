@@ -1,1 +1,2 @@
-export function useTrainingReminders() {}
+export { ReminderOffer } from './components/ReminderOffer';
+export { useTrainingReminders } from './hooks/useTrainingReminders';

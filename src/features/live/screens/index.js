@@ -1,1 +1,1 @@
-export {};
+export { LiveScreen } from './LiveScreen';

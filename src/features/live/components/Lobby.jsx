@@ -1,0 +1,84 @@
+import { HOUR_MS } from '@fourte/rules/days';
+import { describeWait, liveStateAt, startOf } from '@fourte/rules/live';
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Radio from 'lucide-react-native/icons/radio';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Disc } from '@/shared/components/Disc';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { useServerNow } from '@/shared/hooks/useServerNow';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { arrange, colors, spacing, text } from '@/shared/theme';
+import { dotted, formatSeconds } from '@/shared/utils/format';
+import { formatStart } from '../utils/describeStart';
+import { RemindMe } from './RemindMe';
+
+const HEADLINES = { live: 'Starting any moment', ended: 'This class has ended' };
+
+function Countdown({ wait }) {
+  return (
+    <View style={arrange.center}>
+      <Text style={text.eyebrow}>Starts in</Text>
+      <Text role="timer" style={[text.figureLarge, styles.centered]}>
+        {wait < HOUR_MS ? formatSeconds(wait / 1000) : describeWait(wait)}
+      </Text>
+    </View>
+  );
+}
+
+function adviceFor(state, { replayClassId }, entitled) {
+  if (state === 'ended') {
+    return replayClassId ? 'The replay is ready when you are.' : 'There’s no replay yet.';
+  }
+  return entitled
+    ? 'Stay here, and the class will start by itself.'
+    : 'Live classes come with every Fourte plan.';
+}
+
+/** A live class while there is nothing to play: before it, without a plan, or after it. */
+export function Lobby({ session }) {
+  const navigation = useNavigation();
+  const { entitled } = useEntitlement();
+  const now = useServerNow(1000);
+  const state = liveStateAt(session, now);
+  const { title, description, durationMin, replayClassId } = session;
+
+  return (
+    <>
+      <PageTitle
+        eyebrow={formatStart(session)}
+        title={title}
+        intro={dotted(`${durationMin} min`, description)}
+      />
+      <Card style={styles.stage}>
+        <Disc icon={Radio} color={state === 'ended' ? undefined : colors.accent} size={64} />
+        {state === 'scheduled' ? (
+          <Countdown wait={startOf(session) - now} />
+        ) : (
+          <Text style={[text.heading, styles.centered]}>
+            {state === 'live' && !entitled ? 'On now' : HEADLINES[state]}
+          </Text>
+        )}
+        <Text style={[text.secondary, styles.centered]}>{adviceFor(state, session, entitled)}</Text>
+        {state === 'scheduled' && <RemindMe session={session} />}
+      </Card>
+      {state !== 'ended' && !entitled && (
+        <Button label="See plans" onPress={() => navigation.navigate('Paywall')} />
+      )}
+      {state === 'ended' && replayClassId && (
+        <Button
+          label="Watch the replay"
+          icon={Play}
+          onPress={() => navigation.replace('ClassDetail', { classId: replayClassId })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { ...arrange.center, gap: spacing.md, paddingVertical: spacing.xxl },
+  centered: { textAlign: 'center' },
+});

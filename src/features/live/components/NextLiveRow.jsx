@@ -1,0 +1,22 @@
+import { liveStateAt } from '@fourte/rules/live';
+import { useNavigation } from '@react-navigation/native';
+import Radio from 'lucide-react-native/icons/radio';
+import { Row } from '@/shared/components/Row';
+import { useServerNow } from '@/shared/hooks/useServerNow';
+import { useLiveSchedule } from '../hooks/useLiveSchedule';
+import { describeStart } from '../utils/describeStart';
+
+/** The class that is on now or next, and always the way to the schedule. */
+export function NextLiveRow() {
+  const navigation = useNavigation();
+  const now = useServerNow(1000);
+  const next = useLiveSchedule().data?.find((session) => liveStateAt(session, now) !== 'ended');
+  return (
+    <Row
+      icon={Radio}
+      title={next ? `Live: ${next.title}` : 'Live classes'}
+      detail={next ? describeStart(next, now) : 'Schedule and replays'}
+      onPress={() => navigation.navigate('Live')}
+    />
+  );
+}

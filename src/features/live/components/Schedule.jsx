@@ -1,0 +1,41 @@
+import { liveStateAt } from '@fourte/rules/live';
+import Radio from 'lucide-react-native/icons/radio';
+import { Columns } from '@/shared/components/Columns';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Section } from '@/shared/components/Section';
+import { liveCopy } from '@/shared/copy/live';
+import { useServerNow } from '@/shared/hooks/useServerNow';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { EndedRow } from './EndedRow';
+import { LiveCard } from './LiveCard';
+
+export function Schedule({ sessions }) {
+  const { entitled } = useEntitlement();
+  const now = useServerNow(1000);
+  const hasEnded = (session) => liveStateAt(session, now) === 'ended';
+  const open = sessions.filter((session) => !hasEnded(session));
+  const ended = sessions.filter(hasEnded).reverse();
+
+  const coming = (
+    <Section title="Now and next">
+      {open.length === 0 && <EmptyCard icon={Radio} {...liveCopy.nothingScheduled} />}
+      {open.map((session) => (
+        <LiveCard
+          key={session.id}
+          session={session}
+          isLive={liveStateAt(session, now) === 'live'}
+          entitled={entitled}
+        />
+      ))}
+    </Section>
+  );
+  const replays = (
+    <Section title="Replays">
+      {ended.length === 0 && <EmptyCard {...liveCopy.noReplays} />}
+      {ended.map((session) => (
+        <EndedRow key={session.id} session={session} />
+      ))}
+    </Section>
+  );
+  return <Columns first={coming} second={replays} />;
+}

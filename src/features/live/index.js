@@ -1,0 +1,1 @@
+export { NextLiveRow } from './components/NextLiveRow';

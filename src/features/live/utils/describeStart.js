@@ -1,0 +1,14 @@
+import { DAY_MS, localDay } from '@fourte/rules/days';
+import { describeWait, startOf } from '@fourte/rules/live';
+import { dotted, formatDay, formatTime } from '@/shared/utils/format';
+
+/** In her time zone: "Thursday, Jan 7 · 6:30 PM". */
+export const formatStart = ({ startsAt }) =>
+  dotted(formatDay(localDay(startsAt), 'weekday'), formatTime(startsAt));
+
+/** For a class that hasn't ended: a countdown in its last day, and its date before that. */
+export function describeStart(session, now) {
+  const wait = startOf(session) - now;
+  if (wait <= 0) return 'On now';
+  return wait < DAY_MS ? `Starts in ${describeWait(wait)}` : formatStart(session);
+}

@@ -1,0 +1,11 @@
+export const liveCopy = {
+  nothingScheduled: {
+    title: 'No live classes scheduled',
+    message: 'New ones appear here as soon as they’re announced. The library is always open.',
+  },
+  noReplays: { title: 'No replays yet', message: 'Classes that have ended will show up here.' },
+  scheduleOffline: 'Offline. The schedule may have changed.',
+  classOffline: 'Offline. You’ll need a connection to join.',
+  alertsOff: 'Notifications are off for Fourte. Allow them in settings to get this reminder.',
+  keepTabOpen: 'Keep Fourte open in a tab to get it.',
+};
