@@ -74,6 +74,8 @@ export const classSchema = v.pipe(
     description,
     category: oneOf(CATEGORIES),
     level: oneOf(LEVELS),
+    // Its reps and options scale to any level, as in the method’s workouts.
+    allLevels: flag(false),
     durationMin: wholeBetween(5, 45),
     bodyParts,
     equipment,

@@ -6,23 +6,33 @@ const ROWS_PER_INSERT = 200;
 
 export class ContentError extends SetupError {
   constructor(problems) {
-    const lines = problems.map(({ source, field, message }) =>
-      [source, field, message].filter(Boolean).join(': '),
-    );
+    const lines = problems
+      .toSorted((a, b) => a.source.localeCompare(b.source, 'en', { numeric: true }))
+      .map(describeProblem);
     super([...lines, 'Nothing was imported.'].join('\n'));
     this.problems = problems;
   }
 }
 
-/** Adds or replaces content by id, all of it or none. Each entry is `{kind, source, record}`. */
-export async function importContent(context, entries) {
+export const describeProblem = ({ source, field, message }) =>
+  [source, field, message].filter(Boolean).join(': ');
+
+/**
+ * Adds or replaces content by id, all of it or none. Each entry is `{kind, source, record}`.
+ *
+ * @param [options.problems] - Those found already, to be reported with the rest.
+ * @param [options.prepare] - Runs once all is known to be right, and resolves to the entries to store.
+ */
+export async function importContent(context, entries, { problems = [], prepare } = {}) {
   const { db, signals } = context;
-  const { valid, problems } = await checkContent(context, entries);
-  if (problems.length > 0) throw new ContentError(problems);
+  const checked = await checkContent(context, entries);
+  const allProblems = [...problems, ...checked.problems];
+  if (allProblems.length > 0) throw new ContentError(allProblems);
+  const ready = prepare ? await prepare(checked.valid) : checked.valid;
 
   await db.transaction(async (transaction) => {
     for (const [kind, { model, toRow = (record) => record }] of Object.entries(CONTENT_KINDS)) {
-      const rows = valid.filter((entry) => entry.kind === kind).map(({ record }) => toRow(record));
+      const rows = ready.filter((entry) => entry.kind === kind).map(({ record }) => toRow(record));
       for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
         const options = { updateOnDuplicate: Object.keys(rows[0]), returning: false, transaction };
         await db[model].bulkCreate(rows.slice(start, start + ROWS_PER_INSERT), options);

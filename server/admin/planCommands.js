@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@fourte/rules/days';
+import { codeRequestSchema } from '@fourte/rules/schemas/account';
+import { wholeBetween } from '@fourte/rules/schemas/fields';
+import { SetupError } from '../settings.js';
+import { parsedBy, withContext } from './commandParts.js';
+
+const EMAIL = [
+  '<email>',
+  'the email that she signs in with',
+  parsedBy(codeRequestSchema.entries.email),
+];
+
+const parseDays = (argument) => parsedBy(wholeBetween(1, 3660))(Number(argument));
+
+async function findMemberId({ db }, email) {
+  const member = await db.Member.findOne({ attributes: ['id'], where: { email } });
+  if (!member) throw new SetupError(`No member has the email ${email}.`);
+  return member.id;
+}
+
+async function grant(context, email, { days }) {
+  const { expiresAt } = await context.entitlements.record(await findMemberId(context, email), {
+    id: `grant-${randomUUID()}`,
+    productId: 'grant',
+    source: 'one_time',
+    expiresAt: days ? new Date(context.now() + days * DAY_MS) : null,
+  });
+  return `${email} has a plan ${expiresAt ? `until ${expiresAt.toISOString()}` : 'with no end'}.`;
+}
+
+async function revoke(context, email) {
+  const memberId = await findMemberId(context, email);
+  const { active, source } = await context.entitlements.read(memberId);
+  if (!active) return `${email} has no plan to end.`;
+  await context.entitlements.revoke(memberId);
+  const billing = source === 'subscription' ? ' The store bills her until she cancels there.' : '';
+  return `The plan of ${email} has ended.${billing}`;
+}
+
+export function addPlanCommands(program) {
+  program
+    .command('grant')
+    .description('give a member a plan; one that lasts longer is never cut short')
+    .argument(...EMAIL)
+    .option('--days <count>', 'how long it lasts from now (default: no end)', parseDays)
+    .action(withContext(grant));
+  program
+    .command('revoke')
+    .description('end a member’s plans now, granted or bought')
+    .argument(...EMAIL)
+    .action(withContext(revoke));
+}
