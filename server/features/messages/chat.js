@@ -1,3 +1,77 @@
-export async function startChat() {
-  return { async close() {} };
+import { messageSchema } from '@fourte/rules/schemas/community';
+import { Server } from 'socket.io';
+import { toRefusal } from '../../http/errors.js';
+import { validate } from '../../services/refusal.js';
+import { storeMessage } from './messages.js';
+import { createRelay } from './relay.js';
+import { guardSockets } from './socketSessions.js';
+
+const SEND_LIMIT = { count: 600, seconds: 60 };
+
+/**
+ * Private messages over Socket.IO. A client sends `message:send`, and hears `message:new`,
+ * `conversation:blocked`, and `chat:gap` when it may have missed something and should read again.
+ */
+export async function startChat(httpServer, context) {
+  const { entitlements, rateLimits, signals, log } = context;
+  // Every process's clients hear of a gap, since what this one failed to pass on was meant for them.
+  const relay = createRelay(context, () => io.emit('chat:gap'));
+  const io = new Server(httpServer, {
+    adapter: relay.adapter,
+    serveClient: false,
+    connectTimeout: 15_000,
+    maxHttpBufferSize: 200_000,
+  });
+  const stopGuarding = guardSockets(io, context);
+
+  const sends = rateLimits.shared('message', SEND_LIMIT);
+  // Refuses a flood before it can queue.
+  const sendsHere = rateLimits.local(SEND_LIMIT);
+
+  async function send(senderId, input) {
+    const draft = validate(messageSchema, input);
+    await Promise.all([entitlements.require(senderId), sends.spend(senderId)]);
+    const { message, recipientId, isRepeat } = await storeMessage(context, senderId, draft);
+    const both = io.to([senderId, recipientId]);
+    // The first try may have been stored and never passed on.
+    if (isRepeat) both.emit('chat:gap');
+    else both.emit('message:new', message);
+    return message;
+  }
+
+  io.on('connection', (socket) => {
+    const { memberId } = socket.data;
+    let latest = Promise.resolve();
+
+    // Her messages are stored in the order that she sent them, whatever became of the one before.
+    function sendInTurn(input) {
+      const next = () => send(memberId, input);
+      latest = latest.then(next, next);
+      return latest;
+    }
+
+    socket.on('message:send', async (...args) => {
+      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+      try {
+        await sendsHere.spend(memberId);
+        const message = await sendInTurn(args[0]);
+        acknowledge?.({ message });
+      } catch (error) {
+        const refusal = toRefusal(error, log);
+        acknowledge?.({ error: refusal.toJSON() });
+      }
+    });
+  });
+
+  signals.on('conversationBlocked', ({ conversationId, memberIds }) => {
+    io.local.to(memberIds).emit('conversation:blocked', { conversationId });
+  });
+
+  return {
+    async close() {
+      stopGuarding();
+      await io.close();
+      await relay.close();
+    },
+  };
 }

@@ -1,0 +1,59 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+
+// The adapter's channel for the main namespace.
+const CHANNEL = 'socket.io#/';
+const SETTLE_MS = 1000;
+
+/**
+ * The adapter that carries socket events between server processes.
+ * It replays nothing, so `onGap` is called after any time in which an event may have been lost.
+ */
+export function createRelay({ settings, log }, onGap) {
+  const connection = { connectionString: settings.databaseUrl, keepAlive: true };
+  // One connection, so that events leave in order.
+  const pool = new pg.Pool({ ...connection, max: 1, idleTimeoutMillis: 0 });
+  let listener;
+  let settling;
+  let closed = false;
+
+  const warn = (err) => log.warn({ err }, 'Lost a chat connection to the database');
+  pool.on('error', warn);
+
+  function reportGap(delayMs) {
+    settling ??= setTimeout(() => {
+      settling = undefined;
+      if (!closed) onGap();
+    }, delayMs).unref();
+  }
+
+  // The adapter neither handles its listening client's errors nor releases one that has ended,
+  // so that client is kept out of the pool.
+  async function connect() {
+    // It would try again for ever after a rejection.
+    if (closed) return new Promise(() => {});
+    listener = Object.assign(new pg.Client(connection), { release() {} }).on('error', warn);
+    await listener.connect();
+    await listener.query(`LISTEN "${CHANNEL}"`);
+    reportGap(0);
+    return listener;
+  }
+
+  function errorHandler(err) {
+    if (closed) return;
+    warn(err);
+    reportGap(SETTLE_MS);
+  }
+
+  return {
+    adapter: createAdapter(
+      // It leaves the failure of a large event unreported, so every query reports its own.
+      { connect, query: (...query) => pool.query(...query).catch(errorHandler) },
+      { errorHandler },
+    ),
+    async close() {
+      closed = true;
+      await Promise.all([listener.removeAllListeners('end').end(), pool.end()]);
+    },
+  };
+}
