@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { newId } from '@/services/newId';
 import { ReadableError } from '@/services/ReadableError';
 import { openRecordStore } from '@/storage/recordStore';
-import { SANDBOX_PRODUCTS, termsOf } from './sandboxProducts';
+import { findProduct, renewalsBy, SANDBOX_PRODUCTS, termsOf } from './sandboxProducts';
 
 const LAST_PURCHASE = 'lastPurchase';
 
@@ -14,11 +14,14 @@ export function createSandboxBilling() {
   async function getEntitlement() {
     const last = (await (await openStore()).readAll('values')).get(LAST_PURCHASE);
     if (!last) return null;
-    const isAhead = (time) => Date.parse(time) > Date.now();
+    const { id, productId, boughtAt } = last;
+    const renewals = renewalsBy(Date.now(), findProduct(productId), boughtAt);
+    const { expiresAt } = termsOf(findProduct(productId), boughtAt, renewals);
     return {
-      ...last,
-      active: last.expiresAt === null || isAhead(last.expiresAt),
-      inTrial: isAhead(last.trialEndsAt),
+      productId,
+      receipt: `sandbox-${id}@${boughtAt}+${renewals}`,
+      active: expiresAt === null || Date.parse(expiresAt) > Date.now(),
+      expiresAt,
     };
   }
 
@@ -31,9 +34,7 @@ export function createSandboxBilling() {
       if (!onlineManager.isOnline()) {
         throw new ReadableError('The store can’t be reached. You weren’t charged.');
       }
-      const boughtAt = Date.now();
-      const product = SANDBOX_PRODUCTS.find(({ id }) => id === productId);
-      const purchase = { ...termsOf(product, boughtAt), receipt: `sandbox-${newId()}@${boughtAt}` };
+      const purchase = { id: newId(), productId, boughtAt: Date.now() };
       await (await openStore()).update('values', [LAST_PURCHASE], () => purchase);
       return getEntitlement();
     },

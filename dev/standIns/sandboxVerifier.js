@@ -1,12 +1,18 @@
 import { digest } from '@fourte/server/services/secrets';
-import { SANDBOX_PRODUCTS, termsOf } from './sandboxProducts.js';
+import { findProduct, termsOf } from './sandboxProducts.js';
 
-/** Accepts any receipt that starts with "sandbox-". One that ends in "@<milliseconds>" was bought then. */
+const DATED_RECEIPT = /^(.*@(\d{13}))(?:\+(\d{1,3}))?$/;
+
+/**
+ * Accepts any receipt that starts with "sandbox-". One that ends in "@<milliseconds>" was bought then,
+ * and "+<count>" after that says how often it has renewed.
+ */
 export function createSandboxVerifier(now) {
   return async ({ productId, receipt }) => {
-    const product = SANDBOX_PRODUCTS.find(({ id }) => id === productId);
+    const product = findProduct(productId);
     if (!product || !receipt.startsWith('sandbox-')) return null;
-    const boughtAt = Number(receipt.match(/@(\d{13})$/)?.[1] ?? now());
-    return { id: digest(receipt), ...termsOf(product, boughtAt) };
+    const [, original = receipt, boughtAt = now(), renewals = 0] =
+      receipt.match(DATED_RECEIPT) ?? [];
+    return { id: digest(original), ...termsOf(product, Number(boughtAt), Number(renewals)) };
   };
 }
