@@ -1,1 +1,2 @@
-export {};
+export { RemindersScreen } from './RemindersScreen';
+export { SettingsScreen } from './SettingsScreen';

@@ -1,0 +1,74 @@
+import { GOALS, LEVELS } from '@fourte/rules/vocabulary';
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import FileText from 'lucide-react-native/icons/file-text';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Shield from 'lucide-react-native/icons/shield';
+import UserX from 'lucide-react-native/icons/user-x';
+import { Avatar } from '@/shared/components/Avatar';
+import { Columns } from '@/shared/components/Columns';
+import { Loaded } from '@/shared/components/Loaded';
+import { Page } from '@/shared/components/Page';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { useApiQuery } from '@/shared/state/useApiQuery';
+import { ENTITLEMENT_PATH } from '@/shared/state/useEntitlement';
+import { useProfile } from '@/shared/state/useProfile';
+import { dotted } from '@/shared/utils/format';
+import { AccountButtons } from '../components/AccountButtons';
+import { PlanRows } from '../components/PlanRows';
+
+export function SettingsScreen({ navigation }) {
+  const { profile } = useProfile();
+  const entitlementQuery = useApiQuery(ENTITLEMENT_PATH);
+  const { displayName, email, goal, level, daysPerWeek } = profile;
+  const opens = (screen, params) => () => navigation.navigate(screen, params);
+
+  const aboutHer = (
+    <>
+      <Section title="Profile">
+        <Row
+          leading={<Avatar member={profile} />}
+          title={displayName}
+          detail={email}
+          onPress={opens('EditProfile')}
+        />
+        <Row
+          icon={Dumbbell}
+          title="Training profile"
+          detail={dotted(GOALS[goal], LEVELS[level], `${daysPerWeek} days a week`)}
+          onPress={opens('TrainingProfile')}
+        />
+      </Section>
+      <Section title="Your plan">
+        <Loaded query={entitlementQuery}>
+          {(entitlement) => <PlanRows entitlement={entitlement} />}
+        </Loaded>
+      </Section>
+      <Section title="Devices">
+        <Row icon={Bell} title="Notifications" onPress={opens('Reminders')} />
+        <Row icon={HeartPulse} title="Heart rate monitors" onPress={opens('Monitors')} />
+        <Row icon={Download} title="Downloads" onPress={opens('Downloads')} />
+      </Section>
+    </>
+  );
+  const aboutTheAccount = (
+    <>
+      <Section title="Privacy and terms">
+        <Row icon={UserX} title="Blocked members" onPress={opens('BlockedMembers')} />
+        <Row icon={Shield} title="Privacy" onPress={opens('Legal', { page: 'privacy' })} />
+        <Row icon={FileText} title="Terms of use" onPress={opens('Legal', { page: 'terms' })} />
+      </Section>
+      <Section title="Account">
+        <AccountButtons />
+      </Section>
+    </>
+  );
+
+  return (
+    <Page back width="page" eyebrow="Your account" title="Settings">
+      <Columns first={aboutHer} second={aboutTheAccount} />
+    </Page>
+  );
+}
