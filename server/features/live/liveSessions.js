@@ -17,7 +17,7 @@ async function change({ db, signals }, session, fields) {
 // Phones, and the web app's content security policy, refuse plain http from any other host.
 function playableUrl({ publicUrl }, address) {
   const url = URL.canParse(address) && new URL(address);
-  if (url && (url.protocol === 'https:' || url.origin === new URL(publicUrl).origin)) {
+  if (url && (url.protocol === 'https:' || url.origin === publicUrl)) {
     return url.href;
   }
   throw invalid({ streamUrl: 'Give the stream’s https address, like https://example.com/a.m3u8.' });

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useEraseDownloads } from '@/features/downloads';
 import { reportProblem } from '@/services/reportProblem';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
@@ -10,23 +10,22 @@ export function DeleteAccountSheet({ onClose }) {
   const { api, auth } = useServices();
   const { eraseAtSignOut } = useMemberData();
   const eraseDownloads = useEraseDownloads();
-  const hasConfirmed = useRef(false);
+  const isUnanswered = useRef(false);
 
-  // Her tokens end with the account, so any other call can sign her out before the reply comes,
-  // if it comes at all. Clearing the device therefore follows the sign-out, not the reply.
-  useEffect(
-    () =>
-      auth.subscribe(() => {
-        if (!hasConfirmed.current) return;
-        eraseAtSignOut();
-        eraseDownloads().catch(reportProblem);
-      }),
-    [auth, eraseAtSignOut, eraseDownloads],
-  );
+  function clearDevice() {
+    eraseAtSignOut();
+    eraseDownloads().catch(reportProblem);
+  }
+
+  // Her tokens end with the account, so another call can sign her out before the reply comes, if it ever does.
+  const onSignOut = useEffectEvent(() => isUnanswered.current && clearDevice());
+  useEffect(() => auth.subscribe(() => onSignOut()), [auth]);
 
   async function deleteAccount() {
-    hasConfirmed.current = true;
+    isUnanswered.current = true;
     await api.delete('/account');
+    isUnanswered.current = false;
+    clearDevice();
     await auth.signOut();
   }
 

@@ -22,7 +22,7 @@ import { PlanRows } from '../components/PlanRows';
 export function SettingsScreen({ navigation }) {
   const { profile } = useProfile();
   const entitlementQuery = useApiQuery(ENTITLEMENT_PATH);
-  const { displayName, email, goal, level, daysPerWeek } = profile;
+  const { displayName, email, goal, level } = profile;
   const opens = (screen, params) => () => navigation.navigate(screen, params);
 
   const aboutHer = (
@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }) {
         <Row
           icon={Dumbbell}
           title="Training profile"
-          detail={dotted(GOALS[goal], LEVELS[level], `${daysPerWeek} days a week`)}
+          detail={dotted(GOALS[goal], LEVELS[level])}
           onPress={opens('TrainingProfile')}
         />
       </Section>
