@@ -2,21 +2,38 @@
 
 export const SYNC_BATCH_SIZE = 500;
 
+const BEFORE_ANY_EDIT = Date.UTC(1900, 0, 1);
+
 /** An edit always outranks the version that it replaces, even if the clock has gone back. */
 export function editedEntry(previous, { kind, id, deleted, data }, now) {
   const time = previous ? Math.max(now, Date.parse(previous.updatedAt) + 1) : now;
   return { kind, id, deleted, data, updatedAt: new Date(time).toISOString(), syncState: 'pending' };
 }
 
-export const awaitsUpload = (entry) => entry.syncState === 'pending' && !entry.rejection;
+/** Gives up a rejected edit, as a deletion so old that any version on the server wins and comes back. */
+export function discardedEntry(entry) {
+  if (!entry?.rejection) return entry;
+  return editedEntry(null, { ...entry, deleted: true, data: null }, BEFORE_ANY_EDIT);
+}
+
+export const awaitsUpload = (entry) => entry?.syncState === 'pending' && !entry.rejection;
+
+/** A waiting edit, dated again now that the clock that dated it is known to be `lagMs` slow. */
+export function redatedEntry(entry, lagMs, now) {
+  if (!awaitsUpload(entry)) return entry;
+  return editedEntry(null, entry, Math.min(Date.parse(entry.updatedAt) + lagMs, now));
+}
 
 /**
  * What a device keeps of one record after an exchange with the server.
  * `sent` is the version that it uploaded and `received` the server's; either may be missing.
  */
 export function settledEntry(local, { sent, received, rejection }) {
-  const hasUnsentEdit = local?.syncState === 'pending' && local.updatedAt !== sent?.updatedAt;
-  if (hasUnsentEdit) return local;
-  if (rejection) return { ...local, rejection };
+  if (local?.rejection) {
+    return received?.updatedAt > local.updatedAt ? { ...received, syncState: 'synced' } : local;
+  }
+  if (awaitsUpload(local) && local.updatedAt !== sent?.updatedAt) return local;
+  // A deletion is rejected only for a record that the server could never have held.
+  if (rejection && !local.deleted) return { ...local, rejection };
   return { ...(received ?? local), syncState: 'synced' };
 }

@@ -1,17 +1,14 @@
 import { PROFILE_PATH } from '@/shared/state/useProfile';
-import { mirrorCollection } from '@/storage/mirror';
 import { openRecordStore } from '@/storage/recordStore';
 import { keepSyncing } from '@/sync/keepSyncing';
+import { openRecords } from '@/sync/openRecords';
 import { openQueryCache } from '@/sync/queryCache';
-import { createRecords } from '@/sync/records';
-import { createSyncEngine } from '@/sync/syncEngine';
 
 /** Opens a member's own store, without the network, and starts syncing it. */
 export async function openMemberData({ memberId, profile }, { api, clock }) {
   const store = await openRecordStore(`fourte-${memberId}`);
-  const [entries, values, cache] = await Promise.all([
-    mirrorCollection(store, 'records'),
-    mirrorCollection(store, 'values'),
+  const [{ records, values, sync }, cache] = await Promise.all([
+    openRecords(store, { api: api.onlyAs(memberId), clock }),
     openQueryCache(store),
   ]);
   const { queryClient } = cache;
@@ -19,9 +16,7 @@ export async function openMemberData({ memberId, profile }, { api, clock }) {
     queryClient.setQueryData([PROFILE_PATH], profile, { updatedAt: 1 });
   }
 
-  const records = createRecords(entries, clock);
-  const sync = createSyncEngine({ api: api.onlyAs(memberId), clock, entries, values });
-  const stopSyncing = keepSyncing(sync, entries);
+  const stopSyncing = keepSyncing(sync, records);
   let closeStore = store.close;
 
   return {

@@ -17,7 +17,9 @@ export async function mirrorCollection(store, name) {
   return {
     get: (id) => items.get(id),
     all: () => [...items.values()],
-    update: (ids, change) => store.update(name, ids, change),
+    async update(ids, change) {
+      if (ids.length > 0) await store.update(name, ids, change);
+    },
     subscribe: listeners.subscribe,
   };
 }

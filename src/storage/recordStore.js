@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createListeners } from './listeners';
 import { collectionsAddedSince, STORE_VERSIONS } from './storeSchema';
+import { createTurns } from './turns';
 
 async function migrate(db) {
   const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
@@ -23,20 +24,19 @@ const toMap = (rows) => new Map(rows.map(({ id, body }) => [id, JSON.parse(body)
  * - `readAll(collection)` resolves to a Map.
  * - `update(collection, ids, change)` stores `change(current, id)` for each id, all or none; undefined deletes.
  * - `watch(listener)` reports each update as `{collection, changed}`, where `changed` is a Map.
+ * - `alone(work)` runs `work` while no other tab does. A phone has no other.
  * - `close()`, and `erase()`, which deletes the store.
  */
 export async function openRecordStore(name) {
   const file = `${name}.db`;
   const db = await openDatabaseAsync(file, { useNewConnection: true });
+  // After a quick sign-out and return, her last connection may still be finishing a write.
+  await db.execAsync('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL');
   await migrate(db);
   const listeners = createListeners();
 
   // A transaction takes in any query that runs meanwhile, so all work goes in single file.
-  let lastTurn = Promise.resolve();
-  function inTurn(work) {
-    lastTurn = lastTurn.then(work, work);
-    return lastTurn;
-  }
+  const inTurn = createTurns();
 
   async function rewrite(collection, ids, change) {
     const chosen = `FROM "${collection}" WHERE id IN (SELECT value FROM json_each(?))`;
@@ -61,6 +61,7 @@ export async function openRecordStore(name) {
       inTurn(async () => toMap(await db.getAllAsync(`SELECT id, body FROM "${collection}"`))),
     update: (collection, ids, change) => inTurn(() => rewrite(collection, ids, change)),
     watch: listeners.subscribe,
+    alone: (work) => work(),
     close,
     erase: () => close().then(() => deleteDatabaseAsync(file)),
   };

@@ -10,10 +10,11 @@ export async function openRecordStore(name) {
       }
     },
     // Another tab is upgrading or erasing the store, and waits for this one to let go.
-    blocking: () => db.close(),
+    blocking: close,
   });
   const listeners = createListeners();
   const otherTabs = new BroadcastChannel(name);
+  let isOpen = true;
 
   // Bodies are JSON text, as on phones: it also reads back faster than cloned objects.
   const valueOf = (row) => row && JSON.parse(row.body);
@@ -28,7 +29,17 @@ export async function openRecordStore(name) {
     });
   };
 
+  async function rewrite(store, ids, change) {
+    const stored = await readMany(store, ids);
+    const changed = new Map(stored.map(([id, current]) => [id, change(current, id)]));
+    // Whatever can throw comes before the first write, since a transaction commits by itself.
+    const rows = [...changed].map(([id, value]) => ({ id, body: JSON.stringify(value) }));
+    await Promise.all(rows.map((row) => (row.body ? store.put(row) : store.delete(row.id))));
+    return changed;
+  }
+
   async function close() {
+    isOpen = false;
     otherTabs.close();
     db.close();
   }
@@ -39,19 +50,13 @@ export async function openRecordStore(name) {
 
     async update(collection, ids, change) {
       const { store, done } = db.transaction(collection, 'readwrite');
-      const changed = (await readMany(store, ids)).map(([id, current]) => [
-        id,
-        change(current, id),
-      ]);
-      const writes = changed.map(([id, value]) =>
-        value === undefined ? store.delete(id) : store.put({ id, body: JSON.stringify(value) }),
-      );
-      await Promise.all([...writes, done]);
-      listeners.notify({ collection, changed: new Map(changed) });
-      otherTabs.postMessage({ collection, ids });
+      const [changed] = await Promise.all([rewrite(store, ids, change), done]);
+      listeners.notify({ collection, changed });
+      if (isOpen) otherTabs.postMessage({ collection, ids });
     },
 
     watch: listeners.subscribe,
+    alone: (work) => navigator.locks.request(name, work),
     close,
     erase: () => close().then(() => deleteDB(name)),
   };

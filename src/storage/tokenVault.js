@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
+import { createTurns } from './turns';
 
 const TOKENS_KEY = 'fourte.tokens';
 const PROFILE_KEY = 'fourte.profile';
@@ -27,7 +28,8 @@ export const tokenVault = {
     await Storage.setItemAsync(PROFILE_KEY, JSON.stringify(profile));
   },
 
-  // A phone runs one copy of the app, so there is no other to wait for or to hear from.
-  inTurn: (work) => work(),
+  inTurn: createTurns(),
+
+  // A phone runs one copy of the app, so there is no other to hear from.
   watch() {},
 };

@@ -13,7 +13,7 @@ export const tokenVault = {
     else localStorage.removeItem(KEY);
   },
 
-  /** Tabs share the cookie, so they refresh it one at a time. */
+  /** Tabs share the cookie, so they use it one at a time. */
   inTurn: (work) => navigator.locks.request(KEY, work),
 
   /** Signing in or out in one tab does so in all. */

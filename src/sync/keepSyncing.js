@@ -6,7 +6,7 @@ import { reportProblem } from '@/services/reportProblem';
 const FIRST_RETRY_MS = 1000;
 
 /** Syncs now, after each edit, on coming back online or to the app, and every minute. Returns `stop`. */
-export function keepSyncing(sync, entries) {
+export function keepSyncing(sync, records) {
   let timer;
   let failures = 0;
   let stopped = false;
@@ -30,7 +30,7 @@ export function keepSyncing(sync, entries) {
   const subscriptions = [
     onlineManager.subscribe(attempt),
     focusManager.subscribe(attempt),
-    entries.subscribe((changed) => [...changed.values()].some(awaitsUpload) && attempt()),
+    records.subscribe((changed) => [...changed.values()].some(awaitsUpload) && attempt()),
   ];
   attempt();
 

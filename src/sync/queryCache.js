@@ -7,6 +7,9 @@ const MAX_KEPT_REPLIES = 150;
 
 const isRefusal = (error) => error.status >= 400 && error.status < 500;
 
+// Such as her entitlement and the catalog: few, and needed offline however much else she has opened.
+const isTopLevel = (queryKey) => /^\/\w+$/.test(queryKey.join('/'));
+
 /** A QueryClient whose replies are kept on the device, unless a query sets `meta: {keep: false}`. */
 export async function openQueryCache(store) {
   const queryClient = new QueryClient({
@@ -19,23 +22,28 @@ export async function openQueryCache(store) {
     },
   });
 
-  const newestFirst = [...(await store.readAll(COLLECTION))].sort(
-    ([, a], [, b]) => b.savedAt - a.savedAt,
-  );
-  for (const [, { queryKey, data }] of newestFirst.slice(0, MAX_KEPT_REPLIES)) {
+  const replies = await store.readAll(COLLECTION);
+  const surplus = [...replies]
+    .filter(([, { queryKey }]) => !isTopLevel(queryKey))
+    .sort(([, a], [, b]) => b.savedAt - a.savedAt)
+    .slice(MAX_KEPT_REPLIES)
+    .map(([id]) => id);
+  for (const id of surplus) replies.delete(id);
+  for (const { queryKey, data } of replies.values()) {
     // Restored as stale: shown at once, and asked for again when first used.
     queryClient.setQueryData(queryKey, data, { updatedAt: 1 });
   }
-  const surplus = newestFirst.slice(MAX_KEPT_REPLIES).map(([id]) => id);
   if (surplus.length > 0) store.update(COLLECTION, surplus, () => undefined).catch(reportProblem);
 
   const stopKeeping = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
     const isNews = action?.type === 'success' && query.meta?.keep !== false;
     if (!isNews && type !== 'removed') return;
-    const kept = isNews
-      ? { queryKey: query.queryKey, data: query.state.data, savedAt: Date.now() }
-      : undefined;
-    store.update(COLLECTION, [query.queryHash], () => kept).catch(reportProblem);
+    const { queryKey, queryHash, state } = query;
+    // An unchanged reply keeps its identity, which saves writing the whole catalog again.
+    if (isNews && isTopLevel(queryKey) && replies.get(queryHash)?.data === state.data) return;
+    const kept = isNews ? { queryKey, data: state.data, savedAt: Date.now() } : undefined;
+    replies.set(queryHash, kept);
+    store.update(COLLECTION, [queryHash], () => kept).catch(reportProblem);
   });
 
   return {
