@@ -1,4 +1,5 @@
 import { createListeners } from '@/storage/listeners';
+import { createTurns } from '@/storage/turns';
 import { ReadableError } from './ReadableError';
 import { reportProblem } from './reportProblem';
 
@@ -8,17 +9,18 @@ const signedOutError = () =>
 /**
  * Who is signed in on this device, and her tokens. `current()` is undefined until `restore` has run,
  * then null or `{memberId, profile}`, with the profile as it was at her last sign-in or refresh.
+ * Every call that can change the refresh token takes its turn at the vault, so their replies never cross.
  */
 export function createAuth(send, vault) {
   const listeners = createListeners();
+  const inWritingTurn = createTurns();
   let member;
   let tokens = {};
   let refreshing;
-  let signingOut;
 
   const post = (url, data) => send({ method: 'post', url, data, headers: vault.headers });
 
-  function adopt({ profile, ...nextTokens } = {}) {
+  function adopt({ profile, ...nextTokens }) {
     tokens = nextTokens;
     if (profile && profile.id === member?.memberId) return;
     member = profile ? { memberId: profile.id, profile } : null;
@@ -26,41 +28,43 @@ export function createAuth(send, vault) {
     listeners.notify();
   }
 
-  async function keep(session) {
-    await vault.write(session);
-    adopt(session);
-  }
+  const keep = (session, isStillWanted = () => true) =>
+    inWritingTurn(async () => {
+      if (!isStillWanted()) throw signedOutError();
+      await vault.write(session);
+      adopt(session);
+    });
 
-  async function refresh() {
-    const asker = member;
+  async function refresh(asker) {
+    const isStillHer = () => member === asker;
     try {
-      const session = await vault.inTurn(() =>
-        post('/auth/refresh', { refreshToken: tokens.refreshToken }),
-      );
-      if (member !== asker || session.profile.id !== asker.memberId) throw signedOutError();
-      await keep(session);
+      const session = await post('/auth/refresh', { refreshToken: tokens.refreshToken });
+      await keep(session, () => isStillHer() && session.profile.id === asker.memberId);
       return session.accessToken;
     } catch (error) {
       // Only a refusal signs her out; with no network she stays in.
-      if (error.status === 401 && member === asker) await keep({});
+      if (error.status === 401) await keep({}, isStillHer);
       throw error;
     } finally {
-      if (member === asker) refreshing = undefined;
+      if (isStillHer()) refreshing = undefined;
     }
   }
 
   // Offline the server can't be told, so the vault remembers that it is owed a sign-out.
-  function tellServerOfSignOut() {
-    if (!tokens.owesSignOut) return;
-    signingOut = post('/auth/signout', { refreshToken: tokens.refreshToken })
-      .then(() => keep({}))
-      .catch(reportProblem);
+  async function settleSignOut() {
+    const { owesSignOut, refreshToken } = await vault.read();
+    if (!owesSignOut) return;
+    await post('/auth/signout', { refreshToken });
+    await keep({});
   }
 
-  const signInAt = (url) => async (details) => {
-    await signingOut;
-    await keep(await post(url, details));
-  };
+  const tellServerOfSignOut = () => vault.inTurn(settleSignOut).catch(reportProblem);
+
+  const signInAt = (url) => (details) =>
+    vault.inTurn(async () => {
+      await settleSignOut();
+      await keep(await post(url, details));
+    });
 
   return {
     current: () => member,
@@ -85,9 +89,10 @@ export function createAuth(send, vault) {
 
     /** A token to call with. Name the one that was `refused` to get another; callers share one refresh. */
     async accessToken(memberId, { refused } = {}) {
-      if (!member || member.memberId !== memberId) throw signedOutError();
+      const asker = member;
+      if (!asker || asker.memberId !== memberId) throw signedOutError();
       if (tokens.accessToken && tokens.accessToken !== refused) return tokens.accessToken;
-      refreshing ??= refresh();
+      refreshing ??= vault.inTurn(() => refresh(asker));
       return refreshing;
     },
   };
