@@ -6,6 +6,10 @@ import { createHttpApp } from './http/createHttpApp.js';
 import { SetupError } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 3000;
+const IDLE_SWEEP_MS = 50;
+
+// Longer than a proxy's usual minute, so that it never sends a request down a closing connection.
+const KEEP_ALIVE_MS = 65_000;
 
 /**
  * Migrates the database and starts listening. Everything from outside is handed in:
@@ -13,14 +17,19 @@ const SHUTDOWN_GRACE_MS = 3000;
  */
 export async function createServer({ webApp, ...parts }) {
   const context = await createContext(parts);
-  const httpServer = http.createServer(createHttpApp(context, webApp));
+  const httpServer = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    createHttpApp(context, webApp),
+  );
   const chat = await startChat(httpServer, context);
 
   async function close() {
     const drained = new Promise((resolve) => httpServer.close(resolve));
     // Requests under way may finish, but a paused video would hold its connection for ever.
     const cutOff = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const sweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_MS);
     await Promise.all([chat.close(), drained]);
+    clearInterval(sweep);
     clearTimeout(cutOff);
     await context.close();
   }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { keyword, optional, text } from './fields.js';
+import { countCharacters } from '../text.js';
+import { atMostCharacters, keyword, optional, text } from './fields.js';
 
 export const SIGN_IN_CODE_DIGITS = 6;
 
@@ -13,15 +14,10 @@ const email = keyword(
 );
 
 const passwordThat = (rule) =>
-  v.pipe(
-    v.string('Enter your password.'),
-    v.maxLength(200, 'Use at most 200 characters.'),
-    v.normalize('NFKC'),
-    rule,
-  );
+  v.pipe(v.string('Enter your password.'), atMostCharacters(200), v.normalize('NFKC'), rule);
 
 const TOO_SHORT = 'Use at least 8 characters.';
-const isLongEnough = (password) => password.length >= 8;
+const isLongEnough = (password) => countCharacters(password) >= 8;
 
 export const displayName = text(50, 'Enter your name.');
 
@@ -44,6 +40,7 @@ export const codeSignInSchema = v.object({
   email,
   code: v.pipe(
     v.string('Enter the code.'),
+    v.normalize('NFKC'),
     v.transform((code) => code.replace(/[\s-]/g, '')),
     v.regex(
       new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`),

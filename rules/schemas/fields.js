@@ -4,6 +4,13 @@ import { countCharacters } from '../text.js';
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+// A character takes one or two units, so only text near the limit needs counting.
+export const atMostCharacters = (max) =>
+  v.check(
+    (value) => value.length <= max || (value.length <= 2 * max && countCharacters(value) <= max),
+    () => `Use at most ${max.toLocaleString('en-US')} characters.`,
+  );
+
 /** Trimmed text of at most `max` characters. With `whenEmpty`, it is required. */
 export const text = (max, whenEmpty) =>
   v.pipe(
@@ -11,10 +18,7 @@ export const text = (max, whenEmpty) =>
     v.trim(),
     v.minLength(whenEmpty ? 1 : 0, whenEmpty),
     v.check((value) => !UNSTORABLE.test(value), 'This has a character that can’t be saved.'),
-    v.check(
-      (value) => value.length <= max || countCharacters(value) <= max,
-      () => `Use at most ${max.toLocaleString('en-US')} characters.`,
-    ),
+    atMostCharacters(max),
   );
 
 export const numberBetween = (min, max, message = `Enter a number from ${min} to ${max}.`) =>

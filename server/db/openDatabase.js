@@ -1,7 +1,9 @@
 import { readdir } from 'node:fs/promises';
-import { ConnectionError, QueryTypes, Sequelize } from 'sequelize';
-import { SequelizeStorage, Umzug } from 'umzug';
-import { SetupError } from '../settings.js';
+import { QueryTypes } from 'sequelize';
+import { Umzug } from 'umzug';
+import { connect } from './connection.js';
+
+export { connect };
 
 const MIGRATION_LOCK = 4_180;
 
@@ -13,48 +15,27 @@ async function importFolder(name) {
   );
 }
 
-export async function connect(databaseUrl) {
-  const advice =
-    'Set DATABASE_URL to a running PostgreSQL, like postgres://user:password@localhost:5432/fourte.';
-  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) throw new SetupError(advice);
-  const sequelize = new Sequelize(databaseUrl, {
-    logging: false,
-    pool: { max: 10, acquire: 10_000 },
-    define: { underscored: true, timestamps: false },
-  });
-  try {
-    await sequelize.authenticate();
-  } catch (error) {
-    if (!(error instanceof ConnectionError)) throw error;
-    throw new SetupError(
-      `Can’t reach the database (${error.message || error.parent.code}). ${advice}`,
-      { cause: error },
-    );
-  }
-  return sequelize;
-}
-
-async function migrate(sequelize) {
-  const migrations = (await importFolder('migrations')).map(({ name, sql }) => ({
-    name,
-    // PostgreSQL runs the statements of one query as one transaction.
-    up: () => sequelize.query(sql),
-  }));
-  const umzug = new Umzug({
-    migrations,
-    storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
-  });
+// Migrations and the record of them share one transaction, so a start that is cut short leaves neither.
+async function migrate(sequelize, transaction) {
+  const run = (sql, bind) => sequelize.query(sql, { bind, transaction });
   // Processes that start together take turns.
-  await sequelize.transaction(async (transaction) => {
-    await sequelize.query(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`, { transaction });
-    await umzug.up();
-  });
+  await run(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
+  const files = await importFolder('migrations');
+  await new Umzug({
+    migrations: files.map(({ name, sql }) => ({ name, up: () => run(sql) })),
+    storage: {
+      executed: async () => (await run('SELECT name FROM migrations'))[0].map(({ name }) => name),
+      logMigration: ({ name }) => run('INSERT INTO migrations VALUES ($1)', [name]),
+      unlogMigration: ({ name }) => run('DELETE FROM migrations WHERE name = $1', [name]),
+    },
+  }).up();
 }
 
 /** Connects and migrates. The result holds each model by name, `transaction`, and `select` for bound SQL. */
 export async function openDatabase(databaseUrl) {
   const sequelize = await connect(databaseUrl);
-  await migrate(sequelize);
+  await sequelize.transaction((transaction) => migrate(sequelize, transaction));
   for (const { define } of await importFolder('models')) define(sequelize);
   return {
     ...sequelize.models,

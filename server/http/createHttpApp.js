@@ -14,6 +14,7 @@ import { programRoutes } from '../features/programs/routes.js';
 import { purchaseRoutes } from '../features/purchases/routes.js';
 import { syncRoutes } from '../features/sync/routes.js';
 import { notFound } from '../services/refusal.js';
+import { compressReplies } from './compressReplies.js';
 import { sendErrors } from './errors.js';
 import { requireMember } from './requireMember.js';
 import { securityHeaders } from './securityHeaders.js';
@@ -47,7 +48,7 @@ export function createHttpApp(context, webApp) {
       app[method.toLowerCase()](path, ...guards, handlers);
     }
   }
-  mount(MEMBER_FEATURES, requireMember(context));
+  mount(MEMBER_FEATURES, requireMember(context), compressReplies);
   mount(OPEN_FEATURES);
 
   app.get('/', (request, response) => response.redirect('/app/'));

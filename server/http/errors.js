@@ -1,4 +1,5 @@
-import { ConnectionError, ForeignKeyConstraintError } from 'sequelize';
+import { ForeignKeyConstraintError } from 'sequelize';
+import { isDatabaseOutage } from '../db/connection.js';
 import { notFound, Refusal } from '../services/refusal.js';
 
 /** The refusal that a member gets for any error. What wasn't expected is logged and not shown. */
@@ -13,7 +14,7 @@ export function toRefusal(error, log) {
     return new Refusal(error.status, 'unreadable', 'We couldn’t read that request.');
   }
   log.error({ err: error }, 'A request failed');
-  return error instanceof ConnectionError
+  return isDatabaseOutage(error)
     ? new Refusal(503, 'unavailable', 'Fourte is unavailable for a moment. Please try again.')
     : new Refusal(500, 'failed', 'Something went wrong on our side. Please try again.');
 }

@@ -27,7 +27,8 @@ export const notFound = (thing) => new Refusal(404, 'not_found', `We couldn’t 
 export function validate(schema, input) {
   const { value, problems } = check(schema, input ?? {});
   if (!problems) return value;
-  const fields = {};
+  // A field can have any name, such as "constructor".
+  const fields = Object.create(null);
   for (const { path, message } of problems) fields[path[0] ?? 'input'] ??= message;
   throw invalid(fields);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { CLIENT_OPTIONS } from '../db/connection.js';
 
 const CHANNEL = 'fourte_signals';
 const RECONNECT_MS = 500;
@@ -17,7 +18,7 @@ export async function openSignals({ settings, db, log }) {
   let closed = false;
 
   async function listen() {
-    client = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+    client = new pg.Client({ connectionString: settings.databaseUrl, ...CLIENT_OPTIONS });
     client.on('error', (err) => log.warn({ err }, 'Lost the signals connection'));
     client.on('notification', ({ payload }) => {
       const { from, name, detail } = JSON.parse(payload);

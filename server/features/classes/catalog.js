@@ -1,15 +1,18 @@
 import { stat } from 'node:fs/promises';
+import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { notFound } from '../../services/refusal.js';
 
 const EXPRESS_UNDER_MIN = 30;
+const KEPT_CLASSES = 500;
 
 /** The classes whose `publishedAt` has come, by the server's clock. The others don't exist for members. */
 export function createCatalog({ db, contentCache, entitlements, media, mediaLinks, now }) {
-  const readMoves = contentCache.keep(async () => {
-    const moves = await db.Move.findAll({ order: ['name'], raw: true });
-    return { value: new Map(moves.map((move) => [move.id, move])) };
-  });
+  // Moves are read after the classes that name them, so an import between the two can't leave one out.
+  async function readMoves(where) {
+    const moves = await db.Move.findAll({ where, order: ['name'], raw: true });
+    return new Map(moves.map((move) => [move.id, move]));
+  }
 
   function toPreview({ video, thumbnail, moves, ...fields }, movesById) {
     return {
@@ -24,10 +27,27 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
     };
   }
 
-  async function findPublished(id) {
+  async function loadClass(id) {
     const row = await db.Class.findByPk(id, { raw: true });
-    if (!row || row.publishedAt > now()) throw notFound('class');
-    return row;
+    if (!row) throw notFound('class');
+    const movesById = await readMoves({ id: row.moveIds });
+    const moves = row.moves.map(({ moveId, ...step }) => ({
+      ...step,
+      move: movesById.get(moveId),
+    }));
+    return { video: row.video, lesson: { ...toPreview(row, movesById), moves } };
+  }
+
+  const readOpened = contentCache.keep(async () => ({
+    value: new LRUCache({ max: KEPT_CLASSES }),
+  }));
+
+  async function findPublished(id) {
+    const opened = await readOpened();
+    const found = opened.get(id) ?? (await loadClass(id));
+    opened.set(id, found);
+    if (found.lesson.publishedAt > now()) throw notFound('class');
+    return found;
   }
 
   return {
@@ -49,13 +69,9 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
     },
 
     async readClass(memberId, id) {
-      const row = await findPublished(id);
-      const movesById = await readMoves();
-      return {
-        ...toPreview(row, movesById),
-        videoUrl: (await entitlements.mayOpen(memberId, row)) ? mediaLinks.urlOf(row.video) : null,
-        moves: row.moves.map(({ moveId, ...step }) => ({ ...step, move: movesById.get(moveId) })),
-      };
+      const { lesson, video } = await findPublished(id);
+      const mayPlay = await entitlements.mayOpen(memberId, lesson);
+      return { ...lesson, videoUrl: mayPlay ? mediaLinks.urlOf(video) : null };
     },
 
     async readDownload(memberId, id) {

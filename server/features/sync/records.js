@@ -2,15 +2,19 @@ import { check } from '@fourte/rules/schemas/check';
 import { changeSchema } from '@fourte/rules/schemas/sync';
 import { SYNC_BATCH_SIZE } from '@fourte/rules/sync';
 
+// A time in the future counts as now, on both sides, so that no fast clock can lock a record.
 const newerOf = (column) =>
-  `${column} = CASE WHEN excluded.updated_at >= records.updated_at THEN excluded.${column} ELSE records.${column} END`;
+  `${column} = CASE WHEN excluded.updated_at >= LEAST(records.updated_at, $4)
+    THEN excluded.${column} ELSE records.${column} END`;
 
 // Raising her counter locks her row until the commit, so revisions appear in order and no pull skips one.
+// It keeps up with the clock, so that after a backup is restored it is still ahead of every device's cursor.
 // A change that loses still takes a revision, which sends the winner back to the device that lost.
-// A time in the future counts as now, so that a fast clock can't lock a record.
 const UPSERT = `
   WITH counter AS (
-    UPDATE members SET sync_revision = sync_revision + $3 WHERE id = $1 RETURNING sync_revision - $3 AS base
+    UPDATE members
+    SET sync_revision = GREATEST(sync_revision, extract(epoch FROM $4::timestamptz) * 1000) + $3::integer
+    WHERE id = $1 RETURNING sync_revision - $3 AS base
   )
   INSERT INTO records (member_id, id, kind, revision, updated_at, deleted, data)
   SELECT $1, id, kind, base + ordinality, LEAST("updatedAt", $4), deleted, data
