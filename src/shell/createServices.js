@@ -1,5 +1,6 @@
 import { createApi } from '@/services/api';
 import { createAuth } from '@/services/auth';
+import { createChat } from '@/services/chat';
 import { createHttpClient } from '@/services/httpClient';
 import { createServerClock } from '@/services/serverClock';
 import { serverUrl } from '@/services/serverUrl';
@@ -10,9 +11,16 @@ import { tokenVault } from '@/storage/tokenVault';
  *
  * @param [adapters.billing] - A store's Billing. Without one, plans can't be bought in the app.
  * @param [adapters.myzone] - Myzone's HeartRateSource. Without one, a belt can't be linked.
+ * @param [adapters.chat] - What carries private messages; see `createChat`.
  * @param [adapters.send] - What carries requests to the server; see `createHttpClient`.
  */
 export function createServices({ send = createHttpClient(serverUrl), ...adapters } = {}) {
   const auth = createAuth(send, tokenVault);
-  return { auth, api: createApi(send, auth), clock: createServerClock(), ...adapters };
+  return {
+    auth,
+    api: createApi(send, auth),
+    chat: createChat(serverUrl, auth),
+    clock: createServerClock(),
+    ...adapters,
+  };
 }

@@ -4,6 +4,10 @@ export const communityCopy = {
   postGone: { title: 'This post is gone', message: 'It was deleted, or isn’t available to you.' },
   postHidden: 'A moderator hid this post. Only you can see it.',
   memberGone: { title: 'This member has left', message: 'Her account is no longer on Fourte.' },
+  ownProfile: 'This is you. Other members see only your name and photo.',
+  planToPost: 'Posting comes with a plan.',
+  planToComment: 'Commenting comes with a plan.',
+  draftKept: 'Offline. We’ll keep your draft until you’re back.',
   photosDenied: 'Fourte can’t open your photos. Allow access in Settings to add one.',
   reported: 'Thank you. We’ll take a look, and she won’t know it was you.',
   houseRules: [

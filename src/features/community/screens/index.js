@@ -1,1 +1,3 @@
-export {};
+export { CommunityScreen } from './CommunityScreen';
+export { MemberScreen } from './MemberScreen';
+export { PostScreen } from './PostScreen';

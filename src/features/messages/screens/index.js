@@ -1,1 +1,2 @@
-export {};
+export { BlockedMembersScreen } from './BlockedMembersScreen';
+export { MessagesScreen, MessagesScreen as ThreadScreen } from './MessagesScreen';

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, Text, View } from 'react-native';
+import { Avatar } from '@/shared/components/Avatar';
+import { Tappable } from '@/shared/components/Tappable';
+import { Timestamp } from '@/shared/components/Timestamp';
+import { arrange, sizes, text } from '@/shared/theme';
+
+/** Who wrote a post or a comment, and when. It opens her profile. */
+export function Byline({ writing: { author, createdAt }, avatarSize }) {
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      onPress={() => navigation.navigate('Member', { memberId: author.id })}
+      style={styles.byline}
+    >
+      <Avatar member={author} size={avatarSize} />
+      <View style={arrange.fill}>
+        <Text style={text.label}>{author.displayName}</Text>
+        <Timestamp instant={createdAt} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  byline: { ...arrange.row, ...arrange.fill, gap: sizes.rowGap, minHeight: sizes.target },
+});

@@ -1,0 +1,78 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Composer } from '@/shared/components/Composer';
+import { Loaded } from '@/shared/components/Loaded';
+import { MoreStatus } from '@/shared/components/MoreStatus';
+import { PlanNotice } from '@/shared/components/PlanNotice';
+import { Section } from '@/shared/components/Section';
+import { communityCopy } from '@/shared/copy/community';
+import { useOnline } from '@/shared/hooks/useOnline';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { arrange, sizes, spacing, text } from '@/shared/theme';
+import { useComments } from '../hooks/useComments';
+import { Byline } from './Byline';
+import { DeleteAction } from './DeleteAction';
+
+function CommentCard({ comment, onDelete }) {
+  const { memberId } = useMemberData();
+  return (
+    <Card style={styles.comment}>
+      <View style={arrange.row}>
+        <Byline writing={comment} avatarSize={36} />
+        {comment.authorId === memberId && (
+          <DeleteAction thing="comment" message="This can’t be undone." onDelete={onDelete} />
+        )}
+      </View>
+      <Text selectable style={text.body}>
+        {comment.text}
+      </Text>
+    </Card>
+  );
+}
+
+export function Comments({ post }) {
+  const { query, items, loadMore, add, remove } = useComments(post);
+  const { entitled } = useEntitlement();
+  const online = useOnline();
+
+  return (
+    <Section title="Comments">
+      {query.hasNextPage && (
+        <Button
+          label="Show earlier comments"
+          variant="quiet"
+          disabled={!online}
+          busy={query.isFetchingNextPage}
+          onPress={loadMore}
+        />
+      )}
+      <Loaded query={query}>
+        {() => (
+          <>
+            <MoreStatus error={query.error} onRetry={query.refetch} />
+            {items.length === 0 && <Text style={text.secondary}>{communityCopy.noComments}</Text>}
+            {[...items].reverse().map((comment) => (
+              <CommentCard key={comment.id} comment={comment} onDelete={() => remove(comment.id)} />
+            ))}
+          </>
+        )}
+      </Loaded>
+      {entitled ? (
+        <Composer
+          label="Add a comment"
+          draftName={`comment:${post.id}`}
+          isOff={!online}
+          onSend={add}
+        />
+      ) : (
+        <PlanNotice message={communityCopy.planToComment} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  comment: { gap: spacing.xs, paddingVertical: sizes.rowGap },
+});

@@ -1,0 +1,24 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { IconAction } from './IconAction';
+
+/** Deletes her own `thing`, a post or a comment, after asking. */
+export function DeleteAction({ thing, message, onDelete }) {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <IconAction icon={Trash} label={`Delete ${thing}`} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <ConfirmSheet
+          destructive
+          title={`Delete this ${thing}?`}
+          message={message}
+          confirmLabel="Delete"
+          onConfirm={onDelete}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
+import { Avatar } from '@/shared/components/Avatar';
+import { PlanNotice } from '@/shared/components/PlanNotice';
+import { Row } from '@/shared/components/Row';
+import { communityCopy } from '@/shared/copy/community';
+import { useDraft } from '@/shared/state/useDraft';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { useProfile } from '@/shared/state/useProfile';
+import { colors, sizes } from '@/shared/theme';
+import { NewPostSheet } from './NewPostSheet';
+
+export function NewPostRow() {
+  const { profile } = useProfile();
+  const { entitled } = useEntitlement();
+  const writing = useDraft('post');
+  const [isOpen, setOpen] = useState(false);
+
+  if (!entitled) return <PlanNotice message={communityCopy.planToPost} />;
+  return (
+    <>
+      <Row
+        title={writing.draft.text ? 'Finish your post' : 'Write a post'}
+        leading={<Avatar member={profile} size={36} />}
+        trailing={<SquarePen size={sizes.icon} color={colors.accent} />}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <NewPostSheet writing={writing} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { Chip } from '@/shared/components/Chip';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { Picture } from '@/shared/components/Picture';
+import { Sheet } from '@/shared/components/Sheet';
+import { TextField } from '@/shared/components/TextField';
+import { communityCopy } from '@/shared/copy/community';
+import { useAction } from '@/shared/hooks/useAction';
+import { useOnline } from '@/shared/hooks/useOnline';
+import { arrange, radius } from '@/shared/theme';
+import { usePhotoUpload } from '../hooks/usePhotoUpload';
+import { usePosting } from '../hooks/usePosts';
+import { UploadProblem } from './UploadProblem';
+
+/** Closing it keeps her draft, photo included. */
+export function NewPostSheet({ writing: { draft, edit, clear }, onClose }) {
+  const online = useOnline();
+  const { publish } = usePosting();
+  const upload = usePhotoUpload((photoUrl) => edit({ photoUrl }));
+  const post = useAction(async () => {
+    await publish(draft);
+    clear(draft);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title="New post"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Post"
+          disabled={!online || upload.busy}
+          busy={post.busy}
+          onPress={post.run}
+        />
+      }
+    >
+      <OfflineNotice message={communityCopy.draftKept} />
+      <TextField
+        multiline
+        autoFocus
+        hideLabel
+        rows={5}
+        label="Your post"
+        placeholder="A win, a question, a recipe that worked…"
+        value={draft.text}
+        onChangeText={(text) => edit({ text })}
+        error={post.failure}
+      />
+      {draft.photoUrl ? (
+        <View style={arrange.wrap}>
+          <Picture uri={draft.photoUrl} label="Your photo" style={styles.photo} />
+          <Chip label="Remove photo" icon={X} onPress={() => edit({ photoUrl: null })} />
+        </View>
+      ) : (
+        <Button
+          label="Add a photo"
+          icon={ImagePlus}
+          variant="secondary"
+          disabled={!online}
+          busy={upload.busy}
+          onPress={upload.run}
+        />
+      )}
+      <UploadProblem upload={upload} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 112, height: 112, borderRadius: radius.md },
+});

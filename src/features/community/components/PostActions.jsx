@@ -1,0 +1,71 @@
+import { countOf } from '@fourte/rules/text';
+import Flag from 'lucide-react-native/icons/flag';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FieldError } from '@/shared/components/FieldError';
+import { useOnline } from '@/shared/hooks/useOnline';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { arrange, spacing } from '@/shared/theme';
+import { useLike } from '../hooks/useLike';
+import { usePosting } from '../hooks/usePosts';
+import { postPath } from '../utils/postCache';
+import { DeleteAction } from './DeleteAction';
+import { IconAction } from './IconAction';
+import { ReportSheet } from './ReportSheet';
+
+export function PostActions({ post, onOpen, onDeleted }) {
+  const { memberId } = useMemberData();
+  const online = useOnline();
+  const like = useLike(post);
+  const { remove } = usePosting();
+  const [isReporting, setReporting] = useState(false);
+
+  return (
+    <>
+      <View style={styles.actions}>
+        <IconAction
+          role="checkbox"
+          icon={Heart}
+          label={`Like, ${countOf(like.count, 'like')}`}
+          count={like.count}
+          checked={like.isLiked}
+          disabled={!online}
+          onPress={like.toggle}
+        />
+        {onOpen && (
+          <IconAction
+            icon={MessageSquare}
+            label={countOf(post.commentCount, 'comment')}
+            count={post.commentCount}
+            onPress={onOpen}
+          />
+        )}
+        <View style={arrange.fill} />
+        {post.authorId === memberId ? (
+          <DeleteAction
+            thing="post"
+            message="Its comments and likes go with it. This can’t be undone."
+            onDelete={() => remove(post.id).then(onDeleted)}
+          />
+        ) : (
+          <IconAction icon={Flag} label="Report post" onPress={() => setReporting(true)} />
+        )}
+      </View>
+      <FieldError message={like.failure} />
+      {isReporting && (
+        <ReportSheet
+          title="Report this post"
+          path={postPath(post.id)}
+          onClose={() => setReporting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The icons line up with the text, while their targets reach into the card's padding.
+  actions: { ...arrange.wrap, margin: -spacing.sm },
+});

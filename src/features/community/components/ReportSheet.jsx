@@ -1,0 +1,57 @@
+import { REPORT_REASONS } from '@fourte/rules/schemas/community';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/FieldError';
+import { Notice } from '@/shared/components/Notice';
+import { OptionRow } from '@/shared/components/OptionRow';
+import { Sheet } from '@/shared/components/Sheet';
+import { communityCopy } from '@/shared/copy/community';
+import { useAction } from '@/shared/hooks/useAction';
+import { useServices } from '@/shared/state/useServices';
+import { arrange } from '@/shared/theme';
+
+/** Reports the post or the member at `path`. */
+export function ReportSheet({ title, path, onClose }) {
+  const { api } = useServices();
+  const [reason, setReason] = useState(null);
+  const [isSent, setSent] = useState(false);
+  const report = useAction(async () => {
+    await api.post(`${path}/report`, { reason });
+    setSent(true);
+  });
+
+  if (isSent) {
+    return (
+      <Sheet
+        title="Report sent"
+        onClose={onClose}
+        footer={<Button label="Done" onPress={onClose} />}
+      >
+        <Notice tone="success" icon={CircleCheck} message={communityCopy.reported} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button label="Send report" disabled={!reason} busy={report.busy} onPress={report.run} />
+      }
+    >
+      <View role="radiogroup" aria-label="Reason" style={arrange.stack}>
+        {Object.entries(REPORT_REASONS).map(([option, label]) => (
+          <OptionRow
+            key={option}
+            title={label}
+            selected={option === reason}
+            onPress={() => setReason(option)}
+          />
+        ))}
+      </View>
+      <FieldError message={report.failure} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import Users from 'lucide-react-native/icons/users';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MessagesButton, RecentConversations } from '@/features/messages';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { PagedList } from '@/shared/components/PagedList';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { communityCopy } from '@/shared/copy/community';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { usePageFrame } from '@/shared/hooks/usePageFrame';
+import { arrange, sizes, spacing } from '@/shared/theme';
+import { HouseRules } from '../components/HouseRules';
+import { NewPostRow } from '../components/NewPostRow';
+import { PostCard } from '../components/PostCard';
+import { useFeed } from '../hooks/usePosts';
+
+const renderPost = ({ item }) => <PostCard post={item} />;
+
+export function CommunityScreen() {
+  const { isPhone } = useFormFactor();
+  const frame = usePageFrame('page');
+  const feed = useFeed();
+
+  return (
+    <View style={frame.screen}>
+      <View style={styles.columns}>
+        <PagedList
+          list={feed}
+          header={
+            <>
+              <PageTitle
+                eyebrow="Stronger together"
+                title="Community"
+                actions={<MessagesButton />}
+              />
+              {feed.query.data && <OfflineNotice />}
+              <NewPostRow />
+            </>
+          }
+          empty={<EmptyCard icon={Users} {...communityCopy.noPosts} />}
+          renderItem={renderPost}
+          style={frame.column}
+        />
+        {!isPhone && (
+          <ScrollView tabIndex={0} style={styles.aside} contentContainerStyle={styles.asideContent}>
+            <RecentConversations />
+            <HouseRules />
+          </ScrollView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: sizes.page,
+    alignSelf: 'center',
+  },
+  aside: { flexGrow: 0, width: '38%' },
+  asideContent: { ...arrange.stack, paddingVertical: spacing.md, paddingRight: spacing.xl },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Avatar } from '@/shared/components/Avatar';
+import { Button } from '@/shared/components/Button';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Loaded } from '@/shared/components/Loaded';
+import { Notice } from '@/shared/components/Notice';
+import { Page } from '@/shared/components/Page';
+import { communityCopy } from '@/shared/copy/community';
+import { useApiQuery } from '@/shared/state/useApiQuery';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { spacing, text } from '@/shared/theme';
+import { MemberActions } from '../components/MemberActions';
+
+export function MemberScreen({ route, navigation }) {
+  const { memberId } = useMemberData();
+  const query = useApiQuery(`/members/${encodeURIComponent(route.params.memberId)}`);
+
+  return (
+    <Page back width="form">
+      {query.error?.status === 404 ? (
+        <EmptyCard {...communityCopy.memberGone} />
+      ) : (
+        <Loaded query={query}>
+          {(member) => (
+            <>
+              <View style={styles.portrait}>
+                <Avatar member={member} size={120} />
+                <Text role="heading" aria-level={1} style={styles.name}>
+                  {member.displayName}
+                </Text>
+              </View>
+              {member.id === memberId ? (
+                <>
+                  <Notice message={communityCopy.ownProfile} />
+                  <Button label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+                </>
+              ) : (
+                <MemberActions member={member} />
+              )}
+            </>
+          )}
+        </Loaded>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  name: { ...text.title, maxWidth: '100%', textAlign: 'center' },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Avatar } from '@/shared/components/Avatar';
+import { Card } from '@/shared/components/Card';
+import { Chip } from '@/shared/components/Chip';
+import { FieldError } from '@/shared/components/FieldError';
+import { arrange, sizes, text } from '@/shared/theme';
+import { useBlocking } from '../hooks/useBlocking';
+
+export function BlockedMemberRow({ member }) {
+  const { unblocking } = useBlocking(member.id);
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Avatar member={member} />
+        <Text style={styles.name}>{member.displayName}</Text>
+        <Chip
+          label="Unblock"
+          spokenLabel={`Unblock ${member.displayName}`}
+          disabled={unblocking.busy}
+          onPress={unblocking.run}
+        />
+      </View>
+      <FieldError message={unblocking.failure} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...arrange.wrap, gap: sizes.rowGap },
+  name: { ...text.subheading, flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,40 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { StyleSheet } from 'react-native';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { PagedList } from '@/shared/components/PagedList';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { messagesCopy } from '@/shared/copy/messages';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { spacing } from '@/shared/theme';
+import { useConversations } from '../hooks/useConversations';
+import { ConversationRow } from './ConversationRow';
+
+/** @param {string} [props.openId] - The conversation that shows beside the list. */
+export function ConversationList({ openId }) {
+  const { isPhone } = useFormFactor();
+  const conversations = useConversations();
+  const { unreadCount } = conversations;
+  return (
+    <PagedList
+      list={conversations}
+      header={
+        <>
+          <PageTitle
+            back={isPhone}
+            eyebrow={unreadCount > 0 ? `${unreadCount} unread` : 'Private'}
+            title="Messages"
+          />
+          {!openId && <OfflineNotice />}
+        </>
+      }
+      empty={<EmptyCard icon={MessageCircle} {...messagesCopy.noConversations} />}
+      renderItem={({ item }) => <ConversationRow conversation={item} isOpen={item.id === openId} />}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.md },
+});

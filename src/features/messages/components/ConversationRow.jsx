@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Avatar } from '@/shared/components/Avatar';
+import { Card } from '@/shared/components/Card';
+import { Timestamp } from '@/shared/components/Timestamp';
+import { arrange, colors, highlight, radius, sizes, text } from '@/shared/theme';
+
+export const ConversationRow = memo(function ConversationRow({ conversation, isOpen }) {
+  const navigation = useNavigation();
+  const { id, member, preview, lastSenderId, lastSentAt, isUnread } = conversation;
+  return (
+    <Card
+      onPress={() => navigation.navigate('Thread', { conversationId: id })}
+      style={[styles.row, isOpen && highlight(colors.accent)]}
+    >
+      <Avatar member={member} />
+      <View style={arrange.fill}>
+        <View style={styles.heading}>
+          <Text style={[text.subheading, arrange.shrink]}>{member.displayName}</Text>
+          <Timestamp brief instant={lastSentAt} />
+        </View>
+        <View style={arrange.row}>
+          <Text numberOfLines={1} style={[isUnread ? text.label : text.secondary, arrange.fill]}>
+            {lastSenderId === member.id ? preview : `You: ${preview}`}
+          </Text>
+          {isUnread && <View role="img" aria-label="Unread" style={styles.unread} />}
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...arrange.row, gap: sizes.rowGap, padding: sizes.rowGap },
+  heading: { ...arrange.spread, rowGap: 0 },
+  unread: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.accent },
+});

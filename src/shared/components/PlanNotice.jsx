@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { Notice } from './Notice';
+
+/** Stands in the place of something that needs a plan. */
+export function PlanNotice({ message }) {
+  const navigation = useNavigation();
+  const action = { label: 'See plans', onPress: () => navigation.navigate('Paywall') };
+  return <Notice icon={Lock} message={message} action={action} />;
+}
