@@ -1,4 +1,4 @@
-import { mondayOf, weekOf } from './days.js';
+import { weekdayOf, weekOf } from './days.js';
 
 export const GUIDE_KINDS = { guide: 'Guide', resource: 'Resource', template: 'Template' };
 
@@ -20,18 +20,36 @@ export function tagsOf(recipes) {
 export const withTags = (recipes, wanted) =>
   recipes.filter(({ tags }) => wanted.every((tag) => tags.includes(tag)));
 
-/** The planned days of the week that holds `day`, from any month's plan. A plan for her goal wins. */
-export function plannedWeek(plans, day, goal) {
-  const planned = goalFirst(plans, goal).flatMap(({ days }) => days);
-  return weekOf(day).flatMap((date) => planned.find((other) => other.date === date) ?? []);
+/** Mondays stay open in a locked meal plan, as a taste of each week. */
+export const isPreviewDay = (date) => weekdayOf(date) === 1;
+
+/**
+ * The open `{date, meals}` of the week that holds `day`, from whichever months' plans cover it.
+ * Where two plans have a date, the first wins.
+ */
+export function plannedWeek(plans, recipes, day) {
+  const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
+  const allDays = plans.flatMap(({ days, locked }) =>
+    days.map((planned) => ({ ...planned, locked: locked && !isPreviewDay(planned.date) })),
+  );
+  const week = weekOf(day).flatMap((date) => allDays.find((other) => other.date === date) ?? []);
+  return {
+    hasLockedDays: week.some(({ locked }) => locked),
+    days: week
+      .filter(({ locked }) => !locked)
+      .map(({ date, recipeIds }) => ({
+        date,
+        meals: recipeIds.flatMap((id) => recipesById.get(id) ?? []),
+      })),
+  };
 }
 
-/** Whether any meals are planned in a week before, and in a week after, the one that holds `day`. */
+/** Whether any meals are planned before, and after, the week that holds `day`. */
 export function plannedAround(plans, day) {
-  const monday = mondayOf(day);
-  const mondays = plans.flatMap(({ days }) => days.map(({ date }) => mondayOf(date)));
+  const week = weekOf(day);
+  const allDays = plans.flatMap(({ days }) => days);
   return {
-    hasEarlier: mondays.some((other) => other < monday),
-    hasLater: mondays.some((other) => other > monday),
+    hasEarlier: allDays.some(({ date }) => date < week[0]),
+    hasLater: allDays.some(({ date }) => date > week.at(-1)),
   };
 }

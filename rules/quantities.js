@@ -1,10 +1,20 @@
 import { parseDecimal, roundTo } from './numbers.js';
 import { foldText } from './text.js';
 
-const FRACTIONS = { '⅛': 1 / 8, '¼': 1 / 4, '⅓': 1 / 3, '½': 1 / 2, '⅔': 2 / 3, '¾': 3 / 4 };
+const FRACTIONS = {
+  '⅛': 1 / 8,
+  '¼': 1 / 4,
+  '⅓': 1 / 3,
+  '⅜': 3 / 8,
+  '½': 1 / 2,
+  '⅝': 5 / 8,
+  '⅔': 2 / 3,
+  '¾': 3 / 4,
+  '⅞': 7 / 8,
+};
 
 // Two decimals at most, because "1,000 g" could be one gram or a thousand.
-const AMOUNT_AND_UNIT = /^(\d+(?:[.,]\d\d?)?)?\s*([⅛¼⅓½⅔¾])?\s*([a-z ]*)$/i;
+const AMOUNT_AND_UNIT = /^(\d+(?:[.,]\d\d?)?)?\s*([⅛¼⅓⅜½⅝⅔¾⅞])?\s*([a-z ]*)$/i;
 
 /** An amount as a cook writes it: "150 g", "1½ tbsp" or "2". */
 export function formatQuantity({ qty, unit }) {

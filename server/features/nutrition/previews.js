@@ -1,4 +1,4 @@
-import { weekdayOf } from '@fourte/rules/days';
+import { isPreviewDay } from '@fourte/rules/nutrition';
 
 // What a member without a plan gets of a premium record. `locked` marks where something is withheld.
 
@@ -10,11 +10,8 @@ export const previewGuide = (guide) => ({
   locked: true,
 });
 
-/** Mondays stay open, as a taste of each week. */
 export const previewMealPlan = (plan) => ({
   ...plan,
-  days: plan.days.map((day) =>
-    weekdayOf(day.date) === 1 ? day : { date: day.date, recipeIds: [], locked: true },
-  ),
+  days: plan.days.map((day) => (isPreviewDay(day.date) ? day : { ...day, recipeIds: [] })),
   locked: true,
 });

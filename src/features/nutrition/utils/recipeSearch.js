@@ -9,12 +9,12 @@ const SCORE_SPREAD = 0.08;
 const TITLE_POINTS = 2;
 const DETAIL_POINTS = 1;
 
-const FILLER = new Set(['', 'and', 'with', 'the', 'of']);
+const FILLER = new Set(['and', 'with', 'the', 'of']);
 
 const wordsOf = (text) =>
   foldText(text)
     .split(/[\s,.;:!?()&+/"'’-]+/)
-    .filter((word) => !FILLER.has(word));
+    .filter(Boolean);
 
 // "berries" should find "berry" too.
 const stemOf = (word) => word.replace(/^(.{3,}?)(ies|es|s)$/, '$1');
@@ -58,7 +58,9 @@ export function createRecipeSearch(recipes) {
   }
 
   return function search(text) {
-    const matches = [...new Set(wordsOf(text))].map(pointsByRecipe);
+    const matches = wordsOf(text)
+      .filter((word) => !FILLER.has(word))
+      .map(pointsByRecipe);
     const total = (recipe) => matches.reduce((sum, points) => sum + points.get(recipe), 0);
     return recipes
       .filter((recipe) => matches.every((points) => points.has(recipe)))

@@ -1,0 +1,40 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card } from '@/shared/components/Card';
+import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { Emblem } from './Emblem';
+
+/** A recipe or a guide in a list. */
+export function ContentCard({ item: { title, suitsGoal, locked }, emblem, detail, onPress }) {
+  const kind = dotted(emblem.label, suitsGoal && 'For your goal');
+  return (
+    <Card
+      label={dotted(title, kind, detail, locked && 'Locked')}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Emblem emblem={emblem} height={88} />
+      <View style={styles.words}>
+        <View style={arrange.row}>
+          <Text style={[styles.kind, { color: emblem.color }]}>{kind}</Text>
+          {locked && <Lock size={14} color={colors.textSecondary} />}
+        </View>
+        <Text style={text.subheading}>{title}</Text>
+        <Text style={text.caption}>{detail}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...arrange.row,
+    flexGrow: 1,
+    gap: sizes.rowGap,
+    padding: spacing.sm,
+    paddingRight: sizes.rowGap,
+  },
+  words: { ...arrange.fill, gap: 2 },
+  kind: { ...text.captionStrong, ...arrange.fill },
+});

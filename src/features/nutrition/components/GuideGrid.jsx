@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { CardGrid } from '@/shared/components/CardGrid';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Loaded } from '@/shared/components/Loaded';
+import { nutritionCopy } from '@/shared/copy/nutrition';
+import { guideEmblem } from '../utils/emblems';
+import { ContentCard } from './ContentCard';
+
+export function GuideGrid({ guides: { query, items }, columns }) {
+  const navigation = useNavigation();
+  if (!query.data) return <Loaded query={query} />;
+  if (items.length === 0) return <EmptyCard icon={BookOpen} {...nutritionCopy.noGuides} />;
+  return (
+    <CardGrid columns={columns}>
+      {items.map((guide) => (
+        <ContentCard
+          key={guide.id}
+          item={guide}
+          emblem={guideEmblem(guide)}
+          detail={guide.description}
+          onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
+        />
+      ))}
+    </CardGrid>
+  );
+}

@@ -1,0 +1,56 @@
+import { addDays, weekOf } from '@fourte/rules/days';
+import { plannedAround, plannedWeek } from '@fourte/rules/nutrition';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState } from 'react';
+import { CardGrid } from '@/shared/components/CardGrid';
+import { Columns } from '@/shared/components/Columns';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Loaded } from '@/shared/components/Loaded';
+import { PeriodPager } from '@/shared/components/PeriodPager';
+import { nutritionCopy } from '@/shared/copy/nutrition';
+import { useToday } from '@/shared/hooks/useToday';
+import { formatDay } from '@/shared/utils/format';
+import { useRecipes } from '../hooks/useNutritionContent';
+import { AddToListButton } from './AddToListButton';
+import { LockedCard } from './LockedCard';
+import { MealDayCard } from './MealDayCard';
+
+export function MealPlanWeek({ plans, columns }) {
+  const recipes = useRecipes();
+  const today = useToday();
+  const [weeksAhead, setWeeksAhead] = useState(0);
+  const unloaded = [plans, recipes].find(({ query }) => !query.data);
+  if (unloaded) return <Loaded query={unloaded.query} />;
+
+  const week = weekOf(addDays(today, 7 * weeksAhead));
+  const [monday, sunday] = [week[0], week.at(-1)];
+  const { days, hasLockedDays } = plannedWeek(plans.items, recipes.items, monday);
+  const canShop = days.length > 0 && !hasLockedDays;
+
+  return (
+    <>
+      <Columns
+        first={
+          <PeriodPager
+            title={`${formatDay(monday)} – ${formatDay(sunday)}`}
+            period="week"
+            {...plannedAround(plans.items, monday)}
+            onStep={(step) => setWeeksAhead(weeksAhead + step)}
+          />
+        }
+        second={
+          canShop && <AddToListButton key={monday} meals={days.flatMap(({ meals }) => meals)} />
+        }
+      />
+      <CardGrid columns={columns}>
+        {days.map((day) => (
+          <MealDayCard key={day.date} {...day} isToday={day.date === today} />
+        ))}
+        {hasLockedDays && <LockedCard {...nutritionCopy.mealsLocked} />}
+      </CardGrid>
+      {days.length === 0 && !hasLockedDays && (
+        <EmptyCard icon={Utensils} {...nutritionCopy.noMeals} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { Text } from 'react-native';
+import { Columns } from '@/shared/components/Columns';
+import { FigureTiles } from '@/shared/components/FigureTiles';
+import { Page } from '@/shared/components/Page';
+import { nutritionCopy } from '@/shared/copy/nutrition';
+import { text } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { AddToListButton } from '../components/AddToListButton';
+import { Emblem } from '../components/Emblem';
+import { IngredientList } from '../components/IngredientList';
+import { LockedCard } from '../components/LockedCard';
+import { MissingPage } from '../components/MissingPage';
+import { NumberedSection } from '../components/NumberedSection';
+import { useRecipes } from '../hooks/useNutritionContent';
+import { recipeEmblem } from '../utils/emblems';
+
+export function RecipeScreen({ route }) {
+  const { query, items } = useRecipes();
+  const recipe = items.find(({ id }) => id === route.params.recipeId);
+  if (!recipe) {
+    return <MissingPage title="Recipe" query={query} copy={nutritionCopy.recipeMissing} />;
+  }
+
+  const { kcal, protein, minutes, servings, locked } = recipe;
+  const emblem = recipeEmblem(recipe);
+  const figures = [
+    { value: kcal, label: 'kcal' },
+    { value: `${protein} g`, label: 'protein' },
+    minutes && { value: `${minutes} min`, label: 'to make' },
+  ].filter(Boolean);
+
+  return (
+    <Page
+      back
+      width="page"
+      eyebrow={dotted(emblem.label, `Serves ${servings}`)}
+      title={recipe.title}
+      intro={recipe.description}
+      footer={!locked && <AddToListButton meals={[recipe]} />}
+    >
+      <Columns
+        first={
+          <>
+            <Emblem emblem={emblem} height={150} />
+            <FigureTiles figures={figures} />
+            {servings > 1 && (
+              <Text style={text.caption}>Calories and protein are per serving.</Text>
+            )}
+            {!locked && <IngredientList ingredients={recipe.ingredients} />}
+          </>
+        }
+        second={
+          locked ? (
+            <LockedCard {...nutritionCopy.recipeLocked} />
+          ) : (
+            <NumberedSection title="Steps" lines={recipe.steps} />
+          )
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { Chip } from '@/shared/components/Chip';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { FieldError } from '@/shared/components/FieldError';
+import { ListPage } from '@/shared/components/ListPage';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { SyncProblems } from '@/shared/components/SyncProblems';
+import { nutritionCopy } from '@/shared/copy/nutrition';
+import { useAction } from '@/shared/hooks/useAction';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { ShoppingItemForm } from '../components/ShoppingItemForm';
+import { ShoppingRow } from '../components/ShoppingRow';
+import { useShoppingList } from '../hooks/useShoppingList';
+
+export function ShoppingListScreen() {
+  const { isPhone } = useFormFactor();
+  const { items, checkedCount, add, toggle, remove, clearChecked } = useShoppingList();
+  const clear = useAction(clearChecked);
+
+  return (
+    <ListPage
+      back
+      eyebrow={`${items.length - checkedCount || 'Nothing'} to buy`}
+      title="Shopping list"
+      actions={checkedCount > 0 && <Chip label="Clear checked" onPress={clear.run} />}
+      items={items}
+      renderItem={(item) => (
+        <ShoppingRow key={item.id} item={item} onToggle={toggle} onRemove={remove} />
+      )}
+      columns={isPhone ? 1 : 2}
+    >
+      <OfflineNotice message={nutritionCopy.listOffline} />
+      <SyncProblems />
+      <FieldError message={clear.failure} />
+      <ShoppingItemForm onAdd={add} />
+      {items.length === 0 && <EmptyCard icon={ShoppingBasket} {...nutritionCopy.emptyList} />}
+    </ListPage>
+  );
+}
