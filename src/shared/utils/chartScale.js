@@ -1,20 +1,18 @@
-import { roundTo } from '@fourte/rules/numbers';
+const ROUND_STEPS = [1, 1.5, 2, 2.5, 3, 4, 5, 10, 20];
 
-const ROUND_STEPS = [1, 2, 3, 4, 5, 10, 20];
-const SMALLEST_STEP = 0.5;
+// Every tick is a multiple of this, which binary fractions hold exactly.
+const FINEST_STEP = 0.5;
 
-/** Three evenly spaced round numbers, highest first, that hold every value. */
+/** Three evenly spaced round numbers, highest first, that hold every value. No value may be negative. */
 export function axisTicks(values) {
   const low = Math.min(...values);
   const high = Math.max(...values);
-  const leastStep = Math.max((high - low) / 2, SMALLEST_STEP);
-  const magnitude = 10 ** Math.floor(Math.log10(leastStep));
-  return ROUND_STEPS.map((multiple) => multiple * magnitude)
-    .filter((step) => step >= leastStep)
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max((high - low) / 2, 1)));
+  return [FINEST_STEP, ...ROUND_STEPS.map((multiple) => multiple * magnitude)]
     .map((step) => {
       // At least one step up, so that the axis never dips below zero.
-      const middle = Math.max(1, Math.round((low + high) / 2 / step));
-      return [middle + 1, middle, middle - 1].map((steps) => roundTo(steps * step, 1));
+      const middle = Math.max(1, Math.round((low + high) / 2 / step)) * step;
+      return [middle + step, middle, middle - step];
     })
     .find(([top, , bottom]) => bottom <= low && top >= high);
 }

@@ -1,1 +1,2 @@
-export {};
+export { MeasurementsScreen } from './MeasurementsScreen';
+export { ProgressScreen } from './ProgressScreen';

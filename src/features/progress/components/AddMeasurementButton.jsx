@@ -1,0 +1,14 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Button } from '@/shared/components/Button';
+import { MeasurementSheet } from './MeasurementSheet';
+
+export function AddMeasurementButton() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Add measurement" icon={Plus} onPress={() => setIsOpen(true)} />
+      {isOpen && <MeasurementSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

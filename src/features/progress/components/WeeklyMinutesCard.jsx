@@ -1,0 +1,70 @@
+import { WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/activity';
+import { minutesByWeek } from '@fourte/rules/weeklyHistory';
+import { Line, Rect } from 'react-native-svg';
+import { ChartFrame } from '@/shared/components/ChartFrame';
+import { useToday } from '@/shared/hooks/useToday';
+import { colors } from '@/shared/theme';
+import { formatDay } from '@/shared/utils/format';
+import { ChartCard } from './ChartCard';
+
+const WEEKS_SHOWN = 12;
+const BAR_SHARE = 0.6;
+const EMPTY_BAR_HEIGHT = 4;
+
+function barColor(minutes) {
+  if (minutes === 0) return colors.border;
+  return minutes >= TARGET ? colors.success : colors.accent;
+}
+
+function Bars({ weeks, x, y }) {
+  const width = x(BAR_SHARE / weeks.length) - x(0);
+  return weeks.map(({ monday, minutes }, index) => {
+    const height = Math.max(y(0) - y(minutes), EMPTY_BAR_HEIGHT);
+    return (
+      <Rect
+        key={monday}
+        x={x((index + 0.5) / weeks.length) - width / 2}
+        y={y(0) - height}
+        width={width}
+        height={height}
+        rx={3}
+        fill={barColor(minutes)}
+      />
+    );
+  });
+}
+
+export function WeeklyMinutesCard({ logs }) {
+  const weeks = minutesByWeek(logs, useToday(), WEEKS_SHOWN);
+  const minutes = weeks.map((week) => week.minutes);
+  const since = formatDay(weeks[0].monday);
+
+  return (
+    <ChartCard
+      title="Weekly minutes"
+      figure={minutes.at(-1)}
+      unit="min this week"
+      note={`Target ${TARGET} min`}
+    >
+      <ChartFrame
+        values={[0, TARGET, ...minutes]}
+        summary={`Weekly minutes from ${since} to this week, against a target of ${TARGET}: ${minutes.join(', ')}`}
+        captions={[since, 'This week']}
+      >
+        {({ x, y }) => (
+          <>
+            <Bars weeks={weeks} x={x} y={y} />
+            <Line
+              x1={0}
+              x2="100%"
+              y1={y(TARGET)}
+              y2={y(TARGET)}
+              stroke={colors.success}
+              strokeDasharray="4 4"
+            />
+          </>
+        )}
+      </ChartFrame>
+    </ChartCard>
+  );
+}

@@ -1,0 +1,58 @@
+import { countOf } from '@fourte/rules/text';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useState } from 'react';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { ListPage } from '@/shared/components/ListPage';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { progressCopy } from '@/shared/copy/progress';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useProfile } from '@/shared/state/useProfile';
+import { formatDay } from '@/shared/utils/format';
+import { AddMeasurementButton } from '../components/AddMeasurementButton';
+import { MeasurementRow } from '../components/MeasurementRow';
+import { MeasurementSheet } from '../components/MeasurementSheet';
+import { useMeasurements } from '../hooks/useMeasurements';
+
+export function MeasurementsScreen() {
+  const { measurements, remove } = useMeasurements();
+  const { units } = useProfile().profile;
+  const { isPhone } = useFormFactor();
+  const [toEdit, setToEdit] = useState(null);
+  const [toDelete, setToDelete] = useState(null);
+
+  return (
+    <>
+      <ListPage
+        back
+        eyebrow={countOf(measurements.length, 'entry', 'entries')}
+        title="Measurements"
+        items={[...measurements].reverse()}
+        renderItem={(measurement) => (
+          <MeasurementRow
+            measurement={measurement}
+            units={units}
+            onEdit={setToEdit}
+            onDelete={setToDelete}
+          />
+        )}
+        columns={isPhone ? 1 : 2}
+      >
+        <OfflineNotice message={progressCopy.offline} />
+        <AddMeasurementButton />
+        {measurements.length === 0 && <EmptyCard icon={Ruler} {...progressCopy.noMeasurements} />}
+      </ListPage>
+      {toEdit && <MeasurementSheet measurement={toEdit} onClose={() => setToEdit(null)} />}
+      {toDelete && (
+        <ConfirmSheet
+          destructive
+          title="Delete this measurement?"
+          message={`Your entry for ${formatDay(toDelete.date, 'year')} will leave your charts.`}
+          confirmLabel="Delete"
+          onConfirm={() => remove(toDelete.id)}
+          onClose={() => setToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
