@@ -1,10 +1,18 @@
-import { button, see } from '../support/page.js';
+import { button, fill, see } from '../support/page.js';
 
 export async function tour(app, visit) {
   const member = await app.signUp({ subscribed: true });
   const page = await app.open({ member, path: '/settings' });
   await see(page, 'In your free trial');
   await visit(page, 'home');
+
+  await button(page, /Ana/).click();
+  await fill(page, { Name: 'Anastasia Featherstonehaugh-Cholmondeley' });
+  await button(page, 'Save').click();
+  await see(page, 'Saved');
+  await visit(page, 'profile');
+  await button(page, 'Back').click();
+  await visit(page, 'long-name');
 
   await button(page, 'Notifications').click();
   await see(page, 'Training days');

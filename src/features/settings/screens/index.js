@@ -1,2 +1,3 @@
+export { EditProfileScreen } from './EditProfileScreen';
 export { RemindersScreen } from './RemindersScreen';
 export { SettingsScreen } from './SettingsScreen';
