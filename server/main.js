@@ -5,11 +5,16 @@ import { closeOnSignal, runCommand } from './lifecycle.js';
 import { createLog } from './services/log.js';
 import { createMediaFolder } from './services/mediaFolder.js';
 import { createSmtpMailer } from './services/smtpMailer.js';
-import { readEnvironment, readMediaDir, readSettings } from './settings.js';
+import { readEnvironment, readMediaDir, readSettings, SERVER_VARIABLES } from './settings.js';
 
 await runCommand(async () => {
   const environment = readEnvironment();
-  const settings = readSettings(environment, ['SMTP_URL', 'MAIL_FROM', 'MEDIA_DIR']);
+  const settings = readSettings(environment, [
+    ...SERVER_VARIABLES,
+    'SMTP_URL',
+    'MAIL_FROM',
+    'MEDIA_DIR',
+  ]);
   const log = createLog();
   const server = await createServer({
     settings,

@@ -11,18 +11,24 @@ const isWholeUpTo = (max) => (value) => /^\d+$/.test(value) && Number(value) <= 
 
 // DATABASE_URL is checked where it is opened.
 const FORMS = {
-  TOKEN_SECRET: [
-    (value) => value.length >= MIN_SECRET_LENGTH,
-    `at least ${MIN_SECRET_LENGTH} characters long`,
-  ],
-  PUBLIC_URL: [
-    isAddress(/^https?:\/\/[^/]+\/?$/i),
-    'an address with no path, like https://fourte.example',
-  ],
-  SMTP_URL: [isAddress(/^smtps?:\/\/./i), 'an address like smtps://user:password@mail.example:465'],
-  MAIL_FROM: [(value) => /\S@\S/.test(value), 'a sender like "Fourte <hello@fourte.example>"'],
-  PORT: [isWholeUpTo(65_535), 'a whole number up to 65535'],
-  PROXY_HOPS: [isWholeUpTo(10), 'a whole number up to 10'],
+  TOKEN_SECRET: {
+    holds: (value) => value.length >= MIN_SECRET_LENGTH,
+    form: `at least ${MIN_SECRET_LENGTH} characters long`,
+  },
+  PUBLIC_URL: {
+    holds: isAddress(/^https?:\/\/[^/]+\/?$/i),
+    form: 'an address with no path, like https://fourte.example',
+  },
+  SMTP_URL: {
+    holds: isAddress(/^smtps?:\/\/./i),
+    form: 'an address like smtps://user:password@mail.example:465',
+  },
+  MAIL_FROM: {
+    holds: (value) => /\S@\S/.test(value),
+    form: 'a sender like "Fourte <hello@fourte.example>"',
+  },
+  PORT: { holds: isWholeUpTo(65_535), form: 'a whole number up to 65535' },
+  PROXY_HOPS: { holds: isWholeUpTo(10), form: 'a whole number up to 10' },
 };
 
 /** The environment, over what `.env` holds. A blank value counts as not set. */
@@ -32,31 +38,26 @@ export function readEnvironment() {
   return Object.fromEntries(trimmed.filter(([, value]) => value));
 }
 
-/** Names every one that is missing or malformed, and never shows a value. */
-export function requireVariables(environment, names) {
-  const missing = names.filter((name) => !environment[name]);
-  const faults = Object.entries(FORMS)
-    .filter(
-      ([name, [holds]]) => names.includes(name) && environment[name] && !holds(environment[name]),
-    )
-    .map(([name, [, form]]) => `${name} must be ${form}.`);
+export const SERVER_VARIABLES = ['DATABASE_URL', 'PUBLIC_URL', 'TOKEN_SECRET'];
+
+/** Refuses at once every `required` variable that is missing or malformed, and never shows a value. */
+export function readSettings(environment, required = SERVER_VARIABLES) {
+  const missing = required.filter((name) => !environment[name]);
+  const faults = [...new Set([...required, 'PUBLIC_URL', 'PORT', 'PROXY_HOPS'])]
+    .filter((name) => environment[name] && FORMS[name]?.holds(environment[name]) === false)
+    .map((name) => `${name} must be ${FORMS[name].form}.`);
   if (missing.length > 0) {
     faults.unshift(`Set ${missing.join(', ')} in the environment or in .env (see .env.example).`);
   }
   if (faults.length > 0) throw new SetupError(faults.join('\n'));
-}
 
-/** What every server needs. `more` names the variables that only this entry does. */
-export function readSettings(given, more = []) {
-  const environment = { PORT: '4000', PROXY_HOPS: '0', ...given };
-  const names = ['DATABASE_URL', 'PUBLIC_URL', 'TOKEN_SECRET', 'PORT', 'PROXY_HOPS'];
-  requireVariables(environment, [...names, ...more]);
+  const { DATABASE_URL, TOKEN_SECRET, PUBLIC_URL, PORT = 4000, PROXY_HOPS = 0 } = environment;
   return {
-    databaseUrl: environment.DATABASE_URL,
-    tokenSecret: environment.TOKEN_SECRET,
-    publicUrl: new URL(environment.PUBLIC_URL).origin,
-    port: Number(environment.PORT),
-    proxyHops: Number(environment.PROXY_HOPS),
+    databaseUrl: DATABASE_URL,
+    tokenSecret: TOKEN_SECRET,
+    publicUrl: PUBLIC_URL && new URL(PUBLIC_URL).origin,
+    port: Number(PORT),
+    proxyHops: Number(PROXY_HOPS),
   };
 }
 

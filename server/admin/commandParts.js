@@ -3,8 +3,10 @@ import { InvalidArgumentError } from 'commander';
 import { openDatabase } from '../db/openDatabase.js';
 import { createEntitlements } from '../services/entitlements.js';
 import { createLog } from '../services/log.js';
+import { createMediaFolder } from '../services/mediaFolder.js';
+import { createMediaLinks } from '../services/mediaLinks.js';
 import { openSignals } from '../services/signals.js';
-import { readEnvironment, requireVariables } from '../settings.js';
+import { readEnvironment, readMediaDir, readSettings } from '../settings.js';
 
 /** A commander parser that cleans an argument as the server's own `schema` does. */
 export const parsedBy = (schema) => (argument) => {
@@ -14,23 +16,26 @@ export const parsedBy = (schema) => (argument) => {
 };
 
 /**
- * A commander action that prints what `work(context, ...arguments)` resolves to. The context holds
- * the services that need only the database, and the `environment` with any further `variables` set.
+ * A commander action that prints what `work(context, ...arguments)` resolves to. Beyond the database,
+ * the context has `media` if `variables` holds MEDIA_DIR, and `mediaLinks` if it holds TOKEN_SECRET.
  */
 export const withContext =
   (work, variables = []) =>
   async (...commandArguments) => {
     const environment = readEnvironment();
-    requireVariables(environment, ['DATABASE_URL', ...variables]);
-    const settings = { databaseUrl: environment.DATABASE_URL };
+    const settings = readSettings(environment, ['DATABASE_URL', ...variables]);
     const db = await openDatabase(settings.databaseUrl);
-    const base = { environment, settings, db, log: createLog({ level: 'warn' }), now: Date.now };
-    const signals = await openSignals(base);
+    const context = { settings, db, log: createLog({ level: 'warn' }), now: Date.now };
+    context.signals = await openSignals(context);
     try {
-      const context = { ...base, signals, entitlements: createEntitlements({ ...base, signals }) };
+      context.entitlements = createEntitlements(context);
+      if (variables.includes('MEDIA_DIR')) {
+        context.media = createMediaFolder(readMediaDir(environment));
+      }
+      if (variables.includes('TOKEN_SECRET')) context.mediaLinks = createMediaLinks(context);
       console.log(await work(context, ...commandArguments));
     } finally {
-      await signals.close();
+      await context.signals.close();
       await db.sequelize.close();
     }
   };

@@ -5,8 +5,7 @@ import { describeProblem } from '../features/content/importContent.js';
 import { importFolder } from '../features/content/importFolder.js';
 import { CONTENT_KINDS } from '../features/content/kinds.js';
 import { onStopSignal } from '../lifecycle.js';
-import { createMediaFolder } from '../services/mediaFolder.js';
-import { readMediaDir, SetupError } from '../settings.js';
+import { SetupError } from '../settings.js';
 import { withContext } from './commandParts.js';
 
 const PROGRESS_EVERY_MS = 2000;
@@ -40,8 +39,7 @@ function describeImport({ entries, newFiles }) {
 async function runImport(context, folder) {
   const stop = new AbortController();
   onStopSignal(() => stop.abort(new SetupError('Stopped. Nothing was imported.')));
-  const media = createMediaFolder(readMediaDir(context.environment));
-  const result = await importFolder({ ...context, media }, folder, {
+  const result = await importFolder(context, folder, {
     onProgress: createProgressPrinter(),
     signal: stop.signal,
   });

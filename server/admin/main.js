@@ -1,13 +1,18 @@
 import { Command } from 'commander';
 import { runCommand } from '../lifecycle.js';
 import { addImportCommand } from './importCommand.js';
+import { addLiveCommands } from './liveCommands.js';
+import { addModerationCommands } from './moderationCommands.js';
 import { addPlanCommands } from './planCommands.js';
 
 const program = new Command('npm run admin --')
-  .description('The instructor’s commands. Each needs DATABASE_URL, and import MEDIA_DIR too.')
+  .description('The instructor’s commands. A running server follows them at once.')
+  .addHelpText('after', '\nSettings come from the environment or .env. See docs/publishing.md.')
   .showHelpAfterError('Add --help to see how to use it.');
 
 addImportCommand(program);
+addLiveCommands(program);
+addModerationCommands(program);
 addPlanCommands(program);
 
 await runCommand(() => program.parseAsync());

@@ -10,10 +10,10 @@ import {
   fixture,
   folderOf,
   ONE_CLASS,
-  pictureOf,
   videoWith,
   writeFiles,
 } from '../support/contentFolder.js';
+import { pictureOf } from '../support/photos.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -46,7 +46,7 @@ async function refusalOf(folder) {
 }
 
 test('the video is served as it came, and the picture upright, smaller and without its tags', async (t) => {
-  const sideways = await pictureOf('teal', 1800, 3200).withMetadata({ orientation: 6 }).toBuffer();
+  const sideways = await pictureOf(1800, 3200).jpeg().withMetadata({ orientation: 6 }).toBuffer();
   await importFolder(context, await folderOf(t, { ...ONE_CLASS, 'squat.jpg': sideways }));
 
   const { videoUrl, thumbUrl } = await readClass();
@@ -78,7 +78,7 @@ test('a replaced picture gets a new address, and the old one goes once no class 
   const [folder, twinFolder] = [await folderOf(t, ONE_CLASS), await folderOf(t, twin)];
   for (const each of [folder, twinFolder]) await importFolder(context, each);
   const { thumbUrl } = await readClass();
-  const newPicture = { 'squat.jpg': await pictureOf('gold').toBuffer() };
+  const newPicture = { 'squat.jpg': await pictureOf().jpeg().toBuffer() };
 
   await writeFiles(folder, newPicture);
   await importFolder(context, folder);
@@ -103,7 +103,7 @@ test('a full disk, a failed write to the database or Ctrl-C leaves all as it was
     'moves.json': { ...ONE_CLASS['moves.json'][0], id: 'new-move' },
     'classes.json': filmedClassOf({ title: 'Refused' }),
     'squat.mp4': videoWith('a new cut'),
-    'squat.jpg': await pictureOf('gold').toBuffer(),
+    'squat.jpg': await pictureOf().jpeg().toBuffer(),
   });
 
   const fullDisk = withMedia({

@@ -2,14 +2,11 @@ import { readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import sharp from 'sharp';
 import { classOf, moveOf } from './content.js';
+import { pictureOf } from './photos.js';
 
 /** See test/fixtures/README.md. */
 export const fixture = (name) => readFileSync(new URL(`../fixtures/${name}`, import.meta.url));
-
-export const pictureOf = (background, width = 320, height = 180) =>
-  sharp({ create: { width, height, channels: 3, background } }).jpeg();
 
 /** The five-minute video with `padding` in a box that players skip, which makes it another file. */
 export function videoWith(padding) {
@@ -26,7 +23,7 @@ export const ONE_CLASS = {
   'moves.json': [moveOf()],
   'classes/squat-school.json': filmedClassOf(),
   'squat.mp4': fixture('five-minutes.mp4'),
-  'squat.jpg': await pictureOf('#a85866').toBuffer(),
+  'squat.jpg': await pictureOf(320, 180).jpeg().toBuffer(),
 };
 
 /** Writes `{name: content}`. What is neither text nor bytes becomes JSON, and undefined no file. */
@@ -46,4 +43,15 @@ export async function folderOf(t, files) {
   t.after(() => rm(folder, { recursive: true }));
   await writeFiles(folder, files);
   return folder;
+}
+
+/** The example folder, read from the page that shows it. */
+export function documentedExample() {
+  const page = readFileSync(new URL('../../docs/publishing.md', import.meta.url), 'utf8');
+  const shown = [...page.matchAll(/^`(\S+\.json)`\s+```json(.*?)```/gms)];
+  return {
+    ...Object.fromEntries(shown.map(([, name, json]) => [name, json])),
+    'media/squat-school.mp4': ONE_CLASS['squat.mp4'],
+    'media/squat-school.jpg': ONE_CLASS['squat.jpg'],
+  };
 }
