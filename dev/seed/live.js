@@ -8,7 +8,7 @@ const REPLAY_CLASS_ID = 'squat-school';
 
 // Time is cut into slots as long as a class stays live, so each class opens as the last one closes.
 const SLOT_MS = closeOf({ startsAt: 0, durationMin: DURATION_MIN });
-const SLOTS_A_DAY = Math.round(DAY_MS / SLOT_MS);
+const SLOTS_A_DAY = DAY_MS / SLOT_MS;
 
 const SAMPLE_CLASSES = [
   ['Barre Burn', 'Small moves and long holds. Bring a chair for balance.'],
@@ -24,12 +24,14 @@ function sessionIn(slot) {
   return { id: `sample-${slot}`, title, description, startsAt, durationMin: DURATION_MIN };
 }
 
-async function publishAround(context, slot) {
-  const today = slot - (slot % SLOTS_A_DAY);
+const currentSlot = ({ now }) => Math.floor(now() / SLOT_MS);
+
+/** Publishes a sample class that has ended, one that is playing and some to come. */
+export async function publishLiveSchedule(context) {
+  const slot = currentSlot(context);
+  const eveningIn = (days) => slot - (slot % SLOTS_A_DAY) + (days + 0.75) * SLOTS_A_DAY;
   const ended = sessionIn(slot - 1);
-  const open = [slot, slot + 1, slot + 2, today + 2 * SLOTS_A_DAY, today + 3 * SLOTS_A_DAY].map(
-    sessionIn,
-  );
+  const open = [slot, slot + 1, eveningIn(1), eveningIn(2), eveningIn(3)].map(sessionIn);
   await publish(context, { liveSessions: [ended, ...open] });
   await attachReplay(context, ended.id, REPLAY_CLASS_ID);
   for (const { id } of open) {
@@ -37,12 +39,12 @@ async function publishAround(context, slot) {
   }
 }
 
-/** Keeps one sample class ended, one playing and some to come, for as long as the process runs. */
+/** Does so again as each class closes, for as long as the process runs. */
 export async function keepLiveScheduleCurrent(context) {
   let publishedSlot;
   async function catchUp() {
-    const slot = Math.floor(context.now() / SLOT_MS);
-    if (slot !== publishedSlot) await publishAround(context, slot);
+    const slot = currentSlot(context);
+    if (slot !== publishedSlot) await publishLiveSchedule(context);
     publishedSlot = slot;
   }
 

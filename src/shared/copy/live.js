@@ -7,5 +7,6 @@ export const liveCopy = {
   scheduleOffline: 'Offline. The schedule may have changed.',
   classOffline: 'Offline. You’ll need a connection to join.',
   alertsOff: 'Notifications are off for Fourte. Allow them in settings to get this reminder.',
-  keepTabOpen: 'Keep Fourte open in a tab to get it.',
+  alertSet: 'Reminder set.',
+  alertSetInTab: 'Reminder set. Keep Fourte open in a tab to get it.',
 };

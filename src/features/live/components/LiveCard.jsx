@@ -12,7 +12,7 @@ import { formatStart } from '../utils/describeStart';
 import { RemindMe } from './RemindMe';
 
 /** A class that is on now or still to come. */
-export const LiveCard = memo(function LiveCard({ session, isLive, entitled }) {
+export const LiveCard = memo(function LiveCard({ session, isLive, isSoon, entitled }) {
   const navigation = useNavigation();
   const open = () => navigation.navigate('LiveClass', { liveSessionId: session.id });
   return (
@@ -34,7 +34,7 @@ export const LiveCard = memo(function LiveCard({ session, isLive, entitled }) {
         />
       ) : (
         <RemindMe session={session}>
-          <Chip label="Join early" onPress={open} />
+          {isSoon && <Chip label="Join early" onPress={open} />}
         </RemindMe>
       )}
     </Card>

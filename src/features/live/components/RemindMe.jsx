@@ -10,6 +10,8 @@ import { useAction } from '@/shared/hooks/useAction';
 import { arrange, text } from '@/shared/theme';
 import { useLiveAlert } from '../hooks/useLiveAlerts';
 
+const ALERT_SET = canAlertWhenClosed ? liveCopy.alertSet : liveCopy.alertSetInTab;
+
 /** The switch for a class's alert, where the device can give one. `children` stand beside it. */
 export function RemindMe({ session, children }) {
   const { isOn, isDenied, toggle } = useLiveAlert(session);
@@ -27,7 +29,7 @@ export function RemindMe({ session, children }) {
         )}
         {children}
       </View>
-      {isOn && !canAlertWhenClosed && <Text style={text.caption}>{liveCopy.keepTabOpen}</Text>}
+      {isOn && <Text style={text.caption}>{ALERT_SET}</Text>}
       {isDenied && <PermissionHint message={liveCopy.alertsOff} />}
       <FieldError message={change.failure} />
     </>

@@ -1,4 +1,5 @@
-import { liveStateAt } from '@fourte/rules/live';
+import { HOUR_MS } from '@fourte/rules/days';
+import { liveStateAt, startOf } from '@fourte/rules/live';
 import Radio from 'lucide-react-native/icons/radio';
 import { Columns } from '@/shared/components/Columns';
 import { EmptyCard } from '@/shared/components/EmptyCard';
@@ -24,6 +25,7 @@ export function Schedule({ sessions }) {
           key={session.id}
           session={session}
           isLive={liveStateAt(session, now) === 'live'}
+          isSoon={startOf(session) - now < HOUR_MS}
           entitled={entitled}
         />
       ))}
