@@ -1,4 +1,4 @@
-import { exportApp } from './exportApp.js';
+import { buildWebApp } from './exportApp.js';
 
-await exportApp({ output: 'dist' });
+await buildWebApp();
 console.log('The web app is in dist/.');

@@ -1,18 +1,36 @@
 import path from 'node:path';
 import { execa } from 'execa';
+import { completePage } from './web/completePage.js';
+import { precompress } from './web/precompress.js';
+import { writeServiceWorker } from './web/writeServiceWorker.js';
 
 const ROOT = path.join(import.meta.dirname, '..');
 
 /** The web app with the dev entry's stand-ins, which tests, screenshots and benchmarks drive. */
 export const DEV_WEB_BUILD = path.join(ROOT, '.cache/web-dev');
 
-/** Runs `expo export` in the Expo root at `project`. Both paths are from the repository's root. */
+/**
+ * Runs `expo export` in the Expo root at `project`, and returns the folder that it filled.
+ * Both paths are from the repository's root.
+ */
 export async function exportApp({ project = '.', output, flags = ['--platform', 'web'] }) {
-  await execa('expo', ['export', '--output-dir', path.resolve(ROOT, output), ...flags], {
+  const folder = path.resolve(ROOT, output);
+  await execa('expo', ['export', '--output-dir', folder, ...flags], {
     cwd: path.resolve(ROOT, project),
     preferLocal: true,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  return folder;
 }
 
-export const exportDevWebApp = () => exportApp({ project: 'dev', output: DEV_WEB_BUILD });
+/** Exports the web app and makes it ready to serve. `quick` only compresses it less. */
+export async function buildWebApp({ project, output = 'dist', quick } = {}) {
+  const folder = await exportApp({ project, output });
+  await completePage(folder);
+  await writeServiceWorker(folder);
+  await precompress(folder, { quick });
+  return folder;
+}
+
+export const exportDevWebApp = () =>
+  buildWebApp({ project: 'dev', output: DEV_WEB_BUILD, quick: true });

@@ -4,7 +4,7 @@ import { Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 import { SetupError } from '../settings.js';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 function setCacheHeaders(response, file) {
   const lasting = HASHED_NAME.test(path.basename(file));
