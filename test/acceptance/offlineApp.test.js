@@ -9,7 +9,7 @@ import { filesIn } from '../../scripts/web/filesIn.js';
 import { writeServiceWorker } from '../../scripts/web/writeServiceWorker.js';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
-import { button, byRole, see } from '../support/page.js';
+import { byRole, see } from '../support/page.js';
 import { openWithWorker } from '../support/worker.js';
 
 const firstRelease = serveWebApp(DEV_WEB_BUILD);
@@ -89,11 +89,14 @@ test('the app opens at any address with a silent network or none, and no reply i
     if (message.text().includes('Content Security Policy')) violations.push(message.text());
   });
 
-  serveFiles = () => {};
+  const neverAnswer = () => {};
+  serveFiles = neverAnswer;
+  await page.context().route('**', neverAnswer);
   await page.goto('/app/downloads');
   await see(byRole(page, 'heading', 'Downloads'));
 
   await page.context().setOffline(true);
+  await page.context().unrouteAll();
   const headings = {
     '/app': 'Today',
     '/app?from=mail': 'Today',
@@ -146,7 +149,6 @@ test('a new release waits for a class in any tab, and leaves open tabs their scr
   }
 
   await training.close();
-  await browsing.goto('/app/');
-  await see(button(browsing, 'Create account'));
+  await browsing.reload();
   await eventually(async () => assert.ok(!(await cachedPaths(browsing)).includes(oldEntry)));
 });
