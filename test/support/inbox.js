@@ -28,11 +28,10 @@ export async function startInbox() {
       return mails.splice(index, 1)[0];
     });
 
+  const url = `smtp://127.0.0.1:${listener.address().port}`;
   return {
-    mailer: createSmtpMailer({
-      url: `smtp://127.0.0.1:${listener.address().port}`,
-      from: 'Fourte <hello@fourte.test>',
-    }),
+    url,
+    mailer: createSmtpMailer({ url, from: 'Fourte <hello@fourte.test>' }),
     mails,
     takeMail,
     takeCode: async (email) => (await takeMail(email)).text.match(/\d{6}/)[0],
