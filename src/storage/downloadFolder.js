@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { createTurns } from './turns';
 
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 
 function deleteIfThere(entry) {
   if (entry.exists) entry.delete();
@@ -39,10 +40,6 @@ export function downloadFolder(folderName) {
     erase: async () => deleteIfThere(folder),
     // iOS gives null when it can't tell.
     freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
-
-    inTurn(work) {
-      lastTurn = lastTurn.then(work, work);
-      return lastTurn;
-    },
+    inTurn,
   };
 }

@@ -25,8 +25,14 @@ export function useDownloadShelf() {
   return useMemo(() => createDownloadShelf(parts), [parts]);
 }
 
-/** An async function that removes all her downloads from this device. */
-export const useEraseDownloads = () => useDownloadShelf().removeAll;
+/**
+ * An async function that deletes all her downloaded files, for when her store is being erased too.
+ * It waits for a download that is under way, which signing out stops.
+ */
+export function useEraseDownloads() {
+  const folder = useDownloadFolder();
+  return () => folder.inTurn(folder.erase);
+}
 
 /** Fetches what is pending for as long as she is signed in. */
 export function useDownloadUpkeep() {

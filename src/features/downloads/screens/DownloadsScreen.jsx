@@ -11,7 +11,7 @@ import { useEntitlement } from '@/shared/state/useEntitlement';
 import { DownloadCard } from '../components/DownloadCard';
 import { RoomCard } from '../components/RoomCard';
 import { useDownloads } from '../hooks/useDownloads';
-import { useEraseDownloads } from '../hooks/useDownloadShelf';
+import { useDownloadShelf } from '../hooks/useDownloadShelf';
 
 function NoDownloadsCard({ navigation }) {
   const { entitlement } = useEntitlement();
@@ -28,7 +28,7 @@ function NoDownloadsCard({ navigation }) {
 
 export function DownloadsScreen({ navigation }) {
   const downloads = useDownloads();
-  const eraseDownloads = useEraseDownloads();
+  const shelf = useDownloadShelf();
   const [isClearing, setClearing] = useState(false);
   const hasAny = downloads.length > 0;
 
@@ -57,7 +57,7 @@ export function DownloadsScreen({ navigation }) {
           title="Clear all downloads?"
           message="Your workouts stay saved. You’ll need a connection to play these classes again."
           confirmLabel="Clear downloads"
-          onConfirm={eraseDownloads}
+          onConfirm={() => shelf.remove(downloads.map(({ classId }) => classId))}
           onClose={() => setClearing(false)}
         />
       )}

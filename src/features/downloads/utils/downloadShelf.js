@@ -42,12 +42,5 @@ export function createDownloadShelf({ api, values, folder }) {
     await Promise.all(files.map(folder.remove));
   }
 
-  async function removeAll() {
-    const downloads = values.get(LIST_KEY);
-    if (!downloads) return;
-    await remove(downloads.map(({ classId }) => classId));
-    await folder.inTurn(folder.erase);
-  }
-
-  return { add, remove, removeAll };
+  return { add, remove };
 }
