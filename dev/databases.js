@@ -1,4 +1,4 @@
-import { connect } from '@fourte/server/db/openDatabase';
+import { connect } from '@fourte/server/db/connection';
 
 const NO_SUCH_DATABASE = '3D000';
 

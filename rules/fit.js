@@ -80,17 +80,17 @@ export function byBestFit(classes, profile) {
 }
 
 /**
- * One step of a class as she does it: her reps, and the swap in front where the move meets
+ * One step of a class as she does it: the swap in front where the move meets
  * a go-easy choice. `options` are the other ways to do it.
  */
-export function adaptStep({ move, reps }, profile) {
+export function adaptStep({ move }, profile) {
   const avoided = avoidedOf(move.demands, profile);
   const isSwapped = avoided.length > 0;
   const { name, cue } = isSwapped ? move.easier : move;
   return {
     name,
     cue,
-    targetReps: reps?.[profile.level] ?? null,
+
     swapNote: isSwapped
       ? `In place of ${move.name}, which has ${describeDemands(avoided.slice(0, 1))}`
       : null,

@@ -1,8 +1,12 @@
+import { beats } from './activity.js';
 import { clamp } from './numbers.js';
+import { countedMoves } from './timeline.js';
+import { WEIGHT_UNITS } from './units.js';
 
 const EASY_RPE = 7;
 const REPS_STEP = 2;
 const MAX_EXTRA_REPS = 4;
+const WEIGHT_STEPS = { metric: 0.5, imperial: 1 };
 
 // Less than any two dumbbells differ by, and more than a change of units shifts one.
 const SAME_KG = 0.06;
@@ -50,7 +54,7 @@ export function suggestLoad(history, nextTargetReps) {
       `You did ${last.reps} of ${last.targetReps} reps, so stay here until you have them all.`,
     );
   }
-  if (verdict === 'hard') return stay('Last time was hard work, so stay here.');
+  if (verdict === 'hard') return stay('That was hard work, so stay here.');
   if (verdict === 'tooHard') {
     const kg = toHalfKg(last.kg * 0.9);
     const because = 'The last two took all you had, so';
@@ -64,7 +68,7 @@ export function suggestLoad(history, nextTargetReps) {
   const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
   return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
     ? stay(`Even ${last.reps} reps felt easy, so you’re ready for more.`)
-    : stay(`Last time felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
+    : stay(`That felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
 }
 
 /**
@@ -105,13 +109,40 @@ export function practicalLoad(history, targetReps, ownedKg) {
 
 export const usesDumbbells = (move) => move.equipment.includes('dumbbells');
 
-/** All that she is told about one move's load: the `last` entry, the `suggestion` and the `practical` load. */
-export function planLoad({ move, targetReps }, histories, profile) {
+/** All that she is told about a step's load: her `targetReps`, `last` entry, `suggestion` and `practical` load. */
+export function planLoad({ move, reps }, histories, profile) {
+  const targetReps = reps[profile.level];
   const history = histories.get(move.id) ?? [];
   const ownedKg = usesDumbbells(move) && usesDumbbells(profile) ? profile.dumbbellsKg : [];
   return {
+    targetReps,
     last: history.at(-1),
     suggestion: suggestLoad(history, targetReps),
     practical: practicalLoad(history, targetReps, ownedKg),
   };
+}
+
+/** How many of a class's moves ask more of her than last time. */
+export function countRises(steps, histories, profile) {
+  const plans = countedMoves(steps).map((step) => planLoad(step, histories, profile));
+  return plans.filter(({ last, practical }) => last && beats(practical, last)).length;
+}
+
+/** The dumbbells that a class's moves call for, lightest first. */
+export function dumbbellsToSetOut(steps, histories, profile) {
+  const weights = countedMoves(steps).map(
+    (step) => planLoad(step, histories, profile).practical.kg,
+  );
+  return [...new Set(weights)].filter((kg) => kg > 0).sort((a, b) => a - b);
+}
+
+/** One tap up or down from a weight: to the next dumbbell that she owns, or past them by a round step in her unit. */
+export function nextWeight(kg, direction, { dumbbellsKg, units }) {
+  const beyond = dumbbellsKg.filter((owned) => (owned - kg) * direction > SAME_KG);
+  if (beyond.length > 0) return direction > 0 ? beyond[0] : beyond.at(-1);
+  const { show, store } = WEIGHT_UNITS[units];
+  const steps = show(kg) / WEIGHT_STEPS[units];
+  return store(
+    Math.max(0, direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1) * WEIGHT_STEPS[units],
+  );
 }

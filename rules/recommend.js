@@ -1,6 +1,7 @@
 import { byBestFit, judgeFit } from './fit.js';
 
 const SHORT_CLASS_MINUTES = 20;
+const PICK_COUNT = 4;
 
 // A swap has to save enough time to be worth it.
 const MINUTES_SAVED_BY_SWAP = 5;
@@ -20,11 +21,11 @@ export function classesOfDay({ versions, classIds }, profile, classesById) {
 
 /** What she has the equipment for, best fit first, with the classes that she has done behind the others that fit. */
 export function recommendClasses(classes, profile, doneIds = new Set()) {
-  const doable = byBestFit(classes, profile)
+  const doable = classes
     .map((lesson) => ({ lesson, ...judgeFit(lesson, profile) }))
     .filter((fit) => fit.hasEquipment);
   const tier = ({ fits, lesson }) => (fits ? Number(doneIds.has(lesson.id)) : 2);
-  return doable.sort((a, b) => tier(a) - tier(b)).map(({ lesson }) => lesson);
+  return doable.sort((a, b) => tier(a) - tier(b) || a.rank - b.rank).map(({ lesson }) => lesson);
 }
 
 /** A shorter Express class that shares most body parts with `lesson`, or undefined. */
@@ -71,4 +72,13 @@ export function judgeProgramFit(program, profile, classesById) {
       2 * !program.goals.includes(profile.goal) +
       !fit.fits,
   };
+}
+
+/** A few classes for her, each from a different category. */
+export function picksFor(classes, profile, doneIds) {
+  const bestByCategory = new Map();
+  for (const lesson of recommendClasses(classes, profile, doneIds)) {
+    if (!bestByCategory.has(lesson.category)) bestByCategory.set(lesson.category, lesson);
+  }
+  return [...bestByCategory.values()].slice(0, PICK_COUNT);
 }

@@ -21,3 +21,6 @@ function defineUnit(symbol, storedPerUnit) {
 export const WEIGHT_UNITS = { metric: defineUnit('kg', 1), imperial: defineUnit('lb', 0.45359237) };
 
 export const LENGTH_UNITS = { metric: defineUnit('cm', 1), imperial: defineUnit('in', 2.54) };
+
+export const unitSystemOf = (regionCode) =>
+  ['US', 'LR', 'MM'].includes(regionCode) ? 'imperial' : 'metric';

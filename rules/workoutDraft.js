@@ -21,3 +21,25 @@ export function loadsToLog(draft, planned) {
   for (const [exercise, entered] of Object.entries(draft.loads)) loads.set(exercise, entered);
   return [...loads.values()].filter(Boolean);
 }
+
+/**
+ * The draft's `answers` and `loads` with what she changed from the `offered` form. What she left alone isn't kept,
+ * so that it is worked out anew if she trains on.
+ */
+export function withEdits(draft, offered, edited) {
+  const answers = { ...draft.answers };
+  for (const field of ['rpe', 'minutes', 'note']) {
+    if (edited[field] !== offered[field]) answers[field] = edited[field];
+  }
+
+  const loads = { ...draft.loads };
+  for (const { exercise } of [...offered.loads, ...edited.loads]) {
+    const [before, after] = [offered, edited].map((form) =>
+      form.loads.find((load) => load.exercise === exercise),
+    );
+    if (before?.kg !== after?.kg || before?.reps !== after?.reps) {
+      loads[exercise] = after ? { ...after } : null;
+    }
+  }
+  return { answers, loads };
+}

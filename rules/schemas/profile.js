@@ -1,14 +1,11 @@
 import * as v from 'valibot';
+import { parseDecimal } from '../numbers.js';
 import { UNIT_SYSTEMS } from '../units.js';
 import { EQUIPMENT_CHOICES, GO_EASY_CHOICES, GOALS, LEVELS } from '../vocabulary.js';
 import { displayName } from './account.js';
 import { numberBetween, oneOf, ruleAt, setUpTo, wholeBetween } from './fields.js';
 
-export const dumbbellKg = numberBetween(
-  0.2,
-  100,
-  'A dumbbell weighs 0.25 to 100 kg (0.5 to 220 lb).',
-);
+const dumbbellKg = numberBetween(0.2, 100, 'A dumbbell weighs 0.25 to 100 kg (0.5 to 220 lb).');
 
 const ascending = v.transform((numbers) => [...numbers].sort((a, b) => a - b));
 
@@ -45,3 +42,13 @@ export const profileChangeSchema = v.pipe(
   ),
   weekdaysMatch,
 );
+
+/** A dumbbell's `weight` as she types it in her unit, cleaned to kg. */
+export const typedDumbbellSchema = (unit) =>
+  v.object({
+    weight: v.pipe(
+      v.string(),
+      v.transform((typed) => unit.store(parseDecimal(typed))),
+      dumbbellKg,
+    ),
+  });

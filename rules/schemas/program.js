@@ -23,12 +23,12 @@ function* dayProblems({ days, blockNumber }) {
     }
   }
   if (days.every(({ restDay }) => restDay)) yield [['days'], 'A program needs a training day.'];
-  const workouts = days.filter(({ restDay }) => !restDay);
+
   if (
     blockNumber &&
-    (workouts.length !== 2 * METHOD_WORKOUTS.length || !workouts.every(({ versions }) => versions))
+    (days.length !== 2 * METHOD_WORKOUTS.length || !days.every((day) => day.versions && day.title))
   ) {
-    yield [['days'], 'A method block is two weeks of four workouts, each with its versions.'];
+    yield [['days'], 'A method block is eight days, four a week, each with a title and versions.'];
   }
 }
 

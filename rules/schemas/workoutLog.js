@@ -12,6 +12,8 @@ import {
   wholeBetween,
 } from './fields.js';
 
+const dayIndex = wholeBetween(1, 366);
+
 /** `kg` is per dumbbell, and 0 for a band or bodyweight move. */
 export const loadSchema = v.object({
   exercise: slug,
@@ -34,7 +36,13 @@ export const workoutLogSchema = v.pipe(
     note: optional(text(2000)),
     // Set when she started from a program day, so that a swapped class still completes that day.
     enrollmentId: optional(uuid),
-    dayIndex: optional(wholeBetween(1, 366)),
+    dayIndex: optional(dayIndex),
   }),
   ruleAt('classId', (log) => log.classId || log.liveSessionId, 'A workout needs its class.'),
 );
+
+/** The program day in the Player's address, where everything is text. */
+export const programDayLinkSchema = v.object({
+  enrollmentId: uuid,
+  dayIndex: v.pipe(v.unknown(), v.transform(Number), dayIndex),
+});

@@ -1,51 +1,54 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { usePageFrame } from '../hooks/usePageFrame';
 import { arrange, sizes, spacing } from '../theme';
+import { inRowsOf } from '../utils/inRowsOf';
+import { GridRow } from './Grid';
 import { PageTitle } from './PageTitle';
 
-const HALF_GAP = sizes.rowGap / 2;
-
-// Holding an item in place, as FlashList does for chats, would scroll the page when a search changes the list.
-const NO_ANCHOR = { disabled: true };
-
-const idOf = ({ id }) => id;
+// By place, not by item: a changed list then refills its rows instead of building new ones.
+const keyByPlace = (row, index) => String(index);
 
 /**
- * A Page that ends in a long list or grid, of which only the part in view is drawn.
- * `children` stand above the items, and other props go to PageTitle.
- *
- * @param {(item: {id: string}) => React.ReactNode} props.renderItem
+ * A Page that ends in a virtualized list or grid of `items`, whose cells keep no state of their own.
+ * `children` stand above the list, and `empty` in its place.
  */
-export function ListPage({ width, items, renderItem, columns = 1, children, ...title }) {
-  const { screen, column } = usePageFrame(width);
+export function ListPage({ width, items, columns = 1, renderItem, empty, children, ...title }) {
+  const frame = usePageFrame(width);
+  const rows = useMemo(() => inRowsOf(columns, items), [columns, items]);
   return (
-    <View style={screen}>
-      <FlashList
-        data={items}
-        keyExtractor={idOf}
-        numColumns={columns}
-        renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+    <View style={frame.screen}>
+      <FlatList
+        data={rows}
+        keyExtractor={keyByPlace}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            <GridRow columns={columns}>
+              {row.map((item, column) => (
+                <Fragment key={column}>{renderItem(item)}</Fragment>
+              ))}
+            </GridRow>
+          </View>
+        )}
         ListHeaderComponent={
           <View style={styles.header}>
             <PageTitle {...title} />
             {children}
+            {items.length === 0 && empty}
           </View>
         }
-        maintainVisibleContentPosition={NO_ANCHOR}
+        initialNumToRender={columns === 1 ? 6 : 2}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={{
-          ...column,
-          paddingHorizontal: column.paddingHorizontal - HALF_GAP,
-          paddingVertical: spacing.lg - HALF_GAP,
-        }}
+        contentContainerStyle={[frame.column, styles.content]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { ...arrange.stack, padding: HALF_GAP },
-  cell: { flexGrow: 1, padding: HALF_GAP },
+  content: { paddingVertical: spacing.lg },
+  header: { ...arrange.stack, paddingBottom: sizes.rowGap },
+  row: { paddingBottom: sizes.rowGap },
 });

@@ -1,13 +1,9 @@
+import { oncePer } from '../utils/oncePer';
 import { useApiQuery } from './useApiQuery';
 
 const NONE = [];
-const indexes = new WeakMap();
 
-// Each reply is indexed once, however many components ask for it.
-function indexById(items) {
-  if (!indexes.has(items)) indexes.set(items, new Map(items.map((item) => [item.id, item])));
-  return indexes.get(items);
-}
+const indexById = oncePer((items) => new Map(items.map((item) => [item.id, item])));
 
 /** Every published class, newest first. Both are empty until `query` has data. */
 export function useClasses() {
@@ -21,6 +17,12 @@ export function useMoves() {
   const query = useApiQuery('/moves');
   const moves = query.data ?? NONE;
   return { query, moves, movesById: indexById(moves) };
+}
+
+/** Returns `nameOf(moveId)`, which makes do with the id until the moves are on the device. */
+export function useMoveName() {
+  const { movesById } = useMoves();
+  return (moveId) => movesById.get(moveId)?.name ?? moveId.replaceAll('-', ' ');
 }
 
 export const classPath = (classId) => `/classes/${encodeURIComponent(classId)}`;

@@ -1,4 +1,13 @@
 export { arrange } from './arrange';
 export { highlight, surfaces } from './surfaces';
-export { breakpoints, colors, radius, sizes, spacing, tint, trainingColors } from './tokens';
+export {
+  breakpoints,
+  colorOfWorkout,
+  colors,
+  radius,
+  sizes,
+  spacing,
+  tint,
+  trainingColors,
+} from './tokens';
 export { text } from './typography';

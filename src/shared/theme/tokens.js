@@ -18,6 +18,10 @@ export const colors = {
 /** The colors of the four training days, in order. */
 export const trainingColors = [colors.accent, colors.lilac, colors.warm, colors.success];
 
+/** The color of a program's day, counted from 1. A workout outside any program has the first. */
+export const colorOfWorkout = (dayIndex) =>
+  trainingColors[((dayIndex ?? 1) - 1) % trainingColors.length];
+
 /** A wash of a color, faint enough that any text on it keeps its contrast. */
 export const tint = (color) => `${color}1A`;
 

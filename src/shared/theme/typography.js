@@ -20,6 +20,7 @@ export const text = {
   title: preset(32, 38, '800', { letterSpacing: -0.8 }),
   heading: preset(21, 27, '700', { letterSpacing: -0.3 }),
   subheading: preset(17, 22, '700', { letterSpacing: -0.2 }),
+  lead: preset(22, 30, '400'),
   body: preset(16, 23, '400'),
   label: preset(15, 20, '600'),
   secondary: preset(15, 21, '400', quiet),

@@ -3,11 +3,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
-import { Disc } from '@/shared/components/Disc';
+import { MethodDayRow } from '@/shared/components/MethodDayRow';
 import { Page } from '@/shared/components/Page';
-import { Row } from '@/shared/components/Row';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
-import { arrange, sizes, spacing, text, tint, trainingColors } from '@/shared/theme';
+import { arrange, sizes, spacing, text } from '@/shared/theme';
 
 export function WelcomeScreen({ navigation }) {
   const { isPhone } = useFormFactor();
@@ -33,12 +32,12 @@ export function WelcomeScreen({ navigation }) {
     </View>
   );
   const week = METHOD_WORKOUTS.map(({ title, focus }, index) => (
-    <Row
+    <MethodDayRow
       key={title}
+      number={index + 1}
       title={title}
       detail={focus}
-      leading={<Disc number={index + 1} color={trainingColors[index]} />}
-      style={[isPhone && styles.compact, { backgroundColor: tint(trainingColors[index]) }]}
+      style={isPhone && styles.compact}
     />
   ));
 

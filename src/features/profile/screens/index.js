@@ -1,1 +1,2 @@
-export {};
+export { OnboardingScreen } from './OnboardingScreen';
+export { TrainingProfileScreen } from './TrainingProfileScreen';

@@ -1,0 +1,40 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Disc } from '@/shared/components/Disc';
+import { FieldError } from '@/shared/components/FieldError';
+import { OptionRow } from '@/shared/components/OptionRow';
+import { arrange } from '@/shared/theme';
+import { toggled } from '@/shared/utils/toggled';
+
+/** One field's options. A field that holds a list takes several, and there `none` stands for the empty list. */
+export function AnswerList({ control, name, label, titles, details }) {
+  const { field, fieldState } = useController({ control, name });
+  const takesSeveral = Array.isArray(field.value);
+
+  function stateOf(option) {
+    if (!takesSeveral) return { selected: field.value === option, next: option };
+    if (option === 'none') return { selected: field.value.length === 0, next: [] };
+    return { selected: field.value.includes(option), next: toggled(field.value, option) };
+  }
+
+  return (
+    <View role={takesSeveral ? 'group' : 'radiogroup'} aria-label={label} style={arrange.stack}>
+      {Object.entries(titles).map(([option, title]) => {
+        const { selected, next } = stateOf(option);
+        const { icon, detail } = details[option];
+        return (
+          <OptionRow
+            key={option}
+            role={takesSeveral ? 'checkbox' : 'radio'}
+            title={title}
+            detail={detail}
+            leading={icon && <Disc icon={icon} />}
+            selected={selected}
+            onPress={() => field.onChange(next)}
+          />
+        );
+      })}
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}

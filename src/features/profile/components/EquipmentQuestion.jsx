@@ -1,0 +1,29 @@
+import { EQUIPMENT_CHOICES } from '@fourte/rules/vocabulary';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Loop from 'lucide-react-native/icons/infinity';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import { useWatch } from 'react-hook-form';
+import { AnswerList } from './AnswerList';
+import { DumbbellPicker } from './DumbbellPicker';
+
+const DETAILS = {
+  none: { icon: PersonStanding, detail: 'Just you and a mat' },
+  bands: { icon: Loop, detail: 'Loops or long bands' },
+  dumbbells: { icon: Dumbbell, detail: 'Any weight counts' },
+};
+
+export function EquipmentQuestion({ form: { control } }) {
+  const equipment = useWatch({ control, name: 'equipment' });
+  return (
+    <>
+      <AnswerList
+        control={control}
+        name="equipment"
+        label="Equipment"
+        titles={EQUIPMENT_CHOICES}
+        details={DETAILS}
+      />
+      {equipment.includes('dumbbells') && <DumbbellPicker control={control} />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { addDays } from '@fourte/rules/days';
+import { isLocked } from '@fourte/rules/entitlement';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useEntitlement } from '../state/useEntitlement';
+import { useProfile } from '../state/useProfile';
+import { useDoneClassIds } from '../state/useWorkoutLogs';
+import { useToday } from './useToday';
+
+const NEW_FOR_DAYS = 14;
+
+/** What a ClassCard needs to know about her. */
+export function useClassViewer() {
+  const navigation = useNavigation();
+  const { profile } = useProfile();
+  const { entitled } = useEntitlement();
+  const doneIds = useDoneClassIds();
+  const newSince = addDays(useToday(), 1 - NEW_FOR_DAYS);
+  return useMemo(
+    () => ({
+      profile,
+      isLocked: (lesson) => isLocked(lesson, entitled),
+      isDone: ({ id }) => doneIds.has(id),
+      isNew: ({ publishedAt }) => publishedAt >= newSince,
+      open: ({ id }) => navigation.navigate('ClassDetail', { classId: id }),
+    }),
+    [profile, entitled, doneIds, newSince, navigation],
+  );
+}

@@ -1,0 +1,13 @@
+import { isLocked } from '@fourte/rules/entitlement';
+import { useNavigation } from '@react-navigation/native';
+import { useEntitlement } from '../state/useEntitlement';
+
+/** Returns `play(lesson, programDay?)`, which opens the Player, or the Paywall for a locked class. */
+export function usePlayClass() {
+  const navigation = useNavigation();
+  const { entitled } = useEntitlement();
+  return (lesson, programDay) => {
+    if (isLocked(lesson, entitled)) navigation.navigate('Paywall');
+    else navigation.navigate('Player', { classId: lesson.id, ...programDay });
+  };
+}
