@@ -13,5 +13,6 @@ export * from '@/features/profile/screens';
 export * from '@/features/programs/screens';
 export * from '@/features/progress/screens';
 export * from '@/features/settings/screens';
+export * from '@/features/workouts/screens';
 export { keepAppOffline } from '@/services/offlineApp';
 export { BackgroundWork } from './BackgroundWork';

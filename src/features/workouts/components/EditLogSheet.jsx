@@ -1,0 +1,54 @@
+import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { Button } from '@/shared/components/Button';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { DayField } from '@/shared/components/DayField';
+import { Sheet } from '@/shared/components/Sheet';
+import { SubmitButton } from '@/shared/components/SubmitButton';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useToday } from '@/shared/hooks/useToday';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { LogFields } from './LogFields';
+
+export function EditLogSheet({ log, title, onClose }) {
+  const { save, remove } = useWorkoutLogs();
+  const today = useToday();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useSchemaForm({
+    schema: workoutLogSchema,
+    defaultValues: log,
+    async onSubmit(corrected) {
+      await save({ ...corrected, id: log.id });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={title}
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Save changes" />}
+    >
+      <LogFields form={form} />
+      <Controller
+        control={form.control}
+        name="day"
+        render={({ field }) => (
+          <DayField label="Day" latest={today} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Button label="Delete workout" variant="danger" onPress={() => setIsDeleting(true)} />
+      {isDeleting && (
+        <ConfirmSheet
+          destructive
+          title="Delete this workout?"
+          message="Its minutes and loads leave your history, and its program day opens again."
+          confirmLabel="Delete"
+          onConfirm={() => remove(log.id).then(onClose)}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { Text, View } from 'react-native';
+import { Chip } from '@/shared/components/Chip';
+import { SearchField } from '@/shared/components/SearchField';
+import { useMoves } from '@/shared/state/useCatalog';
+import { arrange, text } from '@/shared/theme';
+import { createWordSearch } from '@/shared/utils/wordSearch';
+
+const MOVES_OFFERED = 6;
+
+export function ExerciseAdder({ takenIds, onAdd }) {
+  const { moves } = useMoves();
+  const [typed, setTyped] = useState(null);
+  const search = useMemo(
+    () =>
+      createWordSearch(
+        moves.map((move) => ({ ...move, title: move.name })),
+        () => [],
+      ),
+    [moves],
+  );
+
+  if (typed === null) {
+    return (
+      <View style={arrange.wrap}>
+        <Chip icon={Plus} label="Add an exercise" onPress={() => setTyped('')} />
+      </View>
+    );
+  }
+
+  function add(move) {
+    setTyped(null);
+    onAdd(move);
+  }
+
+  const offered = [...search(typed).keys()]
+    .filter(({ id }) => !takenIds.includes(id))
+    .slice(0, MOVES_OFFERED);
+  return (
+    <>
+      <SearchField label="Find an exercise" value={typed} onChange={setTyped} />
+      <View style={arrange.wrap}>
+        {offered.map((move) => (
+          <Chip key={move.id} icon={Plus} label={move.name} onPress={() => add(move)} />
+        ))}
+        {offered.length === 0 && (
+          <Text style={text.secondary}>No other exercise has that name.</Text>
+        )}
+      </View>
+    </>
+  );
+}

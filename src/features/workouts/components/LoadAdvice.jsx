@@ -1,0 +1,56 @@
+import { planLoad, usesDumbbells } from '@fourte/rules/overload';
+import { countOf } from '@fourte/rules/text';
+import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { StyleSheet, Text, View } from 'react-native';
+import { useProfile } from '@/shared/state/useProfile';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { colors, text } from '@/shared/theme';
+import { formatLoad } from '@/shared/utils/format';
+
+/**
+ * A move's suggested load, why, and what that means with the weights that she owns.
+ *
+ * @param {boolean} [props.large] - Readable from the mat.
+ */
+export function LoadAdvice({ step, large }) {
+  const { profile } = useProfile();
+  const { last, suggestion, practical, targetReps } = planLoad(
+    step,
+    useExerciseHistories(),
+    profile,
+  );
+  const { format } = WEIGHT_UNITS[profile.units];
+
+  if (!suggestion) {
+    const hint = usesDumbbells(step.move)
+      ? 'First time: start light, with a few reps to spare.'
+      : large && 'First time: do the reps that you can.';
+    return hint ? <Text style={text.caption}>{hint}</Text> : null;
+  }
+
+  const reps = countOf(practical.reps, 'rep');
+  const figure = suggestion.kg > 0 ? format(suggestion.kg) : reps;
+  const needsSecondLine =
+    practical.kg > 0 && (practical.kg !== suggestion.kg || practical.reps !== targetReps);
+  return (
+    <View style={styles.advice}>
+      {large && <Text style={text.eyebrow}>Suggested</Text>}
+      <Text style={large ? text.figure : styles.suggested}>
+        {large ? figure : `Suggested: ${figure}`}
+      </Text>
+      {needsSecondLine && (
+        <Text
+          style={large ? text.label : text.captionStrong}
+        >{`With your weights: ${format(practical.kg)}, ${reps}`}</Text>
+      )}
+      <Text
+        style={text.caption}
+      >{`Last time ${formatLoad(last, profile.units)}. ${suggestion.reason}`}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  advice: { gap: 2 },
+  suggested: { ...text.label, color: colors.success },
+});

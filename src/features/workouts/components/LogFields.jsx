@@ -1,0 +1,97 @@
+import { usesDumbbells } from '@fourte/rules/overload';
+import X from 'lucide-react-native/icons/x';
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet, Text, View } from 'react-native';
+import { FieldError } from '@/shared/components/FieldError';
+import { FormCounter } from '@/shared/components/FormCounter';
+import { FormField } from '@/shared/components/FormField';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Section } from '@/shared/components/Section';
+import { useMoveName } from '@/shared/state/useCatalog';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { arrange, colors, spacing, text } from '@/shared/theme';
+import { useStepOfLoad } from '../hooks/useStepOfLoad';
+import { EffortPicker } from './EffortPicker';
+import { ExerciseAdder } from './ExerciseAdder';
+import { LoadAdvice } from './LoadAdvice';
+import { LoadCounters } from './LoadCounters';
+
+const UNTRIED = { kg: 0, reps: 10 };
+
+/**
+ * The fields of a form for a workout log.
+ *
+ * @param {boolean} [props.withAdvice] - Shows each move's suggestion, for a workout that isn't saved yet.
+ */
+export function LogFields({ form: { control, formState }, withAdvice }) {
+  const { fields: loads, append, remove } = useFieldArray({ control, name: 'loads' });
+  const histories = useExerciseHistories();
+  const nameOf = useMoveName();
+  const stepOf = useStepOfLoad();
+
+  function add({ id }) {
+    const { kg, reps } = histories.get(id)?.at(-1) ?? UNTRIED;
+    append({ exercise: id, kg, reps, targetReps: null });
+  }
+
+  return (
+    <>
+      <EffortPicker control={control} />
+      <Section
+        title={
+          loads.some((load) => usesDumbbells(stepOf(load).move))
+            ? 'Exercises · weight per dumbbell'
+            : 'Exercises'
+        }
+      >
+        {loads.map((load, index) => (
+          <View key={load.id} style={styles.load}>
+            <View style={arrange.row}>
+              <View style={arrange.fill}>
+                <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
+                {withAdvice && histories.has(load.exercise) && <LoadAdvice step={stepOf(load)} />}
+              </View>
+              <RoundButton
+                icon={X}
+                label={`Remove ${nameOf(load.exercise)}`}
+                style={styles.remove}
+                onPress={() => remove(index)}
+              />
+            </View>
+            <LoadCounters
+              control={control}
+              path={`loads.${index}.`}
+              move={stepOf(load).move}
+              name={nameOf(load.exercise)}
+            />
+          </View>
+        ))}
+        <FieldError message={formState.errors.loads?.root?.message} />
+        <ExerciseAdder takenIds={loads.map(({ exercise }) => exercise)} onAdd={add} />
+      </Section>
+      <Section title="Time and note">
+        <View style={arrange.row}>
+          <FormCounter
+            control={control}
+            name="minutes"
+            label="Minutes"
+            unit={{ symbol: 'minutes' }}
+          />
+        </View>
+        <FormField
+          control={control}
+          name="note"
+          label="Note"
+          hideLabel
+          placeholder="Add a note"
+          multiline
+        />
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  load: { gap: spacing.xs },
+  remove: { alignSelf: 'flex-start', borderColor: colors.clear },
+});

@@ -1,0 +1,78 @@
+import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/activity';
+import { newBestsIn } from '@fourte/rules/recap';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { Text, View } from 'react-native';
+import { ReminderOffer } from '@/features/settings';
+import { Card } from '@/shared/components/Card';
+import { FigureTiles } from '@/shared/components/FigureTiles';
+import { Grid } from '@/shared/components/Grid';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { useToday } from '@/shared/hooks/useToday';
+import { useMoveName } from '@/shared/state/useCatalog';
+import { useProfile } from '@/shared/state/useProfile';
+import { arrange, colors, text } from '@/shared/theme';
+import { formatLoad } from '@/shared/utils/format';
+import { useStepOfLoad } from '../hooks/useStepOfLoad';
+import { LoadAdvice } from './LoadAdvice';
+
+export function RecapBody({ log, logs }) {
+  const { units } = useProfile().profile;
+  const nameOf = useMoveName();
+  const stepOf = useStepOfLoad();
+  const minutes = weeklyMinutes(logs, useToday());
+  const bests = newBestsIn(log, logs);
+  const figures = [
+    { value: log.minutes, label: 'Minutes' },
+    { value: log.rpe, label: 'RPE' },
+    { value: log.avgHr, label: 'Average bpm' },
+    { value: log.myzoneEffortPts, label: 'Effort points' },
+  ];
+
+  return (
+    <>
+      <FigureTiles figures={figures.filter(({ value }) => value !== null)} />
+      <Card>
+        <Text style={text.secondary}>
+          <Text style={text.figure}>{minutes}</Text> of {WEEKLY_TARGET_MINUTES} minutes this week
+        </Text>
+        <ProgressBar
+          label="This week"
+          share={minutes / WEEKLY_TARGET_MINUTES}
+          color={colors.success}
+        />
+      </Card>
+      <ReminderOffer />
+      {bests.length > 0 && (
+        <Section title="Personal bests">
+          <Grid desktopColumns={2}>
+            {bests.map((load) => (
+              <Row
+                key={load.exercise}
+                icon={Trophy}
+                iconColor={colors.warm}
+                title={nameOf(load.exercise)}
+                detail={formatLoad(load, units)}
+              />
+            ))}
+          </Grid>
+        </Section>
+      )}
+      {log.loads.length > 0 && (
+        <Section title="Next time">
+          <Card>
+            <Grid desktopColumns={2}>
+              {log.loads.map((load) => (
+                <View key={load.exercise} style={arrange.tight}>
+                  <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
+                  <LoadAdvice step={stepOf(load)} />
+                </View>
+              ))}
+            </Grid>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

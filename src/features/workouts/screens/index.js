@@ -1,0 +1,3 @@
+export { ExerciseProgressScreen } from './ExerciseProgressScreen';
+export { WorkoutHistoryScreen } from './WorkoutHistoryScreen';
+export { WorkoutRecapScreen } from './WorkoutRecapScreen';
