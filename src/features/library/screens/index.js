@@ -1,1 +1,2 @@
-export {};
+export { ClassDetailScreen } from './ClassDetailScreen';
+export { LibraryScreen } from './LibraryScreen';

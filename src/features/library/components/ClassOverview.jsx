@@ -1,0 +1,70 @@
+import { judgeFit } from '@fourte/rules/fit';
+import { dumbbellsToSetOut } from '@fourte/rules/overload';
+import { listOf } from '@fourte/rules/text';
+import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { BODY_PARTS, DEMANDS, describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
+import { Text, View } from 'react-native';
+import { Card } from '@/shared/components/Card';
+import { ClinicianNote } from '@/shared/components/ClinicianNote';
+import { FigureTiles } from '@/shared/components/FigureTiles';
+import { FitNote } from '@/shared/components/FitNote';
+import { useProfile } from '@/shared/state/useProfile';
+import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { text } from '@/shared/theme';
+import { dotted, formatDay } from '@/shared/utils/format';
+
+function describeSetUp(lesson, histories, profile) {
+  const { show, symbol } = WEIGHT_UNITS[profile.units];
+  const weights = dumbbellsToSetOut(lesson.moves ?? [], histories, profile).map((kg) =>
+    String(show(kg)),
+  );
+  const things = {
+    bands: 'a band',
+    dumbbells: weights.length > 0 ? `your ${listOf(weights)} ${symbol} dumbbells` : 'dumbbells',
+  };
+  return listOf(['A mat', ...lesson.equipment.map((item) => things[item])]);
+}
+
+export function ClassOverview({ lesson }) {
+  const { profile } = useProfile();
+  const histories = useExerciseHistories();
+  const lastLog = useWorkoutLogs()
+    .logs.filter(({ classId }) => classId === lesson.id)
+    .at(-1);
+  const demands = [...new Set(lesson.moveDemands.flat())].map((demand) => DEMANDS[demand]);
+  const facts = {
+    Works: lesson.bodyParts.map((part) => BODY_PARTS[part]).join(', '),
+    'Set out': describeSetUp(lesson, histories, profile),
+    Contains: demands.length > 0 && `Moves with ${listOf(demands)}`,
+    'Your last time':
+      lastLog && dotted(formatDay(lastLog.day), `${lastLog.minutes} min`, `RPE ${lastLog.rpe}`),
+  };
+
+  return (
+    <>
+      <FigureTiles
+        figures={[
+          { value: `${lesson.durationMin} min`, label: 'Length' },
+          { value: describeLevel(lesson), label: 'Level' },
+          {
+            value: lesson.equipment.length > 0 ? describeEquipment(lesson.equipment) : 'None',
+            label: 'Equipment',
+          },
+        ]}
+      />
+      <FitNote fit={judgeFit(lesson, profile)} />
+      <Text style={text.body}>{lesson.description}</Text>
+      <Card>
+        {Object.entries(facts)
+          .filter(([, fact]) => fact)
+          .map(([label, fact]) => (
+            <View key={label}>
+              <Text style={text.eyebrow}>{label}</Text>
+              <Text style={text.body}>{fact}</Text>
+            </View>
+          ))}
+      </Card>
+      <ClinicianNote goEasyOn={profile.goEasyOn} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { CHOICE_FILTERS } from '@fourte/rules/filters';
+import { countOf } from '@fourte/rules/text';
+import { Text, View } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { ChipChoice } from '@/shared/components/ChipChoice';
+import { Section } from '@/shared/components/Section';
+import { Sheet } from '@/shared/components/Sheet';
+import { arrange, text } from '@/shared/theme';
+import { SORT_LABELS } from '../utils/filterParams';
+import { ChoiceChips, SwitchChips } from './FilterChips';
+
+function Choices({ filter, library }) {
+  return (
+    <>
+      {filter === 'equipment' && (
+        <Text style={text.secondary}>
+          Choose what you have. Classes that need nothing always show.
+        </Text>
+      )}
+      <View style={arrange.wrap}>
+        <ChoiceChips filter={filter} library={library} />
+      </View>
+    </>
+  );
+}
+
+function Everything({ library }) {
+  return (
+    <>
+      <Section title="Sort by">
+        <ChipChoice
+          label="Sort by"
+          options={SORT_LABELS}
+          value={library.filters.sort}
+          onChange={(sort) => library.change({ sort })}
+        />
+      </Section>
+      <Section title="Only">
+        <View style={arrange.wrap}>
+          <SwitchChips library={library} />
+        </View>
+      </Section>
+      {Object.entries(CHOICE_FILTERS).map(([filter, { label }]) => (
+        <Section key={filter} title={label}>
+          <Choices filter={filter} library={library} />
+        </Section>
+      ))}
+    </>
+  );
+}
+
+/** @param {string} props.filter - One of CHOICE_FILTERS, or "all". */
+export function FilterSheet({ filter, library, onClose }) {
+  return (
+    <Sheet
+      title={CHOICE_FILTERS[filter]?.label ?? 'Filter and sort'}
+      onClose={onClose}
+      footer={
+        <Button
+          label={`Show ${countOf(library.matches.length, 'class', 'classes')}`}
+          onPress={onClose}
+        />
+      }
+    >
+      {filter === 'all' ? (
+        <Everything library={library} />
+      ) : (
+        <Choices filter={filter} library={library} />
+      )}
+    </Sheet>
+  );
+}

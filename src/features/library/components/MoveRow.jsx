@@ -1,0 +1,43 @@
+import { adaptStep } from '@fourte/rules/fit';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, Text, View } from 'react-native';
+import { describeAmount, LoadAdvice } from '@/features/workouts';
+import { Card } from '@/shared/components/Card';
+import { Disc } from '@/shared/components/Disc';
+import { useProfile } from '@/shared/state/useProfile';
+import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+
+/** A move as she will do it. One that is counted in reps opens its history. */
+export function MoveRow({ step, number, color }) {
+  const navigation = useNavigation();
+  const { profile } = useProfile();
+  const { name, cue, swapNote } = adaptStep(step, profile);
+  const amount = describeAmount(step, profile);
+  return (
+    <Card
+      style={styles.row}
+      onPress={
+        step.reps
+          ? () => navigation.navigate('ExerciseProgress', { moveId: step.move.id })
+          : undefined
+      }
+    >
+      <Disc number={number} size={spacing.xl} color={step.reps ? color : undefined} />
+      <View style={styles.words}>
+        <Text style={text.subheading}>{name}</Text>
+        <Text style={text.secondary}>{dotted(step.side ? `${amount} a side` : amount, cue)}</Text>
+        {swapNote && <Text style={styles.swap}>{swapNote}</Text>}
+        {step.reps && <LoadAdvice step={step} />}
+      </View>
+      {step.reps && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', padding: sizes.rowGap },
+  words: { ...arrange.fill, ...arrange.tight },
+  swap: { ...text.captionStrong, color: colors.warm },
+});

@@ -1,0 +1,19 @@
+import { countOf, listOf } from '@fourte/rules/text';
+import Search from 'lucide-react-native/icons/search';
+import { EmptyCard } from '@/shared/components/EmptyCard';
+import { trainingCopy } from '@/shared/copy/training';
+
+export function NoMatchesCard({ library: { wayOut, chosen, drop } }) {
+  if (!wayOut) return <EmptyCard icon={Search} {...trainingCopy.noClasses} />;
+  const names = listOf(
+    chosen.filter(({ key }) => wayOut.drop.includes(key)).map(({ label }) => label),
+  );
+  return (
+    <EmptyCard
+      icon={Search}
+      title="No class matches all of that"
+      message={`Without ${names}, you get ${countOf(wayOut.count, 'class', 'classes')}.`}
+      action={{ label: `Drop ${names}`, onPress: () => drop(wayOut.drop) }}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { isLocked } from '@fourte/rules/entitlement';
+import { CATEGORIES } from '@fourte/rules/vocabulary';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { AddToCalendarButton } from '@/features/calendar';
+import { DownloadButton, useDownloadedClass } from '@/features/downloads';
+import { Columns } from '@/shared/components/Columns';
+import { FieldError } from '@/shared/components/FieldError';
+import { Loaded } from '@/shared/components/Loaded';
+import { Page } from '@/shared/components/Page';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { useAction } from '@/shared/hooks/useAction';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { usePlayClass } from '@/shared/hooks/usePlayClass';
+import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { colorOfWorkout } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { ClassOverview } from '../components/ClassOverview';
+import { ClassPoster } from '../components/ClassPoster';
+import { ClassSections } from '../components/ClassSections';
+import { PlayButton } from '../components/PlayButton';
+import { useSavedClasses } from '../hooks/useSavedClasses';
+
+export function ClassDetailScreen({ route }) {
+  const { classId, ...programDay } = route.params;
+  const { isPhone } = useFormFactor();
+  const { entitled } = useEntitlement();
+  const { savedIds, toggleSaved } = useSavedClasses();
+  const saving = useAction(() => toggleSaved(classId));
+  const play = usePlayClass();
+  const query = useClassQuery(classId);
+  const download = useDownloadedClass(classId);
+  // The catalog has all but the moves, so the page shows at once.
+  const preview = useClasses().classesById.get(classId);
+  const lesson = query.data ?? download?.lesson ?? preview;
+
+  if (!lesson) {
+    return (
+      <Page back title="Class">
+        <Loaded query={query} />
+      </Page>
+    );
+  }
+
+  const isSaved = savedIds.has(classId);
+  const color = colorOfWorkout(programDay.dayIndex);
+  const playing = {
+    lesson,
+    locked: isLocked(lesson, entitled),
+    onPress: () => play(lesson, programDay),
+  };
+  const playButton = <PlayButton {...playing} color={color} />;
+  return (
+    <Page
+      back
+      width="page"
+      eyebrow={dotted(
+        CATEGORIES[lesson.category],
+        lesson.isExpress && 'Express',
+        !lesson.premium && 'Free',
+      )}
+      title={lesson.title}
+      actions={
+        <RoundButton
+          icon={Bookmark}
+          label="Save class"
+          role="checkbox"
+          checked={isSaved}
+          active={isSaved}
+          onPress={saving.run}
+        />
+      }
+      footer={isPhone && playButton}
+    >
+      <FieldError message={saving.failure} />
+      <Columns
+        first={
+          <>
+            <ClassPoster {...playing} />
+            {!isPhone && playButton}
+            <ClassOverview lesson={lesson} />
+            <DownloadButton lesson={lesson} />
+            <AddToCalendarButton lesson={lesson} />
+          </>
+        }
+        second={
+          lesson.moves ? <ClassSections lesson={lesson} color={color} /> : <Loaded query={query} />
+        }
+      />
+    </Page>
+  );
+}

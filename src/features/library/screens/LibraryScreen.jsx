@@ -1,0 +1,64 @@
+import { countOf } from '@fourte/rules/text';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { ClassCard } from '@/shared/components/ClassCard';
+import { ListPage } from '@/shared/components/ListPage';
+import { Loaded } from '@/shared/components/Loaded';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { useClassViewer } from '@/shared/hooks/useClassViewer';
+import { useColumnCount } from '@/shared/hooks/useColumnCount';
+import { BrowseShelves } from '../components/BrowseShelves';
+import { FilterBar } from '../components/FilterBar';
+import { FilterSheet } from '../components/FilterSheet';
+import { NoMatchesCard } from '../components/NoMatchesCard';
+import { useLibrary } from '../hooks/useLibrary';
+
+export function LibraryScreen() {
+  const library = useLibrary();
+  const viewer = useClassViewer();
+  const columns = useColumnCount(4);
+  const [openSheet, setOpenSheet] = useState(null);
+  const { query, matches, filters, chosen, change } = library;
+  const hasClasses = query.data?.length > 0;
+  const isBrowsing = hasClasses && chosen.length === 0 && filters.sort === 'fit';
+
+  return (
+    <ListPage
+      width="page"
+      eyebrow={query.data ? countOf(matches.length, 'class', 'classes') : 'On demand'}
+      title="Library"
+      actions={
+        hasClasses && (
+          <>
+            <RoundButton
+              icon={Bookmark}
+              label="Saved classes"
+              role="checkbox"
+              checked={filters.saved}
+              active={filters.saved}
+              onPress={() => change({ saved: !filters.saved })}
+            />
+            <RoundButton
+              icon={SlidersHorizontal}
+              label="Filter and sort"
+              onPress={() => setOpenSheet('all')}
+            />
+          </>
+        )
+      }
+      items={matches}
+      columns={columns}
+      renderItem={(lesson) => <ClassCard lesson={lesson} viewer={viewer} tile={columns > 1} />}
+      empty={<Loaded query={query}>{() => <NoMatchesCard library={library} />}</Loaded>}
+    >
+      {hasClasses && <OfflineNotice message="Offline. Only downloads will play." />}
+      {hasClasses && <FilterBar library={library} onOpenSheet={setOpenSheet} />}
+      {isBrowsing && <BrowseShelves library={library} viewer={viewer} columns={columns} />}
+      {openSheet && (
+        <FilterSheet filter={openSheet} library={library} onClose={() => setOpenSheet(null)} />
+      )}
+    </ListPage>
+  );
+}
