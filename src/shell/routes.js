@@ -36,6 +36,7 @@ export const MEMBER_ROUTES = {
   Method: { path: 'method', title: 'The four-day method' },
   Live: { path: 'live', title: 'Live' },
   LiveClass: { path: 'live/:liveSessionId', title: 'Live class', ...overTabs },
+  LiveLog: { path: 'live/:liveSessionId/log', title: 'Log a live class' },
   Progress: { path: 'progress', title: 'Progress' },
   Measurements: { path: 'progress/measurements', title: 'Measurements' },
   WorkoutHistory: { path: 'workouts', title: 'Your workouts' },

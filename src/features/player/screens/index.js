@@ -1,1 +1,2 @@
-export {};
+export { LiveLogScreen } from './LiveLogScreen';
+export { PlayerScreen } from './PlayerScreen';

@@ -1,0 +1,21 @@
+import { Text } from 'react-native';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/FieldError';
+import { Sheet } from '@/shared/components/Sheet';
+import { useAction } from '@/shared/hooks/useAction';
+import { useGoBack } from '@/shared/hooks/useGoBack';
+import { text } from '@/shared/theme';
+
+export function LeaveSheet({ draft, onLog, onClose }) {
+  const leave = useGoBack();
+  const discard = useAction(() => draft.remove().then(leave));
+  return (
+    <Sheet title="Leave this class?" onClose={onClose}>
+      <Text style={text.secondary}>If you keep it for later, it waits for you on Today.</Text>
+      <FieldError message={discard.failure} />
+      <Button label="Log it" onPress={onLog} />
+      <Button label="Keep for later" variant="secondary" onPress={leave} />
+      <Button label="Discard" variant="danger" onPress={discard.run} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import Radio from 'lucide-react-native/icons/radio';
+import { useEffect, useRef } from 'react';
+import { ClinicianNote } from '@/shared/components/ClinicianNote';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { useProfile } from '@/shared/state/useProfile';
+import { useDraft } from '../hooks/useDraft';
+import { WorkoutPlayer } from './WorkoutPlayer';
+
+export function LivePlayer({ session: { id, title, durationMin, streamUrl } }) {
+  const { goEasyOn } = useProfile().profile;
+  const draft = useDraft({ classId: null, liveSessionId: id, title, durationMin });
+  // The instructor may move to another stream in the middle of a class.
+  const latestUrl = useRef(streamUrl);
+  useEffect(() => {
+    latestUrl.current = streamUrl;
+  }, [streamUrl]);
+
+  return (
+    <WorkoutPlayer
+      draft={draft}
+      findUri={async () => latestUrl.current}
+      castMedia={{ url: streamUrl, title, isLive: true }}
+      liveGuide={
+        <Section title={`${durationMin} min`}>
+          <Row
+            icon={Radio}
+            title="You’re training live"
+            detail="Go at your own pace, and rest whenever you need to. Tap Finish to log it."
+          />
+          <ClinicianNote goEasyOn={goEasyOn} />
+        </Section>
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { adaptStep } from '@fourte/rules/fit';
+import { SIDES } from '@fourte/rules/vocabulary';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, Text, View } from 'react-native';
+import { LoadAdvice } from '@/features/workouts';
+import { Card } from '@/shared/components/Card';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { OPTION_LABELS } from '@/shared/copy/training';
+import { useProfile } from '@/shared/state/useProfile';
+import { arrange, colors, sizes, text } from '@/shared/theme';
+import { dotted, formatLoad } from '@/shared/utils/format';
+import { useCurrentStep } from '../hooks/useCurrentStep';
+
+/** Her load for this move, what comes next, and the other ways to do it. */
+export function MoveGuide({ playback, steps, notedLoads, onNoteLoad }) {
+  const { profile } = useProfile();
+  const { step, nextStep, isResting } = useCurrentStep(playback, steps);
+  const noted = notedLoads[step.move.id];
+  const next =
+    nextStep &&
+    `${isResting ? 'Then' : 'Next'}: ${dotted(adaptStep(nextStep, profile).name, SIDES[nextStep.side])}`;
+  return (
+    <>
+      {step.reps && (
+        <Card style={styles.load}>
+          <View style={arrange.fill}>
+            <LoadAdvice large step={step} />
+            {noted && (
+              <Text style={styles.noted}>{`Noted: ${formatLoad(noted, profile.units)}`}</Text>
+            )}
+          </View>
+          <RoundButton
+            icon={Pencil}
+            label="Note weight and reps"
+            onPress={() => onNoteLoad(step)}
+          />
+        </Card>
+      )}
+      <Text style={text.subheading}>{next ?? 'Last move'}</Text>
+      {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
+        <Text key={kind} style={text.secondary}>
+          <Text style={text.label}>{`${OPTION_LABELS[kind]}: ${name}.`}</Text> {cue}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  load: { ...arrange.row, paddingVertical: sizes.rowGap },
+  noted: { ...text.label, color: colors.success },
+});

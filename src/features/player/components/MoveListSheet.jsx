@@ -1,0 +1,44 @@
+import { adaptStep } from '@fourte/rules/fit';
+import { SIDES } from '@fourte/rules/vocabulary';
+import { Text } from 'react-native';
+import { describeAmount } from '@/features/workouts';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { Sheet } from '@/shared/components/Sheet';
+import { useProfile } from '@/shared/state/useProfile';
+import { highlight, text } from '@/shared/theme';
+import { dotted, formatSeconds } from '@/shared/utils/format';
+import { useCurrentStep } from '../hooks/useCurrentStep';
+
+export function MoveListSheet({ playback, steps, sections, color, onClose }) {
+  const { profile } = useProfile();
+  const current = useCurrentStep(playback, steps).step;
+
+  function jumpTo({ startSec }) {
+    playback.seekTo(startSec);
+    onClose();
+  }
+
+  return (
+    <Sheet title="Moves" onClose={onClose}>
+      {sections.map((section) => (
+        <Section key={section.startSec} title={section.name}>
+          {section.steps.map((step) => (
+            <Row
+              key={step.startSec}
+              title={adaptStep(step, profile).name}
+              detail={dotted(
+                step.round && `Round ${step.round}`,
+                describeAmount(step, profile),
+                SIDES[step.side],
+              )}
+              trailing={<Text style={text.figureSmall}>{formatSeconds(step.startSec)}</Text>}
+              style={step === current && highlight(color)}
+              onPress={() => jumpTo(step)}
+            />
+          ))}
+        </Section>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { usesDumbbells } from '@fourte/rules/overload';
+import { loadSchema } from '@fourte/rules/schemas/workoutLog';
+import { Text } from 'react-native';
+import { LoadCounters } from '@/features/workouts';
+import { Button } from '@/shared/components/Button';
+import { Section } from '@/shared/components/Section';
+import { Sheet } from '@/shared/components/Sheet';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useProfile } from '@/shared/state/useProfile';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { text } from '@/shared/theme';
+import { dotted, formatDay, formatLoad } from '@/shared/utils/format';
+import { usePlannedLoad } from '../hooks/usePlannedLoad';
+
+const RECENT_ENTRIES = 4;
+
+export function NoteLoadSheet({ draft, step, onClose }) {
+  const { move } = step;
+  const { units } = useProfile().profile;
+  const plannedLoadOf = usePlannedLoad();
+  const recent = useExerciseHistories().get(move.id)?.slice(-RECENT_ENTRIES).reverse();
+  const form = useSchemaForm({
+    schema: loadSchema,
+    defaultValues: draft.current().loads[move.id] ?? plannedLoadOf(step),
+    onSubmit(load) {
+      draft.change({ loads: { ...draft.current().loads, [move.id]: load } });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={move.name}
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label="Note it" onPress={form.submit} />}
+    >
+      <Text style={text.secondary}>
+        {usesDumbbells(move)
+          ? 'The weight of one dumbbell, and your reps in a set.'
+          : 'Your reps in a set.'}
+      </Text>
+      <LoadCounters control={form.control} move={move} name={move.name} />
+      {recent && (
+        <Section title="Lately">
+          <Text style={text.secondary}>
+            {recent
+              .map((entry) =>
+                dotted(formatDay(entry.day), formatLoad(entry, units), `RPE ${entry.rpe}`),
+              )
+              .join('\n')}
+          </Text>
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { StyleSheet, View } from 'react-native';
+import { Disc } from '@/shared/components/Disc';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Tappable } from '@/shared/components/Tappable';
+import { arrange, colors, radius, sizes } from '@/shared/theme';
+import { usePlaybackValue } from '../hooks/usePlayback';
+import { SKIP_SEC } from '../utils/transport';
+
+/** Play and pause. With a `transport`, which a live class lacks, the skips too. */
+export function TransportRow({ playback, transport }) {
+  const isPlaying = usePlaybackValue(playback, (state) => state.isPlaying);
+  const skip = (icon, label, action) =>
+    transport && (
+      <RoundButton icon={icon} label={label} style={styles.skip} onPress={transport[action]} />
+    );
+  return (
+    <View style={styles.row}>
+      {skip(SkipBack, 'Previous move', 'previousMove')}
+      {skip(RotateCcw, `Back ${SKIP_SEC} seconds`, 'back')}
+      <Tappable label={isPlaying ? 'Pause' : 'Play'} style={styles.play} onPress={playback.toggle}>
+        <Disc icon={isPlaying ? Pause : Play} color={colors.text} size={64} />
+      </Tappable>
+      {skip(RotateCw, `Forward ${SKIP_SEC} seconds`, 'forward')}
+      {skip(SkipForward, 'Next move', 'nextMove')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...arrange.row, justifyContent: 'center', gap: sizes.rowGap },
+  skip: { width: 52, height: 52 },
+  play: { borderRadius: radius.pill },
+});

@@ -1,0 +1,101 @@
+import List from 'lucide-react-native/icons/list';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { CastButton } from '@/features/casting';
+import { Button } from '@/shared/components/Button';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { arrange, breakpoints, colorOfWorkout, text } from '@/shared/theme';
+import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
+import { MoveGuide } from './MoveGuide';
+import { MoveHeadline } from './MoveHeadline';
+import { PlayerLayout } from './PlayerLayout';
+import { PlayerSheet } from './PlayerSheet';
+import { ScrubBar } from './ScrubBar';
+import { StageButtons } from './StageButtons';
+import { TransportRow } from './TransportRow';
+import { VideoStage } from './VideoStage';
+
+/**
+ * The Player, for both kinds of class.
+ *
+ * @param [props.timeline] - An on-demand class's `{steps, sections}`. A live class has a `liveGuide` instead.
+ * @param props.castMedia - What a TV would play; see CastButton.
+ */
+export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }) {
+  const { video, transport, sheet, setSheet, isFilled, toggleFilled, finish, askToLeave } =
+    useWorkoutPlayer(draft, findUri, timeline?.steps);
+  const { width, height } = useWindowDimensions();
+  const { playback } = video;
+  const { title, durationMin, dayIndex, loads } = draft.current();
+  const color = colorOfWorkout(dayIndex);
+  const following = { playback, color, ...timeline };
+
+  return (
+    <PlayerLayout
+      isFilled={isFilled}
+      header={
+        <>
+          <RoundButton icon={X} label="Leave class" onPress={askToLeave} />
+          <Text role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <CastButton
+            player={video.player}
+            videoHost={video.hostRef}
+            media={castMedia}
+            onRemoteChange={playback.setRemote}
+          />
+          {timeline && (
+            <RoundButton
+              icon={List}
+              label="Move list"
+              onPress={() => setSheet({ name: 'moves' })}
+            />
+          )}
+        </>
+      }
+      stage={
+        <VideoStage {...video} style={arrange.fill}>
+          <StageButtons
+            playback={playback}
+            draft={draft}
+            isFilled={isFilled}
+            onToggleFilled={toggleFilled}
+          />
+        </VideoStage>
+      }
+      caption={timeline && <MoveHeadline {...following} />}
+      scrubBar={timeline && <ScrubBar {...following} lengthSec={durationMin * 60} />}
+      guide={
+        liveGuide ?? (
+          <>
+            <MoveHeadline {...following} large={Math.min(width, height) >= breakpoints.tablet} />
+            <MoveGuide
+              {...following}
+              notedLoads={loads}
+              onNoteLoad={(step) => setSheet({ name: 'load', step })}
+            />
+          </>
+        )
+      }
+      controls={
+        <>
+          <TransportRow playback={playback} transport={transport} />
+          <Button label="Finish" color={color} onPress={finish} />
+        </>
+      }
+    >
+      <PlayerSheet
+        sheet={sheet}
+        draft={draft}
+        following={following}
+        onLog={finish}
+        onClose={() => setSheet(null)}
+      />
+    </PlayerLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { ...text.subheading, ...arrange.fill, textAlign: 'center' },
+});

@@ -1,0 +1,12 @@
+import { useState } from 'react';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { useServices } from '@/shared/state/useServices';
+import { openDraft } from '../utils/draftKeeper';
+
+/** See `openDraft`. It is opened once, and its changes redraw nothing. */
+export function useDraft(subject) {
+  const { values } = useMemberData();
+  const { clock } = useServices();
+  const [draft] = useState(() => openDraft({ values, clock }, subject));
+  return draft;
+}

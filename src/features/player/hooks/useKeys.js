@@ -1,0 +1,2 @@
+/** Keyboard shortcuts exist only in a browser. */
+export function useKeys() {}

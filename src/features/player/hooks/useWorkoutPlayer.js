@@ -1,0 +1,69 @@
+import { useEffect, useState } from 'react';
+import { reportProblem } from '@/services/reportProblem';
+import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+import { preloadLogSheet } from '../components/LogSheet';
+import { transportFor } from '../utils/transport';
+import { useFullScreen } from './useFullScreen';
+import { useKeys } from './useKeys';
+import { usePlayback, usePlaybackValue } from './usePlayback';
+import { useScreenAwake } from './useScreenAwake';
+
+/** The Player's state: its video, the open sheet and full screen, with the keys and the Back button that work them. */
+export function useWorkoutPlayer(draft, findUri, steps) {
+  const video = usePlayback(draft, findUri);
+  const { playback } = video;
+  const [sheet, setSheet] = useState(null);
+  const [isFilled, toggleFilled] = useFullScreen();
+  const transport = steps && transportFor(playback, steps);
+  useScreenAwake();
+
+  const hasEnded = usePlaybackValue(playback, (state) => state.hasEnded);
+  useEffect(() => {
+    if (hasEnded) setSheet({ name: 'log' });
+  }, [hasEnded]);
+
+  // Not before the video is ready, so that the two don't share the connection.
+  useEffect(() => {
+    const stopWaiting = playback.subscribe(({ isBuffering }) => {
+      if (isBuffering) return;
+      stopWaiting();
+      preloadLogSheet().catch(reportProblem);
+    });
+    return stopWaiting;
+  }, [playback]);
+
+  const pauseFor = (name) => () => {
+    playback.pause();
+    setSheet({ name });
+  };
+  const askToLeave = pauseFor('leave');
+  useHardwareBack(askToLeave);
+
+  const { back, forward, previousMove, nextMove } = transport ?? {};
+  const { toggle, toggleMuted } = playback;
+  useKeys(
+    !sheet && {
+      ' ': toggle,
+      k: toggle,
+      m: toggleMuted,
+      f: toggleFilled,
+      arrowleft: back,
+      j: back,
+      arrowright: forward,
+      l: forward,
+      p: previousMove,
+      n: nextMove,
+    },
+  );
+
+  return {
+    video,
+    transport,
+    sheet,
+    setSheet,
+    isFilled,
+    toggleFilled,
+    askToLeave,
+    finish: pauseFor('log'),
+  };
+}

@@ -1,0 +1,77 @@
+import { localDay } from '@fourte/rules/days';
+import { hasBarelyPlayed } from '@fourte/rules/workoutDraft';
+import { newId } from '@/services/newId';
+import { reportProblem } from '@/services/reportProblem';
+import { WORKOUT_DRAFTS_KEY } from '@/shared/state/useWorkoutDrafts';
+
+// Video time may run this far ahead of the clock between two updates and still not be a seek.
+const SEEK_SLACK_SEC = 1.5;
+
+/**
+ * The workout under way, kept on the device so that a reload or a killed app loses nothing.
+ * The draft's id becomes the log's, so saving twice makes one log.
+ *
+ * @param subject - `{classId, liveSessionId, title, durationMin}`, and the program day if she came from one.
+ */
+export function openDraft({ values, clock }, subject) {
+  const isSame = ({ classId, liveSessionId }) =>
+    classId === subject.classId && liveSessionId === subject.liveSessionId;
+  const earlier = values.get(WORKOUT_DRAFTS_KEY)?.find(isSame);
+  const start = { startedAt: new Date(clock.now()).toISOString(), day: localDay(Date.now()) };
+  let draft = {
+    id: newId(),
+    positionSec: 0,
+    furthestSec: 0,
+    playedSec: 0,
+    loads: {},
+    answers: {},
+    ...start,
+    ...earlier,
+    ...subject,
+  };
+  // A look at the class on another day isn't when she started it.
+  if (hasBarelyPlayed(draft) && !draft.answers.rpe) draft = { ...draft, ...start };
+  let isClosed = false;
+
+  const store = (...kept) =>
+    values.update([WORKOUT_DRAFTS_KEY], (drafts = []) => [
+      ...kept,
+      ...drafts.filter((other) => !isSame(other)),
+    ]);
+
+  function change(changes) {
+    draft = { ...draft, ...changes };
+    if (!isClosed) store(draft).catch(reportProblem);
+  }
+
+  return {
+    current: () => draft,
+    change,
+
+    /** Counts what she plays, and stores her place each second. Returns what stops it. */
+    follow(playback) {
+      let updatedAt = Date.now();
+      change({});
+      return playback.subscribe(({ positionSec, isPlaying }) => {
+        const advance = positionSec - draft.positionSec;
+        const isSeek =
+          !isPlaying || advance < 0 || advance > (Date.now() - updatedAt) / 1000 + SEEK_SLACK_SEC;
+        const playedSec = draft.playedSec + (isSeek ? 0 : advance);
+        // A live stream's own time says nothing of how much of the class she saw.
+        const furthestSec = draft.liveSessionId
+          ? playedSec
+          : Math.max(draft.furthestSec, positionSec);
+        const isNewSecond = Math.floor(positionSec) !== Math.floor(draft.positionSec);
+        updatedAt = Date.now();
+        draft = { ...draft, positionSec, playedSec, furthestSec };
+        if (isNewSecond) change({});
+      });
+    },
+
+    /** Once it is logged or discarded. */
+    remove() {
+      isClosed = true;
+      return store();
+    },
+  };
+}

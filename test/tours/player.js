@@ -1,0 +1,62 @@
+import { addDays, localDay } from '@fourte/rules/days';
+import { button, byRole, see } from '../support/page.js';
+import { logOf, storeRecords } from '../support/records.js';
+import { playClass, videoPasses, videoTime } from '../support/training.js';
+
+export async function tour(app, visit) {
+  const member = await app.signUp({ subscribed: true });
+  const squats = (kg, daysAgo) =>
+    logOf({
+      day: addDays(localDay(Date.now()), -daysAgo),
+      loads: [{ exercise: 'goblet-squat', kg, reps: 12, targetReps: 12 }],
+    });
+  await storeRecords(member, 'workoutLog', [squats(6, 9), squats(10, 2)]);
+  const page = await app.open({ member, path: '/classes/squat-school' });
+  await playClass(page);
+
+  await button(page, 'Move list').click();
+  await visit(page, 'moves');
+  await button(page, /^Goblet squat/)
+    .first()
+    .click();
+  await videoPasses(page, await videoTime(page));
+  await visit(page, 'playing');
+
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await visit(page, 'turned');
+  await page.setViewportSize({ width, height });
+  await button(page, 'Full screen').click();
+  await visit(page, 'filled');
+  await button(page, 'Leave full screen').click();
+
+  await button(page, 'Note weight and reps').click();
+  await visit(page, 'note');
+  await button(page, 'Note it').click();
+  await button(page, 'Leave class').click();
+  await visit(page, 'leave');
+  await button(page, 'Log it').click();
+  await byRole(page, 'radio', 'RPE 6').click();
+  await visit(page, 'log');
+  await button(page, 'Save workout').click();
+  await see(page, 'Next time');
+  await visit(page, 'recap');
+
+  await page.goto('/app/exercises/goblet-squat');
+  await see(page, 'Weight per dumbbell');
+  await visit(page, 'exercise');
+  await page.goto('/app/workouts');
+  await see(page, 'Squat School');
+  await visit(page, 'history');
+  await button(page, /^Squat School/)
+    .last()
+    .click();
+  await visit(page, 'edit-log');
+
+  const guest = await app.open({ member: await app.signUp(), path: '/classes/squat-school/play' });
+  await see(button(guest, 'See plans'));
+  await visit(guest, 'locked');
+  await guest.goto('/app/workouts');
+  await see(guest, 'No workouts yet');
+  await visit(guest, 'no-history');
+}
