@@ -28,6 +28,9 @@ for (const size of chosen(Object.keys(VIEWPORTS))) {
               image.getBoundingClientRect().left > innerWidth,
           ),
         );
+        await page.evaluate(
+          () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+        );
         const path = `screenshots/${name}-${state}-${size}.png`;
         await page.screenshot({ path });
         console.log(path);

@@ -1,1 +1,3 @@
-export {};
+export { MethodScreen } from './MethodScreen';
+export { ProgramDetailScreen } from './ProgramDetailScreen';
+export { ProgramsScreen } from './ProgramsScreen';

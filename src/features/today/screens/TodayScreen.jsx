@@ -1,7 +1,64 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Download from 'lucide-react-native/icons/download';
+import Radio from 'lucide-react-native/icons/radio';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { NextLiveRow } from '@/features/live';
+import { usePlan } from '@/features/programs';
+import { Chip } from '@/shared/components/Chip';
+import { Columns } from '@/shared/components/Columns';
+import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { Page } from '@/shared/components/Page';
-import { useToday } from '@/shared/hooks/useToday';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { SyncProblems } from '@/shared/components/SyncProblems';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { arrange } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
+import { LevelOffer } from '../components/LevelOffer';
+import { PickedClasses } from '../components/PickedClasses';
+import { ResumeRows } from '../components/ResumeRows';
+import { TodaysPlan } from '../components/TodaysPlan';
+import { WeekCard } from '../components/WeekCard';
 
-export function TodayScreen() {
-  return <Page width="page" eyebrow={formatDay(useToday(), 'weekday')} title="Today" />;
+// Wider screens have these in the side rail.
+const CORNER_LINKS = { Progress: ChartLine, Settings };
+const CHIP_LINKS = { Programs: CalendarDays, Live: Radio, Downloads: Download };
+
+export function TodayScreen({ navigation }) {
+  const { isPhone } = useFormFactor();
+  const plan = usePlan();
+  const linksAs = (Link, icons) =>
+    Object.entries(icons).map(([name, icon]) => (
+      <Link key={name} icon={icon} label={name} onPress={() => navigation.navigate(name)} />
+    ));
+
+  return (
+    <Page
+      width="page"
+      eyebrow={formatDay(plan.today, 'weekday')}
+      title="Today"
+      actions={isPhone && linksAs(RoundButton, CORNER_LINKS)}
+    >
+      <OfflineNotice message="Offline. Downloads still play, and what you log syncs later." />
+      <SyncProblems />
+      <Columns
+        first={
+          <>
+            <ResumeRows />
+            <TodaysPlan plan={plan} />
+            <LevelOffer />
+          </>
+        }
+        second={
+          <>
+            <WeekCard plan={plan} />
+            <NextLiveRow />
+            {isPhone && <View style={arrange.wrap}>{linksAs(Chip, CHIP_LINKS)}</View>}
+          </>
+        }
+      />
+      <PickedClasses />
+    </Page>
+  );
 }

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { Row } from '@/shared/components/Row';
+import { dotted } from '@/shared/utils/format';
+import { describeProgress, nameOf, STATE_LABELS } from '../utils/programWords';
+import { ComingBlockRow } from './ComingBlockRow';
+
+export function BlockList({ blocks, plan }) {
+  const navigation = useNavigation();
+  return blocks.map((block) => {
+    if (!block.released) return <ComingBlockRow key={block.id} block={block} />;
+    const enrollment = plan.enrollmentIn(block);
+    return (
+      <Row
+        key={block.id}
+        title={nameOf(block)}
+        detail={
+          enrollment
+            ? dotted(STATE_LABELS[enrollment.state], describeProgress(enrollment))
+            : 'Open any time'
+        }
+        onPress={() => navigation.push('ProgramDetail', { programId: block.id })}
+      />
+    );
+  });
+}

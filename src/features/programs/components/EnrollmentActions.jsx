@@ -1,0 +1,37 @@
+import { addDays } from '@fourte/rules/days';
+import { useState } from 'react';
+import { DownloadWeekButton } from '@/features/downloads';
+import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { nameOf } from '../utils/programWords';
+
+export function EnrollmentActions({ enrollment, days, plan }) {
+  const [isLeaving, setIsLeaving] = useState(false);
+  const weekAhead = days.filter(({ isDone, date }) => !isDone && date < addDays(plan.today, 7));
+  const classIds = [
+    ...new Set(weekAhead.flatMap(({ lessons }) => lessons.map(({ lesson }) => lesson.id))),
+  ];
+  const leaveButton = (
+    <Button label="Leave this program" variant="danger" onPress={() => setIsLeaving(true)} />
+  );
+  return (
+    <>
+      {classIds.length > 0 ? (
+        <Columns first={<DownloadWeekButton classIds={classIds} />} second={leaveButton} />
+      ) : (
+        <Columns first={leaveButton} />
+      )}
+      {isLeaving && (
+        <ConfirmSheet
+          destructive
+          title={`Leave ${nameOf(enrollment.program)}?`}
+          message="Your workouts and loads stay in your history. If you come back, you’ll start from day 1."
+          confirmLabel="Leave"
+          onConfirm={() => plan.leave(enrollment)}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
+    </>
+  );
+}

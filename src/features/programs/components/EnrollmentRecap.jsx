@@ -1,0 +1,42 @@
+import { recapEnrollment } from '@fourte/rules/recap';
+import { useNavigation } from '@react-navigation/native';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { FigureTiles } from '@/shared/components/FigureTiles';
+import { Grid } from '@/shared/components/Grid';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { useMoveName } from '@/shared/state/useCatalog';
+import { useProfile } from '@/shared/state/useProfile';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { colors } from '@/shared/theme';
+import { formatLoad } from '@/shared/utils/format';
+
+export function EnrollmentRecap({ enrollment }) {
+  const navigation = useNavigation();
+  const { units } = useProfile().profile;
+  const nameOfMove = useMoveName();
+  const { workouts, minutes, risenLifts } = recapEnrollment(enrollment, useWorkoutLogs().logs);
+  return (
+    <Section title="What you did">
+      <FigureTiles
+        figures={[
+          { value: workouts, label: 'Workouts' },
+          { value: minutes, label: 'Minutes' },
+          { value: risenLifts.length, label: 'Lifts rose' },
+        ]}
+      />
+      <Grid>
+        {risenLifts.map(({ exercise, from, to }) => (
+          <Row
+            key={exercise}
+            icon={TrendingUp}
+            iconColor={colors.success}
+            title={nameOfMove(exercise)}
+            detail={`From ${formatLoad(from, units)} to ${formatLoad(to, units)}`}
+            onPress={() => navigation.navigate('ExerciseProgress', { moveId: exercise })}
+          />
+        ))}
+      </Grid>
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { sumOf } from '@fourte/rules/numbers';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Columns } from '@/shared/components/Columns';
+import { MethodDayRow } from '@/shared/components/MethodDayRow';
+import { Section } from '@/shared/components/Section';
+import { colors } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { describeWhen, methodWeekOf, workoutNumberOf } from '../utils/programWords';
+
+function MethodWeek({ title, week, days, today, onOpen }) {
+  const itsDays = days.filter((day) => methodWeekOf(day) === week);
+  return (
+    <Section title={dotted(title, `${sumOf(itsDays, ({ minutes }) => minutes)} min`)}>
+      {itsDays.map((day) => (
+        <MethodDayRow
+          key={day.dayIndex}
+          number={workoutNumberOf(day)}
+          title={day.title}
+          detail={dotted(
+            day.date && describeWhen(day.date, today),
+            `${day.minutes} min`,
+            day.isDone && 'Done',
+          )}
+          isNext={day.status === 'next'}
+          trailing={day.isDone ? <CircleCheck size={24} color={colors.success} /> : undefined}
+          onPress={() => onOpen(day)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function MethodWeeks(props) {
+  return (
+    <Columns
+      first={<MethodWeek week={1} title="Week 1" {...props} />}
+      second={<MethodWeek week={2} title="Week 2, a little heavier" {...props} />}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { countOf } from '@fourte/rules/text';
+import { describeLevel } from '@fourte/rules/vocabulary';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card } from '@/shared/components/Card';
+import { FitNote } from '@/shared/components/FitNote';
+import { Picture } from '@/shared/components/Picture';
+import { arrange, colors, radius, spacing, text } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import {
+  describeProgress,
+  METHOD_NAME,
+  nameOf,
+  STATE_LABELS,
+  workoutsOf,
+} from '../utils/programWords';
+
+export function ProgramCard({ program, fit, enrollment }) {
+  const navigation = useNavigation();
+  const length = program.blockNumber ? nameOf(program) : countOf(program.lengthDays, 'day');
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('ProgramDetail', { programId: program.id })}
+    >
+      <Picture uri={fit?.lessons[0].thumbUrl} style={styles.picture} />
+      <View style={styles.words}>
+        {enrollment && (
+          <Text style={styles.state}>
+            {dotted(STATE_LABELS[enrollment.state], describeProgress(enrollment))}
+          </Text>
+        )}
+        <Text style={text.heading}>{program.blockNumber ? METHOD_NAME : program.title}</Text>
+        <Text style={text.secondary}>
+          {dotted(
+            length,
+            countOf(workoutsOf(program.days).length, 'workout'),
+            describeLevel(program),
+          )}
+        </Text>
+        {fit && <FitNote brief fit={fit} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, padding: spacing.sm },
+  picture: { aspectRatio: 16 / 9, borderRadius: radius.md },
+  words: { ...arrange.tight, padding: spacing.sm, paddingTop: spacing.md },
+  state: { ...text.eyebrow, color: colors.accent },
+});

@@ -1,0 +1,59 @@
+import { blockAfter } from '@fourte/rules/plan';
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import { Button } from '@/shared/components/Button';
+import { usePlayClass } from '@/shared/hooks/usePlayClass';
+import { usePrograms } from '@/shared/state/usePrograms';
+import { programDayOf, workoutNumberOf } from '../utils/programWords';
+import { JoinButton } from './JoinButton';
+
+/** The one next thing to do with a program. */
+export function ProgramFooter({ program, enrollment, nextDay, plan }) {
+  const navigation = useNavigation();
+  const play = usePlayClass();
+  const { blocks } = usePrograms();
+
+  if (!enrollment) {
+    return (
+      <JoinButton
+        program={program}
+        plan={plan}
+        label={program.blockNumber ? 'Start this block' : 'Start this program'}
+      />
+    );
+  }
+  if (enrollment.state === 'paused') {
+    return <JoinButton program={program} plan={plan} label="Resume" />;
+  }
+  if (enrollment.state === 'active') {
+    const number = program.blockNumber ? workoutNumberOf(nextDay) : nextDay.dayIndex;
+    return (
+      <Button
+        icon={Play}
+        label={`Start day ${number}`}
+        disabled={!nextDay.nextLesson}
+        onPress={() => play(nextDay.nextLesson, programDayOf(enrollment, nextDay))}
+      />
+    );
+  }
+
+  const nextBlock = program.blockNumber && blockAfter(program, blocks, plan.enrollments);
+  return (
+    <>
+      {nextBlock?.released && (
+        <JoinButton
+          program={nextBlock}
+          plan={plan}
+          label={`Start block ${nextBlock.blockNumber}`}
+          onJoined={() => navigation.setParams({ programId: nextBlock.id })}
+        />
+      )}
+      <JoinButton
+        program={program}
+        plan={plan}
+        label="Start again"
+        variant={nextBlock?.released ? 'quiet' : 'main'}
+      />
+    </>
+  );
+}

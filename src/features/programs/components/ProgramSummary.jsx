@@ -1,0 +1,42 @@
+import { sumOf } from '@fourte/rules/numbers';
+import { Disc } from '@/shared/components/Disc';
+import { FigureTiles } from '@/shared/components/FigureTiles';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { colorOfWorkout } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { describeWhen, workoutsOf } from '../utils/programWords';
+
+const DAYS_AHEAD = 3;
+
+export function ProgramSummary({ days, today, onOpen }) {
+  const workouts = workoutsOf(days);
+  const left = workouts.filter(({ isDone }) => !isDone);
+  return (
+    <>
+      <FigureTiles
+        figures={[
+          { value: days.length, label: 'Days' },
+          { value: `${workouts.length - left.length} of ${workouts.length}`, label: 'Workouts' },
+          {
+            value: `${Math.round(sumOf(workouts, ({ minutes }) => minutes) / workouts.length)} min`,
+            label: 'On average',
+          },
+        ]}
+      />
+      {left.length > 0 && (
+        <Section title="Coming up">
+          {left.slice(0, DAYS_AHEAD).map((day) => (
+            <Row
+              key={day.dayIndex}
+              leading={<Disc number={day.dayIndex} color={colorOfWorkout(day.dayIndex)} />}
+              title={day.title ?? day.nextLesson?.title}
+              detail={dotted(day.date && describeWhen(day.date, today), `${day.minutes} min`)}
+              onPress={() => onOpen(day)}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+export { ShortOnTimeChip } from './components/ShortOnTimeChip';
+export { usePlan } from './hooks/usePlan';
+export {
+  describeDay,
+  describeProgress,
+  describeWhen,
+  nameOf,
+  programDayOf,
+} from './utils/programWords';

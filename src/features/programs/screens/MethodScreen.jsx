@@ -1,0 +1,41 @@
+import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
+import { Text } from 'react-native';
+import { Columns } from '@/shared/components/Columns';
+import { MethodDayRow } from '@/shared/components/MethodDayRow';
+import { Page } from '@/shared/components/Page';
+import { Section } from '@/shared/components/Section';
+import { text } from '@/shared/theme';
+
+const IDEAS = {
+  'Two weeks a block':
+    'Week one teaches you the four workouts. Week two repeats them, a little heavier. A new block arrives every two weeks, and waits until you finish the one you’re in.',
+  'A little more each time':
+    'After a workout, you say how it felt. When you finish every rep with some to spare, we suggest more reps or the next weight that you own. Your loads carry over from block to block.',
+  'Made to fit you':
+    'Each workout comes with no equipment, with bands and with dumbbells. Your level sets the reps, and anything you go easy on gets a swap.',
+  'It bends':
+    'With two or three days, you take the same workouts over more weeks. A fifth day adds an optional short class. A missed day waits, any order works, and “Short on time” swaps in an Express class. No week is planned at three hours.',
+};
+
+export function MethodScreen() {
+  return (
+    <Page
+      back
+      width="page"
+      eyebrow="How it works"
+      title="The four-day method"
+      intro="Four workouts that train your whole body in under three hours a week."
+    >
+      <Columns
+        first={METHOD_WORKOUTS.map(({ title, focus }, index) => (
+          <MethodDayRow key={title} number={index + 1} title={title} detail={focus} />
+        ))}
+        second={Object.entries(IDEAS).map(([title, idea]) => (
+          <Section key={title} title={title}>
+            <Text style={text.body}>{idea}</Text>
+          </Section>
+        ))}
+      />
+    </Page>
+  );
+}

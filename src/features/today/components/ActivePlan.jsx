@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import {
+  describeDay,
+  describeWhen,
+  nameOf,
+  programDayOf,
+  ShortOnTimeChip,
+} from '@/features/programs';
+import { Chip } from '@/shared/components/Chip';
+import { Loaded } from '@/shared/components/Loaded';
+import { usePlayClass } from '@/shared/hooks/usePlayClass';
+import { useClasses } from '@/shared/state/useCatalog';
+import { arrange, colorOfWorkout, colors } from '@/shared/theme';
+import { dotted } from '@/shared/utils/format';
+import { PlanCard } from './PlanCard';
+import { WorkoutCard } from './WorkoutCard';
+
+/** What her active program holds for today: its next workout, the optional class, or rest. */
+export function ActivePlan({
+  plan: { enrollment, schedule, extra, today, lessonsOf },
+  onOpenProgram,
+}) {
+  const play = usePlayClass();
+  const { query } = useClasses();
+  const { program } = enrollment;
+  const [{ day, date }] = schedule;
+  const { lesson } = lessonsOf(enrollment, day).find(({ isDone }) => !isDone);
+  if (!lesson) return <Loaded query={query} />;
+
+  const programDay = programDayOf(enrollment, day);
+  const planChip = <Chip label="See plan" onPress={onOpenProgram} />;
+  if (date === today) {
+    return (
+      <WorkoutCard
+        lesson={lesson}
+        programDay={programDay}
+        color={colorOfWorkout(day.dayIndex)}
+        eyebrow={dotted(describeDay(program, day), program.blockNumber ? day.title : program.title)}
+      >
+        <View style={arrange.wrap}>
+          <ShortOnTimeChip enrollment={enrollment} day={day} lesson={lesson} />
+          {planChip}
+        </View>
+      </WorkoutCard>
+    );
+  }
+  if (extra?.date === today) {
+    return (
+      <WorkoutCard lesson={extra.lesson} eyebrow="Your optional fifth day">
+        <View style={arrange.wrap}>{planChip}</View>
+      </WorkoutCard>
+    );
+  }
+
+  const hasTrained = enrollment.days.some(({ doneOn }) => doneOn === today);
+  return (
+    <PlanCard
+      color={colors.success}
+      eyebrow={nameOf(program)}
+      title={hasTrained ? 'Done for today' : 'Rest day'}
+      detail={`Rest is when you get stronger.\n${describeWhen(date, today)}: ${day.title ?? lesson.title}, ${lesson.durationMin} min.`}
+    >
+      <View style={arrange.wrap}>
+        <Chip label="Train anyway" onPress={() => play(lesson, programDay)} />
+        {planChip}
+      </View>
+    </PlanCard>
+  );
+}

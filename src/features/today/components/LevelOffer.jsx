@@ -1,0 +1,42 @@
+import { adviseLevel } from '@fourte/rules/levelAdvice';
+import { LEVELS } from '@fourte/rules/vocabulary';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/shared/components/Chip';
+import { FieldError } from '@/shared/components/FieldError';
+import { useAction } from '@/shared/hooks/useAction';
+import { useClasses } from '@/shared/state/useCatalog';
+import { useProfile } from '@/shared/state/useProfile';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { arrange, colors } from '@/shared/theme';
+import { PlanCard } from './PlanCard';
+
+const STEP_UP = {
+  title: 'Ready for a step up?',
+  detail: 'Your last six workouts at this level felt easy.',
+};
+const STEP_DOWN = {
+  title: 'Want to ease off?',
+  detail: 'Your last three workouts at this level took nearly all you had.',
+};
+
+export function LevelOffer() {
+  const { profile, changeProfile } = useProfile();
+  const { logs } = useWorkoutLogs();
+  const { classesById } = useClasses();
+  const advice = useMemo(
+    () => adviseLevel(logs, profile, classesById),
+    [logs, profile, classesById],
+  );
+  const choose = useAction((level) => changeProfile({ level }));
+  if (!advice) return null;
+  return (
+    <PlanCard color={colors.lilac} eyebrow="Your level" {...(advice.isUp ? STEP_UP : STEP_DOWN)}>
+      <FieldError message={choose.failure} />
+      <View style={arrange.wrap}>
+        <Chip label={`Move to ${LEVELS[advice.level]}`} onPress={() => choose.run(advice.level)} />
+        <Chip label="Not now" onPress={() => choose.run(profile.level)} />
+      </View>
+    </PlanCard>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeProgress, nameOf } from '@/features/programs';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/FieldError';
+import { Loaded } from '@/shared/components/Loaded';
+import { useAction } from '@/shared/hooks/useAction';
+import { usePrograms } from '@/shared/state/usePrograms';
+import { useRecords } from '@/shared/state/useRecords';
+import { colors } from '@/shared/theme';
+import { ActivePlan } from './ActivePlan';
+import { PlanCard } from './PlanCard';
+
+export function TodaysPlan({ plan }) {
+  const navigation = useNavigation();
+  const { query } = usePrograms();
+  const hasEnrolled = useRecords('enrollment').items.length > 0;
+  const { enrollment } = plan;
+  const resume = useAction(() => plan.resume(enrollment));
+
+  if (hasEnrolled && !query.data) return <Loaded query={query} />;
+  if (!enrollment) {
+    return (
+      <PlanCard
+        eyebrow="Your plan"
+        title="Know what to do each day"
+        detail="Follow the four-day method or a challenge, and your next workout will be waiting here."
+      >
+        <Button label="Choose a program" onPress={() => navigation.navigate('Programs')} />
+      </PlanCard>
+    );
+  }
+
+  const openProgram = () =>
+    navigation.navigate('ProgramDetail', { programId: enrollment.programId });
+  if (enrollment.state === 'active') return <ActivePlan plan={plan} onOpenProgram={openProgram} />;
+  if (enrollment.state === 'paused') {
+    return (
+      <PlanCard
+        color={colors.warm}
+        eyebrow="Paused"
+        title={nameOf(enrollment.program)}
+        detail={`${describeProgress(enrollment)}. It’s right where you left it.`}
+        onOpen={openProgram}
+      >
+        <FieldError message={resume.failure} />
+        <Button label="Resume" onPress={resume.run} />
+      </PlanCard>
+    );
+  }
+  return (
+    <PlanCard
+      color={colors.success}
+      eyebrow="Finished"
+      title={nameOf(enrollment.program)}
+      detail={`${describeProgress(enrollment)}. Well done.`}
+    >
+      <Button label="See your recap and what’s next" onPress={openProgram} />
+    </PlanCard>
+  );
+}
