@@ -8,14 +8,7 @@ export function goalFirst(items, goal) {
   return [...items.filter(suits), ...items.filter((item) => !suits(item))];
 }
 
-/** Every tag in use, the most used first. */
-export function tagsOf(recipes) {
-  const uses = new Map();
-  for (const { tags } of recipes) {
-    for (const tag of tags) uses.set(tag, (uses.get(tag) ?? 0) + 1);
-  }
-  return [...uses.keys()].sort((a, b) => uses.get(b) - uses.get(a));
-}
+export const tagsOf = (recipes) => [...new Set(recipes.flatMap(({ tags }) => tags))].sort();
 
 export const withTags = (recipes, wanted) =>
   recipes.filter(({ tags }) => wanted.every((tag) => tags.includes(tag)));
@@ -25,23 +18,25 @@ export const isPreviewDay = (date) => weekdayOf(date) === 1;
 
 /**
  * The open `{date, meals}` of the week that holds `day`, from whichever months' plans cover it.
- * Where two plans have a date, the first wins.
+ * Where two plans have a date, the first wins. `hasLocks` says that a day or a recipe is locked.
  */
 export function plannedWeek(plans, recipes, day) {
   const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
-  const allDays = plans.flatMap(({ days, locked }) =>
-    days.map((planned) => ({ ...planned, locked: locked && !isPreviewDay(planned.date) })),
+  const allDays = plans.flatMap((plan) =>
+    plan.days.map((planned) => ({
+      ...planned,
+      locked: plan.locked && !isPreviewDay(planned.date),
+    })),
   );
   const week = weekOf(day).flatMap((date) => allDays.find((other) => other.date === date) ?? []);
-  return {
-    hasLockedDays: week.some(({ locked }) => locked),
-    days: week
-      .filter(({ locked }) => !locked)
-      .map(({ date, recipeIds }) => ({
-        date,
-        meals: recipeIds.flatMap((id) => recipesById.get(id) ?? []),
-      })),
-  };
+  const days = week
+    .filter(({ locked }) => !locked)
+    .map(({ date, recipeIds }) => ({
+      date,
+      meals: recipeIds.flatMap((id) => recipesById.get(id) ?? []),
+    }));
+  const parts = [...week, ...days.flatMap(({ meals }) => meals)];
+  return { days, hasLocks: parts.some(({ locked }) => locked) };
 }
 
 /** Whether any meals are planned before, and after, the week that holds `day`. */

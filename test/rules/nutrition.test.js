@@ -19,8 +19,8 @@ test('what suits her goal comes first', () => {
   assert.deepEqual(idsOf(goalFirst(RECIPES, 'tone')), ['salmon', 'beet', 'muffins', 'beef']);
 });
 
-test('tags are offered by use, and each one narrows the list', () => {
-  assert.deepEqual(tagsOf(RECIPES), ['quick', 'dinner', 'breakfast']);
+test('every tag is offered once, and each narrows the list', () => {
+  assert.deepEqual(tagsOf(RECIPES), ['breakfast', 'dinner', 'quick']);
   assert.deepEqual(idsOf(withTags(RECIPES, ['dinner', 'quick'])), ['beef']);
 });
 
@@ -67,22 +67,27 @@ describe('the meal plan', () => {
   const february = mealPlanOf({ '2026-02-01': ['beet'], '2026-02-02': ['beef'] });
 
   function weekOfJanuary28(plans) {
-    const { days, hasLockedDays } = plannedWeek(plans, RECIPES, '2026-01-28');
-    return { hasLockedDays, days: days.map(({ date, meals }) => `${date} ${idsOf(meals)}`) };
+    const { days, hasLocks } = plannedWeek(plans, RECIPES, '2026-01-28');
+    return { hasLocks, days: days.map(({ date, meals }) => `${date} ${idsOf(meals)}`) };
   }
 
   test('joins two months in one week', () => {
     assert.deepEqual(weekOfJanuary28([february, january]), {
-      hasLockedDays: false,
+      hasLocks: false,
       days: ['2026-01-26 muffins,beef', '2026-01-31 salmon', '2026-02-01 beet'],
     });
   });
 
   test('shows only Monday once it is locked, though the device has every day', () => {
     assert.deepEqual(weekOfJanuary28([{ ...january, locked: true }]), {
-      hasLockedDays: true,
+      hasLocks: true,
       days: ['2026-01-26 muffins,beef'],
     });
+  });
+
+  test('counts a locked recipe in an open plan, whose ingredients she couldn’t shop for', () => {
+    const recipes = [recipeOf({ id: 'beef', locked: true })];
+    assert.equal(plannedWeek([february], recipes, '2026-02-02').hasLocks, true);
   });
 
   test('pages only toward weeks with meals', () => {

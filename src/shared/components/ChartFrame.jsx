@@ -6,6 +6,9 @@ import { axisTicks } from '../utils/chartScale';
 
 const HEIGHT = 160;
 
+// Until its own width is measured, the chart is drawn at this one and stretched to fit.
+const USUAL_WIDTH = 300;
+
 // Half a label's height, so that the outer gridlines meet the middles of their labels.
 const INSET = text.figureSmall.lineHeight / 2;
 
@@ -18,7 +21,7 @@ const INSET = text.figureSmall.lineHeight / 2;
  *   Draws the SVG marks. A `share` runs from 0 at the left to 1 at the right.
  */
 export function ChartFrame({ values, summary, captions, children }) {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(USUAL_WIDTH);
   const ticks = axisTicks(values);
   const [top, , bottom] = ticks;
   const x = (share) => INSET + share * (width - 2 * INSET);
@@ -33,12 +36,20 @@ export function ChartFrame({ values, summary, captions, children }) {
           </Text>
         ))}
       </View>
-      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Svg width="100%" height={HEIGHT}>
+      <View
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        <Svg
+          width="100%"
+          height={HEIGHT}
+          viewBox={`0 0 ${width} ${HEIGHT}`}
+          preserveAspectRatio="none"
+        >
           {ticks.map((tick) => (
             <Line key={tick} x1={0} x2="100%" y1={y(tick)} y2={y(tick)} stroke={colors.border} />
           ))}
-          {width > 0 && children({ x, y })}
+          {children({ x, y })}
         </Svg>
         <View style={captions.length > 1 ? arrange.spread : arrange.center}>
           {captions.map((caption) => (

@@ -6,6 +6,8 @@ import { ChartFrame } from './ChartFrame';
 
 // With more points than this the dots would hide the line, so only the latest gets one.
 const MAX_DOTS = 24;
+// With more than this a bold line would blur into a band.
+const MAX_BOLD_POINTS = 150;
 
 function summarize(points, values, unit) {
   const reading = ({ day, value }) => `${value} ${unit} on ${formatDay(day, 'year')}`;
@@ -36,7 +38,7 @@ export function LineChart({ points, unit, label, color = colors.accent }) {
             points={spots.join(' ')}
             fill="none"
             stroke={color}
-            strokeWidth={2}
+            strokeWidth={spots.length > MAX_BOLD_POINTS ? 1 : 2}
             strokeLinejoin="round"
           />
         )}

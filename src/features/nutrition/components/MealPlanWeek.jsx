@@ -24,8 +24,8 @@ export function MealPlanWeek({ plans, columns }) {
 
   const week = weekOf(addDays(today, 7 * weeksAhead));
   const [monday, sunday] = [week[0], week.at(-1)];
-  const { days, hasLockedDays } = plannedWeek(plans.items, recipes.items, monday);
-  const canShop = days.length > 0 && !hasLockedDays;
+  const { days, hasLocks } = plannedWeek(plans.items, recipes.items, monday);
+  const canShop = days.length > 0 && !hasLocks;
 
   return (
     <>
@@ -46,11 +46,9 @@ export function MealPlanWeek({ plans, columns }) {
         {days.map((day) => (
           <MealDayCard key={day.date} {...day} isToday={day.date === today} />
         ))}
-        {hasLockedDays && <LockedCard {...nutritionCopy.mealsLocked} />}
+        {hasLocks && <LockedCard {...nutritionCopy.mealsLocked} />}
       </CardGrid>
-      {days.length === 0 && !hasLockedDays && (
-        <EmptyCard icon={Utensils} {...nutritionCopy.noMeals} />
-      )}
+      {days.length === 0 && !hasLocks && <EmptyCard icon={Utensils} {...nutritionCopy.noMeals} />}
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { countOf } from '@fourte/rules/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
 import { EmptyCard } from '@/shared/components/EmptyCard';
 import { Loaded } from '@/shared/components/Loaded';
 import { SearchField } from '@/shared/components/SearchField';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
-import { arrange, text } from '@/shared/theme';
+import { arrange, spacing, text } from '@/shared/theme';
 
 function TagChips({ tags, chosenTags, toggleTag }) {
   const { isPhone } = useFormFactor();
@@ -26,7 +26,8 @@ function TagChips({ tags, chosenTags, toggleTag }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={arrange.row}
+      style={styles.toScreenEdges}
+      contentContainerStyle={styles.tags}
     >
       {chips}
     </ScrollView>
@@ -58,3 +59,8 @@ export function RecipeFilters({ finder }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toScreenEdges: { marginHorizontal: -spacing.md },
+  tags: { ...arrange.row, paddingHorizontal: spacing.md },
+});

@@ -1,12 +1,12 @@
 import { shoppingItemSchema } from '@fourte/rules/schemas/shoppingItem';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
 import { FieldError } from '@/shared/components/FieldError';
 import { FormField } from '@/shared/components/FormField';
+import { LeaveGuard } from '@/shared/components/LeaveGuard';
+import { RoundButton } from '@/shared/components/RoundButton';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
-import { arrange } from '@/shared/theme';
+import { arrange, spacing, text } from '@/shared/theme';
 
 export function ShoppingItemForm({ onAdd }) {
   const form = useSchemaForm({
@@ -27,7 +27,7 @@ export function ShoppingItemForm({ onAdd }) {
   };
 
   return (
-    <Card>
+    <>
       <View style={styles.fields}>
         <FormField {...fieldProps} name="name" label="Item" style={styles.name} />
         <FormField
@@ -38,15 +38,18 @@ export function ShoppingItemForm({ onAdd }) {
           autoCorrect={false}
           style={styles.quantity}
         />
+        <RoundButton active icon={Plus} label="Add item" onPress={form.submit} style={styles.add} />
       </View>
       <FieldError message={form.failure} />
-      <Button label="Add item" icon={Plus} variant="secondary" onPress={form.submit} />
-    </Card>
+      <LeaveGuard when={form.formState.isDirty} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { ...arrange.wrap, alignItems: 'flex-start' },
-  name: { flexGrow: 3, flexBasis: 150, minWidth: 0 },
-  quantity: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
+  fields: { ...arrange.wrap, alignItems: 'flex-start', marginBottom: spacing.sm },
+  name: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+  quantity: { flexBasis: 96, minWidth: 0 },
+  // Level with the inputs, below their labels.
+  add: { marginTop: text.label.lineHeight + spacing.xs + 2 },
 });
