@@ -3,6 +3,11 @@ import { check } from './check.js';
 
 const MAX_UNKNOWN_FIELDS = 20;
 
+const isQuotedByMistake = ({ type, input }) =>
+  ['custom', 'boolean'].includes(type) &&
+  typeof input === 'string' &&
+  /^([\d.]+|true|false)$/.test(input);
+
 function without(value, [key, ...deeper]) {
   const copy = Array.isArray(value) ? [...value] : { ...value };
   if (deeper.length > 0) copy[key] = without(value[key], deeper);
@@ -18,6 +23,9 @@ export function checkFully(schema, input, passesLeft = MAX_UNKNOWN_FIELDS) {
   const { value, problems } = check(schema, input);
   if (!problems) return { problems: [], soundPart: value };
   const { issues, output } = v.safeParse(schema, input, { abortPipeEarly: true });
+  for (const [index, problem] of problems.entries()) {
+    if (isQuotedByMistake(issues[index])) problem.message += ' Write it without quotes.';
+  }
 
   // Valibot names only the first unknown field of an object.
   const unknown = problems.filter((_, index) => issues[index].expected === 'never');

@@ -100,6 +100,16 @@ test('a folder as Windows or a Mac saves it gives the same class', async (t) => 
   assert.deepEqual(await context.db.Class.findAll({ raw: true }), clean);
 });
 
+test('a number or a flag in quotes is told so', async () => {
+  await assert.rejects(
+    server.publish({
+      moves: [moveOf()],
+      classes: [classOf({ durationMin: '20', premium: 'false' })],
+    }),
+    /durationMin: .* without quotes.\n.*premium: .* without quotes/,
+  );
+});
+
 test('any value in any field of a class is either accepted or named', async () => {
   const field = fc.constantFrom(...Object.keys(classOf()), 'extra');
   const holds = fc.asyncProperty(field, fc.jsonValue(), async (name, value) => {
