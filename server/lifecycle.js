@@ -1,16 +1,19 @@
+import { isDatabaseOutage } from './db/connection.js';
 import { Refusal } from './services/refusal.js';
 import { SetupError } from './settings.js';
 
-// A system error, such as a full disk, says all that there is to say in its message.
-const isSelfExplaining = (error) =>
-  error instanceof SetupError || error instanceof Refusal || error.syscall;
+function describeFailure(error) {
+  // A system error, such as a full disk, says all that there is to say in its message.
+  if (error instanceof SetupError || error instanceof Refusal || error.syscall) return error.message;
+  return isDatabaseOutage(error) ? `Lost the database (${error.message}). Try again.` : error;
+}
 
-/** Runs a command's body, and ends the process with one short message if its setup is wrong. */
+/** Runs a command's body, and ends the process if it fails. Only a bug prints a stack. */
 export async function runCommand(body) {
   try {
     await body();
   } catch (error) {
-    console.error(isSelfExplaining(error) ? error.message : error);
+    console.error(describeFailure(error));
     // Exiting at once would cut off a long message that is going into a pipe.
     process.stderr.write('', () => process.exit(1));
   }
