@@ -130,17 +130,17 @@ test('a full disk, a failed write to the database or Ctrl-C leaves all as it was
 });
 
 test('the next import clears what a killed one left, and no file of anyone else', async (t) => {
-  await context.db.MediaFile.bulkCreate([
-    { stamp: 'copied', key: 'videos/copied.mp4' },
-    { stamp: 'half', key: 'videos/half.mp4' },
-  ]);
-  await writeFiles(MEDIA_DIR, {
-    'videos/copied.mp4': '',
-    'videos/half.mp4.1234.part': '',
-    'videos/of-another-database.mp4': '',
-  });
-  await importFolder(context, await folderOf(t, { 'moves.json': ONE_CLASS['moves.json'] }));
-  assert.deepEqual(await storedFiles(), ['videos/of-another-database.mp4']);
+  const folder = await folderOf(t, ONE_CLASS);
+  await writeFiles(MEDIA_DIR, { 'videos/of-another-database.mp4': '' });
+  await importFolder(context, folder);
+  const before = await storedFiles();
+  assert.equal(before.length, 3);
+
+  const { video } = await context.db.Class.findOne();
+  await context.db.MediaFile.create({ stamp: 'copied', key: 'videos/copied.mp4' });
+  await writeFiles(MEDIA_DIR, { 'videos/copied.mp4': '', [`${video}.1234.part`]: '' });
+  await importFolder(context, folder);
+  assert.deepEqual(await storedFiles(), before);
 });
 
 test('a second import is refused while one runs', async (t) => {

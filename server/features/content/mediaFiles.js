@@ -52,17 +52,18 @@ async function keysInUse(db) {
   return new Set(keys.flat());
 }
 
-/** Removes the imported files that no record names, with any draft that a killed import left of one. */
+/** Removes the imported files that no record names, and the drafts that a killed import left. */
 export async function removeUnusedFiles({ db, media }) {
   const used = await keysInUse(db);
-  const listed = await db.MediaFile.findAll({ attributes: ['key'], raw: true });
-  const unused = new Set(listed.map(({ key }) => key).filter((key) => !used.has(key)));
+  const rows = await db.MediaFile.findAll({ attributes: ['key'], raw: true });
+  const listed = new Set(rows.map(({ key }) => key));
   for (const format of Object.keys(MEDIA_FORMATS)) {
     const folder = await media.locate(format);
     for (const name of existsSync(folder) ? await readdir(folder) : []) {
-      const key = `${format}/${name.split('.', 2).join('.')}`;
-      if (unused.has(key)) await media.remove(`${format}/${name}`);
+      const key = `${format}/${name}`;
+      const isOurs = listed.has(key.replace(/\.[^.]+\.part$/, ''));
+      if (isOurs && !used.has(key)) await media.remove(key);
     }
   }
-  await db.MediaFile.destroy({ where: { key: [...unused] } });
+  await db.MediaFile.destroy({ where: { key: [...listed].filter((key) => !used.has(key)) } });
 }
