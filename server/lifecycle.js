@@ -4,7 +4,9 @@ import { SetupError } from './settings.js';
 
 function describeFailure(error) {
   // A system error, such as a full disk, says all that there is to say in its message.
-  if (error instanceof SetupError || error instanceof Refusal || error.syscall) return error.message;
+  if (error instanceof SetupError || error instanceof Refusal || error.syscall) {
+    return error.message;
+  }
   return isDatabaseOutage(error) ? `Lost the database (${error.message}). Try again.` : error;
 }
 

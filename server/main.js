@@ -7,6 +7,8 @@ import { createMediaFolder } from './services/mediaFolder.js';
 import { createSmtpMailer } from './services/smtpMailer.js';
 import { readEnvironment, readMediaDir, readSettings, SERVER_VARIABLES } from './settings.js';
 
+const SECURE_TO_BROWSERS = /^https:|^http:\/\/(localhost|127\.0\.0\.1)(:|$)/;
+
 await runCommand(async () => {
   const environment = readEnvironment();
   const settings = readSettings(environment, [
@@ -24,5 +26,8 @@ await runCommand(async () => {
     webApp: serveWebApp(path.join(import.meta.dirname, '../dist')),
   });
   closeOnSignal(server.close);
+  if (!SECURE_TO_BROWSERS.test(settings.publicUrl)) {
+    log.warn('PUBLIC_URL isn’t https, so the web app won’t work. See docs/production.md.');
+  }
   log.info(`Fourte is at ${settings.publicUrl}/app/`);
 });
