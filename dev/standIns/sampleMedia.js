@@ -1,1 +1,50 @@
-export { createMediaFolder as createSampleMedia } from '@fourte/server/services/mediaFolder';
+import { writeFile } from 'node:fs/promises';
+import { createMediaFolder } from '@fourte/server/services/mediaFolder';
+import { Mp4OutputFormat } from 'mediabunny';
+import { ANIMATIONS } from '../samples/animations/index.js';
+import { drawThumbnail } from '../samples/art/picture.js';
+import { sampleCatalog } from '../samples/catalog.js';
+import { readThumbnailKey } from '../samples/classes/thumbnails.js';
+import { joinLoops, loopsOf } from '../samples/loops.js';
+
+const makeVideo = (lesson) =>
+  joinLoops(loopsOf(lesson), new Mp4OutputFormat({ fastStart: 'in-memory' }));
+
+function makeThumbnail({ thumbnail }) {
+  const { moveId, backdrop, staging } = readThumbnailKey(thumbnail);
+  return drawThumbnail(ANIMATIONS[moveId], backdrop, staging)
+    .webp({ quality: 88, effort: 2 })
+    .toBuffer();
+}
+
+/**
+ * A media folder that makes each sample class's video and thumbnail when it is first asked for.
+ * It does so afresh in each run of the server, so that no file outlives a change to the samples.
+ */
+export function createSampleMedia(folder) {
+  const media = createMediaFolder(folder);
+  const makers = new Map();
+  for (const lesson of sampleCatalog(Date.now()).classes) {
+    makers.set(lesson.video, () => makeVideo(lesson));
+    makers.set(lesson.thumbnail, () => makeThumbnail(lesson));
+  }
+  const made = new Map();
+
+  async function make(key) {
+    try {
+      await media.save(key, async (file) => writeFile(file, await makers.get(key)()));
+    } catch (error) {
+      made.delete(key);
+      throw error;
+    }
+  }
+
+  return {
+    ...media,
+    async locate(key) {
+      if (makers.has(key) && !made.has(key)) made.set(key, make(key));
+      await made.get(key);
+      return media.locate(key);
+    },
+  };
+}

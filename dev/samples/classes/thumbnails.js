@@ -17,3 +17,8 @@ export function withThumbnails(classes) {
     return { ...lesson, thumbnail: `thumbnails/sample.${move.id}.${backdrop}.${staging}.webp` };
   });
 }
+
+export function readThumbnailKey(key) {
+  const [, moveId, backdrop, staging] = key.split('.');
+  return { moveId, backdrop, staging: Number(staging) };
+}
