@@ -88,7 +88,10 @@ export function createChat(url, auth) {
   }
 
   async function send(draft) {
-    const { message, error } = await socket.emitWithAck('message:send', draft).catch((cause) => {
+    const carrier = socket;
+    const { message, error } = await carrier.emitWithAck('message:send', draft).catch((cause) => {
+      // A change of network can leave a socket open but dead, so Retry gets a new one.
+      if (carrier.connected) carrier.close();
       throw new ReadableError('Not sent', { cause });
     });
     if (error) throw new ReadableError(error.message, error);

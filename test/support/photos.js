@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 /** A plain picture, as a sharp pipeline that still needs its format. */
-export const pictureOf = (width = 60, height = 40) =>
-  sharp({ create: { width, height, channels: 3, background: '#B79CFF' } });
+export const pictureOf = (width = 60, height = 40, noise) =>
+  sharp({ create: { width, height, channels: 3, background: '#B79CFF', noise } });
 
 /** The body of `POST /media`. */
 export function formOf(bytes) {

@@ -1,5 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
+import { CLIENT_OPTIONS } from '../../db/connection.js';
 
 // The adapter's channel for the main namespace.
 const CHANNEL = 'socket.io#/';
@@ -10,7 +11,7 @@ const SETTLE_MS = 1000;
  * It replays nothing, so `onGap` is called after any time in which an event may have been lost.
  */
 export function createRelay({ settings, log }, onGap) {
-  const connection = { connectionString: settings.databaseUrl, keepAlive: true };
+  const connection = { connectionString: settings.databaseUrl, ...CLIENT_OPTIONS };
   // One connection, so that events leave in order.
   const pool = new pg.Pool({ ...connection, max: 1, idleTimeoutMillis: 0 });
   let listener;

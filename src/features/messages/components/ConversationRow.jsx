@@ -17,7 +17,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isO
       <Avatar member={member} />
       <View style={arrange.fill}>
         <View style={styles.heading}>
-          <Text style={[text.subheading, arrange.shrink]}>{member.displayName}</Text>
+          <Text style={styles.name}>{member.displayName}</Text>
           <Timestamp brief instant={lastSentAt} />
         </View>
         <View style={arrange.row}>
@@ -34,5 +34,6 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isO
 const styles = StyleSheet.create({
   row: { ...arrange.row, gap: sizes.rowGap, padding: sizes.rowGap },
   heading: { ...arrange.spread, rowGap: 0 },
+  name: { ...text.subheading, flexGrow: 1, flexShrink: 1, flexBasis: 90 },
   unread: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.accent },
 });

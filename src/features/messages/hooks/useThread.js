@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '@/shared/state/useServices';
-import { addMessages, catchUp, threadPath } from '../utils/threadCache';
+import { addMessages, threadPath, threadQuery } from '../utils/threadCache';
 
 const KEPT_MESSAGES = 200;
 const NONE = [];
@@ -12,13 +12,7 @@ export function useThread(conversationId) {
   const queryClient = useQueryClient();
   const path = threadPath(conversationId);
 
-  const query = useQuery({
-    queryKey: [path],
-    queryFn: () => catchUp(queryClient, api, conversationId),
-    staleTime: 0,
-    // Merging already keeps each message's identity, wherever it moves to.
-    structuralSharing: false,
-  });
+  const query = useQuery(threadQuery(api, conversationId));
   const messages = query.data ?? NONE;
 
   const earlier = useMutation({
