@@ -52,8 +52,7 @@ export const setUpTo = (...list) =>
   );
 
 /** A missing or null value becomes `fallback`. */
-export const optional = (schema, fallback = null) =>
-  v.optional(v.nullable(schema, fallback ?? undefined), fallback);
+export const optional = (schema, fallback = null) => v.nullish(schema, fallback);
 
 export const flag = (fallback) => optional(v.boolean('Give true or false.'), fallback);
 
@@ -65,29 +64,32 @@ export const slug = keyword(
   v.regex(/^[a-z0-9][a-z0-9_-]{0,99}$/, 'An id is up to 100 letters, digits and hyphens.'),
 );
 
+const DAY = /(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])/.source;
+const TIME = /([01]\d|2[0-3]):[0-5]\d/.source;
+const SECONDS = /(:[0-5]\d(\.\d{1,9})?)?/.source;
+
 // Date would read February 30 as March 2.
-const startsWithRealDay = (value) =>
-  new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+function startsWithRealDay(value) {
+  const dayOfMonth = Number(value.slice(8, 10));
+  return dayOfMonth <= 28 || new Date(value.slice(0, 10)).getUTCDate() === dayOfMonth;
+}
 
 const calendarText = (pattern, message) =>
   v.pipe(
     v.string(message),
     v.trim(),
-    v.check(
-      (value) =>
-        pattern.test(value) && startsWithRealDay(value) && !Number.isNaN(Date.parse(value)),
-      message,
-    ),
+    v.check((value) => pattern.test(value) && startsWithRealDay(value), message),
   );
 
-export const day = calendarText(/^(19|2\d)\d\d-\d\d-\d\d$/, 'Enter a date like 2027-01-04.');
+export const day = calendarText(new RegExp(`^${DAY}$`), 'Enter a date like 2027-01-04.');
 
+/** A time with any zone, which becomes UTC with milliseconds. */
 export const instant = v.pipe(
   calendarText(
-    /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/,
+    new RegExp(`^${DAY}T${TIME}${SECONDS}(Z|[+-]${TIME})$`),
     'Give a time with its zone, like 2027-01-04T09:00:00Z.',
   ),
-  v.transform((value) => new Date(value).toISOString()),
+  v.transform((value) => (/\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString())),
 );
 
 /** A rule over a whole record, whose message shows at one `field`. It waits until the fields are right. */

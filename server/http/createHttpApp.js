@@ -14,7 +14,7 @@ import { programRoutes } from '../features/programs/routes.js';
 import { purchaseRoutes } from '../features/purchases/routes.js';
 import { syncRoutes } from '../features/sync/routes.js';
 import { notFound } from '../services/refusal.js';
-import { compressReplies } from './compressReplies.js';
+import { sendCompressedJson } from './compressedJson.js';
 import { sendErrors } from './errors.js';
 import { requireMember } from './requireMember.js';
 import { securityHeaders } from './securityHeaders.js';
@@ -38,6 +38,7 @@ export const MEMBER_FEATURES = [
 export function createHttpApp(context, webApp) {
   const app = express();
   app.disable('x-powered-by').disable('etag').set('trust proxy', context.settings.proxyHops);
+  app.response.json = sendCompressedJson;
   app.use(securityHeaders(context.settings));
 
   function mount(features, ...guards) {
@@ -48,7 +49,7 @@ export function createHttpApp(context, webApp) {
       app[method.toLowerCase()](path, ...guards, handlers);
     }
   }
-  mount(MEMBER_FEATURES, requireMember(context), compressReplies);
+  mount(MEMBER_FEATURES, requireMember(context));
   mount(OPEN_FEATURES);
 
   app.get('/', (request, response) => response.redirect('/app/'));

@@ -5,15 +5,28 @@ import { digest } from '../services/secrets.js';
 /** Serializes and compresses a reply once, for `sendPacked` to send many times. */
 export async function packJson(value) {
   const plain = Buffer.from(JSON.stringify(value));
-  return { plain, gzipped: await promisify(gzip)(plain), etag: `W/"${digest(plain)}"` };
+  const etag = `W/"${digest(plain)}"`;
+  const caching = { 'Cache-Control': 'private, no-cache', Vary: 'Accept-Encoding', ETag: etag };
+  const replyOf = (body, more) => ({
+    body,
+    headers: {
+      ...caching,
+      'Content-Type': 'application/json; charset=utf-8',
+      'Content-Length': body.length,
+      ...more,
+    },
+  });
+  return {
+    caching,
+    plain: replyOf(plain),
+    gzipped: replyOf(await promisify(gzip)(plain), { 'Content-Encoding': 'gzip' }),
+  };
 }
 
-export function sendPacked(request, response, { plain, gzipped, etag }) {
-  const takesGzip = request.acceptsEncodings('gzip');
-  response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.setHeader('Cache-Control', 'private, no-cache');
-  response.setHeader('Vary', 'Accept-Encoding');
-  response.setHeader('ETag', etag);
-  if (takesGzip) response.setHeader('Content-Encoding', 'gzip');
-  response.send(takesGzip ? gzipped : plain);
+export function sendPacked(request, response, { caching, plain, gzipped }) {
+  if (request.headers['if-none-match']?.includes(caching.ETag)) {
+    return response.writeHead(304, caching).end();
+  }
+  const { body, headers } = request.acceptsEncodings('gzip') ? gzipped : plain;
+  response.writeHead(200, headers).end(body);
 }

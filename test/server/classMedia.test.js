@@ -32,7 +32,7 @@ describe('the catalog', () => {
       ['gzip', null],
     );
     assert.deepEqual(packed.body, plain.body);
-    const held = { 'If-None-Match': packed.headers.get('ETag'), 'Cache-Control': 'max-age=0' };
+    const held = { 'If-None-Match': packed.headers.get('ETag') };
     assert.equal((await get('/classes', held)).status, 304);
 
     await server.publish({ classes: [classOf({ durationMin: 30 })] });

@@ -1,9 +1,9 @@
 import { stat } from 'node:fs/promises';
+import { isExpress } from '@fourte/rules/filters';
 import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { notFound } from '../../services/refusal.js';
 
-const EXPRESS_UNDER_MIN = 30;
 const KEPT_CLASSES = 500;
 
 /** The classes whose `publishedAt` has come, by the server's clock. The others don't exist for members. */
@@ -17,7 +17,7 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
   function toPreview({ video, thumbnail, moves, ...fields }, movesById) {
     return {
       ...fields,
-      isExpress: fields.durationMin < EXPRESS_UNDER_MIN,
+      isExpress: isExpress(fields),
       thumbUrl: mediaLinks.urlOf(thumbnail),
       videoUrl: null,
       // One list for each move that makes demands: enough to judge a class's fit without its moves.

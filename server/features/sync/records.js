@@ -48,16 +48,21 @@ export async function pushChanges({ db, now }, memberId, changes) {
   return rejected;
 }
 
+const PAGE = `
+  WITH page AS (
+    SELECT coalesce(max(revision), $2) AS cursor, json_agg(change ORDER BY revision)::text AS changes
+    FROM (SELECT * FROM records WHERE member_id = $1 AND revision > $2 ORDER BY revision LIMIT ${SYNC_BATCH_SIZE}) record,
+      LATERAL (
+        SELECT kind, id, deleted, data,
+          to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
+      ) change
+  )
+  SELECT cursor, coalesce(changes, '[]') AS "changesJson",
+    (cursor < (SELECT max(revision) FROM records WHERE member_id = $1)) IS TRUE AS "hasMore"
+  FROM page`;
+
+/** A page of what changed after `cursor`. Its changes are JSON text, which the server has no need to parse. */
 export async function pullChanges({ db }, memberId, cursor) {
-  const rows = await db.select(
-    `SELECT revision, kind, id, updated_at AS "updatedAt", deleted, data FROM records
-     WHERE member_id = $1 AND revision > $2 ORDER BY revision LIMIT $3`,
-    [memberId, cursor ?? 0, SYNC_BATCH_SIZE + 1],
-  );
-  const page = rows.slice(0, SYNC_BATCH_SIZE);
-  return {
-    cursor: page.at(-1)?.revision ?? cursor ?? '0',
-    changes: page.map(({ revision, ...change }) => change),
-    hasMore: rows.length > page.length,
-  };
+  const [page] = await db.select(PAGE, [memberId, cursor ?? 0]);
+  return page;
 }
