@@ -24,7 +24,11 @@ export async function importPhoneCode(...modules) {
     outfile,
     format: 'esm',
     packages: 'external',
-    alias: { 'expo-sqlite': './test/support/sqlite.js' },
+    alias: {
+      'expo-sqlite': './test/support/sqlite.js',
+      'expo-file-system': './test/support/fileSystem.js',
+      'expo-crypto': 'node:crypto',
+    },
   });
   return import(pathToFileURL(outfile)).finally(() => rm(outfile));
 }
