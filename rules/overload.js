@@ -67,7 +67,9 @@ export function suggestLoad(history, nextTargetReps) {
   if (kg > last.kg) return { kg, reason: 'You did every rep with some to spare, so go up 5%.' };
   const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
   return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
-    ? stay(`Even ${last.reps} reps felt easy, so you’re ready for more.`)
+    ? stay(
+        `Even ${last.reps} reps felt easy, so you’re ready for ${last.kg > 0 ? 'a heavier weight' : 'the harder option'}.`,
+      )
     : stay(`That felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
 }
 

@@ -1,6 +1,8 @@
 import { byBestFit, judgeFit } from './fit.js';
 
-const SHORT_CLASS_MINUTES = 20;
+const isShortWorkout = ({ durationMin }, longest) =>
+  durationMin >= 10 && durationMin <= Math.min(20, longest);
+
 const PICK_COUNT = 4;
 
 // A swap has to save enough time to be worth it.
@@ -30,7 +32,7 @@ export function recommendClasses(classes, profile, doneIds = new Set()) {
 
 /** A shorter Express class that shares most body parts with `lesson`, or undefined. */
 export function expressSwapFor(lesson, classes, profile) {
-  const longest = Math.min(SHORT_CLASS_MINUTES, lesson.durationMin - MINUTES_SAVED_BY_SWAP);
+  const longest = lesson.durationMin - MINUTES_SAVED_BY_SWAP;
   const sharedParts = (other) =>
     other.bodyParts.filter((part) => lesson.bodyParts.includes(part)).length;
   // Fit and category only settle a tie: they add up to less than one shared body part.
@@ -39,16 +41,15 @@ export function expressSwapFor(lesson, classes, profile) {
     0.5 * judgeFit(other, profile).fits +
     0.25 * (other.category === lesson.category);
   const candidates = classes.filter(
-    (other) => other.durationMin <= longest && sharedParts(other) > 0,
+    (other) => isShortWorkout(other, longest) && sharedParts(other) > 0,
   );
   return recommendClasses(candidates, profile).sort((a, b) => likeness(b) - likeness(a))[0];
 }
 
 /** The optional fifth class of her week, chosen by her goal. */
 export function shortClassFor(minutesFree, classes, profile, doneIds) {
-  const longest = Math.min(SHORT_CLASS_MINUTES, minutesFree);
   return recommendClasses(
-    classes.filter(({ durationMin }) => durationMin <= longest),
+    classes.filter((lesson) => isShortWorkout(lesson, minutesFree)),
     profile,
     doneIds,
   )[0];

@@ -47,10 +47,11 @@ const styles = StyleSheet.create({
   picture: { width: 124, height: 96, borderRadius: radius.md },
   widePicture: { aspectRatio: 16 / 9, borderRadius: radius.md },
   badges: {
+    ...arrange.wrap,
     position: 'absolute',
     top: spacing.xs,
     left: spacing.xs,
-    alignItems: 'flex-start',
+    right: 0,
     gap: spacing.xs,
   },
   wordsBeside: { ...arrange.fill, gap: 2 },

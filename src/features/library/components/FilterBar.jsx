@@ -2,12 +2,11 @@ import { CHOICE_FILTERS } from '@fourte/rules/filters';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
 import { SearchField } from '@/shared/components/SearchField';
 import { Shelf } from '@/shared/components/Shelf';
-import { arrange, colors, highlight } from '@/shared/theme';
+import { colors, highlight } from '@/shared/theme';
 import { SORT_LABELS } from '../utils/filterParams';
 import { ChoiceChips, SwitchChips } from './FilterChips';
 
@@ -45,7 +44,8 @@ export function FilterBar({ library, onOpenSheet }) {
         />
       </Shelf>
       {removable.length > 0 && (
-        <View style={arrange.wrap}>
+        <Shelf>
+          <Chip label="Clear all" onPress={clearAll} />
           {removable.map(({ key, label, without }) => (
             <Chip
               key={key + label}
@@ -56,8 +56,7 @@ export function FilterBar({ library, onOpenSheet }) {
               onPress={() => change({ [key]: without })}
             />
           ))}
-          <Button label="Clear all" variant="quiet" onPress={clearAll} />
-        </View>
+        </Shelf>
       )}
     </>
   );

@@ -3,9 +3,9 @@ import { USUAL_WEEKDAYS } from '@fourte/rules/schedule';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
-import { ChipChoice } from '@/shared/components/ChipChoice';
 import { FieldError } from '@/shared/components/FieldError';
 import { Section } from '@/shared/components/Section';
+import { Tile } from '@/shared/components/Tile';
 import { arrange, text } from '@/shared/theme';
 import { toggled } from '@/shared/utils/toggled';
 
@@ -15,10 +15,6 @@ const PACES = {
   4: 'The method as written: all four workouts each week.',
   5: 'All four workouts, and an optional short class for your goal.',
 };
-
-const COUNT_OPTIONS = Object.fromEntries(
-  Object.keys(PACES).map((count) => [count, `${count} days`]),
-);
 
 /** The count and the weekdays follow each other, so that she can answer with either. */
 export function DaysQuestion({ form: { control } }) {
@@ -32,12 +28,17 @@ export function DaysQuestion({ form: { control } }) {
 
   return (
     <>
-      <ChipChoice
-        label="Days a week"
-        options={COUNT_OPTIONS}
-        value={String(count.value)}
-        onChange={(days) => choose(USUAL_WEEKDAYS[days])}
-      />
+      <View role="radiogroup" aria-label="Days a week" style={arrange.wrap}>
+        {Object.entries(USUAL_WEEKDAYS).map(([days, usual]) => (
+          <Tile
+            key={days}
+            label={days}
+            spokenLabel={`${days} days`}
+            selected={usual.length === count.value}
+            onPress={() => choose(usual)}
+          />
+        ))}
+      </View>
       <Section title="Which days?">
         <View style={arrange.wrap}>
           {Object.values(WEEKDAYS).map((name, index) => (

@@ -19,6 +19,8 @@ export function WeekPreview({ form }) {
   const minutes = sumOf(week, ({ lesson }) => lesson?.durationMin ?? 0);
   return (
     <>
+      <ClinicianNote goEasyOn={answers.goEasyOn} />
+      {minutes > 0 && <Text style={text.eyebrow}>{minutes} minutes in all</Text>}
       {week.map(({ weekday, title, lesson, isOptional }, index) => {
         const detail = dotted(
           WEEKDAYS[weekday],
@@ -31,8 +33,6 @@ export function WeekPreview({ form }) {
           <MethodDayRow key={weekday} number={index + 1} title={title} detail={detail} />
         );
       })}
-      {minutes > 0 && <Text style={text.label}>{minutes} minutes in all.</Text>}
-      <ClinicianNote goEasyOn={answers.goEasyOn} />
     </>
   );
 }

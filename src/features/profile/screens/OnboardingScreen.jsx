@@ -17,8 +17,7 @@ const STEPS = [
   ...QUESTIONS,
   {
     title: 'Your week',
-    intro:
-      'This is how the four-day method would fit you. Start it when you’re ready, or pick classes freely.',
+    intro: 'The four-day method, fitted to you. Start it when you’re ready.',
     Answers: WeekPreview,
   },
 ];

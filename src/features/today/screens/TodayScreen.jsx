@@ -1,7 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
-import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { NextLiveRow } from '@/features/live';
@@ -23,7 +22,7 @@ import { WeekCard } from '../components/WeekCard';
 
 // Wider screens have these in the side rail.
 const CORNER_LINKS = { Progress: ChartLine, Settings };
-const CHIP_LINKS = { Programs: CalendarDays, Live: Radio, Downloads: Download };
+const CHIP_LINKS = { Programs: CalendarDays, Downloads: Download };
 
 export function TodayScreen({ navigation }) {
   const { isPhone } = useFormFactor();

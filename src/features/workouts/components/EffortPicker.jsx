@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { FieldError } from '@/shared/components/FieldError';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tile } from '@/shared/components/Tile';
 import { EFFORT_WORDS } from '@/shared/copy/training';
-import { arrange, colors, spacing, surfaces, text } from '@/shared/theme';
+import { arrange, text } from '@/shared/theme';
 
 const SCALE = Object.keys(EFFORT_WORDS).map(Number);
 
@@ -13,16 +13,13 @@ export function EffortPicker({ control }) {
     <>
       <View role="radiogroup" aria-label="Effort" style={arrange.wrap}>
         {SCALE.map((rpe) => (
-          <Tappable
+          <Tile
             key={rpe}
-            role="radio"
-            label={`RPE ${rpe}`}
-            checked={rpe === field.value}
-            style={[styles.step, rpe === field.value && styles.chosen]}
+            label={rpe}
+            spokenLabel={`RPE ${rpe}`}
+            selected={rpe === field.value}
             onPress={() => field.onChange(rpe)}
-          >
-            <Text style={[text.subheading, rpe === field.value && styles.chosenNumber]}>{rpe}</Text>
-          </Tappable>
+          />
         ))}
       </View>
       <Text style={text.secondary}>
@@ -34,15 +31,3 @@ export function EffortPicker({ control }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: {
-    ...surfaces.field,
-    ...arrange.center,
-    flexGrow: 1,
-    flexBasis: '17%',
-    minHeight: spacing.xxl,
-  },
-  chosen: { backgroundColor: colors.accent, borderColor: colors.accent },
-  chosenNumber: { color: colors.onColor },
-});

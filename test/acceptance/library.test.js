@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { startApp } from '../support/app.js';
+import { eventually } from '../support/eventually.js';
+import { button, byRole, fill, see, signInAs } from '../support/page.js';
+import { logOf, storeRecords } from '../support/records.js';
+
+const app = await startApp();
+afterEach(app.closePages);
+after(app.close);
+
+const member = await app.signUp();
+const classes = await member.ask('GET /classes');
+const expressPilates = classes.filter(
+  ({ category, durationMin }) => category === 'pilates' && durationMin < 30,
+);
+
+const cards = (page) => button(page, / \d+ min · /);
+const seeCount = (page, count) => see(page, new RegExp(`^${count} class(es)?$`));
+const search = (page, text) => fill(page, { 'Search classes or moves': text });
+
+async function titlesShown(page) {
+  const lines = (await cards(page).allInnerTexts()).flatMap((text) => text.split('\n'));
+  return lines.filter((line) => classes.some(({ title }) => title === line));
+}
+
+test('check 4: Pilates and Express list only Pilates classes under 30 minutes, offline and from the address too', async () => {
+  const page = await app.open({
+    member,
+    path: '/library',
+    viewport: { width: 1280, height: 2000 },
+  });
+  await seeCount(page, classes.length);
+  assert.ok((await cards(page).count()) < classes.length / 2);
+  const assertListed = () =>
+    eventually(async () =>
+      assert.deepEqual(
+        (await titlesShown(page)).sort(),
+        expressPilates.map(({ title }) => title).sort(),
+      ),
+    );
+
+  await page.context().setOffline(true);
+  await byRole(page, 'checkbox', /^Pilates/).click();
+  await byRole(page, 'checkbox', `Express ${expressPilates.length}`).click();
+  await assertListed();
+  await page.waitForURL('/app/library?categories=pilates&express=1');
+
+  await page.context().setOffline(false);
+  await page.reload();
+  await assertListed();
+  await byRole(page, 'tab', 'Today').click();
+  await byRole(page, 'tab', 'Library').click();
+  await button(page, 'Remove Pilates').click();
+  await seeCount(page, classes.filter(({ isExpress }) => isExpress).length);
+  await button(page, 'Clear all').click();
+  await seeCount(page, classes.length);
+});
+
+test('Back returns to the same filters at the same place in the list', async () => {
+  const page = await app.open({ member, path: '/library?express=1' });
+  await cards(page).first().hover();
+  await page.mouse.wheel(0, 4000);
+  const cardInView = () =>
+    page.evaluate(
+      () =>
+        document.elementFromPoint(180, 400).closest('button')?.innerText ??
+        document.elementFromPoint(180, 420).closest('button')?.innerText,
+    );
+  const scrolled = () =>
+    page.evaluate(() =>
+      Math.max(...[...document.querySelectorAll('div')].map(({ scrollTop }) => scrollTop)),
+    );
+  const before = await eventually(async () => {
+    await page.mouse.wheel(0, 300);
+    assert.ok((await scrolled()) > 3000);
+    return page
+      .evaluate(
+        () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve))),
+      )
+      .then(cardInView);
+  });
+  await page
+    .getByRole('button')
+    .filter({
+      hasText: before.split('\n').find((line) => classes.some(({ title }) => title === line)),
+    })
+    .first()
+    .click();
+  await see(page, 'Set out');
+  await page.goBack();
+  await page.waitForURL('/app/library?express=1');
+  await eventually(async () => assert.equal(await cardInView(), before));
+});
+
+test('search forgives typos and finds moves, and an empty result names the way out', async () => {
+  const page = await app.open({ member, path: '/library' });
+  for (const typed of ['SQAUT  schol', 'squát sch']) {
+    await search(page, typed);
+    await eventually(async () => assert.equal((await titlesShown(page))[0], 'Squat School'));
+  }
+  await search(page, 'goblit');
+  await seeCount(page, classes.filter(({ moveIds }) => moveIds.includes('goblet-squat')).length);
+
+  await page.goto('/app/library?categories=pilates&express=1&search=zzzz');
+  await see(page, `Without “zzzz”, you get ${expressPilates.length} classes.`);
+  await button(page, 'Drop “zzzz”').click();
+  await seeCount(page, expressPilates.length);
+});
+
+test('Saved, Not done yet, Free and the sorts', async () => {
+  await storeRecords(member, 'workoutLog', [logOf()]);
+  const page = await app.open({ member, path: '/classes/squat-school' });
+  await see(page, /20 min · RPE 6/);
+  await byRole(page, 'checkbox', 'Save class').click();
+  await button(page, 'Back').click();
+  await byRole(page, 'tab', 'Library').click();
+  await byRole(page, 'checkbox', 'Saved classes').click();
+  await see(button(page, /^Locked Done Squat School/));
+  await seeCount(page, 1);
+  await button(page, 'Clear all').click();
+
+  await button(page, 'Filter and sort').click();
+  const sheet = page.getByRole('dialog');
+  const freeCount = classes.filter(({ premium }) => !premium).length;
+  await byRole(sheet, 'checkbox', `Not done yet ${classes.length - 1}`).click();
+  await byRole(sheet, 'checkbox', `Free ${freeCount}`).click();
+  await byRole(sheet, 'radio', 'Shortest').click();
+  await button(sheet, `Show ${freeCount} classes`).click();
+  await see(cards(page).first(), /^5 min/);
+});
+
+test('a failed load shows a retry row', async () => {
+  const page = await app.open();
+  await page.route('**/classes', (route) => route.abort());
+  await signInAs(page, member);
+  await byRole(page, 'tab', 'Library').click();
+  await see(button(page, 'Retry'));
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await seeCount(page, classes.length);
+});

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { startApp } from '../support/app.js';
+import { eventually } from '../support/eventually.js';
+import { button, byRole, field, fill, see } from '../support/page.js';
+import { storedRecords } from '../support/records.js';
+import { finishAndLog, playClass, videoPasses } from '../support/training.js';
+
+const app = await startApp();
+afterEach(app.closePages);
+after(app.close);
+
+test('checks 1, 2, 3 and 6: she signs up, buys a plan, plays a class and logs it', async () => {
+  const page = await app.open({ locale: 'en-GB' });
+  await button(page, 'Create account').click();
+  await fill(page, { Name: 'Zoë', Email: ' Zoe@Fourte.test ', Password: 'four days a week' });
+  await button(page, 'Create account').click();
+  for (const [role, answer] of [
+    ['radio', /^Get stronger/],
+    ['radio', /^Intermediate/],
+    ['checkbox', /^Dumbbells/],
+    ['radio', '3 days'],
+    ['checkbox', /^Wrists/],
+  ]) {
+    await byRole(page, role, answer).click();
+    await button(page, 'Continue').click();
+  }
+  await button(page, 'Looks good').click();
+  await see(button(page, 'Start free trial'));
+  await button(page, 'Close').click();
+  await see(page, /^0 \/ 180 min/);
+  await see(button(page, 'Choose a program'));
+
+  await byRole(page, 'tab', 'Library').click();
+  await fill(page, { 'Search classes or moves': 'squat school' });
+  await button(page, /Squat School/).click();
+  for (const locked of ['Unlock Squat School', 'Play', 'Download']) {
+    await button(page, locked).click();
+    await see(button(page, 'Start free trial'));
+    await button(page, 'Close').click();
+    await see(byRole(page, 'heading', 'Squat School'));
+  }
+
+  await button(page, 'Play').click();
+  await button(page, 'Start free trial').click();
+  await playClass(page);
+  assert.equal(
+    Math.round(await page.locator('video').evaluate((video) => video.duration)),
+    20 * 60,
+  );
+
+  await finishAndLog(page, { rpe: 6, fields: { 'Goblet squat weight': '10' } });
+  await see(page, 'Suggested: 10.5 kg');
+  await button(page, 'Done').click();
+  await see(page, '20 / 180 min');
+  await page.goto('/app/classes/squat-school');
+  await see(button(page, /Goblet squat/), 'Suggested: 10.5 kg');
+
+  const member = await app.signIn({ email: 'zoe@fourte.test', password: 'four days a week' });
+  await eventually(async () => {
+    const logs = await storedRecords(member, 'workoutLog');
+    assert.deepEqual(
+      logs.map(({ minutes, rpe, loads }) => [minutes, rpe, loads[0]]),
+      [[20, 6, { exercise: 'goblet-squat', kg: 10, reps: 12, targetReps: 12 }]],
+    );
+  });
+});
+
+test('the keyboard alone completes the main job', async () => {
+  const page = await app.open({ size: 'desktop' });
+  async function tabTo(target) {
+    await see(target);
+    for (let presses = 0; presses < 80; presses += 1) {
+      if (await target.first().evaluate((element) => element === document.activeElement)) return;
+      await page.keyboard.press('Tab');
+    }
+    assert.fail(`Tab never reached ${target}`);
+  }
+  const press = (target, key = 'Enter') => tabTo(target).then(() => page.keyboard.press(key));
+  const type = (label, text) => tabTo(field(page, label)).then(() => page.keyboard.type(text));
+
+  await press(button(page, 'Create account'));
+  await type('Name', 'Kim');
+  await type('Email', 'kim@fourte.test');
+  await type('Password', 'no mouse needed\n');
+  for (const answer of [/^Tone/, /^Beginner/]) {
+    await press(byRole(page, 'radio', answer), 'Space');
+    await press(button(page, 'Continue'));
+  }
+  for (const step of [3, 4, 5]) {
+    await see(page, `Step ${step} of 5`);
+    await press(button(page, 'Continue'));
+  }
+  await press(button(page, 'Looks good'));
+  await press(button(page, 'Start free trial'));
+  await press(byRole(page, 'tab', 'Library'));
+  await type('Search classes or moves', 'squat school');
+  await press(button(page, /Squat School/));
+  await press(button(page, 'Play'));
+  await videoPasses(page, 0);
+  await press(button(page, 'Finish'));
+  await press(byRole(page, 'radio', 'RPE 7'), 'Space');
+  await press(button(page, 'Save workout'));
+  await press(button(page, 'Done'));
+  await see(page, '20 / 180 min');
+});

@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { startApp } from '../support/app.js';
+import { button, byRole, fill, see, seeNo } from '../support/page.js';
+import { logOf, storedRecords, storeRecords } from '../support/records.js';
+
+const app = await startApp();
+afterEach(app.closePages);
+after(app.close);
+
+test('onboarding asks for each answer, keeps them through a reload, and enrolls her in nothing', async () => {
+  const member = await app.signUp({ answers: null });
+  const page = await app.open({ member, locale: 'en-US' });
+  const goOn = () => button(page, 'Continue').click();
+
+  await goOn();
+  await see(page, 'Choose a goal.');
+  await byRole(page, 'radio', /^Lose fat/).click();
+  await seeNo(page, 'Choose a goal.');
+  await goOn();
+  await byRole(page, 'radio', /^Advanced/).click();
+  await goOn();
+  await byRole(page, 'checkbox', /^Dumbbells/).click();
+  await byRole(page, 'checkbox', '15 lb').click();
+  await button(page, 'Other').click();
+  await fill(page, { 'Weight of one, in lb': '-3' });
+  await button(page, 'Add weight').click();
+  await see(page, /^A dumbbell weighs/);
+  await fill(page, { 'Weight of one, in lb': ' 17,5 ' });
+  await button(page, 'Add weight').click();
+  await goOn();
+  for (const weekday of ['Wednesday', 'Friday']) await byRole(page, 'checkbox', weekday).click();
+  await goOn();
+  await see(page, 'Choose two to five days a week.');
+
+  await page.reload();
+  await byRole(page, 'checkbox', 'Monday').click();
+  await button(page, 'Back').click();
+  assert.ok(await byRole(page, 'checkbox', '17.5 lb').isChecked());
+  await goOn();
+  await see(page, 'Step 4 of 5');
+  await goOn();
+  await byRole(page, 'checkbox', /^Pregnancy/).click();
+  await see(page, /check with your clinician/);
+  await goOn();
+  await see(page, /^Tuesday · \d+ min · Dumbbells/);
+  await see(page, /^Saturday · \d+ min · Optional/);
+  await button(page, 'Looks good').click();
+  await see(button(page, 'Start free trial'));
+
+  const { goal, level, units, dumbbellsKg, weekdays, goEasyOn } = await member.ask('GET /profile');
+  assert.deepEqual(
+    [goal, level, units, dumbbellsKg.map(WEIGHT_UNITS.imperial.show), weekdays, goEasyOn],
+    ['lose_fat', 'advanced', 'imperial', [15, 17.5], [2, 3, 4, 5, 6], ['pregnancy']],
+  );
+  assert.deepEqual(await storedRecords(member, 'enrollment'), []);
+});
+
+test('an edited answer changes her fit, reps and swaps at once', async () => {
+  const page = await app.open({
+    member: await app.signUp(),
+    path: '/classes/squat-school',
+    size: 'desktop',
+  });
+  await see(page, 'Fits you');
+  await see(button(page, /Goblet squat 12 reps/));
+
+  await byRole(page, 'tab', 'Settings').click();
+  await button(page, /^Training profile/).click();
+  for (const [question, role, answer] of [
+    [/^Level/, 'radio', /^Advanced/],
+    [/^Equipment/, 'checkbox', /^No equipment/],
+    [/^Go easy on/, 'checkbox', /^Knees/],
+  ]) {
+    await button(page, question).click();
+    await byRole(page, role, answer).click();
+    await button(page, 'Save').click();
+    await seeNo(button(page, 'Save'));
+  }
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await see(page, /Needs dumbbells\s+\d moves? with a deep knee bend, swaps shown/);
+  await see(button(page, /15 reps.*In place of Goblet squat/));
+});
+
+test('a bad profile gets a message at each field, and nothing stored changes', async () => {
+  const member = await app.signUp();
+  const before = await member.ask('GET /profile');
+  const { status, body } = await member.call('PATCH /profile', {
+    goal: 'tone',
+    daysPerWeek: 6,
+    equipment: ['kettlebell'],
+    dumbbellsKg: [-2],
+  });
+  assert.equal(status, 400);
+  assert.deepEqual(Object.keys(body.error.fields).sort(), [
+    'daysPerWeek',
+    'dumbbellsKg',
+    'equipment',
+  ]);
+  assert.deepEqual(await member.ask('GET /profile'), before);
+});
+
+for (const [choice, level] of [
+  ['Move to Intermediate', 'intermediate'],
+  ['Not now', 'beginner'],
+]) {
+  test(`after six easy workouts she decides on her level: ${choice}`, async () => {
+    const member = await app.signUp({ answers: { level: 'beginner' } });
+    await storeRecords(
+      member,
+      'workoutLog',
+      [1, 2, 3, 4, 5, 6].map((date) => logOf({ day: `2026-12-0${date}`, rpe: 4 })),
+    );
+    const page = await app.open({ member });
+    await button(page, choice).click();
+    await seeNo(page, 'Ready for a step up?');
+    assert.equal((await member.ask('GET /profile')).level, level);
+  });
+}

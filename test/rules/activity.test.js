@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { weeklyMinutes, weekStreak } from '@fourte/rules/activity';
+import { addDays, localDay, mondayOf } from '@fourte/rules/days';
+import { newBestsIn } from '@fourte/rules/recap';
+import { logOf } from '../support/records.js';
+
+const on = (...days) => days.map((day) => logOf({ day }));
+
+test('a week runs from Monday to Sunday, wherever she travels', () => {
+  const logs = [
+    logOf({ day: '2027-01-04', minutes: 20 }),
+    logOf({ day: '2027-01-10', minutes: 30 }),
+  ];
+  for (const zone of ['Pacific/Kiritimati', 'America/Los_Angeles', 'UTC']) {
+    process.env.TZ = zone;
+    assert.equal(weeklyMinutes(logs, '2027-01-10'), 50);
+    assert.equal(weeklyMinutes(logs, '2027-01-11'), 0);
+    assert.equal(addDays('2027-03-13', 2), '2027-03-15');
+    assert.equal(mondayOf('2027-01-03'), '2026-12-28');
+  }
+});
+
+test('her day is the one on her own calendar', () => {
+  process.env.TZ = 'America/Los_Angeles';
+  assert.equal(localDay('2027-01-11T05:00:00Z'), '2027-01-10');
+});
+
+test('the streak counts weeks, and neither rest days nor the unfinished week break it', () => {
+  assert.equal(weekStreak([], '2027-01-07'), 0);
+  assert.equal(weekStreak(on('2026-12-21', '2027-01-03'), '2027-01-10'), 2);
+  assert.equal(weekStreak(on('2026-12-21', '2027-01-03', '2027-01-05'), '2027-01-07'), 3);
+  assert.equal(weekStreak(on('2026-12-21', '2027-01-05'), '2027-01-07'), 1);
+  assert.equal(weekStreak(on('2026-12-21', '2027-01-03'), '2027-01-11'), 0);
+});
+
+test('a personal best is more weight, or more reps at her best weight', () => {
+  const squats = (day, kg, reps) => logOf({ day, loads: [{ exercise: 'squat', kg, reps }] });
+  const logs = [
+    squats('2027-01-01', 10, 12),
+    squats('2027-01-02', 8, 20),
+    squats('2027-01-03', 10, 14),
+    squats('2027-01-04', 12, 0),
+    squats('2027-01-05', 12, 8),
+  ];
+  assert.deepEqual(
+    logs.map((log) => newBestsIn(log, logs).length),
+    [0, 0, 1, 0, 1],
+  );
+});

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CHOICE_FILTERS, filterClasses, surveyClasses } from '@fourte/rules/filters';
+import fc from 'fast-check';
+import { classOf } from '../support/content.js';
+
+const minutesOf = (filters) =>
+  filterClasses(
+    [14, 15, 29, 30, 31, 45].map((durationMin) => classOf({ durationMin })),
+    filters,
+  ).map(({ durationMin }) => durationMin);
+
+test('length bands mean what their labels say, and 30 minutes isn’t Express', () => {
+  assert.deepEqual(minutesOf({ lengths: ['under15'] }), [14]);
+  assert.deepEqual(minutesOf({ lengths: ['15to30'] }), [15, 29, 30]);
+  assert.deepEqual(minutesOf({ lengths: ['30to45'] }), [30, 31, 45]);
+  assert.deepEqual(minutesOf({ express: true }), [14, 15, 29]);
+  assert.equal(minutesOf().length, 6);
+});
+
+test('equipment means what she has', () => {
+  const classes = [[], ['bands'], ['dumbbells'], ['bands', 'dumbbells']].map((equipment) =>
+    classOf({ equipment }),
+  );
+  const needs = (equipment) =>
+    filterClasses(classes, { equipment }).map((lesson) => lesson.equipment.join('+'));
+  assert.deepEqual(needs(['none']), ['']);
+  assert.deepEqual(needs(['bands']), ['', 'bands']);
+  assert.deepEqual(needs(['bands', 'dumbbells']), ['', 'bands', 'dumbbells', 'bands+dumbbells']);
+});
+
+const choicesOf = (key) => Object.keys(CHOICE_FILTERS[key].choices);
+
+const anyClass = fc.record({
+  category: fc.constantFrom(...choicesOf('categories')),
+  bodyParts: fc.subarray(choicesOf('bodyParts'), { minLength: 1, maxLength: 3 }),
+  durationMin: fc.constantFrom(5, 14, 15, 20, 29, 30, 31, 45),
+  equipment: fc.subarray(['bands', 'dumbbells']),
+  level: fc.constantFrom(...choicesOf('levels')),
+  allLevels: fc.boolean(),
+  premium: fc.boolean(),
+});
+
+const anyFilters = fc.record(
+  {
+    ...Object.fromEntries(
+      Object.keys(CHOICE_FILTERS).map((key) => [key, fc.subarray(choicesOf(key))]),
+    ),
+    express: fc.boolean(),
+    free: fc.boolean(),
+  },
+  { requiredKeys: [] },
+);
+
+function naiveFilter(
+  classes,
+  { categories, bodyParts, lengths, equipment, levels, express, free },
+) {
+  return classes.filter(({ durationMin: minutes, ...lesson }) => {
+    const bands = {
+      under15: minutes < 15,
+      '15to30': minutes >= 15 && minutes <= 30,
+      '30to45': minutes >= 30,
+    };
+    if (categories?.length && !categories.includes(lesson.category)) return false;
+    if (bodyParts?.length && !lesson.bodyParts.some((part) => bodyParts.includes(part))) {
+      return false;
+    }
+    if (lengths?.length && !lengths.some((band) => bands[band])) return false;
+    if (equipment?.length && lesson.equipment.some((item) => !equipment.includes(item))) {
+      return false;
+    }
+    if (levels?.length && !lesson.allLevels && !levels.includes(lesson.level)) return false;
+    return !(express && minutes >= 30) && !(free && lesson.premium);
+  });
+}
+
+test('the list, every count and the way out agree with a naive reference', () => {
+  const property = fc.property(
+    fc.array(anyClass, { minLength: 1, maxLength: 40, size: 'max' }),
+    anyFilters,
+    (classes, filters) => {
+      const countWith = (changes) => naiveFilter(classes, { ...filters, ...changes }).length;
+      const countWithout = (keys) =>
+        countWith(Object.fromEntries(keys.map((key) => [key, undefined])));
+      const { matches, counts, wayOut } = surveyClasses(classes, filters, {
+        free: ({ premium }) => !premium,
+      });
+
+      assert.deepEqual(matches, naiveFilter(classes, filters));
+      assert.deepEqual(
+        filterClasses(classes, filters),
+        naiveFilter(classes, { ...filters, free: false }),
+      );
+      for (const key of ['express', 'free']) assert.equal(counts[key], countWith({ [key]: true }));
+      for (const key of Object.keys(CHOICE_FILTERS)) {
+        for (const choice of choicesOf(key)) {
+          assert.equal(counts[key][choice], countWith({ [key]: [choice] }));
+        }
+      }
+
+      if (matches.length > 0) return assert.equal(wayOut, null);
+      assert.ok(wayOut.count > 0);
+      assert.equal(wayOut.count, countWithout(wayOut.drop));
+      const bestByDroppingOne = Math.max(...Object.keys(filters).map((key) => countWithout([key])));
+      if (bestByDroppingOne > 0) {
+        assert.deepEqual([wayOut.drop.length, wayOut.count], [1, bestByDroppingOne]);
+      }
+    },
+  );
+  fc.assert(property, { seed: 4, numRuns: 400 });
+});

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { adaptStep, byBestFit, judgeFit } from '@fourte/rules/fit';
+import { adviseLevel } from '@fourte/rules/levelAdvice';
+import { USUAL_ANSWERS } from '../support/client.js';
+import { classOf, moveOf } from '../support/content.js';
+import { logOf } from '../support/records.js';
+
+const her = (answers) => ({ ...USUAL_ANSWERS, ...answers });
+const lessonOf = (fields) =>
+  classOf({
+    moveDemands: [['jumping'], ['jumping', 'weight_on_wrists'], ['lying_on_back']],
+    ...fields,
+  });
+const reasons = (lesson, answers) => judgeFit(lessonOf(lesson), her(answers)).reasons;
+
+test('a class says how it fits her', () => {
+  assert.deepEqual(reasons(), ['Fits you']);
+  assert.deepEqual(reasons({}, { equipment: ['bands'] }), ['Needs dumbbells']);
+  assert.deepEqual(reasons({ level: 'advanced' }), ['A step up from your level']);
+  assert.deepEqual(reasons({ level: 'advanced', allLevels: true }), ['Fits you']);
+  assert.deepEqual(reasons({}, { goEasyOn: ['no_jumping'] }), [
+    '2 moves with jumping, swaps shown',
+  ]);
+  assert.deepEqual(
+    reasons({ level: 'advanced' }, { level: 'beginner', equipment: [], goEasyOn: ['pregnancy'] }),
+    [
+      'Needs dumbbells',
+      'Two steps up from your level',
+      '3 moves with jumping or lying on your back, swaps shown',
+    ],
+  );
+});
+
+test('her goal orders the classes that fit, and never lifts one that she can’t do', () => {
+  const classes = ['yoga', 'hiit', 'barre', 'strength'].map((category) => lessonOf({ category }));
+  const firstFor = (goal, list = classes) => byBestFit(list, her({ goal }))[0].category;
+  assert.deepEqual(
+    ['lose_fat', 'tone', 'strength'].map((goal) => firstFor(goal)),
+    ['hiit', 'barre', 'strength'],
+  );
+  assert.equal(firstFor('strength', [lessonOf({ equipment: ['bands'] }), classes[0]]), 'yoga');
+});
+
+test('the swap leads where a move meets a go-easy choice, and her level sets the options', () => {
+  const adapted = (answers) => adaptStep({ move: moveOf() }, her(answers));
+  const optionsAt = (level) => adapted({ level }).options.map(({ name }) => name);
+  assert.equal(adapted({ goEasyOn: ['wrists'] }).name, 'Goblet squat');
+  assert.deepEqual(adapted({ goEasyOn: ['knees'] }), {
+    name: 'Chair squat',
+    cue: 'Sit back to a chair',
+    swapNote: 'In place of Goblet squat, which has a deep knee bend',
+    options: [],
+  });
+  assert.deepEqual(optionsAt('beginner'), ['Chair squat']);
+  assert.deepEqual(optionsAt('advanced'), ['Pause squat']);
+});
+
+test('six easy workouts in a row offer the next level, and three very hard ones the level below', () => {
+  const classesById = new Map(
+    ['beginner', 'intermediate', 'advanced'].map((level) => [level, lessonOf({ level })]),
+  );
+  function offer(efforts, answers, classId = answers?.level ?? 'intermediate') {
+    const logs = efforts.map((rpe, index) => logOf({ classId, rpe, day: `2027-01-1${index}` }));
+    return adviseLevel(logs, her(answers), classesById)?.level;
+  }
+  const sixEasy = [5, 4, 5, 3, 5, 5];
+  assert.equal(offer([9, ...sixEasy]), 'advanced');
+  assert.equal(offer([6, 9, 10, 9]), 'beginner');
+  assert.equal(offer(sixEasy.slice(1)), undefined);
+  assert.equal(offer([5, 5, 6, 5, 5, 5, 5]), undefined);
+  assert.equal(offer([9, 8, 9, 9]), undefined);
+  assert.equal(offer(sixEasy, {}, 'beginner'), undefined);
+  assert.equal(offer(sixEasy, { level: 'advanced' }), undefined);
+  assert.equal(offer([10, 10, 10], { level: 'beginner' }), undefined);
+  assert.equal(offer(sixEasy, { levelReviewedAt: '2027-01-11T00:00:00.000Z' }), undefined);
+});
