@@ -4,7 +4,7 @@ import { addDays, localDay } from '@fourte/rules/days';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, see, seeNo } from '../support/page.js';
-import { logOf, storedRecords, storeRecords } from '../support/records.js';
+import { enrollmentOf, logOf, storedRecords, storeRecords } from '../support/records.js';
 import { finishAndLog, videoPasses } from '../support/training.js';
 
 const app = await startApp();
@@ -15,10 +15,8 @@ const daysAgo = (count) => addDays(localDay(Date.now()), -count);
 
 async function enrolledMember(programId, day = daysAgo(0)) {
   const member = await app.signUp({ subscribed: true });
-  const starts = [{ at: new Date(`${day}T00:00`).toISOString(), day }];
-  const [enrollmentId] = await storeRecords(member, 'enrollment', [
-    { programId, startDate: day, starts, state: 'active' },
-  ]);
+
+  const [enrollmentId] = await storeRecords(member, 'enrollment', [enrollmentOf(programId, day)]);
   return { member, enrollmentId };
 }
 

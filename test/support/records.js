@@ -26,6 +26,15 @@ export function logOf({ day = localDay(Date.now()), ...fields } = {}) {
   };
 }
 
+export function enrollmentOf(programId, day) {
+  return {
+    programId,
+    startDate: day,
+    starts: [{ at: new Date(`${day}T00:00`).toISOString(), day }],
+    state: 'active',
+  };
+}
+
 /** Stores records of one kind for a member, as another device of hers would. */
 export async function storeRecords(member, kind, records) {
   const changes = records.map((data) => changeOf(kind, data));

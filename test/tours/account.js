@@ -1,6 +1,5 @@
 import { button, fill, see } from '../support/page.js';
 
-/** A tour walks one feature and calls `visit(page, state)` wherever there is something to look at. */
 export async function tour(app, visit) {
   const page = await app.open();
   await see(button(page, 'Create account'));

@@ -25,5 +25,10 @@ export function Page({ width, footer, children, ...title }) {
 
 const styles = StyleSheet.create({
   content: { ...arrange.stack, flexGrow: 1, paddingVertical: spacing.lg },
-  footer: { gap: spacing.sm, paddingTop: sizes.rowGap, paddingBottom: spacing.md },
+  footer: {
+    maxWidth: sizes.form,
+    gap: spacing.sm,
+    paddingTop: sizes.rowGap,
+    paddingBottom: spacing.md,
+  },
 });

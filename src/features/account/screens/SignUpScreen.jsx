@@ -1,6 +1,7 @@
 import { signUpSchema } from '@fourte/rules/schemas/account';
 import { Button } from '@/shared/components/Button';
 import { FormField } from '@/shared/components/FormField';
+import { LegalLinks } from '@/shared/components/LegalLinks';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useServices } from '@/shared/state/useServices';
 import { AccountForm } from '../components/AccountForm';
@@ -21,11 +22,14 @@ export function SignUpScreen({ navigation }) {
       intro="Other members see only your name and photo."
       submitLabel="Create account"
       after={
-        <Button
-          label="I already have an account"
-          variant="quiet"
-          onPress={() => navigation.replace('SignIn')}
-        />
+        <>
+          <Button
+            label="I already have an account"
+            variant="quiet"
+            onPress={() => navigation.replace('SignIn')}
+          />
+          <LegalLinks />
+        </>
       }
     >
       <FormField

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { eventually } from './eventually.js';
+
+const FOLDER = new URL('../tours/', import.meta.url);
+
+export const TOUR_NAMES = readdirSync(FOLDER).map((file) => file.replace('.js', ''));
+
+// Runs in the page. It has settled once the pictures in view have loaded and an open sheet has stopped sliding.
+async function hasSettled() {
+  const sheetTop = () =>
+    document.querySelector('[role=dialog] h2')?.getBoundingClientRect().top ?? 0;
+  const top = sheetTop();
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  const isInView = (box) => box.width > 0 && box.top < innerHeight && box.left < innerWidth;
+  const isLoading = (image) =>
+    !image.complete &&
+    image.checkVisibility({ visibilityProperty: true }) &&
+    isInView(image.getBoundingClientRect());
+  return top === sheetTop() && top < innerHeight && ![...document.images].some(isLoading);
+}
+
+/** A tour walks one feature, and calls `visit(page, state)` wherever there is something to look at. */
+export async function takeTour(name, app, visit) {
+  const { tour } = await import(new URL(`${name}.js`, FOLDER));
+  await tour(app, async (page, state) => {
+    await eventually(async () =>
+      assert.ok(await page.evaluate(hasSettled), `${name}-${state} never settled`),
+    );
+    await visit(page, state);
+  });
+  await app.closePages();
+}
