@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import {
   BufferSource,
@@ -36,8 +37,8 @@ async function readLoop(name) {
 }
 
 /** Loops end to end in one file of a mediabunny `format`. They share an encoding, so frames are copied. */
-export async function joinLoops(names, format, startSec = 0) {
-  const output = new Output({ format, target: new BufferTarget() });
+export async function joinLoops(names, { format, initTarget, startSec = 0 }) {
+  const output = new Output({ format, initTarget, target: new BufferTarget() });
   const video = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(video, { frameRate: FRAME_RATE });
   await output.start();
@@ -48,6 +49,8 @@ export async function joinLoops(names, format, startSec = 0) {
       const timestamp = startSec + index * LOOP_SEC + packet.timestamp;
       await video.add(packet.clone({ timestamp }), { decoderConfig });
     }
+    // A long class is 50,000 frames: let the server answer others meanwhile.
+    await setImmediate();
   }
   await output.finalize();
   return Buffer.from(output.target.buffer);

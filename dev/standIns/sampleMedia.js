@@ -8,7 +8,7 @@ import { readThumbnailKey } from '../samples/classes/thumbnails.js';
 import { joinLoops, loopsOf } from '../samples/loops.js';
 
 const makeVideo = (lesson) =>
-  joinLoops(loopsOf(lesson), new Mp4OutputFormat({ fastStart: 'in-memory' }));
+  joinLoops(loopsOf(lesson), { format: new Mp4OutputFormat({ fastStart: 'in-memory' }) });
 
 function makeThumbnail({ thumbnail }) {
   const { moveId, backdrop, staging } = readThumbnailKey(thumbnail);

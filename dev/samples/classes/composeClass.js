@@ -8,13 +8,20 @@ const MINUTES_PER_CIRCUIT = 13;
 const LOWER_BODY = ['legs', 'glutes'];
 const UPPER_BODY = ['arms', 'shoulders', 'back', 'chest'];
 const LEVEL_NOTES = {
+  all: 'The reps and options follow your level.',
   beginner: 'Every move has an easier option, so go at your own pace.',
   intermediate: 'Best once the basic moves feel familiar.',
   advanced: 'Take the harder options wherever your form holds.',
 };
-const inWords = new Intl.ListFormat('en-US');
 
 const slugOf = (title) => title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
+
+const midSentence = ({ name }) => name.replace(/^(?!Romanian)./, (first) => first.toLowerCase());
+
+function describePlan(moves) {
+  const [first, second] = moves.map(midSentence);
+  return `After the warm-up come ${moves.length} moves, starting with ${first} and ${second}.`;
+}
 
 /** The two or three parts that the moves stress, or the full body when both halves work hard. */
 function stressedParts(moves) {
@@ -32,7 +39,7 @@ function stressedParts(moves) {
 }
 
 /** A class built from as many of `moveIds`, in order, as its length has room for. */
-export function composeClass({ about, moveIds, ...lesson }) {
+export function composeClass({ about, moveIds, allLevels = false, ...lesson }) {
   const { title, level, durationMin } = lesson;
   const circuitCount = Math.ceil(
     Math.min(durationMin / MINUTES_PER_CIRCUIT, moveIds.length / MOVES_PER_CIRCUIT),
@@ -41,14 +48,12 @@ export function composeClass({ about, moveIds, ...lesson }) {
     rotate(moveIds, index * MOVES_PER_CIRCUIT, MOVES_PER_CIRCUIT),
   );
   const workMoves = [...new Set(circuits.flat())].map((moveId) => MOVES[moveId]);
-  const openers = inWords.format(
-    circuits[0].map((moveId) => MOVES[moveId].name.replace(/^./, (first) => first.toLowerCase())),
-  );
   const id = slugOf(title);
   return {
     id,
     ...lesson,
-    description: `${about} These ${durationMin} minutes take you from a warm-up into ${openers}. ${LEVEL_NOTES[level]}`,
+    allLevels,
+    description: `${about} ${describePlan(workMoves)} ${LEVEL_NOTES[allLevels ? 'all' : level]}`,
     bodyParts: stressedParts(workMoves),
     equipment: Object.keys(EQUIPMENT).filter((item) =>
       workMoves.some(({ equipment }) => equipment.includes(item)),

@@ -19,6 +19,14 @@ const PACES = {
   hiit: { sectionName: 'Intervals', workSec: 35, restSec: 20 },
   yoga: { sectionName: 'Flow', workSec: 50, restSec: 5 },
 };
+const REP_SCHEMES = [
+  { beginner: 6, intermediate: 8, advanced: 10 },
+  { beginner: 8, intermediate: 10, advanced: 12 },
+  { beginner: 10, intermediate: 12, advanced: 15 },
+  { beginner: 12, intermediate: 14, advanced: 16 },
+];
+// When time is tighter than this, the rests shrink instead, so that no set is hurried.
+const MOST_TRIMMED_SEC = 10;
 const CLOSING_MOVE = 'deep-breath';
 
 const wholeLoops = (seconds) => Math.floor(seconds / LOOP_SEC) * LOOP_SEC;
@@ -28,8 +36,7 @@ const onBothSides = (moveIds) =>
     (MOVES[moveId].isOneSided ? Object.keys(SIDES) : [null]).map((side) => ({ moveId, side })),
   );
 
-const repsOf = ({ baseReps }) =>
-  baseReps ? { beginner: baseReps, intermediate: baseReps + 2, advanced: baseReps + 5 } : null;
+const repsOf = ({ baseReps }) => REP_SCHEMES.find(({ beginner }) => beginner === baseReps) ?? null;
 
 /** Stretches for what worked most. None makes a demand that the work didn't make already. */
 function stretchesAfter(workMoves, count) {
@@ -48,9 +55,9 @@ export function buildTimeline({ category, durationMin, circuits }) {
   const endSec = durationMin * 60;
   const steps = [];
   let clock = 0;
-  function add(step, lengthSec, restAfterSec = 0) {
+  function add(step, lengthSec) {
     steps.push({ round: null, side: null, reps: null, ...step, startSec: clock, lengthSec });
-    clock += lengthSec + restAfterSec;
+    clock += lengthSec;
   }
 
   const [opener, ...looseners] = Object.keys(WARM_UP_MOVES);
@@ -70,11 +77,13 @@ export function buildTimeline({ category, durationMin, circuits }) {
     const sets = onBothSides(circuit);
     const secPerMove = (workEndSec - clock) / onBothSides(circuits.slice(index).flat()).length;
     const rounds = Math.max(1, Math.round(secPerMove / (workSec + restSec)));
-    const lengthSec = wholeLoops(secPerMove / rounds - restSec);
+    const turnSec = wholeLoops(secPerMove / rounds);
+    const lengthSec = Math.max(turnSec - restSec, workSec - MOST_TRIMMED_SEC);
     for (let round = 1; round <= rounds; round += 1) {
       for (const set of sets) {
         const reps = countsReps ? repsOf(MOVES[set.moveId]) : null;
-        add({ section, round: rounds > 1 ? round : null, ...set, reps }, lengthSec, restSec);
+        add({ section, round: rounds > 1 ? round : null, ...set, reps }, lengthSec);
+        clock += turnSec - lengthSec;
       }
     }
   }

@@ -35,6 +35,7 @@ function buildBlock([title, description], index, now) {
         ...shape,
         title: `${VERSION_NAMES[version]} ${workout.title}: ${title}`,
         level: 'beginner',
+        allLevels: true,
         premium: true,
         about: `${workout.focus}: day ${day + 1} of the four-day method, block ${blockNumber}.`,
         moveIds: [...main, ...rotate(extras, index)],
