@@ -1,0 +1,42 @@
+// Where it can, a library's own JavaScript runs, over a stand-in for its native half.
+import 'react-native-gesture-handler/jestSetup';
+import './native/bluetooth';
+import './native/cast';
+import './native/video';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The measuring half of FlashList's jestSetup. Its other half names an export that this version lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(390, 844),
+    measureFirstChildLayout: sized(390, 844),
+    measureItemLayout: sized(390, 120),
+  };
+});
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: require('../../../app.config').default, executionEnvironment: 'bare' },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-network', () => require('./phone').network);
+jest.mock('expo-notifications', () => require('./native/notifications').notifications);
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-sqlite', () => require('../../support/sqlite'));
+jest.mock('expo-sqlite/kv-store', () => require('../../support/sqlite').keyValueStore);

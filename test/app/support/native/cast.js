@@ -1,0 +1,62 @@
+// The native half of react-native-google-cast, as its src/api files call it, with one TV.
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+
+const SESSION = { id: 'session-1' };
+
+const emit = (event, body) => act(async () => DeviceEventEmitter.emit(event, body));
+
+/** A Chromecast. `commands` lists what the app has told it, as `[name, argument]`. */
+export const tv = {
+  appear: () => emit('CAST_STATE_CHANGED', (tv.castState = 'notConnected')),
+  async connect() {
+    tv.castState = 'connected';
+    await emit('SESSION_STARTED', { session: SESSION });
+  },
+  async disconnect() {
+    tv.castState = 'notConnected';
+    await emit('SESSION_ENDED', { session: SESSION });
+  },
+  async suspendAndResume() {
+    await emit('SESSION_SUSPENDED', { session: SESSION });
+    await emit('SESSION_RESUMED', { session: SESSION });
+  },
+  reportStatus: (status) => emit('MEDIA_STATUS_UPDATED', status),
+  reportProgress: (seconds) => emit('MEDIA_PROGRESS_UPDATED', [seconds, 1200]),
+};
+
+beforeEach(() => {
+  Object.assign(tv, { castState: 'noDevicesAvailable', commands: [], canLoad: true });
+});
+
+const command = (name) => async (argument) => void tv.commands.push([name, argument]);
+
+const nativeModule = (events, methods) => ({
+  addListener() {},
+  removeListeners() {},
+  ...Object.fromEntries(events.map((event) => [event, event])),
+  ...methods,
+});
+
+Object.assign(NativeModules, {
+  RNGCCastContext: nativeModule(['CAST_STATE_CHANGED'], { getCastState: async () => tv.castState }),
+  RNGCCastSession: { getCastDevice: async () => ({ friendlyName: 'Living Room TV' }) },
+  RNGCSessionManager: nativeModule(
+    ['SESSION_STARTED', 'SESSION_SUSPENDED', 'SESSION_RESUMED', 'SESSION_ENDED'],
+    {
+      getCurrentCastSession: async () => (tv.castState === 'connected' ? SESSION : null),
+      endCurrentSession: command('endCurrentSession'),
+    },
+  ),
+  RNGCRemoteMediaClient: nativeModule(['MEDIA_STATUS_UPDATED', 'MEDIA_PROGRESS_UPDATED'], {
+    async loadMedia(request) {
+      if (!tv.canLoad) throw new Error('Media control channel status code: 2100');
+      tv.commands.push(['loadMedia', request]);
+    },
+    play: command('play'),
+    pause: command('pause'),
+    seek: command('seek'),
+    setStreamMuted: command('setStreamMuted'),
+    async setProgressUpdateInterval() {},
+  }),
+});

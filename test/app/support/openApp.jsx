@@ -1,0 +1,34 @@
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createServices } from '@/shell/createServices';
+import { App } from '../../../App';
+import { anyPasswordServer } from './anyPasswordServer';
+// Loaded here, so that compiling it doesn't count against a test's wait for its first screen.
+import '@/shell/secondLoad';
+
+const ANYONE = { email: 'ana@fourte.test', password: 'anything' };
+
+const QUIET_CHAT = { status: () => 'online', subscribe: () => () => {}, connect: () => () => {} };
+
+/**
+ * Starts the whole app by a link to `path` under /app, signed in as `member` unless that is null.
+ * Other options go to `createServices`, whose result it returns.
+ */
+export async function openApp({ path, member = ANYONE, ...adapters } = {}) {
+  const services = createServices({ send: anyPasswordServer(), chat: QUIET_CHAT, ...adapters });
+  if (member) await services.auth.signIn(member);
+  Linking.getInitialURL.mockResolvedValue(path ? `fourte://app${path}` : null);
+  await renderAsync(<App services={services} />);
+  return services;
+}
+
+/** Waits for the enabled control with this name, and taps it. */
+export async function tap(name, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fill(valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await fireEventAsync.changeText(await screen.findByLabelText(label), value);
+  }
+}
