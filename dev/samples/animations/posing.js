@@ -56,7 +56,8 @@ function otherSide({ arms, legs, ...trunk }, view) {
 /**
  * Each pose lists what differs from the first, and the first what differs from standing. They play
  * in a circle, `repeats` times a loop, and then on the other side if she `alternates`. The pose at
- * index `signature` is the thumbnail.
+ * index `signature` is the thumbnail. With `hop`, her hips rise that far between poses. With
+ * `isCircular`, she moves evenly and the last pose is the first one again.
  */
 const seenFrom =
   (view, standing) =>

@@ -39,11 +39,12 @@ const HEADS = {
 export const drawHead = ({ view, head, headTilt }) =>
   placed({ at: head, angle: -headTilt }, ...HEADS[view].parts);
 
-/** It hangs down, trails behind a moving head and lies along the floor when she does. */
+/** It hangs down, trails behind a moving head and lies along her back or the floor. */
 export function drawPonytail({ view, head, headTilt, headDrift: [driftX, driftY] = [0, 0] }) {
   const at = plus(head, turn(HEADS[view].tie, -headTilt));
   const sway = Math.max(-22, Math.min(15, driftY - 2 * driftX));
-  const onFloor = Math.max(0, 1 - at[1] / PONYTAIL_LENGTH);
-  const angle = sway - Math.max(115 * onFloor, Math.min(headTilt, 130) * 0.7);
+  const liftByFloor = Math.min(72, 115 * (1 - at[1] / PONYTAIL_LENGTH));
+  const liftByBack = Math.min(headTilt, 130) * 0.7;
+  const angle = sway - Math.max(0, liftByFloor, liftByBack);
   return placed({ at, angle }, shape(PONYTAIL, HAIR), disc([0, 0], 2.4, TOP));
 }

@@ -15,7 +15,7 @@ export function onTorso({ hip, lean, curl }, [across, up]) {
   return plus(center, turn([across, up - onSpine], -tiltAt(onSpine)));
 }
 
-/** The elbow or knee. A `bend` between -1 and 1 swivels it toward the viewer. */
+/** The elbow or knee, taking the two bones as nearly equal. A `bend` of 0 points it at the viewer. */
 function jointBetween(root, end, [upper, lower], bend) {
   const span = distance(root, end);
   const toJoint = (span * upper) / (upper + lower);

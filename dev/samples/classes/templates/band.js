@@ -49,7 +49,7 @@ export const BAND_TEMPLATES = [
     minutes: {
       beginner: { 'Suitcase Workout': 20 },
       intermediate: { 'One Band, Whole Body': 30, 'Carry-On Strength': 24 },
-      advanced: { 'Full Stretch': 45 },
+      advanced: { 'Total Tension': 45 },
     },
   },
   {
