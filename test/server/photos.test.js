@@ -55,7 +55,7 @@ test('a photo at the limits is taken, and anything else is refused by name', asy
     [formOf(jpeg.subarray(0, 600)), 415, /JPEG, PNG or WebP/],
     [formOf('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 415, /JPEG/],
     [formOf('a shopping list'), 415, /JPEG/],
-    [formOf(''), 400, /one photo/],
+    [formOf(''), 415, /JPEG/],
     [{ file: 'photo.jpg' }, 400, /one photo/],
   ]) {
     const reply = await ana.call('POST /media', body);

@@ -6,15 +6,15 @@ export const estrangedFrom = (member) => `(
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${member})`;
 
 /** SQL for all that one member may know of another, from a joined `members` row. */
-export const PUBLIC_MEMBER = `json_build_object(
-  'id', members.id, 'displayName', members.display_name, 'avatar', members.avatar)`;
+export const PUBLIC_MEMBER = 'ARRAY[members.id::text, members.display_name, members.avatar]';
 
 /** SQL for whether the reader, bound as $1, blocked the joined member. */
 export const IS_BLOCKED =
   'EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = members.id) AS "isBlocked"';
 
-export const presentMember = ({ mediaLinks }, { avatar, ...member }) => ({
-  ...member,
+export const presentMember = ({ mediaLinks }, [id, displayName, avatar]) => ({
+  id,
+  displayName,
   avatarUrl: avatar && mediaLinks.urlOf(avatar),
 });
 

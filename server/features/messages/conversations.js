@@ -13,7 +13,7 @@ const PREVIEW_CHARACTERS = 120;
 
 // The conversations of the reader, bound as $1. `member` is the other one in each.
 const HER_CONVERSATIONS = `
-  SELECT conversations.id, conversations.position, json_build_array(first_id, second_id) AS "memberIds",
+  SELECT conversations.id, conversations.position, ARRAY[first_id, second_id] AS "memberIds",
     ${PUBLIC_MEMBER} AS member, ${IS_BLOCKED}, (unread_by = $1) IS TRUE AS "isUnread",
     left(latest.text, ${PREVIEW_CHARACTERS}) AS preview, latest.sender_id AS "lastSenderId",
     latest.sent_at AS "lastSentAt"

@@ -46,12 +46,15 @@ export function createRelay({ settings, log }, onGap) {
     reportGap(SETTLE_MS);
   }
 
+  // The adapter tells no one when it fails to pass on a large event.
+  const query = (sql, values) =>
+    pool.query(sql, values).catch((error) => {
+      errorHandler(error);
+      throw error;
+    });
+
   return {
-    adapter: createAdapter(
-      // It leaves the failure of a large event unreported, so every query reports its own.
-      { connect, query: (...query) => pool.query(...query).catch(errorHandler) },
-      { errorHandler },
-    ),
+    adapter: createAdapter({ connect, query }, { errorHandler }),
     async close() {
       closed = true;
       await Promise.all([listener.removeAllListeners('end').end(), pool.end()]);

@@ -3,7 +3,6 @@ import { jsonBody } from '../../http/jsonBody.js';
 import { validate } from '../../services/refusal.js';
 import { readProfile } from '../profile/profiles.js';
 import { removeAvatar, setAvatar } from './avatars.js';
-import { encodePhoto } from './encodePhoto.js';
 import { discardAbandonedPhotos, storePhoto } from './photos.js';
 import { receivePhoto } from './receivePhoto.js';
 
@@ -13,7 +12,7 @@ export function photoRoutes(context) {
   return {
     'POST /media': async (request, response) => {
       await uploads.spend(request.memberId);
-      const photo = await encodePhoto(await receivePhoto(request, response));
+      const photo = await receivePhoto(request, response);
       await discardAbandonedPhotos(context);
       const key = await storePhoto(context, request.memberId, photo);
       response.status(201).json({ url: context.mediaLinks.urlOf(key) });

@@ -31,8 +31,11 @@ export function usePagedQuery(path, options) {
   });
   const items = useMemo(() => itemsOf(query.data), [query.data]);
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  async function loadMore() {
+    if (!query.hasNextPage) return;
+    // By default the next page would cancel a refresh under way, and pass the old pages off as fresh.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { query, items, loadMore };

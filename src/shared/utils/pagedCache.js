@@ -1,6 +1,10 @@
+import { restartQueries } from './readAgain';
+
 /** Rewrites what is held of a paged list. `change` gets each page's items, and the page's index. */
 export function changePages(queryClient, path, change) {
-  const { data, dataUpdatedAt } = queryClient.getQueryState([path]) ?? {};
+  const { data, dataUpdatedAt, fetchStatus } = queryClient.getQueryState([path]) ?? {};
+  // A fetch that began before the change would undo it.
+  if (!data || fetchStatus !== 'idle') restartQueries(queryClient, { queryKey: [path] });
   if (!data) return;
   const pages = data.pages.map((page, index) => ({ ...page, items: change(page.items, index) }));
   queryClient.setQueryData([path], { ...data, pages }, { updatedAt: dataUpdatedAt });

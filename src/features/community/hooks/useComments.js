@@ -2,10 +2,10 @@ import { commentSchema } from '@fourte/rules/schemas/community';
 import { useQueryClient } from '@tanstack/react-query';
 import { usePagedQuery } from '@/shared/state/usePagedQuery';
 import { useServices } from '@/shared/state/useServices';
-import { addNewest, removeItem } from '@/shared/utils/pagedCache';
+import { addNewest } from '@/shared/utils/pagedCache';
 import { readAgain } from '@/shared/utils/readAgain';
 import { requireValid } from '@/shared/utils/requireValid';
-import { changePost, postPath } from '../utils/postCache';
+import { changePost, deleteListed, postPath } from '../utils/postCache';
 
 /** A post's comments, newest first, with `add` and `remove`. */
 export function useComments(post) {
@@ -25,8 +25,7 @@ export function useComments(post) {
       recount(1);
     },
     async remove(id) {
-      await api.delete(`/comments/${id}`);
-      removeItem(queryClient, path, id);
+      await deleteListed({ api, queryClient }, { path: `/comments/${id}`, listPath: path, id });
       recount(-1);
     },
   };

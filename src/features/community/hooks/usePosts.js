@@ -5,9 +5,8 @@ import { useCallback, useEffect } from 'react';
 import { useListedItem, usePagedQuery } from '@/shared/state/usePagedQuery';
 import { useServices } from '@/shared/state/useServices';
 import { addNewest, removeItem } from '@/shared/utils/pagedCache';
-import { readAgain } from '@/shared/utils/readAgain';
 import { requireValid } from '@/shared/utils/requireValid';
-import { postPath, POSTS_PATH } from '../utils/postCache';
+import { deleteListed, postPath, POSTS_PATH } from '../utils/postCache';
 
 /** The feed. Its tab stays mounted, so it is refreshed when she comes back to it. */
 export function useFeed() {
@@ -40,12 +39,8 @@ export function usePosting() {
         POSTS_PATH,
         await api.post(POSTS_PATH, requireValid(postSchema, draft)),
       );
-      readAgain(queryClient, POSTS_PATH);
     },
-    async remove(id) {
-      await api.delete(postPath(id));
-      removeItem(queryClient, POSTS_PATH, id);
-      readAgain(queryClient, POSTS_PATH);
-    },
+    remove: (id) =>
+      deleteListed({ api, queryClient }, { path: postPath(id), listPath: POSTS_PATH, id }),
   };
 }

@@ -1,4 +1,4 @@
-import { changePages } from '@/shared/utils/pagedCache';
+import { changePages, removeItem } from '@/shared/utils/pagedCache';
 
 export const POSTS_PATH = '/posts';
 
@@ -9,4 +9,12 @@ export function changePost(queryClient, id, fields) {
   const change = (post) => (post?.id === id ? { ...post, ...fields } : post);
   changePages(queryClient, POSTS_PATH, (posts) => posts.map(change));
   queryClient.setQueryData([postPath(id)], change);
+}
+
+/** Deletes a post or a comment from the server and from its list. One that is already gone counts as done. */
+export async function deleteListed({ api, queryClient }, { path, listPath, id }) {
+  await api.delete(path).catch((error) => {
+    if (error.status !== 404) throw error;
+  });
+  removeItem(queryClient, listPath, id);
 }
