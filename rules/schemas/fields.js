@@ -65,7 +65,8 @@ export const slug = keyword(
 );
 
 const DAY = /(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])/.source;
-const TIME = /([01]\d|2[0-3]):[0-5]\d/.source;
+const HOUR = /([01]\d|2[0-3])/.source;
+const MINUTE = /[0-5]\d/.source;
 const SECONDS = /(:[0-5]\d(\.\d{1,9})?)?/.source;
 
 // Date would read February 30 as March 2.
@@ -83,13 +84,19 @@ const calendarText = (pattern, message) =>
 
 export const day = calendarText(new RegExp(`^${DAY}$`), 'Enter a date like 2027-01-04.');
 
+function inUtc(time) {
+  // Devices send this form already, many at a time.
+  if (/T.{8}\.\d{3}Z$/.test(time)) return time;
+  return new Date(time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toISOString();
+}
+
 /** A time with any zone, which becomes UTC with milliseconds. */
 export const instant = v.pipe(
   calendarText(
-    new RegExp(`^${DAY}T${TIME}${SECONDS}(Z|[+-]${TIME})$`),
+    new RegExp(`^${DAY}[T ]${HOUR}:${MINUTE}${SECONDS}(Z|[+-]${HOUR}:?${MINUTE})$`),
     'Give a time with its zone, like 2027-01-04T09:00:00Z.',
   ),
-  v.transform((value) => (/\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString())),
+  v.transform(inUtc),
 );
 
 /** A rule over a whole record, whose message shows at one `field`. It waits until the fields are right. */

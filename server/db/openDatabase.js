@@ -3,8 +3,6 @@ import { QueryTypes } from 'sequelize';
 import { Umzug } from 'umzug';
 import { connect } from './connection.js';
 
-export { connect };
-
 const MIGRATION_LOCK = 4_180;
 
 async function importFolder(name) {

@@ -24,6 +24,8 @@ test('a day is accepted exactly when the calendar has it', () => {
 test('a time in any zone becomes the same instant in UTC', () => {
   for (const typed of [
     '2027-01-04T09:00Z',
+    '2027-01-04 09:00:00.000Z',
+    '2027-01-04 04:00-0500',
     ' 2027-01-04T10:30:00+01:30',
     '2027-01-04T09:00:00.000000Z',
   ]) {

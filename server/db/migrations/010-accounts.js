@@ -52,7 +52,8 @@ export const sql = `
   CREATE INDEX ON purchases (member_id);
 
   -- The columns that rate-limiter-flexible expects, in its order.
-  CREATE TABLE rate_limits (
+  -- Unlogged, so that counting waits for no disk. A crash only resets the counts.
+  CREATE UNLOGGED TABLE rate_limits (
     key varchar(255) PRIMARY KEY,
     points integer NOT NULL DEFAULT 0,
     expire bigint
