@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { createTurns } from '@/storage/turns';
 
 const CHANNEL_ID = 'reminders';
 
@@ -17,8 +18,7 @@ Notifications.setNotificationHandler({
 });
 
 // A change takes several calls to the system, so changes wait their turn.
-let lastChange = Promise.resolve();
-const inTurn = (change) => (lastChange = lastChange.then(change, change));
+const inTurn = createTurns();
 
 async function ensureChannel() {
   if (Platform.OS !== 'android') return;

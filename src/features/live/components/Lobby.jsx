@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@fourte/rules/days';
 import { describeWait, liveStateAt, startOf } from '@fourte/rules/live';
 import { useNavigation } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
 import Play from 'lucide-react-native/icons/play';
 import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, Text, View } from 'react-native';
@@ -44,6 +45,8 @@ export function Lobby({ session }) {
   const now = useServerNow(1000);
   const state = liveStateAt(session, now);
   const { title, description, durationMin, replayClassId } = session;
+  // A phone that locked itself while she warmed up would miss the start.
+  useKeepAwake('lobby', { suppressDeactivateWarnings: true });
 
   return (
     <>

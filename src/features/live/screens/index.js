@@ -1,1 +1,2 @@
+export { LiveClassScreen } from './LiveClassScreen';
 export { LiveScreen } from './LiveScreen';

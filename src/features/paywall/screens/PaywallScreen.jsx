@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
 import { EmptyCard } from '@/shared/components/EmptyCard';
+import { LegalLinks } from '@/shared/components/LegalLinks';
 import { Loaded } from '@/shared/components/Loaded';
 import { Page } from '@/shared/components/Page';
 import { PageTitle } from '@/shared/components/PageTitle';
@@ -41,7 +42,6 @@ export function PaywallScreen({ navigation }) {
   const isSelling = Boolean(billing) && !isAllSet;
   const mainButton = isSelling && <CheckoutButton checkout={checkout} product={chosen} />;
   const closeButton = <RoundButton icon={X} label="Close" onPress={close} />;
-  const link = (label, onPress) => <Button variant="quiet" label={label} onPress={onPress} />;
 
   const pitch = (
     <>
@@ -68,11 +68,9 @@ export function PaywallScreen({ navigation }) {
         </Loaded>
       )}
       {!isPhone && mainButton}
-      <View style={styles.links}>
-        {isSelling && link('Restore', checkout.restore)}
-        {link('Terms', () => navigation.navigate('Legal', { page: 'terms' }))}
-        {link('Privacy', () => navigation.navigate('Legal', { page: 'privacy' }))}
-      </View>
+      <LegalLinks>
+        {isSelling && <Button variant="quiet" label="Restore" onPress={checkout.restore} />}
+      </LegalLinks>
     </>
   );
 
@@ -90,5 +88,4 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', gap: spacing.md },
   corner: { alignItems: 'flex-end' },
   middle: { flexGrow: 1, justifyContent: 'center' },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

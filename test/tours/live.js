@@ -1,0 +1,34 @@
+import { publishLiveSchedule } from '../../dev/seed/live.js';
+import { liveSessionOf } from '../support/live.js';
+import { byRole, see } from '../support/page.js';
+
+export async function tour(app, visit) {
+  await publishLiveSchedule(app.context);
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({ member, path: '/live', permissions: ['notifications'] });
+  await byRole(page, 'checkbox', 'Remind me').first().click();
+  await see(page, 'Keep Fourte open');
+  await visit(page, 'schedule');
+
+  await page.context().setOffline(true);
+  await see(page, 'The schedule may have changed.');
+  await visit(page, 'offline');
+  await page.context().setOffline(false);
+
+  // The schedule is every member's, so these states are staged in this browser alone.
+  async function stage(state, path, reply, words) {
+    await page.route(app.url + path, (route) => route.fulfill(reply));
+    await page.goto(`/app${path}`);
+    await see(page, words);
+    await visit(page, state);
+  }
+  const ended = { ...liveSessionOf('Evening Barre', -90), replayClassId: 'squat-school' };
+  await stage('countdown', '/live/soon', { json: liveSessionOf('Evening Barre', 10) }, 'Starts in');
+  await stage('waiting', '/live/late', { json: liveSessionOf('Evening Barre', -1) }, 'any moment');
+  await stage('ended', '/live/over', { json: ended }, 'Watch the replay');
+  await stage('empty', '/live', { json: [] }, 'No live classes scheduled');
+
+  await page.goto('/app/live/unknown');
+  await see(page, 'We couldn’t find that live class.');
+  await visit(page, 'error');
+}
