@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '@fourte/rules/days';
+import { attachReplay, goLive } from '@fourte/server/features/live/liveSessions';
+import { startApp } from '../support/app.js';
+import { eventually } from '../support/eventually.js';
+import { liveSessionOf } from '../support/live.js';
+import { button, byRole, see } from '../support/page.js';
+import { storedRecords } from '../support/records.js';
+import { finishAndLog, videoPasses, videoTime } from '../support/training.js';
+
+const app = await startApp();
+const startStream = () => goLive(app.context, 'barre', `${app.url}/sample-live/stream.m3u8`);
+const schedule = (...liveSessions) => app.publish({ liveSessions });
+
+after(app.close);
+afterEach(async () => {
+  app.shiftClock(0);
+  await app.closePages();
+  await app.context.db.LiveSession.destroy({ where: {} });
+});
+
+test('the waiting screen starts the stream by itself, and a lapse doesn’t stop her logging it', async () => {
+  await schedule(liveSessionOf('Barre', -1));
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({ member });
+  await button(page, /Live: Barre.*On now/).click();
+  await button(page, 'Join class').click();
+  await see(page, 'Starting any moment');
+
+  await startStream();
+  await videoPasses(page, 0);
+
+  await app.context.entitlements.revoke(member.id);
+  const nextCheck = page.waitForResponse(`${app.url}/live/barre`);
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  assert.equal((await (await nextCheck).json()).streamUrl, null);
+  await videoPasses(page, (await videoTime(page)) + 0.5);
+
+  await finishAndLog(page);
+  await eventually(async () => {
+    const [{ liveSessionId, minutes }] = await storedRecords(member, 'workoutLog');
+    assert.deepEqual([liveSessionId, minutes], ['barre', 30]);
+  });
+});
+
+test('without a plan she meets the Paywall, and buying takes her into the class', async () => {
+  await schedule(liveSessionOf('Barre', -1));
+  await startStream();
+  const page = await app.open({ member: await app.signUp(), path: '/live/barre' });
+  await button(page, 'See plans').click();
+  assert.equal(await page.locator('video').count(), 0);
+  await button(page, 'Start free trial').click();
+  await see(button(page, 'Finish'));
+  await videoPasses(page, 0);
+  await videoPasses(page, (await videoTime(page)) + 0.5);
+});
+
+test('the schedule follows the server’s clock and her time zone, and offers the replay', async () => {
+  await schedule(liveSessionOf('Barre', 10), liveSessionOf('Core', 270), {
+    ...liveSessionOf('New Year', 0),
+    startsAt: '2100-01-01T02:30:00Z',
+  });
+  await attachReplay(app.context, 'barre', 'squat-school');
+  const member = await app.signUp();
+  app.shiftClock(2 * HOUR_MS);
+  const page = await app.open({ member, timezoneId: 'America/Los_Angeles' });
+
+  await button(page, /Live: Core.*Starts in 2 h \d+ min/).click();
+  await see(byRole(page, 'group', 'New Year'), /Thursday, Dec 31 · 6:30\sPM/);
+  await button(page, /Barre.*Watch the replay/).click();
+  await see(byRole(page, 'heading', 'Squat School'));
+});
+
+test('Remind me alerts an open browser tab before the class', async () => {
+  await schedule(liveSessionOf('Barre', 60));
+  const page = await app.open({ member: await app.signUp(), permissions: ['notifications'] });
+  await page.clock.install();
+  const shown = await page.evaluateHandle(() => {
+    const titles = [];
+    window.Notification = class extends Notification {
+      constructor(...details) {
+        super(...details);
+        titles.push(this.title);
+      }
+    };
+    return titles;
+  });
+  await button(page, /Live: Barre/).click();
+  await byRole(page, 'checkbox', 'Remind me').click();
+  await see(page, 'Keep Fourte open in a tab');
+
+  await page.clock.fastForward(40 * MINUTE_MS);
+  assert.deepEqual(await shown.jsonValue(), []);
+  await page.clock.fastForward(5 * MINUTE_MS);
+  await page.clock.fastForward(MINUTE_MS);
+  assert.deepEqual(await shown.jsonValue(), ['Live: Barre']);
+});
