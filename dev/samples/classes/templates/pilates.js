@@ -51,12 +51,12 @@ export const PILATES_TEMPLATES = [
     },
   },
   {
-    about: 'Pilates control and posture, with no lying down.',
+    about: 'Pilates control and posture, all on your feet.',
     moveIds: [
       'standing-side-crunch',
       'hinged-y-raise',
       'single-leg-deadlift',
-      'spine-stretch',
+      'developpe',
       'calf-raise',
       'goalpost-press',
       'side-leg-sweep',
