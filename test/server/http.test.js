@@ -59,6 +59,16 @@ test('an address past its limit can’t sign in, and stays signed in', async (t)
   await server.ask('POST /auth/refresh', member);
 });
 
+test('past 3,000 writes a minute she can still read, and others can still write', async () => {
+  const [member, housemate] = [await server.signUp({ answers: null }), await server.signUp()];
+  const write = async (writer) => (await writer.call('DELETE /posts/none')).status;
+  for (let round = 0; round < 150; round += 1) {
+    assert.deepEqual(await Promise.all(Array(20).fill(member).map(write)), Array(20).fill(404));
+  }
+  assert.deepEqual([await write(member), await write(housemate)], [429, 404]);
+  await member.ask('GET /profile');
+});
+
 test('neither the log nor a failure’s reply holds a secret or what she typed', async (t) => {
   const member = await server.signUp();
   const link = new URL(server.context.mediaLinks.urlOf('videos/missing.mp4'));

@@ -123,4 +123,6 @@ test('a first sync comes in compressed pages, and a batch past the limit is refu
   );
   const { body } = await member.call('POST /sync', { changes: logs });
   assert.deepEqual(body.error.fields, { changes: 'Give at most 500.' });
+  const tooLarge = await member.call('POST /sync', { changes: [item('a'.repeat(4 * 2 ** 20))] });
+  assert.equal(tooLarge.status, 413);
 });
