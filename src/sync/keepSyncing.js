@@ -29,7 +29,8 @@ export function keepSyncing(sync, records) {
 
   const subscriptions = [
     onlineManager.subscribe(attempt),
-    focusManager.subscribe(attempt),
+    // Not on leaving: a tab that is suspended in the middle of an exchange would keep its turn.
+    focusManager.subscribe((isFocused) => isFocused && attempt()),
     records.subscribe((changed) => [...changed.values()].some(awaitsUpload) && attempt()),
   ];
   attempt();
