@@ -136,6 +136,7 @@ function blockOf(blockNumber, publishedAt) {
     publishedAt,
     days: Array.from({ length: 8 }, (_, index) => ({
       dayIndex: index + 1,
+      title: 'Lower Body',
       versions: { none: id, bands: id, dumbbells: id },
     })),
   };
