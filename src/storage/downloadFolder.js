@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { createTurns } from './turns';
 
+const CANCEL_PATIENCE_MS = 300;
+
 const inTurn = createTurns();
 
 function deleteIfThere(entry) {
@@ -28,7 +30,8 @@ export function downloadFolder(folderName) {
       });
       const file = await new Promise((resolve, reject) => {
         // On Android, a task that is cancelled between two reads never settles.
-        signal.addEventListener('abort', () => reject(new Error('The download was cancelled.')));
+        const giveUp = () => reject(new Error('The download was cancelled.'));
+        signal.addEventListener('abort', () => setTimeout(giveUp, CANCEL_PATIENCE_MS));
         task.downloadAsync().then(resolve, reject);
       });
       return file.size;

@@ -1,5 +1,5 @@
 // The part of expo-file-system's API that the app uses, over real files and real HTTP.
-// As on Android, a failed download leaves part of its file, and a cancelled one never settles.
+// As on Android, a failed download leaves part of its file, and one cancelled between reads never settles.
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -28,16 +28,16 @@ export class File extends Entry {
 
   static createDownloadTask = (url, file, { signal, onProgress }) => ({
     async downloadAsync() {
-      const response = await fetch(url);
+      const response = await fetch(url, { signal });
       if (!response.ok) throw new Error(`Unable to download a file: HTTP ${response.status}`);
       fs.writeFileSync(file.uri, '');
       for await (const chunk of response.body) {
         await Paths.beforeWrite?.(file.size);
-        if (signal.aborted) break;
+        if (signal.aborted) await new Promise(() => {});
         fs.appendFileSync(file.uri, chunk);
         onProgress({ bytesWritten: file.size });
       }
-      return signal.aborted ? new Promise(() => {}) : file;
+      return file;
     },
   });
 }

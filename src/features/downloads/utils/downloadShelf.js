@@ -24,9 +24,9 @@ export function createDownloadShelf({ api, values, folder }) {
     // Each attempt has its own name, so that clearing up after one never touches the next.
     const localPath = `${newId()}.mp4`;
     const wanted = { classId, localPath, bytes, licenseExpiresAt, thumbUrl: lesson.thumbUrl };
-    await values.update([LIST_KEY, lessonKey(classId)], (stored, key) => {
+    await values.update([LIST_KEY, lessonKey(classId)], (stored = [], key) => {
       if (key !== LIST_KEY) return { ...lesson, videoUrl: null };
-      const { downloads, shortage } = admitDownload(stored ?? [], wanted, freeBytes);
+      const { downloads, shortage } = admitDownload(stored, wanted, freeBytes);
       if (shortage) throw new ReadableError(downloadsCopy.shortage[shortage]);
       return downloads;
     });
@@ -35,10 +35,12 @@ export function createDownloadShelf({ api, values, folder }) {
   /** Removing a download that is under way cancels it, in whichever tab is fetching it. */
   async function remove(classIds) {
     const isChosen = ({ classId }) => classIds.includes(classId);
-    const files = (values.get(LIST_KEY) ?? []).filter(isChosen).filter(isStored).flatMap(filesOf);
-    await values.update([LIST_KEY, ...classIds.map(lessonKey)], (stored, key) =>
-      key === LIST_KEY ? stored?.filter((download) => !isChosen(download)) : undefined,
-    );
+    let files;
+    await values.update([LIST_KEY, ...classIds.map(lessonKey)], (downloads = [], key) => {
+      if (key !== LIST_KEY) return undefined;
+      files = downloads.filter(isChosen).filter(isStored).flatMap(filesOf);
+      return downloads.filter((download) => !isChosen(download));
+    });
     await Promise.all(files.map(folder.remove));
   }
 

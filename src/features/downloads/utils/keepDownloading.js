@@ -13,7 +13,7 @@ import { fetchClassFiles } from './fetchClassFiles';
 export function keepDownloading({ api, clock, values, folder }) {
   const listed = () => values.get(LIST_KEY) ?? [];
   const isListed = (localPath) => listed().some((download) => download.localPath === localPath);
-  const nextInLine = () => onlineManager.isOnline() && listed().find(isPending);
+  const nextInLine = () => !stopped && onlineManager.isOnline() && listed().find(isPending);
   let underWay;
   let isBusy = false;
   let stopped = false;
@@ -52,19 +52,22 @@ export function keepDownloading({ api, clock, values, folder }) {
     }
   }
 
+  /** Clears up after the last attempt, and makes the next. Resolves to whether there was one to make. */
   async function takeTurn() {
-    if (stopped) return;
+    if (stopped) return false;
     // Another tab's news can arrive after its turn has ended. Rewriting the list reads it afresh.
     await values.update([LIST_KEY], (downloads) => downloads);
+    await values.update([PROGRESS_KEY], () => undefined);
     await sweep().catch(reportProblem);
-    while (!stopped && nextInLine()) await attempt(nextInLine());
+    const download = nextInLine();
+    if (download) await attempt(download);
+    return Boolean(download);
   }
 
-  async function askForTurn() {
+  async function takeTurns() {
     isBusy = true;
     try {
-      do await folder.inTurn(takeTurn);
-      while (!stopped && nextInLine());
+      while ((await folder.inTurn(takeTurn)) || nextInLine());
     } catch (error) {
       // Signing out closes her store under whatever is being written.
       if (!stopped) reportProblem(error);
@@ -74,11 +77,11 @@ export function keepDownloading({ api, clock, values, folder }) {
 
   function followChanges() {
     if (underWay && !isListed(underWay.localPath)) underWay.controller.abort();
-    if (!isBusy && nextInLine()) askForTurn();
+    if (!isBusy && nextInLine()) takeTurns();
   }
 
   const subscriptions = [values.subscribe(followChanges), onlineManager.subscribe(followChanges)];
-  if (values.get(LIST_KEY)) askForTurn();
+  if (values.get(LIST_KEY)) takeTurns();
 
   return () => {
     stopped = true;
