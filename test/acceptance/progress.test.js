@@ -31,7 +31,7 @@ test('check 7: a measurement added offline is charted at once, and syncs on reco
   await button(page, 'Add measurement').click();
   await fill(page, { 'Weight (kg)': '64,2' });
   await button(page, 'Close').click();
-  await see(page, 'Close without saving?');
+  await button(page, 'Keep editing').click();
   await button(page, 'Save measurement').click();
   const chart = byRole(page, 'img', /^Weight: 64\.2 kg on/);
   await see(chart.locator('circle'));
@@ -76,7 +76,14 @@ test('Progress shows her minutes and bests, and discarding a rejected edit resto
   await storeRecords(member, 'measurement', [MARCH_10]);
   const page = await app.open({ member, path: '/progress' });
   await see(byRole(page, 'img', /^Weekly minutes .* target of 180: (0, ){11}40$/));
-  await see(button(page, /^Goblet squat 12 kg × 8/));
+  for (const [link, path] of [
+    [/^Goblet squat 12 kg × 8/, 'exercises/goblet-squat'],
+    [/^Workout history 2 workouts/, 'workouts'],
+  ]) {
+    await button(page, link).click();
+    await page.waitForURL(`**/app/${path}`);
+    await button(page, 'Back').click();
+  }
 
   // The form allows only what the server does, so the edit is spoiled on its way there.
   await page.route('**/sync', (route) =>

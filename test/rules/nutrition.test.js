@@ -3,8 +3,10 @@ import { describe, test } from 'node:test';
 import { goalFirst, plannedAround, plannedWeek, tagsOf, withTags } from '@fourte/rules/nutrition';
 import fc from 'fast-check';
 import { sampleNutrition } from '../../dev/samples/nutrition.js';
-import { createRecipeSearch } from '../../src/features/nutrition/utils/recipeSearch.js';
+import { importPhoneCode } from '../support/appCode.js';
 import { mealPlanOf, recipeOf } from '../support/nutrition.js';
+
+const { createRecipeSearch } = await importPhoneCode('src/features/nutrition/utils/recipeSearch');
 
 const idsOf = (items) => items.map(({ id }) => id);
 

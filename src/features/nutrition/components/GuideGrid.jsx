@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { CardGrid } from '@/shared/components/CardGrid';
 import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Grid } from '@/shared/components/Grid';
 import { Loaded } from '@/shared/components/Loaded';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { guideEmblem } from '../utils/emblems';
 import { ContentCard } from './ContentCard';
 
-export function GuideGrid({ guides: { query, items }, columns }) {
+export function GuideGrid({ guides: { query, items } }) {
   const navigation = useNavigation();
   if (!query.data) return <Loaded query={query} />;
   if (items.length === 0) return <EmptyCard icon={BookOpen} {...nutritionCopy.noGuides} />;
   return (
-    <CardGrid columns={columns}>
+    <Grid>
       {items.map((guide) => (
         <ContentCard
           key={guide.id}
@@ -22,6 +22,6 @@ export function GuideGrid({ guides: { query, items }, columns }) {
           onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
         />
       ))}
-    </CardGrid>
+    </Grid>
   );
 }

@@ -2,9 +2,9 @@ import { addDays, weekOf } from '@fourte/rules/days';
 import { plannedAround, plannedWeek } from '@fourte/rules/nutrition';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
-import { CardGrid } from '@/shared/components/CardGrid';
 import { Columns } from '@/shared/components/Columns';
 import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Grid } from '@/shared/components/Grid';
 import { Loaded } from '@/shared/components/Loaded';
 import { PeriodPager } from '@/shared/components/PeriodPager';
 import { nutritionCopy } from '@/shared/copy/nutrition';
@@ -15,7 +15,7 @@ import { AddToListButton } from './AddToListButton';
 import { LockedCard } from './LockedCard';
 import { MealDayCard } from './MealDayCard';
 
-export function MealPlanWeek({ plans, columns }) {
+export function MealPlanWeek({ plans }) {
   const recipes = useRecipes();
   const today = useToday();
   const [weeksAhead, setWeeksAhead] = useState(0);
@@ -42,12 +42,12 @@ export function MealPlanWeek({ plans, columns }) {
           canShop && <AddToListButton key={monday} meals={days.flatMap(({ meals }) => meals)} />
         }
       />
-      <CardGrid columns={columns}>
+      <Grid>
         {days.map((day) => (
           <MealDayCard key={day.date} {...day} isToday={day.date === today} />
         ))}
         {hasLocks && <LockedCard {...nutritionCopy.mealsLocked} />}
-      </CardGrid>
+      </Grid>
       {days.length === 0 && !hasLocks && <EmptyCard icon={Utensils} {...nutritionCopy.noMeals} />}
     </>
   );

@@ -1,38 +1,16 @@
 import { countOf } from '@fourte/rules/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
 import { EmptyCard } from '@/shared/components/EmptyCard';
 import { Loaded } from '@/shared/components/Loaded';
 import { SearchField } from '@/shared/components/SearchField';
+import { Shelf } from '@/shared/components/Shelf';
 import { nutritionCopy } from '@/shared/copy/nutrition';
-import { useFormFactor } from '@/shared/hooks/useFormFactor';
-import { arrange, spacing, text } from '@/shared/theme';
+import { text } from '@/shared/theme';
 
-function TagChips({ tags, chosenTags, toggleTag }) {
-  const { isPhone } = useFormFactor();
-  const chips = tags.map((tag) => (
-    <Chip
-      key={tag}
-      label={tag.replace(/^./, (initial) => initial.toUpperCase())}
-      selected={chosenTags.includes(tag)}
-      onPress={() => toggleTag(tag)}
-    />
-  ));
-  if (!isPhone) return <View style={arrange.wrap}>{chips}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.toScreenEdges}
-      contentContainerStyle={styles.tags}
-    >
-      {chips}
-    </ScrollView>
-  );
-}
+const capitalized = (tag) => tag.replace(/^./, (initial) => initial.toUpperCase());
 
 export function RecipeFilters({ finder }) {
   const { query, matches } = finder;
@@ -45,7 +23,16 @@ export function RecipeFilters({ finder }) {
         value={finder.searchText}
         onChange={finder.setSearchText}
       />
-      <TagChips {...finder} />
+      <Shelf>
+        {finder.tags.map((tag) => (
+          <Chip
+            key={tag}
+            label={capitalized(tag)}
+            selected={finder.chosenTags.includes(tag)}
+            onPress={() => finder.toggleTag(tag)}
+          />
+        ))}
+      </Shelf>
       <Text role="status" style={text.eyebrow}>
         {countOf(matches.length, 'recipe')}
       </Text>
@@ -59,8 +46,3 @@ export function RecipeFilters({ finder }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toScreenEdges: { marginHorizontal: -spacing.md },
-  tags: { ...arrange.row, paddingHorizontal: spacing.md },
-});

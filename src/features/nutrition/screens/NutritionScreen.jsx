@@ -5,11 +5,11 @@ import { ListPage } from '@/shared/components/ListPage';
 import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { nutritionCopy } from '@/shared/copy/nutrition';
+import { useColumnCount } from '@/shared/hooks/useColumnCount';
 import { GuideGrid } from '../components/GuideGrid';
 import { MealPlanWeek } from '../components/MealPlanWeek';
 import { RecipeCard } from '../components/RecipeCard';
 import { RecipeFilters } from '../components/RecipeFilters';
-import { useCardColumns } from '../hooks/useCardColumns';
 import { useGuides, useMealPlans } from '../hooks/useNutritionContent';
 import { useRecipeFinder } from '../hooks/useRecipeFinder';
 
@@ -17,7 +17,7 @@ const SECTIONS = { recipes: 'Recipes', plan: 'Meal plan', guides: 'Guides' };
 
 export function NutritionScreen({ navigation }) {
   const [section, setSection] = useState('recipes');
-  const columns = useCardColumns();
+  const columns = useColumnCount();
   // All three load now, so that each is on the device when she next opens it offline.
   const finder = useRecipeFinder();
   const plans = useMealPlans();
@@ -42,8 +42,8 @@ export function NutritionScreen({ navigation }) {
       <ChipChoice label="Show" options={SECTIONS} value={section} onChange={setSection} />
       {finder.query.data && <OfflineNotice message={nutritionCopy.offline} />}
       {section === 'recipes' && <RecipeFilters finder={finder} />}
-      {section === 'plan' && <MealPlanWeek plans={plans} columns={columns} />}
-      {section === 'guides' && <GuideGrid guides={guides} columns={columns} />}
+      {section === 'plan' && <MealPlanWeek plans={plans} />}
+      {section === 'guides' && <GuideGrid guides={guides} />}
     </ListPage>
   );
 }

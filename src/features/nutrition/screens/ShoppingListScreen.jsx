@@ -7,13 +7,13 @@ import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { SyncProblems } from '@/shared/components/SyncProblems';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useAction } from '@/shared/hooks/useAction';
-import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useColumnCount } from '@/shared/hooks/useColumnCount';
 import { ShoppingItemForm } from '../components/ShoppingItemForm';
 import { ShoppingRow } from '../components/ShoppingRow';
 import { useShoppingList } from '../hooks/useShoppingList';
 
 export function ShoppingListScreen() {
-  const { isPhone } = useFormFactor();
+  const columns = useColumnCount(2);
   const { items, checkedCount, add, toggle, remove, clearChecked } = useShoppingList();
   const clear = useAction(clearChecked);
 
@@ -27,13 +27,13 @@ export function ShoppingListScreen() {
       renderItem={(item) => (
         <ShoppingRow key={item.id} item={item} onToggle={toggle} onRemove={remove} />
       )}
-      columns={isPhone ? 1 : 2}
+      columns={columns}
+      empty={<EmptyCard icon={ShoppingBasket} {...nutritionCopy.emptyList} />}
     >
       <OfflineNotice message={nutritionCopy.listOffline} />
       <SyncProblems />
       <FieldError message={clear.failure} />
       <ShoppingItemForm onAdd={add} />
-      {items.length === 0 && <EmptyCard icon={ShoppingBasket} {...nutritionCopy.emptyList} />}
     </ListPage>
   );
 }

@@ -4,21 +4,20 @@ import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, useState } from 'react';
 import { Button } from '@/shared/components/Button';
-import { CardGrid } from '@/shared/components/CardGrid';
 import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
+import { Grid } from '@/shared/components/Grid';
 import { Row } from '@/shared/components/Row';
 import { progressCopy } from '@/shared/copy/progress';
-import { useMoves } from '@/shared/state/useCatalog';
+import { useMoveName } from '@/shared/state/useCatalog';
 import { colors } from '@/shared/theme';
 import { dotted, formatDay, formatLoad } from '@/shared/utils/format';
 
 const SHOWN_AT_FIRST = 6;
 
 /** Her best load for each exercise, the most recent first. */
-export function PersonalBests({ logs, units, columns }) {
+export function PersonalBests({ logs, units }) {
   const navigation = useNavigation();
-  const { query, movesById } = useMoves();
+  const nameOf = useMoveName();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const bests = useMemo(
     () => [...bestLoads(logs).values()].sort((a, b) => daysBetween(a.day, b.day)),
@@ -26,21 +25,20 @@ export function PersonalBests({ logs, units, columns }) {
   );
 
   if (bests.length === 0) return <EmptyCard icon={Trophy} {...progressCopy.noBests} />;
-  if (!query.data) return <Loaded query={query} />;
   return (
     <>
-      <CardGrid columns={columns}>
+      <Grid desktopColumns={2}>
         {bests.slice(0, limit).map((best) => (
           <Row
             key={best.exercise}
             icon={Trophy}
             iconColor={colors.warm}
-            title={movesById.get(best.exercise)?.name ?? best.exercise}
+            title={nameOf(best.exercise)}
             detail={dotted(formatLoad(best, units), formatDay(best.day, 'year'))}
             onPress={() => navigation.navigate('ExerciseProgress', { moveId: best.exercise })}
           />
         ))}
-      </CardGrid>
+      </Grid>
       {bests.length > limit && (
         <Button
           label={`Show all ${bests.length}`}

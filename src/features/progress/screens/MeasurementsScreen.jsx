@@ -6,7 +6,7 @@ import { EmptyCard } from '@/shared/components/EmptyCard';
 import { ListPage } from '@/shared/components/ListPage';
 import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { progressCopy } from '@/shared/copy/progress';
-import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useColumnCount } from '@/shared/hooks/useColumnCount';
 import { useProfile } from '@/shared/state/useProfile';
 import { formatDay } from '@/shared/utils/format';
 import { AddMeasurementButton } from '../components/AddMeasurementButton';
@@ -17,7 +17,7 @@ import { useMeasurements } from '../hooks/useMeasurements';
 export function MeasurementsScreen() {
   const { measurements, remove } = useMeasurements();
   const { units } = useProfile().profile;
-  const { isPhone } = useFormFactor();
+  const columns = useColumnCount(2);
   const [toEdit, setToEdit] = useState(null);
   const [toDelete, setToDelete] = useState(null);
 
@@ -36,11 +36,11 @@ export function MeasurementsScreen() {
             onDelete={setToDelete}
           />
         )}
-        columns={isPhone ? 1 : 2}
+        columns={columns}
+        empty={<EmptyCard icon={Ruler} {...progressCopy.noMeasurements} />}
       >
         <OfflineNotice message={progressCopy.offline} />
         <AddMeasurementButton />
-        {measurements.length === 0 && <EmptyCard icon={Ruler} {...progressCopy.noMeasurements} />}
       </ListPage>
       {toEdit && <MeasurementSheet measurement={toEdit} onClose={() => setToEdit(null)} />}
       {toDelete && (

@@ -2,14 +2,13 @@ import { measurementTrends } from '@fourte/rules/measurements';
 import { countOf } from '@fourte/rules/text';
 import History from 'lucide-react-native/icons/history';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { CardGrid } from '@/shared/components/CardGrid';
 import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Grid } from '@/shared/components/Grid';
 import { Page } from '@/shared/components/Page';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import { SyncProblems } from '@/shared/components/SyncProblems';
 import { progressCopy } from '@/shared/copy/progress';
-import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { AddMeasurementButton } from '../components/AddMeasurementButton';
@@ -23,7 +22,6 @@ export function ProgressScreen({ navigation }) {
   const { logs } = useWorkoutLogs();
   const { measurements } = useMeasurements();
   const { units } = useProfile().profile;
-  const columns = useFormFactor().isPhone ? 1 : 2;
 
   return (
     <Page
@@ -35,15 +33,15 @@ export function ProgressScreen({ navigation }) {
     >
       <SyncProblems />
       <SyncStatus />
-      <CardGrid columns={columns}>
+      <Grid desktopColumns={2}>
         <WeeklyMinutesCard logs={logs} />
         {measurementTrends(measurements, units).map((trend) => (
           <TrendCard key={trend.field} trend={trend} />
         ))}
         {measurements.length === 0 && <EmptyCard icon={Ruler} {...progressCopy.noMeasurements} />}
-      </CardGrid>
+      </Grid>
       <Section title="History">
-        <CardGrid columns={columns}>
+        <Grid desktopColumns={2}>
           <Row
             icon={History}
             title="Workout history"
@@ -56,10 +54,10 @@ export function ProgressScreen({ navigation }) {
             detail={countOf(measurements.length, 'entry', 'entries')}
             onPress={() => navigation.navigate('Measurements')}
           />
-        </CardGrid>
+        </Grid>
       </Section>
       <Section title="Personal bests">
-        <PersonalBests logs={logs} units={units} columns={columns} />
+        <PersonalBests logs={logs} units={units} />
       </Section>
     </Page>
   );
