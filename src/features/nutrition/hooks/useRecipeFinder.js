@@ -1,8 +1,10 @@
 import { tagsOf, withTags } from '@fourte/rules/nutrition';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { toggled } from '@/shared/utils/toggled';
 import { createRecipeSearch } from '../utils/recipeSearch';
 import { useRecipes } from './useNutritionContent';
+
+const WARM_UP_DELAY_MS = 300;
 
 /** Her search text and tags, and the recipes that match them. */
 export function useRecipeFinder() {
@@ -10,6 +12,12 @@ export function useRecipeFinder() {
   const [searchText, setSearchText] = useState('');
   const [chosenTags, setChosenTags] = useState([]);
   const search = useMemo(() => createRecipeSearch(recipes), [recipes]);
+
+  // The first search builds the index. Running one while she looks at the list keeps that off her first key.
+  useEffect(() => {
+    const timer = setTimeout(() => search('a'), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
 
   return {
     query,
