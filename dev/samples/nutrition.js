@@ -1,4 +1,5 @@
 import { addDays, daysBetween, localDay, mondayOf, weekdayOf } from '@fourte/rules/days';
+import { daysOfMonth } from '@fourte/rules/months';
 import { BREAKFASTS } from './nutrition/breakfasts.js';
 import { DINNERS } from './nutrition/dinners.js';
 import { GUIDES } from './nutrition/guides.js';
@@ -25,9 +26,7 @@ function mealsOn(date) {
 
 function planOf(anyDay) {
   const month = anyDay.slice(0, 7);
-  const days = Array.from({ length: 31 }, (_, offset) => addDays(`${month}-01`, offset))
-    .filter((date) => date.startsWith(month))
-    .map((date) => ({ date, recipeIds: mealsOn(date) }));
+  const days = daysOfMonth(anyDay).map((date) => ({ date, recipeIds: mealsOn(date) }));
   return { id: `meals-${month}`, month, days };
 }
 

@@ -43,11 +43,11 @@ test('check 10: a recipe’s ingredients become unchecked items, and deleting on
   await button(page, 'View list').click();
 
   const kept = ['Berries, 80 g', 'Greek yogurt, 150 g', 'Milk, 100 ml', 'Rolled oats, 50 g'];
-  for (const line of [...kept, 'Honey, 1 tsp']) {
+  for (const line of [...kept, 'Honey, ½ tbsp']) {
     assert.equal(await item(page, line).isChecked(), false);
   }
-  await button(page, 'Delete Honey, 1 tsp').click();
-  await seeNo(item(page, 'Honey, 1 tsp'));
+  await button(page, 'Delete Honey, ½ tbsp').click();
+  await seeNo(item(page, 'Honey, ½ tbsp'));
   await expectStoredList(member, kept);
 });
 

@@ -11,7 +11,7 @@ export const BREAKFASTS = [
     servings: 1,
     tags: ['breakfast', 'vegetarian', 'make ahead'],
     goals: ['tone', 'strength'],
-    ingredients: '50 g rolled oats, 150 g Greek yogurt, 100 ml milk, 80 g berries, 1 tsp honey',
+    ingredients: '50 g rolled oats, 150 g Greek yogurt, 100 ml milk, 80 g berries, 0.5 tbsp honey',
     steps: [
       'Stir the oats, yogurt, milk and honey together in a jar.',
       'Cover and chill overnight, then top with the berries.',
@@ -92,7 +92,7 @@ export const BREAKFASTS = [
     servings: 1,
     tags: ['breakfast', 'vegetarian', 'quick'],
     goals: ['lose_fat', 'tone'],
-    ingredients: '200 g Greek yogurt, 1 apples, 15 g walnuts, 1 tsp honey, 0.5 tsp cinnamon',
+    ingredients: '200 g Greek yogurt, 1 apples, 15 g walnuts, 0.5 tbsp honey, 0.5 tsp cinnamon',
     steps: [
       'Dice the apple, toss it with the cinnamon and microwave for 90 seconds.',
       'Spoon it over the yogurt and finish with the walnuts and honey.',

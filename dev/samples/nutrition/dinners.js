@@ -29,7 +29,7 @@ export const DINNERS = [
     tags: ['dinner', 'high protein'],
     goals: ['tone', 'strength'],
     ingredients:
-      '280 g salmon fillets, 120 g rice, 250 g green beans, 2 tbsp soy sauce, 3 tsp honey, 1 garlic cloves',
+      '280 g salmon fillets, 120 g rice, 250 g green beans, 2 tbsp soy sauce, 1 tbsp honey, 1 garlic cloves',
     steps: [
       'Heat the oven to 400°F (200°C) and start the rice.',
       'Mix the soy sauce, honey and grated garlic, and spoon it over the salmon in a lined dish.',

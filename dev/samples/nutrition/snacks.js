@@ -11,7 +11,7 @@ export const SNACKS = [
     servings: 1,
     tags: ['snack', 'vegetarian', 'quick'],
     goals: ['tone'],
-    ingredients: '1 apples, 100 g Greek yogurt, 1 tbsp peanut butter, 1 tsp honey',
+    ingredients: '1 apples, 100 g Greek yogurt, 1 tbsp peanut butter, 0.5 tbsp honey',
     steps: ['Stir the yogurt, peanut butter and honey until smooth.', 'Slice the apple and dip.'],
   },
   {
@@ -23,7 +23,7 @@ export const SNACKS = [
     servings: 6,
     tags: ['snack', 'vegetarian', 'make ahead'],
     goals: ['strength'],
-    ingredients: '100 g rolled oats, 8 tbsp peanut butter, 9 tsp honey, 2 tbsp cocoa powder',
+    ingredients: '100 g rolled oats, 8 tbsp peanut butter, 3 tbsp honey, 2 tbsp cocoa powder',
     steps: [
       'Mix everything, adding a spoonful of water if it’s crumbly.',
       'Roll into 12 balls and keep them in the fridge.',

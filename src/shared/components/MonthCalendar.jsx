@@ -1,4 +1,5 @@
 import { addDays, weekdayOf, WEEKDAYS } from '@fourte/rules/days';
+import { daysOfMonth } from '@fourte/rules/months';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, sizes, text } from '../theme';
@@ -7,12 +8,6 @@ import { PeriodPager } from './PeriodPager';
 import { Tappable } from './Tappable';
 
 const MONTH_TITLE = { month: 'long', year: 'numeric', timeZone: 'UTC' };
-
-function daysOfMonth(anyDay) {
-  const month = anyDay.slice(0, 7);
-  const days = Array.from({ length: 31 }, (_, offset) => addDays(`${month}-01`, offset));
-  return days.filter((day) => day.startsWith(month));
-}
 
 /** A month at a time, opening on `value`'s. Days before `earliest` or after `latest` can't be chosen. */
 export function MonthCalendar({ label, value, earliest, latest, onChange }) {
