@@ -2,7 +2,6 @@ const PUBLISHED_UNCOMPILED = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
-  '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
 ];
@@ -26,4 +25,8 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

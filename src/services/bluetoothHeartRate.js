@@ -8,6 +8,7 @@ const HEART_RATE_SERVICE = fullUUID('180d');
 const MEASUREMENT = fullUUID('2a37');
 const SEARCH_MS = 20_000;
 const CONNECT_MS = 15_000;
+const NOTHING_TO_HANG_UP = [BleErrorCode.DeviceNotConnected, BleErrorCode.OperationCancelled];
 
 async function scan(manager, { signal, onFound }) {
   const report = ({ id, name, localName }) => onFound({ id, name: localName ?? name });
@@ -29,7 +30,7 @@ async function hangUp(manager, id) {
   try {
     await manager.cancelDeviceConnection(id);
   } catch (error) {
-    if (error.errorCode !== BleErrorCode.DeviceNotConnected) throw error;
+    if (!NOTHING_TO_HANG_UP.includes(error.errorCode)) throw error;
   }
 }
 

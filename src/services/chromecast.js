@@ -16,7 +16,7 @@ function loadRequest({ url, title, thumbUrl, isLive }, startSec) {
     ...(!isLive && { startTime: startSec }),
     mediaInfo: {
       contentUrl: url,
-      contentType: /\.m3u8(\?|$)/.test(url) ? 'application/x-mpegURL' : 'video/mp4',
+      contentType: isLive ? 'application/x-mpegURL' : 'video/mp4',
       streamType: isLive ? MediaStreamType.LIVE : MediaStreamType.BUFFERED,
       metadata: { type: 'generic', title, images: thumbUrl ? [{ url: thumbUrl }] : [] },
     },

@@ -1,5 +1,6 @@
 import { addBluetoothStrap } from '../support/bluetoothStrap.js';
 import { button, byRole, fill, see } from '../support/page.js';
+import { playClass } from '../support/training.js';
 
 export async function tour(app, visit) {
   const page = await app.open({ member: await app.signUp({ subscribed: true }) });
@@ -30,4 +31,21 @@ export async function tour(app, visit) {
   await strap.send([0, 138]);
   await see(byRole(page, 'img', /^Heart rate, 138/));
   await visit(page, 'linked');
+
+  await page.goto('/app/classes/squat-school');
+  await button(page, 'Add to calendar').click();
+  await visit(page, 'calendar');
+  await button(page, /^Day:/).click();
+  await visit(page, 'calendar-days');
+  await button(page, 'Add').click();
+  await see(page, 'Open the downloaded file');
+  await visit(page, 'calendar-added');
+
+  await button(page, 'Done').click();
+  await playClass(page);
+  await visit(page, 'player-connect');
+  await button(page, 'Connect your heart rate monitor').click();
+  await strap.send([0, 138]);
+  await see(byRole(page, 'img', /^Heart rate, 138/));
+  await visit(page, 'player-rate');
 }

@@ -18,17 +18,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The measuring half of FlashList's jestSetup. Its other half names an export that this version lacks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const sized = (width, height) => () => ({ x: 0, y: 0, width, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: sized(390, 844),
-    measureFirstChildLayout: sized(390, 844),
-    measureItemLayout: sized(390, 120),
-  };
-});
-
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { createServices } from '@/shell/createServices';
 import { App } from '../../../App';
 import { anyPasswordServer } from './anyPasswordServer';
+import { nativeFaults } from './nativeFaults';
 // Loaded here, so that compiling it doesn't count against a test's wait for its first screen.
 import '@/shell/secondLoad';
 
@@ -22,9 +23,10 @@ export async function openApp({ path, member = ANYONE, ...adapters } = {}) {
   return services;
 }
 
-/** Waits for the enabled control with this name, and taps it. */
+/** Waits for the enabled control with this name, taps it, and checks what that draws. */
 export async function tap(name, role = 'button') {
   await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+  expect(nativeFaults()).toEqual([]);
 }
 
 export async function fill(valuesByLabel) {

@@ -40,7 +40,12 @@ export function PlanClassSheet({ lesson, onClose }) {
     <Button label="Add" busy={form.busy} onPress={form.submit} />
   );
   return (
-    <Sheet title="When will you train?" footer={footer} onClose={onClose}>
+    <Sheet
+      title="When will you train?"
+      hasChanges={form.formState.isDirty && !added}
+      footer={footer}
+      onClose={onClose}
+    >
       <Text style={text.secondary}>{dotted(lesson.title, `${lesson.durationMin} min`)}</Text>
       {added ? (
         <Notice tone="success" icon={CalendarCheck} message={added} />

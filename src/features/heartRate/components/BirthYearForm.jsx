@@ -28,7 +28,6 @@ export function BirthYearForm({ submitLabel, onSaved }) {
         name="birthYear"
         label="Birth year"
         inputMode="numeric"
-        autoComplete="birthdate-year"
         onSubmitEditing={form.submit}
       />
       <FieldError message={form.failure} />

@@ -12,8 +12,10 @@ function RatePill({ bpm, zone }) {
   return (
     <View accessible role="img" aria-label={spoken} style={styles.pill}>
       <Heart size={sizes.icon} color={color} />
-      <Text style={styles.rate}>{bpm ?? '—'}</Text>
-      {zone && <Text style={[text.captionStrong, { color }]}>{zone.name}</Text>}
+      <View style={arrange.center}>
+        <Text style={styles.rate}>{bpm ?? '—'}</Text>
+        {zone && <Text style={[styles.zone, { color }]}>{zone.name}</Text>}
+      </View>
     </View>
   );
 }
@@ -50,8 +52,10 @@ const styles = StyleSheet.create({
     ...surfaces.pill,
     ...arrange.row,
     minHeight: sizes.target,
-    paddingHorizontal: sizes.rowGap,
+    paddingLeft: sizes.rowGap,
+    paddingRight: spacing.md,
     paddingVertical: spacing.xs,
   },
   rate: { ...text.heading, fontVariant: ['tabular-nums'] },
+  zone: { ...text.captionStrong, marginTop: -spacing.xs },
 });

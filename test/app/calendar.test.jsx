@@ -1,0 +1,51 @@
+import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import { AddToCalendarButton } from '@/features/calendar';
+import { classOf } from '../support/content';
+import { fill, tap } from './support/openApp';
+import { phone } from './support/phone';
+
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
+
+async function planClass({ action }) {
+  jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 20) });
+  createEventInCalendarAsync.mockReset().mockResolvedValue({ action, id: null });
+  requestCalendarPermissionsAsync.mockReset().mockResolvedValue({ granted: false });
+  await renderAsync(<AddToCalendarButton lesson={classOf()} />);
+  await tap('Add to calendar');
+  await tap('Day: Today, Jan 7');
+  await tap('Friday, Jan 8', 'radio');
+  await fill({ Time: '6.30pm' });
+  await tap('Add');
+}
+
+test('opens the phone’s new-event form at her day and time, asking for no permission', async () => {
+  await planClass({ action: Platform.select({ ios: 'saved', android: 'done' }) });
+  await waitFor(() => expect(screen.queryByLabelText('Time')).toBeNull());
+  expect(createEventInCalendarAsync.mock.calls[0][0]).toEqual({
+    title: 'Fourte: Squat School',
+    notes: 'Learn the squat.\n\nfourte://app/classes/squat-school',
+    startDate: new Date(2027, 0, 8, 18, 30),
+    endDate: new Date(2027, 0, 8, 18, 50),
+  });
+  expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();
+});
+
+if (Platform.OS === 'ios') {
+  test('canceling the phone’s form keeps what she chose', async () => {
+    await planClass({ action: 'canceled' });
+    expect(createEventInCalendarAsync).toHaveBeenCalled();
+    expect(screen.getByLabelText('Time')).toHaveDisplayValue('6.30pm');
+  });
+
+  test('before iOS 17 it asks first, and a refusal shows a hint', async () => {
+    phone.setVersion({ ios: '16.4' });
+    await planClass({ action: 'saved' });
+    await screen.findByText('Open Settings');
+    expect(createEventInCalendarAsync).not.toHaveBeenCalled();
+  });
+}
