@@ -13,7 +13,10 @@ function install() {
     return measurement;
   }
 
-  const device = Object.assign(new EventTarget(), { id: crypto.randomUUID(), name: 'Pulse H10' });
+  const device = Object.assign(new EventTarget(), {
+    id: crypto.randomUUID(),
+    name: 'Pulse H10\0\0',
+  });
   device.gatt = {
     connect: async () => (strap.isInRange ? device.gatt : refuse('NetworkError')),
     disconnect() {

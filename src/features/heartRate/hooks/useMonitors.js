@@ -30,7 +30,8 @@ export function useMonitors() {
     const recordId = record?.id ?? newId();
     const linkedAt = new Date(clock.now()).toISOString();
     if (kind === 'ble_hr') await setPairing({ recordId, id });
-    await save({ id: recordId, kind, externalId: id, name, linkedAt });
+    // Some monitors pad their name with NUL, which can't be saved.
+    await save({ id: recordId, kind, externalId: id, name: name?.replaceAll('\0', ''), linkedAt });
   }
 
   const unlink = ({ kind }) =>

@@ -4,7 +4,13 @@ import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 
 const HEART_RATE_SERVICE = '0000180d-0000-1000-8000-00805f9b34fb';
 const MEASUREMENT = '00002a37-0000-1000-8000-00805f9b34fb';
 const DEVICE = { id: 'C4:7C:8D:6A:11:02', name: 'Pulse H10', localName: null };
-const ERROR_CODES = { timedOut: 3, disconnected: 201, notConnected: 205, noService: 302 };
+const ERROR_CODES = {
+  cancelled: 2,
+  timedOut: 3,
+  disconnected: 201,
+  notConnected: 205,
+  noService: 302,
+};
 
 const failure = (name) => new Error(JSON.stringify({ errorCode: ERROR_CODES[name] }));
 
@@ -68,7 +74,7 @@ NativeModules.BlePlx = {
     return DEVICE;
   },
   async cancelDeviceConnection() {
-    if (!strap.isConnected) throw failure('notConnected');
+    if (!strap.isConnected) throw failure(Platform.OS === 'ios' ? 'cancelled' : 'notConnected');
     strap.disconnect();
     return DEVICE;
   },
