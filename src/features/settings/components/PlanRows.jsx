@@ -24,6 +24,8 @@ export function PlanRows({ entitlement }) {
   const navigation = useNavigation();
   const product = useProducts().data?.find(({ id }) => id === entitlement.productId);
   const openPage = useAction((url) => Linking.openURL(url));
+  // A one-time plan counts too, since a subscription that she still has to cancel may run beside it.
+  const isFromStore = entitlement.source === 'subscription' || product !== undefined;
   const standing = entitlement.active
     ? { icon: BadgeCheck, iconColor: colors.success, title: product?.title ?? 'Fourte membership' }
     : { icon: Sparkles, title: 'See plans', onPress: () => navigation.navigate('Paywall') };
@@ -31,8 +33,7 @@ export function PlanRows({ entitlement }) {
   return (
     <>
       <Row {...standing} detail={describeStanding(entitlement)} />
-      {/* Whatever plan lasts longest, she may have a subscription beside it. */}
-      {entitlement.productId !== null && (
+      {isFromStore && (
         <View style={arrange.wrap}>
           {STORE_PAGES.map(({ name, url }) => (
             <Chip
