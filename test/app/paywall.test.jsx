@@ -1,0 +1,86 @@
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { ReadableError } from '@/services/ReadableError';
+import { SANDBOX_PRODUCTS } from '../../dev/standIns/sandboxProducts';
+import { anyPasswordServer } from './support/anyPasswordServer';
+import { openApp, tap } from './support/openApp';
+
+const nextMonth = new Date(Date.now() + 30 * DAY_MS).toISOString();
+const NO_PLAN = { active: false, productId: null, expiresAt: null };
+const PLAN = {
+  active: true,
+  productId: 'monthly',
+  expiresAt: nextMonth,
+  licenseExpiresAt: nextMonth,
+};
+const PURCHASE = { active: true, productId: 'monthly', expiresAt: nextMonth, receipt: 'r1' };
+
+const storeWith = (methods) => ({
+  getProducts: async () => SANDBOX_PRODUCTS,
+  purchase: async () => null,
+  restore: async () => null,
+  getEntitlement: async () => null,
+  ...methods,
+});
+
+const serverWith = (replies) =>
+  anyPasswordServer({ replies: { 'GET /entitlement': NO_PLAN, ...replies } });
+
+const callsTo = (send, wanted) => send.calls.filter(({ route }) => route === wanted);
+
+test('without a store the Paywall says so, and offers nothing to buy', async () => {
+  await openApp({ path: '/plans', send: serverWith() });
+  await screen.findByText('Plans can’t be bought here yet');
+  expect(screen.queryByRole('button', { name: /trial|Restore/ })).toBeNull();
+});
+
+test('backing out of a purchase is no error, and one approved later arrives at launch', async () => {
+  const send = serverWith({ 'POST /purchases': PLAN });
+  await openApp({ path: '/plans', send, billing: storeWith() });
+  await tap('Start free trial');
+  await screen.findByRole('button', { name: 'Start free trial', disabled: false });
+  expect(screen.queryByText(/didn’t work|charged/)).toBeNull();
+  expect(callsTo(send, 'POST /purchases')).toEqual([]);
+  await screen.unmountAsync();
+
+  const billing = storeWith({ getEntitlement: async () => PURCHASE });
+  await openApp({ path: '/plans', send, billing });
+  await screen.findByText('You’re all set');
+});
+
+test('a receipt that the server refuses unlocks nothing, and she can choose again', async () => {
+  const message = 'The store didn’t confirm this purchase.';
+  const refusal = new ReadableError(message, { status: 402, code: 'receipt_refused' });
+  await openApp({
+    path: '/plans',
+    send: serverWith({ 'POST /purchases': () => Promise.reject(refusal) }),
+    billing: storeWith({ purchase: async () => PURCHASE }),
+  });
+  await tap('Start free trial');
+  await screen.findByText(message);
+  expect(screen.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
+});
+
+test('a plan that runs out while the app is open is checked, and cached replies are read again', async () => {
+  jest.useFakeTimers();
+  const expiresAt = new Date(Date.now() + MINUTE_MS);
+  const send = serverWith({
+    'GET /entitlement': () => ({ ...PLAN, expiresAt, active: Date.now() < expiresAt }),
+    'GET /moves': [],
+  });
+  await openApp({ path: '/settings', send });
+  await screen.findByText(/Active through/);
+  expect(callsTo(send, 'GET /moves')).toHaveLength(1);
+
+  await act(() => jest.advanceTimersByTimeAsync(3 * MINUTE_MS));
+  await screen.findByText(/Your plan ended on/);
+  await waitFor(() => expect(callsTo(send, 'GET /moves')).toHaveLength(2));
+});
+
+test('Settings links to this phone’s store', async () => {
+  await openApp({ path: '/settings' });
+  await tap(/Manage on/);
+  const host = Platform.select({ ios: 'apps.apple.com', android: 'play.google.com' });
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining(host));
+});

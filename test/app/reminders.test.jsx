@@ -1,0 +1,113 @@
+import { MINUTE_MS } from '@fourte/rules/days';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { liveSessionOf } from '../support/live';
+import { changeOf, logOf } from '../support/records';
+import { anyPasswordServer } from './support/anyPasswordServer';
+import { notificationCenter } from './support/native/notifications';
+import { openApp, tap } from './support/openApp';
+import { phone } from './support/phone';
+
+const triggers = () => [...notificationCenter.scheduled.values()].map(({ trigger }) => trigger);
+const expectTriggers = (expected) => waitFor(() => expect(triggers()).toMatchObject(expected));
+
+// Monday, Tuesday, Thursday and Saturday, as the library counts them.
+const HER_DAYS = [2, 3, 5, 7].map((weekday) => ({ type: 'weekly', weekday }));
+
+async function relaunch(options) {
+  await screen.unmountAsync();
+  return openApp(options);
+}
+
+async function turnRemindersOn(send = anyPasswordServer()) {
+  await openApp({ path: '/settings', send });
+  await tap('Notifications');
+  await tap(/Remind me to train/, 'switch');
+}
+
+test('permission is asked after her first workout, and the offer is made once', async () => {
+  const log = changeOf('workoutLog', logOf());
+  const synced = { cursor: '1', changes: [log], rejected: [], serverTime: new Date() };
+  const recap = {
+    path: `/workouts/${log.id}/recap`,
+    send: anyPasswordServer({ replies: { 'POST /sync': synced } }),
+  };
+  await openApp(recap);
+  await screen.findByText('Want a nudge on training days?');
+  expect(notificationCenter.status).toBe('undetermined');
+
+  await tap('Remind me');
+  await screen.findByText(/See you Monday, Tuesday, Thursday and Saturday at/);
+  await expectTriggers(HER_DAYS);
+  expect(notificationCenter.channels.has(triggers()[0].channelId)).toBe(Platform.OS === 'android');
+
+  await relaunch(recap);
+  await screen.findByRole('button', { name: 'Done' });
+  expect(screen.queryByText(/Want a nudge|See you Monday/)).toBeNull();
+});
+
+test('reminders outlast the app, and follow her hour and her training days', async () => {
+  await turnRemindersOn();
+  await tap('7 AM', 'radio');
+  await expectTriggers(HER_DAYS.map((day) => ({ ...day, hour: 7, minute: 0 })));
+  await screen.unmountAsync();
+  expect(triggers()).toHaveLength(4);
+
+  const send = anyPasswordServer({ profile: { daysPerWeek: 2, weekdays: [3, 7] } });
+  await openApp({ path: '/settings/notifications', send });
+  await expectTriggers([
+    { weekday: 4, hour: 7 },
+    { weekday: 1, hour: 7 },
+  ]);
+  await tap(/Remind me to train/, 'switch');
+  await expectTriggers([]);
+});
+
+test('a denial links to the system’s settings, and allowing them there sets the reminders', async () => {
+  notificationCenter.willAllow = false;
+  Linking.openSettings.mockResolvedValue();
+  await turnRemindersOn();
+  await tap('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(triggers()).toEqual([]);
+
+  await phone.setAppState('background');
+  notificationCenter.status = 'granted';
+  await phone.setAppState('active');
+  await expectTriggers(HER_DAYS);
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});
+
+test.each([
+  ['Sign out', 'Sign out'],
+  ['Delete account', 'Delete my account'],
+])('%s cancels her reminders', async (action, confirmation) => {
+  await turnRemindersOn(anyPasswordServer({ replies: { 'DELETE /account': null } }));
+  await expectTriggers(HER_DAYS);
+  await tap('Back');
+  await tap(action);
+  await fireEventAsync.press(screen.getAllByRole('button', { name: confirmation }).at(-1));
+  await screen.findByRole('button', { name: 'Create account' });
+  await expectTriggers([]);
+});
+
+test('a live alert comes 15 minutes early, moves with its class, and can be taken back', async () => {
+  const withClass = (session) => ({
+    path: '/live',
+    send: anyPasswordServer({ replies: { 'GET /live': [session] } }),
+  });
+  const alertFor = ({ startsAt }) => ({
+    type: 'date',
+    date: expect.closeTo(Date.parse(startsAt) - 15 * MINUTE_MS, -5),
+  });
+  const [planned, moved] = [60, 180].map((minutes) => liveSessionOf('Barre', minutes));
+
+  await openApp(withClass(planned));
+  await tap('Remind me', 'checkbox');
+  await expectTriggers([alertFor(planned)]);
+
+  await relaunch(withClass(moved));
+  await expectTriggers([alertFor(moved)]);
+  await tap('Remind me', 'checkbox');
+  await expectTriggers([]);
+});
