@@ -20,6 +20,10 @@ export async function prepareExpo(publicUrl) {
       target: `http://localhost:${port}`,
       ws: true,
       pathFilter: (path) => BUNDLER_PATHS.test(path),
+      // The dev server's bundles load their chunks with eval, which the content security policy forbids.
+      on: {
+        proxyRes: (reply, request, response) => response.removeHeader('Content-Security-Policy'),
+      },
     }),
 
     start() {
