@@ -64,7 +64,7 @@ export function suggestLoad(history, nextTargetReps) {
   }
 
   const kg = toHalfKg(last.kg * 1.05);
-  if (kg > last.kg) return { kg, reason: 'You did every rep with some to spare, so go up 5%.' };
+  if (kg > last.kg) return { kg, reason: 'You had reps to spare, so go up 5%.' };
   const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
   return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
     ? stay(

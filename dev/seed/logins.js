@@ -30,7 +30,7 @@ const STORIES = {
       weekdays: [1, 3, 5],
       goEasyOn: ['no_jumping'],
     },
-    joinedDaysAgo: 55,
+    joinedDaysAgo: 62,
     planDaysLeft: -18,
   },
 };

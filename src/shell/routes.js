@@ -20,9 +20,10 @@ export const TAB_ROUTES = {
   Community: { path: 'community', title: 'Community' },
 };
 
+// A card that rises like a modal. On iOS, a true modal can't open while a sheet is closing.
 const overTabs = {
   fullScreen: true,
-  options: { presentation: 'fullScreenModal', gestureEnabled: false },
+  options: { animation: 'slide_from_bottom', gestureEnabled: false },
 };
 
 export const MEMBER_ROUTES = {

@@ -46,9 +46,9 @@ test('check 8: day 1 of the challenge is marked done, and deleting its log reope
 test('Short on time swaps in an Express class, one tap starts it, and it completes the day', async () => {
   const { member } = await enrolledMember('method-block-5');
   const page = await app.open({ member });
-  await see(button(page, /Week 1 · Day 1 · Lower Body.* 3\d min · Dumbbells/i));
+  await see(button(page, /Week 1 · Day 1.* 3\d min · Dumbbells/i));
   await byRole(page, 'checkbox', 'Short on time').click();
-  await see(button(page, /Week 1 · Day 1 · Lower Body.* (1\d|20) min/i));
+  await see(button(page, /Week 1 · Day 1.* (1\d|20) min/i));
   await button(page, 'Start workout').click();
   await videoPasses(page, 0);
   await finishAndLog(page);

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   badge: {
     ...arrange.row,
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     paddingVertical: 3,
     borderRadius: radius.pill,
     backgroundColor: colors.background,

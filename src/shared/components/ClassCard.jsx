@@ -1,6 +1,5 @@
 import { judgeFit } from '@fourte/rules/fit';
 import { describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
-import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -23,7 +22,7 @@ export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
         <Picture uri={lesson.thumbUrl} style={tile ? styles.widePicture : styles.picture} />
         <View style={styles.badges}>
           {viewer.isLocked(lesson) && <Badge icon={Lock} label="Locked" />}
-          {viewer.isDone(lesson) && <Badge icon={Check} label="Done" color={colors.success} />}
+          {viewer.isDone(lesson) && <Badge label="Done" color={colors.success} />}
           {viewer.isNew(lesson) && !viewer.isDone(lesson) && (
             <Badge label="New" color={colors.warm} />
           )}
@@ -47,12 +46,12 @@ const styles = StyleSheet.create({
   picture: { width: 124, height: 96, borderRadius: radius.md },
   widePicture: { aspectRatio: 16 / 9, borderRadius: radius.md },
   badges: {
-    ...arrange.wrap,
+    ...arrange.spread,
     position: 'absolute',
-    top: spacing.xs,
+    bottom: spacing.xs,
     left: spacing.xs,
-    right: 0,
-    gap: spacing.xs,
+    right: spacing.xs,
+    gap: 0,
   },
   wordsBeside: { ...arrange.fill, gap: 2 },
   wordsBelow: { gap: 2, padding: spacing.sm },

@@ -74,8 +74,10 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.danger },
   step: { ...arrange.center, width: sizes.target, minHeight: spacing.xxl },
   input: {
-    ...text.subheading,
-    flexGrow: 6,
+    ...text.input,
+    fontWeight: '700',
+    flexGrow: 1,
+    minWidth: 38,
     width: 0,
     minHeight: sizes.target,
     padding: 0,

@@ -7,7 +7,7 @@ import { inRowsOf } from '../utils/inRowsOf';
 /** One row of equal cells. A virtualized list draws these itself. */
 export function GridRow({ columns, children }) {
   const cells = Children.toArray(children);
-  if (columns === 1) return cells;
+  if (columns === 1) return <View>{cells}</View>;
   return (
     <View style={styles.row}>
       {Array.from({ length: columns }, (_, column) => (

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, Text, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { arrange, colors, radius, sizes, spacing, text, tint } from '../theme';
 import { Chip } from './Chip';
 
@@ -17,6 +18,7 @@ const TONE_COLORS = {
  * @param {{label: string, onPress: () => void}} [props.action]
  */
 export function Notice({ message, tone = 'info', icon: Icon = Info, action }) {
+  useAnnouncement(tone === 'error' && message);
   const color = TONE_COLORS[tone];
   return (
     <View

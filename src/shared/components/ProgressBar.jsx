@@ -7,6 +7,7 @@ export function ProgressBar({ share, label, color = colors.accent }) {
   const percent = Math.round(clamp(share, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

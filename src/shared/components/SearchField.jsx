@@ -40,7 +40,7 @@ const end = { ...arrange.center, position: 'absolute', top: 0, bottom: 0, width:
 const styles = StyleSheet.create({
   input: {
     ...surfaces.field,
-    ...text.body,
+    ...text.input,
     backgroundColor: colors.surface,
     minHeight: spacing.xxl,
     paddingHorizontal: spacing.xxl,

@@ -1,27 +1,24 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '../hooks/useFormFactor';
 import { arrange, colors, sizes, spacing, surfaces, text } from '../theme';
-import { Button } from './Button';
 import { KeyboardRoom } from './KeyboardRoom';
+import { KeyboardScroll } from './KeyboardScroll';
 import { RoundButton } from './RoundButton';
+import { SheetQuestion } from './SheetQuestion';
+
+const DISCARD = {
+  question: 'Close without saving your changes?',
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard changes',
+};
+
+const ROOM_FOR_FOOTER = 140;
 
 function StillPanel({ children }) {
   return <View style={[styles.panel, useFormFactor().isPhone && styles.docked]}>{children}</View>;
-}
-
-function DiscardQuestion({ onKeep, onDiscard }) {
-  return (
-    <>
-      <Text role="alert" style={text.label}>
-        Close without saving your changes?
-      </Text>
-      <Button label="Keep editing" onPress={onKeep} />
-      <Button label="Discard changes" variant="danger" onPress={onDiscard} />
-    </>
-  );
 }
 
 /**
@@ -40,13 +37,27 @@ export function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  // Sideways with the keyboard up, a fixed head and foot would leave the fields no room.
+  const { isShort } = useFormFactor();
   const [isAsking, setIsAsking] = useState(false);
   const close = hasChanges ? () => setIsAsking(true) : onClose;
   const foot = isAsking ? (
-    <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />
+    <SheetQuestion {...DISCARD} onCancel={() => setIsAsking(false)} onConfirm={onClose} />
   ) : (
     footer
   );
+  const head = (
+    <View style={isShort ? arrange.row : styles.header}>
+      <View style={arrange.fill}>
+        {Boolean(eyebrow) && <Text style={text.eyebrow}>{eyebrow}</Text>}
+        <Text role="heading" aria-level={2} style={eyebrow ? text.title : text.heading}>
+          {title}
+        </Text>
+      </View>
+      <RoundButton icon={X} label="Close" onPress={close} />
+    </View>
+  );
+
   return (
     <Modal
       transparent
@@ -58,23 +69,18 @@ export function Sheet({
     >
       <KeyboardRoom style={[styles.backdrop, { paddingTop: insets.top }]}>
         <Panel onClose={close}>
-          <View style={styles.header}>
-            <View style={arrange.fill}>
-              {Boolean(eyebrow) && <Text style={text.eyebrow}>{eyebrow}</Text>}
-              <Text role="heading" aria-level={2} style={eyebrow ? text.title : text.heading}>
-                {title}
-              </Text>
-            </View>
-            <RoundButton icon={X} label="Close" onPress={close} />
-          </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          {!isShort && head}
+          <KeyboardScroll
+            bottomOffset={isShort ? spacing.md : ROOM_FOR_FOOTER}
             contentContainerStyle={styles.content}
           >
+            {isShort && head}
             {children}
-          </ScrollView>
-          <View style={[foot && styles.footer, { marginBottom: insets.bottom }]}>{foot}</View>
+            {isShort && foot}
+          </KeyboardScroll>
+          <View style={[!isShort && foot && styles.footer, { marginBottom: insets.bottom }]}>
+            {!isShort && foot}
+          </View>
         </Panel>
         {/* Last, so that a browser's focus starts in the panel. */}
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={close} />
@@ -93,7 +99,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
     borderBottomWidth: 0,
   },
-  header: { ...arrange.row, padding: spacing.md, paddingBottom: spacing.sm },
-  content: { ...arrange.stack, padding: spacing.md, paddingTop: spacing.xs },
+  header: { ...arrange.row, padding: spacing.md, paddingBottom: spacing.xs },
+  content: { ...arrange.stack, padding: spacing.md, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
 });

@@ -28,7 +28,7 @@ export function TextField({ label, hideLabel, error, style, ...input }) {
 const styles = StyleSheet.create({
   input: {
     ...surfaces.field,
-    ...text.body,
+    ...text.input,
     minHeight: spacing.xxl,
     paddingHorizontal: spacing.md,
     paddingVertical: sizes.rowGap,

@@ -2,6 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { breakpoints } from '../theme';
 
 export function useFormFactor() {
-  const { width } = useWindowDimensions();
-  return { isPhone: width < breakpoints.tablet, isDesktop: width >= breakpoints.desktop };
+  const { width, height } = useWindowDimensions();
+  return {
+    isPhone: width < breakpoints.tablet,
+    isDesktop: width >= breakpoints.desktop,
+    isShort: height < breakpoints.short,
+  };
 }

@@ -40,4 +40,5 @@ export const sizes = {
   page: 1180,
 };
 
-export const breakpoints = { tablet: 700, desktop: 1100 };
+/** Two widths, and the height under which a phone is on its side. */
+export const breakpoints = { tablet: 700, desktop: 1100, short: 500 };

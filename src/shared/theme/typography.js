@@ -22,6 +22,8 @@ export const text = {
   subheading: preset(17, 22, '700', { letterSpacing: -0.2 }),
   lead: preset(22, 30, '400'),
   body: preset(16, 23, '400'),
+  // No line height: on iOS it pushes a field's text off center.
+  input: preset(16, undefined, '400'),
   label: preset(15, 20, '600'),
   secondary: preset(15, 21, '400', quiet),
   caption: preset(13, 18, '400', quiet),

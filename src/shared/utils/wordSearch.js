@@ -9,12 +9,12 @@ const SCORE_SPREAD = 0.08;
 // A match counts for less the further into a word it starts, so that "arm" isn't taken for "warm".
 const FUSE_OPTIONS = { threshold: MAX_SCORE, distance: 12, includeScore: true };
 
-const FILLER = new Set(['', 'and', 'with', 'the', 'of']);
+const FILLER = new Set(['and', 'with', 'the', 'of']);
 
 const wordsOf = (text) =>
   foldText(text)
     .split(/[\s,.;:!?()&+/"'’-]+/)
-    .filter((word) => !FILLER.has(word));
+    .filter(Boolean);
 
 // "berries" should find "berry" too.
 const stemOf = (word) => word.replace(/^(.{3,}?)(ies|es|s)$/, '$1');
@@ -57,7 +57,7 @@ export function createWordSearch(items, detailsOf) {
   }
 
   return function search(text) {
-    const wanted = [...new Set(wordsOf(text))].map(phrasesLike);
+    const wanted = [...new Set(wordsOf(text))].filter((word) => !FILLER.has(word)).map(phrasesLike);
     const has = (item, phrases) =>
       phrases.has(item.title) || detailsOf(item).some((detail) => phrases.has(detail));
     const found = items.filter((item) => wanted.every((phrases) => has(item, phrases)));

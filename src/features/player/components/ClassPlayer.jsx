@@ -1,20 +1,33 @@
 import { sectionsOf } from '@fourte/rules/timeline';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useClassSource } from '../hooks/useClassSource';
 import { useDraft } from '../hooks/useDraft';
 import { WorkoutPlayer } from './WorkoutPlayer';
 
+/** @param [props.download] - Her download of it, if she has one that may play. */
 export function ClassPlayer({ lesson, download, programDay }) {
-  const { id, title, durationMin, thumbUrl, videoUrl } = lesson;
-  const draft = useDraft({ classId: id, liveSessionId: null, title, durationMin, ...programDay });
-  const findUri = useClassSource({ lesson, download, draft });
-  const timeline = useMemo(() => ({ steps: lesson.moves, sections: sectionsOf(lesson) }), [lesson]);
+  const { id, title, thumbUrl, videoUrl } = lesson;
+  // The moves must be those of the video that plays, even if the class has been published anew since.
+  const [played] = useState(download?.lesson ?? lesson);
+  const draft = useDraft({
+    classId: id,
+    liveSessionId: null,
+    title,
+    durationMin: played.durationMin,
+    ...programDay,
+  });
+  const findUri = useClassSource({ lesson, openDownload: download?.openVideo, draft });
   return (
     <WorkoutPlayer
       draft={draft}
       findUri={findUri}
-      timeline={timeline}
-      castMedia={{ url: videoUrl ?? draft.current().videoUrl, title, thumbUrl, isLive: false }}
+      timeline={{ steps: played.moves, sections: sectionsOf(played) }}
+      castMedia={{
+        url: videoUrl ?? draft.current().videoUrl ?? null,
+        title,
+        thumbUrl,
+        isLive: false,
+      }}
     />
   );
 }

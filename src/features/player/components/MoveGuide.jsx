@@ -7,12 +7,12 @@ import { Card } from '@/shared/components/Card';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { OPTION_LABELS } from '@/shared/copy/training';
 import { useProfile } from '@/shared/state/useProfile';
-import { arrange, colors, sizes, text } from '@/shared/theme';
+import { arrange, colors, spacing, text } from '@/shared/theme';
 import { dotted, formatLoad } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
 
 /** Her load for this move, what comes next, and the other ways to do it. */
-export function MoveGuide({ playback, steps, notedLoads, onNoteLoad }) {
+export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
   const { profile } = useProfile();
   const { step, nextStep, isResting } = useCurrentStep(playback, steps);
   const noted = notedLoads[step.move.id];
@@ -36,17 +36,20 @@ export function MoveGuide({ playback, steps, notedLoads, onNoteLoad }) {
           />
         </Card>
       )}
-      <Text style={text.subheading}>{next ?? 'Last move'}</Text>
-      {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
-        <Text key={kind} style={text.secondary}>
-          <Text style={text.label}>{`${OPTION_LABELS[kind]}: ${name}.`}</Text> {cue}
-        </Text>
-      ))}
+      <View>
+        <Text style={large ? text.heading : text.subheading}>{next ?? 'Last move'}</Text>
+        {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
+          <Text key={kind} style={[text.secondary, large && styles.spaced]}>
+            {dotted(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
+          </Text>
+        ))}
+      </View>{' '}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  load: { ...arrange.row, paddingVertical: sizes.rowGap },
+  load: { ...arrange.row, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  spaced: { marginTop: spacing.sm },
   noted: { ...text.label, color: colors.success },
 });

@@ -1,4 +1,5 @@
 import { adaptStep } from '@fourte/rules/fit';
+import { countOf } from '@fourte/rules/text';
 import { roundsOf } from '@fourte/rules/timeline';
 import { SIDES } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
@@ -7,6 +8,7 @@ import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
+import { usePlannedLoad } from '../hooks/usePlannedLoad';
 import { Countdown } from './Countdown';
 
 /** The move, her reps, its cue and its countdown. */
@@ -14,6 +16,10 @@ export function MoveHeadline({ playback, steps, color, large }) {
   const { profile } = useProfile();
   const { step, isResting } = useCurrentStep(playback, steps);
   const { name, cue, swapNote } = adaptStep(step, profile);
+  const plannedLoadOf = usePlannedLoad();
+  const amount = step.reps
+    ? countOf(plannedLoadOf(step).reps, 'rep')
+    : describeAmount(step, profile);
   const rounds = roundsOf(steps.filter(({ section }) => section === step.section));
   const place = dotted(
     step.section,
@@ -29,9 +35,7 @@ export function MoveHeadline({ playback, steps, color, large }) {
           <Text role="heading" aria-level={2} style={large ? text.display : text.figure}>
             {name}
           </Text>
-          <Text style={text.heading}>
-            {dotted(describeAmount(step, profile), SIDES[step.side])}
-          </Text>
+          <Text style={text.heading}>{dotted(amount, SIDES[step.side])}</Text>
         </View>
         <Countdown
           playback={playback}

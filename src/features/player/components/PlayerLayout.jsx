@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, radius, sizes, spacing } from '@/shared/theme';
 
 /**
@@ -15,15 +16,23 @@ export function PlayerLayout({
   scrubBar,
   guide,
   controls,
+  finishButton,
   children,
 }) {
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
+  const { isShort } = useFormFactor();
   const hiddenIfFilled = isFilled && styles.hidden;
   return (
-    <SafeAreaView style={[styles.screen, isSideways && styles.sideways]}>
+    <SafeAreaView
+      edges={['top', 'right', 'bottom']}
+      style={[styles.screen, isSideways && styles.sideways]}
+    >
       <View style={(isSideways || isFilled) && arrange.fill}>
-        <View style={[styles.header, hiddenIfFilled]}>{header}</View>
+        <View style={[styles.header, hiddenIfFilled]}>
+          {header}
+          {isShort && finishButton}
+        </View>
         <View style={isSideways || isFilled ? arrange.fill : styles.widescreen}>
           {stage}
           {isFilled && caption && <View style={styles.caption}>{caption}</View>}
@@ -37,7 +46,10 @@ export function PlayerLayout({
         >
           {guide}
         </ScrollView>
-        <View style={styles.controls}>{controls}</View>
+        <View style={styles.controls}>
+          {controls}
+          {!isShort && finishButton}
+        </View>
       </View>
       {isFilled && <StatusBar hidden />}
       {children}
@@ -55,7 +67,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    width: 250,
+    width: 260,
     padding: sizes.rowGap,
     borderRadius: radius.lg,
     backgroundColor: colors.scrim,

@@ -28,6 +28,7 @@ export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }
   const { playback } = video;
   const { title, durationMin, dayIndex, loads } = draft.current();
   const color = colorOfWorkout(dayIndex);
+  const large = Math.min(width, height) >= breakpoints.tablet;
   const following = { playback, color, ...timeline };
 
   return (
@@ -69,21 +70,18 @@ export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }
       guide={
         liveGuide ?? (
           <>
-            <MoveHeadline {...following} large={Math.min(width, height) >= breakpoints.tablet} />
+            <MoveHeadline {...following} large={large} />
             <MoveGuide
               {...following}
+              large={large}
               notedLoads={loads}
               onNoteLoad={(step) => setSheet({ name: 'load', step })}
             />
           </>
         )
       }
-      controls={
-        <>
-          <TransportRow playback={playback} transport={transport} />
-          <Button label="Finish" color={color} onPress={finish} />
-        </>
-      }
+      controls={<TransportRow playback={playback} transport={transport} />}
+      finishButton={<Button label="Finish" color={color} onPress={finish} />}
     >
       <PlayerSheet
         sheet={sheet}

@@ -28,7 +28,7 @@ export function PlayerScreen({ route, navigation }) {
       <ClassPlayer
         key={classId}
         lesson={lesson}
-        download={download}
+        download={download?.isLocked ? null : download}
         programDay={check(programDayLinkSchema, route.params).value}
       />
     );

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dot from 'lucide-react-native/icons/dot';
 import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, Text, View } from 'react-native';
@@ -12,7 +12,7 @@ const MARKS = {
   done: { label: 'Done', Icon: Check, color: colors.success },
   next: { label: 'Next', Icon: Play, color: colors.accent },
   rest: { label: 'Rest', Icon: Moon, color: colors.textSecondary },
-  later: { label: 'Later', Icon: Dumbbell, color: colors.textSecondary },
+  later: { label: 'Later', Icon: Dot, color: colors.textSecondary },
 };
 
 export function DayGrid({ days, onOpen }) {

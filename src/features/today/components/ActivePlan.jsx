@@ -35,7 +35,10 @@ export function ActivePlan({
         lesson={lesson}
         programDay={programDay}
         color={colorOfWorkout(day.dayIndex)}
-        eyebrow={dotted(describeDay(program, day), program.blockNumber ? day.title : program.title)}
+        eyebrow={dotted(
+          program.blockNumber ? `Block ${program.blockNumber}` : program.title,
+          describeDay(program, day),
+        )}
       >
         <View style={arrange.wrap}>
           <ShortOnTimeChip enrollment={enrollment} day={day} lesson={lesson} />

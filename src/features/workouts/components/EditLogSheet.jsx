@@ -2,9 +2,9 @@ import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '@/shared/components/Button';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { DayField } from '@/shared/components/DayField';
 import { Sheet } from '@/shared/components/Sheet';
+import { SheetQuestion } from '@/shared/components/SheetQuestion';
 import { SubmitButton } from '@/shared/components/SubmitButton';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
@@ -28,7 +28,19 @@ export function EditLogSheet({ log, title, onClose }) {
       title={title}
       hasChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save changes" />}
+      footer={
+        isDeleting ? (
+          <SheetQuestion
+            question="Delete this workout? Its minutes and loads leave your history, and its program day opens again."
+            cancelLabel="Keep it"
+            confirmLabel="Delete"
+            onCancel={() => setIsDeleting(false)}
+            onConfirm={() => remove(log.id).then(onClose)}
+          />
+        ) : (
+          <SubmitButton form={form} label="Save changes" />
+        )
+      }
     >
       <LogFields form={form} />
       <Controller
@@ -39,16 +51,6 @@ export function EditLogSheet({ log, title, onClose }) {
         )}
       />
       <Button label="Delete workout" variant="danger" onPress={() => setIsDeleting(true)} />
-      {isDeleting && (
-        <ConfirmSheet
-          destructive
-          title="Delete this workout?"
-          message="Its minutes and loads leave your history, and its program day opens again."
-          confirmLabel="Delete"
-          onConfirm={() => remove(log.id).then(onClose)}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -34,9 +34,8 @@ export function LoadAdvice({ step, large }) {
     practical.kg > 0 && (practical.kg !== suggestion.kg || practical.reps !== targetReps);
   return (
     <View style={styles.advice}>
-      {large && <Text style={text.eyebrow}>Suggested</Text>}
-      <Text style={large ? text.figure : styles.suggested}>
-        {large ? figure : `Suggested: ${figure}`}
+      <Text style={styles.suggested}>
+        Suggested: <Text style={large && text.figure}>{figure}</Text>
       </Text>
       {needsSecondLine && (
         <Text
@@ -52,5 +51,5 @@ export function LoadAdvice({ step, large }) {
 
 const styles = StyleSheet.create({
   advice: { gap: 2 },
-  suggested: { ...text.label, color: colors.success },
+  suggested: { ...text.label, lineHeight: undefined, color: colors.success },
 });

@@ -1,7 +1,7 @@
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/activity';
 import { newBestsIn } from '@fourte/rules/recap';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { ReminderOffer } from '@/features/settings';
 import { Card } from '@/shared/components/Card';
 import { FigureTiles } from '@/shared/components/FigureTiles';
@@ -61,18 +61,21 @@ export function RecapBody({ log, logs }) {
       )}
       {log.loads.length > 0 && (
         <Section title="Next time">
-          <Card>
-            <Grid desktopColumns={2}>
-              {log.loads.map((load) => (
-                <View key={load.exercise} style={arrange.tight}>
-                  <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
-                  <LoadAdvice step={stepOf(load)} />
-                </View>
-              ))}
-            </Grid>
-          </Card>
+          <Grid desktopColumns={2}>
+            {' '}
+            {log.loads.map((load) => (
+              <Card key={load.exercise} style={styles.nextLoad}>
+                <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
+                <LoadAdvice step={stepOf(load)} />
+              </Card>
+            ))}
+          </Grid>
         </Section>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  nextLoad: { ...arrange.tight, flexGrow: 1 },
+});
