@@ -32,6 +32,14 @@ test('a message is stored and delivered as typed, and one character more is refu
   assert.equal(error.message, 'Use at most 2,000 characters.');
 });
 
+test('a client that starts by polling, as socket.io-client does by default, can send too', async () => {
+  const { ana, conversationId } = await startPair(server);
+  const transports = ['polling', 'websocket'];
+  const { socket, send } = await connectChat(server.url, ana, { transports, reconnection: false });
+  assert.equal((await send({ conversationId, text: 'Hi' })).message.text, 'Hi');
+  await eventually(() => assert.equal(socket.io.engine.transport.name, 'websocket'));
+});
+
 test('bursts from both sides keep their order, in positions with no hole', async () => {
   const { ana, anas, beas, conversationId, stored } = await startTalking();
   const texts = Array.from({ length: 30 }, (_, index) => `Line ${index}`);
@@ -69,14 +77,14 @@ test('the list has one conversation a pair, newest first, unread until she sees 
 
   const cleo = await server.signUp({ displayName: 'Cleo' });
   const other = await bea.ask('POST /conversations', { memberId: cleo.id });
-  await say(server.url, bea, other.id, 'Hi Cleo');
+  await say(server.url, bea, other.id, `Hi\n\n${'💪'.repeat(50)}`);
   const [first, last] = await say(server.url, ana, conversationId, 'Hi', 'Barre at six?');
   const { items, unreadCount } = await bea.ask('GET /conversations');
   assert.deepEqual(
     items.map(({ member, preview, isUnread }) => [member.displayName, preview, isUnread]),
     [
       ['Ana', 'Barre at six?', true],
-      ['Cleo', 'Hi Cleo', false],
+      ['Cleo', `Hi ${'💪'.repeat(41)}…`, false],
     ],
   );
   assert.equal(unreadCount, 1);

@@ -1,8 +1,13 @@
 import { io } from 'socket.io-client';
 
-/** A default socket.io-client as `member`, with the messages that it has heard so far. */
+/** A socket as `member`, with the messages that it has heard so far. */
 export async function connectChat(url, member, options) {
-  const socket = io(url, { auth: { token: member.accessToken }, forceNew: true, ...options });
+  const socket = io(url, {
+    auth: { token: member.accessToken },
+    transports: ['websocket'],
+    forceNew: true,
+    ...options,
+  });
   const heard = [];
   socket.on('message:new', (message) => heard.push(message));
   const next = (event) => new Promise((resolve) => socket.once(event, resolve));

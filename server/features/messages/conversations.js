@@ -9,22 +9,31 @@ import {
 } from '../community/members.js';
 import { requireNoBlock } from './blocks.js';
 
-const PREVIEW_CHARACTERS = 120;
+const PREVIEW_CHARACTERS = 44;
+
+// Unlike a join, this runs only for the rows that make the page.
+const latest = (column) =>
+  `(SELECT ${column} FROM messages WHERE conversation_id = conversations.id AND position = message_count)`;
 
 // The conversations of the reader, bound as $1. `member` is the other one in each.
 const HER_CONVERSATIONS = `
-  SELECT conversations.id, conversations.position, ARRAY[first_id, second_id] AS "memberIds",
+  SELECT conversations.id, position, ARRAY[first_id, second_id] AS "memberIds",
     ${PUBLIC_MEMBER} AS member, ${IS_BLOCKED}, (unread_by = $1) IS TRUE AS "isUnread",
-    left(latest.text, ${PREVIEW_CHARACTERS}) AS preview, latest.sender_id AS "lastSenderId",
-    latest.sent_at AS "lastSentAt"
+    ${latest('text')}, ${latest('sender_id')} AS "lastSenderId", ${latest('sent_at')} AS "lastSentAt"
   FROM conversations
   JOIN members ON members.id = CASE WHEN first_id = $1 THEN second_id ELSE first_id END
-  LEFT JOIN messages latest ON conversation_id = conversations.id AND latest.position = message_count
   WHERE $1 IN (first_id, second_id)`;
 
-const presentConversation = (context, { position, member, isBlocked, ...conversation }) => ({
+function previewOf(text) {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const start = characters.slice(0, PREVIEW_CHARACTERS).join('');
+  return characters.length > PREVIEW_CHARACTERS ? `${start.trimEnd()}…` : start;
+}
+
+const presentConversation = (context, { position, member, isBlocked, text, ...conversation }) => ({
   ...conversation,
   member: { ...presentMember(context, member), isBlocked },
+  preview: text && previewOf(text),
 });
 
 /** A page of those that have a message, and how many of them all are unread. */

@@ -27,5 +27,5 @@ export function BlockedMemberRow({ member }) {
 
 const styles = StyleSheet.create({
   row: { ...arrange.wrap, gap: sizes.rowGap },
-  name: { ...text.subheading, flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  name: { ...text.subheading, flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 0 },
 });

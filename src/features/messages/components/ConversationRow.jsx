@@ -21,7 +21,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isO
           <Timestamp brief instant={lastSentAt} />
         </View>
         <View style={arrange.row}>
-          <Text numberOfLines={1} style={[isUnread ? text.label : text.secondary, arrange.fill]}>
+          <Text style={[isUnread ? text.label : text.secondary, arrange.fill]}>
             {lastSenderId === member.id ? preview : `You: ${preview}`}
           </Text>
           {isUnread && <View role="img" aria-label="Unread" style={styles.unread} />}
@@ -33,7 +33,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isO
 
 const styles = StyleSheet.create({
   row: { ...arrange.row, gap: sizes.rowGap, padding: sizes.rowGap },
-  heading: { ...arrange.spread, rowGap: 0 },
-  name: { ...text.subheading, flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  heading: { ...arrange.spread, alignItems: 'baseline', rowGap: 0 },
+  name: { ...text.subheading, flexGrow: 1, flexShrink: 1, flexBasis: 90, minWidth: 0 },
   unread: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.accent },
 });
