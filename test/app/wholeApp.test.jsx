@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { GUEST_ROUTES, MEMBER_ROUTES, TAB_ROUTES } from '@/shell/routes';
 import { createSandboxBilling } from '../../dev/standIns/sandboxBilling';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins';
+import { tv } from './support/native/cast';
 import { videoPlayer } from './support/native/video';
 import { nativeFaults } from './support/nativeFaults';
 import { fill, openApp, tap } from './support/openApp';
+import { phone } from './support/phone';
 import { startSampleServer } from './support/sampleServer';
 
 const SUBSCRIBER = { email: TEST_LOGINS.subscriber.email, password: TEST_PASSWORD };
@@ -79,6 +81,27 @@ test('she signs up, answers, subscribes, finds a class, plays it, logs it and se
   await tap('Save workout');
   await tap('Done');
   expect(await screen.findByText(/^20 \/ 180 min/)).toBeOnTheScreen();
+});
+
+test('a cast lasts through turning the phone, and the class comes back where the TV left it', async () => {
+  await openApp({ member: SUBSCRIBER, send: server.send, path: '/classes/squat-school/play' });
+  await screen.findByText('Finish');
+  await waitFor(() => expect(videoPlayer().playing).toBe(true));
+  act(() => videoPlayer().playTo(90));
+  await tv.connect();
+  await screen.findByText('Playing on Living Room TV');
+
+  act(() => phone.setSize(844, 390));
+  await tv.reportProgress(600);
+  expect(screen.getByText('10:00 left')).toBeOnTheScreen();
+  expect(tv.commands).toMatchObject([['loadMedia', { startTime: 90 }]]);
+  await tv.disconnect();
+  expect(videoPlayer().currentTime).toBe(600);
+
+  await tv.connect();
+  await tap('Leave class');
+  await tap('Keep for later');
+  await waitFor(() => expect(tv.commands.at(-1)).toEqual(['endCurrentSession', true]));
 });
 
 describe.each([

@@ -1,5 +1,4 @@
 // Where it can, a library's own JavaScript runs, over a stand-in for its native half.
-import 'react-native-gesture-handler/jestSetup';
 import './native/bluetooth';
 import './native/cast';
 import './native/video';
@@ -8,11 +7,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+// The app uses only its root view, and the real one would bring in all of reanimated to compile.
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: 'GestureHandlerRootView',
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
