@@ -27,6 +27,8 @@ test('the waiting screen starts the stream by itself, and a lapse doesn’t stop
   await button(page, /Live: Barre.*On now/).click();
   await button(page, 'Join class').click();
   await see(page, 'Starting any moment');
+  await page.route(`${app.url}/live/barre`, (route) => route.abort(), { times: 2 });
+  await see(page, 'We’ll keep trying.');
 
   await startStream();
   await videoPasses(page, 0);
@@ -61,12 +63,14 @@ test('the schedule follows the server’s clock and her time zone, and offers th
     ...liveSessionOf('New Year', 0),
     startsAt: '2100-01-01T02:30:00Z',
   });
+  await schedule(...[1, 2, 3, 4].map((day) => liveSessionOf(`Day ${day}`, day * 24 * 60)));
   await attachReplay(app.context, 'barre', 'squat-school');
   const member = await app.signUp();
   app.shiftClock(2 * HOUR_MS);
   const page = await app.open({ member, timezoneId: 'America/Los_Angeles' });
 
   await button(page, /Live: Core.*Starts in 2 h \d+ min/).click();
+  await button(page, 'Show all 6').click();
   await see(byRole(page, 'group', 'New Year'), /Thursday, Dec 31 · 6:30\sPM/);
   await button(page, /Barre.*Watch the replay/).click();
   await see(byRole(page, 'heading', 'Squat School'));

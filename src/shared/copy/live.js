@@ -6,7 +6,8 @@ export const liveCopy = {
   noReplays: { title: 'No replays yet', message: 'Classes that have ended will show up here.' },
   scheduleOffline: 'Offline. The schedule may have changed.',
   classOffline: 'Offline. You’ll need a connection to join.',
+  stillTrying: 'We can’t reach this class right now. We’ll keep trying.',
   alertsOff: 'Notifications are off for Fourte. Allow them in settings to get this reminder.',
   alertSet: 'Reminder set.',
-  alertSetInTab: 'Reminder set. Keep Fourte open in a tab to get it.',
+  alertSetInTab: 'Reminder set. Keep Fourte open in a tab.',
 };

@@ -3,12 +3,15 @@ import { liveStateAt, startOf } from '@fourte/rules/live';
 import Radio from 'lucide-react-native/icons/radio';
 import { Columns } from '@/shared/components/Columns';
 import { EmptyCard } from '@/shared/components/EmptyCard';
+import { FirstFew } from '@/shared/components/FirstFew';
 import { Section } from '@/shared/components/Section';
 import { liveCopy } from '@/shared/copy/live';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { EndedRow } from './EndedRow';
 import { LiveCard } from './LiveCard';
+
+const FIRST_SHOWN = 5;
 
 export function Schedule({ sessions }) {
   const { entitled } = useEntitlement();
@@ -20,23 +23,29 @@ export function Schedule({ sessions }) {
   const coming = (
     <Section title="Now and next">
       {open.length === 0 && <EmptyCard icon={Radio} {...liveCopy.nothingScheduled} />}
-      {open.map((session) => (
-        <LiveCard
-          key={session.id}
-          session={session}
-          isLive={liveStateAt(session, now) === 'live'}
-          isSoon={startOf(session) - now < HOUR_MS}
-          entitled={entitled}
-        />
-      ))}
+      <FirstFew
+        items={open}
+        count={FIRST_SHOWN}
+        renderItem={(session) => (
+          <LiveCard
+            key={session.id}
+            session={session}
+            isLive={liveStateAt(session, now) === 'live'}
+            isSoon={startOf(session) - now < HOUR_MS}
+            entitled={entitled}
+          />
+        )}
+      />
     </Section>
   );
   const replays = (
     <Section title="Replays">
       {ended.length === 0 && <EmptyCard {...liveCopy.noReplays} />}
-      {ended.map((session) => (
-        <EndedRow key={session.id} session={session} />
-      ))}
+      <FirstFew
+        items={ended}
+        count={FIRST_SHOWN}
+        renderItem={(session) => <EndedRow key={session.id} session={session} />}
+      />
     </Section>
   );
   return <Columns first={coming} second={replays} />;

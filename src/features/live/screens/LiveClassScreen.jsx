@@ -1,5 +1,6 @@
 import { LivePlayer } from '@/features/player';
 import { Loaded } from '@/shared/components/Loaded';
+import { Notice } from '@/shared/components/Notice';
 import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { Page } from '@/shared/components/Page';
 import { liveCopy } from '@/shared/copy/live';
@@ -15,6 +16,9 @@ export function LiveClassScreen({ route }) {
         {(session) => (
           <>
             <Lobby session={session} />
+            {query.isError && !query.isPaused && (
+              <Notice tone="warning" message={liveCopy.stillTrying} />
+            )}
             <OfflineNotice message={liveCopy.classOffline} />
           </>
         )}

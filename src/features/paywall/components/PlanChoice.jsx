@@ -22,7 +22,7 @@ export function PlanChoice({ products, chosen, onChoose }) {
       </View>
       <Text style={text.caption}>
         Cancel a subscription in your store account, at least a day before it renews or your trial
-        ends. Settings has the link.
+        ends.
       </Text>
     </>
   );
