@@ -28,11 +28,15 @@ export function createRelay({ settings, log }, onGap) {
     }, delayMs).unref();
   }
 
+  const dropListener = () => listener?.removeAllListeners('end').end();
+
   // The adapter neither handles its listening client's errors nor releases one that has ended,
   // so that client is kept out of the pool.
   async function connect() {
     // It would try again for ever after a rejection.
     if (closed) return new Promise(() => {});
+    // One failure can make it reconnect twice, and two listeners would double every event.
+    dropListener();
     listener = Object.assign(new pg.Client(connection), { release() {} }).on('error', warn);
     await listener.connect();
     await listener.query(`LISTEN "${CHANNEL}"`);
@@ -57,7 +61,7 @@ export function createRelay({ settings, log }, onGap) {
     adapter: createAdapter({ connect, query }, { errorHandler }),
     async close() {
       closed = true;
-      await Promise.all([listener.removeAllListeners('end').end(), pool.end()]);
+      await Promise.all([dropListener(), pool.end()]);
     },
   };
 }
