@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, sizes, spacing, text, tint } from '@/shared/theme';
-import { RAIL_ICONS, TAB_ICONS } from './destinations';
+import { DESTINATION_ABOVE, RAIL_ICONS, TAB_ICONS } from './destinations';
 import { NavItem } from './NavItem';
 
 function currentDestination([tabs, ...above]) {
-  const opened = above.filter(({ name }) => name in RAIL_ICONS).at(-1);
-  return opened?.name ?? getFocusedRouteNameFromRoute(tabs) ?? 'Today';
+  const opened = above
+    .map(({ name }) => DESTINATION_ABOVE[name] ?? name)
+    .filter((name) => name in RAIL_ICONS);
+  return opened.at(-1) ?? getFocusedRouteNameFromRoute(tabs) ?? 'Today';
 }
 
 export function SideRail({ state, navigation }) {

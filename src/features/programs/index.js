@@ -5,5 +5,6 @@ export {
   describeProgress,
   describeWhen,
   nameOf,
+  numberOfDay,
   programDayOf,
 } from './utils/programWords';

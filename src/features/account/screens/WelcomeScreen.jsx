@@ -3,10 +3,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
-import { MethodDayRow } from '@/shared/components/MethodDayRow';
 import { Page } from '@/shared/components/Page';
+import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
-import { arrange, sizes, spacing, text } from '@/shared/theme';
+import { arrange, spacing, text } from '@/shared/theme';
 
 export function WelcomeScreen({ navigation }) {
   const { isPhone } = useFormFactor();
@@ -32,13 +32,7 @@ export function WelcomeScreen({ navigation }) {
     </View>
   );
   const week = METHOD_WORKOUTS.map(({ title, focus }, index) => (
-    <MethodDayRow
-      key={title}
-      number={index + 1}
-      title={title}
-      detail={focus}
-      style={isPhone && styles.compact}
-    />
+    <TrainingDayRow key={title} number={index + 1} title={title} detail={focus} compact={isPhone} />
   ));
 
   return (
@@ -53,5 +47,4 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
   pitch: { gap: spacing.md, maxWidth: 440, paddingBottom: spacing.sm },
-  compact: { paddingVertical: sizes.rowGap },
 });

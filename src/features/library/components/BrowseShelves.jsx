@@ -1,3 +1,4 @@
+import { byBestFit } from '@fourte/rules/fit';
 import { countOf } from '@fourte/rules/text';
 import { BODY_PARTS } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
@@ -29,7 +30,7 @@ function NewClasses({ classes, viewer, columns }) {
 
 /** What she sees above the whole list while nothing is chosen. */
 export function BrowseShelves({ library: { query, counts, change }, viewer, columns }) {
-  const newClasses = query.data.filter(viewer.isNew);
+  const newClasses = byBestFit(query.data.filter(viewer.isNew), viewer.profile);
   return (
     <>
       {newClasses.length > 0 && (

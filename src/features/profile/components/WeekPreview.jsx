@@ -6,8 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Text } from 'react-native';
 import { ClinicianNote } from '@/shared/components/ClinicianNote';
 import { Disc } from '@/shared/components/Disc';
-import { MethodDayRow } from '@/shared/components/MethodDayRow';
 import { Row } from '@/shared/components/Row';
+import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
 import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { text } from '@/shared/theme';
@@ -30,7 +30,7 @@ export function WeekPreview({ form }) {
         return isOptional ? (
           <Row key={weekday} leading={<Disc icon={Plus} />} title={title} detail={detail} />
         ) : (
-          <MethodDayRow key={weekday} number={index + 1} title={title} detail={detail} />
+          <TrainingDayRow key={weekday} number={index + 1} title={title} detail={detail} />
         );
       })}
     </>

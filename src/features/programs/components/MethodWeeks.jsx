@@ -1,8 +1,8 @@
 import { sumOf } from '@fourte/rules/numbers';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Columns } from '@/shared/components/Columns';
-import { MethodDayRow } from '@/shared/components/MethodDayRow';
 import { Section } from '@/shared/components/Section';
+import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
 import { colors } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { describeWhen, methodWeekOf, workoutNumberOf } from '../utils/programWords';
@@ -12,7 +12,7 @@ function MethodWeek({ title, week, days, today, onOpen }) {
   return (
     <Section title={dotted(title, `${sumOf(itsDays, ({ minutes }) => minutes)} min`)}>
       {itsDays.map((day) => (
-        <MethodDayRow
+        <TrainingDayRow
           key={day.dayIndex}
           number={workoutNumberOf(day)}
           title={day.title}

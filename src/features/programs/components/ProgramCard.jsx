@@ -15,7 +15,8 @@ import {
   workoutsOf,
 } from '../utils/programWords';
 
-export function ProgramCard({ program, fit, enrollment }) {
+/** @param {number} props.place - Its place in the list, which picks its picture, so that neighbors differ. */
+export function ProgramCard({ program, fit, enrollment, place }) {
   const navigation = useNavigation();
   const length = program.blockNumber ? nameOf(program) : countOf(program.lengthDays, 'day');
   return (
@@ -23,7 +24,7 @@ export function ProgramCard({ program, fit, enrollment }) {
       style={styles.card}
       onPress={() => navigation.navigate('ProgramDetail', { programId: program.id })}
     >
-      <Picture uri={fit?.lessons[0].thumbUrl} style={styles.picture} />
+      <Picture uri={fit?.lessons[place % fit.lessons.length].thumbUrl} style={styles.picture} />
       <View style={styles.words}>
         {enrollment && (
           <Text style={styles.state}>

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import { Button } from '@/shared/components/Button';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { usePrograms } from '@/shared/state/usePrograms';
-import { programDayOf, workoutNumberOf } from '../utils/programWords';
+import { numberOfDay, programDayOf } from '../utils/programWords';
 import { JoinButton } from './JoinButton';
 
 /** The one next thing to do with a program. */
@@ -26,11 +26,10 @@ export function ProgramFooter({ program, enrollment, nextDay, plan }) {
     return <JoinButton program={program} plan={plan} label="Resume" />;
   }
   if (enrollment.state === 'active') {
-    const number = program.blockNumber ? workoutNumberOf(nextDay) : nextDay.dayIndex;
     return (
       <Button
         icon={Play}
-        label={`Start day ${number}`}
+        label={`Start day ${numberOfDay(program, nextDay)}`}
         disabled={!nextDay.nextLesson}
         onPress={() => play(nextDay.nextLesson, programDayOf(enrollment, nextDay))}
       />

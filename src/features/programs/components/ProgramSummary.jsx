@@ -1,9 +1,7 @@
 import { sumOf } from '@fourte/rules/numbers';
-import { Disc } from '@/shared/components/Disc';
 import { FigureTiles } from '@/shared/components/FigureTiles';
-import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
-import { colorOfWorkout } from '@/shared/theme';
+import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
 import { dotted } from '@/shared/utils/format';
 import { describeWhen, workoutsOf } from '../utils/programWords';
 
@@ -27,9 +25,9 @@ export function ProgramSummary({ days, today, onOpen }) {
       {left.length > 0 && (
         <Section title="Coming up">
           {left.slice(0, DAYS_AHEAD).map((day) => (
-            <Row
+            <TrainingDayRow
               key={day.dayIndex}
-              leading={<Disc number={day.dayIndex} color={colorOfWorkout(day.dayIndex)} />}
+              number={day.dayIndex}
               title={day.title ?? day.nextLesson?.title}
               detail={dotted(day.date && describeWhen(day.date, today), `${day.minutes} min`)}
               onPress={() => onOpen(day)}

@@ -1,9 +1,9 @@
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { Text } from 'react-native';
 import { Columns } from '@/shared/components/Columns';
-import { MethodDayRow } from '@/shared/components/MethodDayRow';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
+import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
 import { text } from '@/shared/theme';
 
 const IDEAS = {
@@ -28,7 +28,7 @@ export function MethodScreen() {
     >
       <Columns
         first={METHOD_WORKOUTS.map(({ title, focus }, index) => (
-          <MethodDayRow key={title} number={index + 1} title={title} detail={focus} />
+          <TrainingDayRow key={title} number={index + 1} title={title} detail={focus} />
         ))}
         second={Object.entries(IDEAS).map(([title, idea]) => (
           <Section key={title} title={title}>

@@ -45,9 +45,9 @@ export function ProgramsScreen({ navigation }) {
           programs.length === 0 && <EmptyCard icon={CalendarDays} {...trainingCopy.noPrograms} />
         }
       </Loaded>
-      <Grid>
-        {cards.map((card) => (
-          <ProgramCard key={card.program.id} {...card} />
+      <Grid desktopColumns={4}>
+        {cards.map((card, place) => (
+          <ProgramCard key={card.program.id} place={place} {...card} />
         ))}
       </Grid>
       {otherBlocks.length > 0 && (

@@ -13,8 +13,11 @@ export const workoutsOf = (days) => days.filter(({ restDay }) => !restDay);
 
 export const methodWeekOf = ({ dayIndex }) => Math.ceil(dayIndex / METHOD_WORKOUTS.length);
 
-/** From 1 to 4: a method day's number within its week, and any program day's color. */
+/** A method day's number within its week. */
 export const workoutNumberOf = ({ dayIndex }) => ((dayIndex - 1) % METHOD_WORKOUTS.length) + 1;
+
+export const numberOfDay = (program, day) =>
+  program.blockNumber ? workoutNumberOf(day) : day.dayIndex;
 
 export const describeDay = (program, day) =>
   program.blockNumber

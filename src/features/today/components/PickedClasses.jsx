@@ -1,3 +1,4 @@
+import { slotsOf } from '@fourte/rules/enrollments';
 import { picksFor } from '@fourte/rules/recommend';
 import { useMemo } from 'react';
 import { ClassCard } from '@/shared/components/ClassCard';
@@ -7,17 +8,26 @@ import { Section } from '@/shared/components/Section';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useClasses } from '@/shared/state/useCatalog';
+import { usePrograms } from '@/shared/state/usePrograms';
 import { useDoneClassIds } from '@/shared/state/useWorkoutLogs';
 
 export function PickedClasses() {
   const { query, classes } = useClasses();
   const { isPhone } = useFormFactor();
+  const { programs } = usePrograms();
   const viewer = useClassViewer();
   const doneIds = useDoneClassIds();
   const picks = useMemo(() => {
-    const playable = classes.filter((lesson) => !viewer.isLocked(lesson));
-    return picksFor(playable.length > 0 ? playable : classes, viewer.profile, doneIds);
-  }, [classes, viewer, doneIds]);
+    // The method's workouts come to her through the method.
+    const inMethod = new Set(
+      programs
+        .filter(({ blockNumber }) => blockNumber)
+        .flatMap(({ days }) => days.flatMap(slotsOf).flat()),
+    );
+    const others = classes.filter(({ id }) => !inMethod.has(id));
+    const playable = others.filter((lesson) => !viewer.isLocked(lesson));
+    return picksFor(playable.length > 0 ? playable : others, viewer.profile, doneIds);
+  }, [classes, programs, viewer, doneIds]);
 
   if (query.data && picks.length === 0) return null;
   return (

@@ -14,6 +14,7 @@ import { SyncProblems } from '@/shared/components/SyncProblems';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
+import { ComingUp } from '../components/ComingUp';
 import { LevelOffer } from '../components/LevelOffer';
 import { PickedClasses } from '../components/PickedClasses';
 import { ResumeRows } from '../components/ResumeRows';
@@ -53,7 +54,11 @@ export function TodayScreen({ navigation }) {
           <>
             <WeekCard plan={plan} />
             <NextLiveRow />
-            {isPhone && <View style={arrange.wrap}>{linksAs(Chip, CHIP_LINKS)}</View>}
+            {isPhone ? (
+              <View style={arrange.wrap}>{linksAs(Chip, CHIP_LINKS)}</View>
+            ) : (
+              <ComingUp plan={plan} />
+            )}
           </>
         }
       />

@@ -62,7 +62,6 @@ export function RecapBody({ log, logs }) {
       {log.loads.length > 0 && (
         <Section title="Next time">
           <Grid desktopColumns={2}>
-            {' '}
             {log.loads.map((load) => (
               <Card key={load.exercise} style={styles.nextLoad}>
                 <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
