@@ -43,7 +43,7 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
             {dotted(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
           </Text>
         ))}
-      </View>{' '}
+      </View>
     </>
   );
 }
