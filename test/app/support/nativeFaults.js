@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import NATIVE_STYLES from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 
 function faultsIn(node, parentType) {
-  if (typeof node === 'string') return parentType === 'Text' ? [] : [`“${node}” is outside Text`];
+  if (typeof node === 'string') {
+    return parentType === 'Text' ? [] : [`“${node}” is in ${parentType}, outside Text`];
+  }
   const { type, props, children } = node;
   const webStyles = Object.keys(StyleSheet.flatten(props.style) ?? {}).filter(
     (name) => !(name in NATIVE_STYLES),
