@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { Chip } from '@/shared/components/Chip';
-import { Columns } from '@/shared/components/Columns';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { EmptyCard } from '@/shared/components/EmptyCard';
+import { Grid } from '@/shared/components/Grid';
 import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { Page } from '@/shared/components/Page';
 import { downloadsCopy } from '@/shared/copy/downloads';
@@ -42,12 +42,14 @@ export function DownloadsScreen({ navigation }) {
     >
       <OfflineNotice message={downloadsCopy.offline} />
       {hasAny ? (
-        <Columns
-          first={<RoomCard downloads={downloads} />}
-          second={downloads.map((download) => (
-            <DownloadCard key={download.classId} download={download} />
-          ))}
-        />
+        <>
+          <RoomCard downloads={downloads} />
+          <Grid desktopColumns={2}>
+            {downloads.map((download) => (
+              <DownloadCard key={download.classId} download={download} />
+            ))}
+          </Grid>
+        </>
       ) : (
         <NoDownloadsCard navigation={navigation} />
       )}
