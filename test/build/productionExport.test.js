@@ -7,6 +7,7 @@ import { sumOf } from '@fourte/rules/numbers';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins.js';
 import { exportApp } from '../../scripts/exportApp.js';
 import { filesIn } from '../../scripts/web/filesIn.js';
+import { firstScriptsOf } from '../../scripts/web/firstScripts.js';
 
 const PRODUCT_SOURCE = /^\/(src|rules|assets|node_modules)\/|^\/(App\.jsx|index\.js)$/;
 
@@ -48,8 +49,7 @@ test('no script holds a test login', async () => {
 });
 
 test('Welcome and Today come in at most 300 kB of gzipped JavaScript', async (t) => {
-  const page = await read('index.html');
-  const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, url]) => url);
+  const scripts = await firstScriptsOf(folder);
   const names = (await sourcesOf(scripts)).map((source) => path.basename(source));
   assert.ok(names.includes('WelcomeScreen.jsx') && names.includes('TodayScreen.jsx'));
 
