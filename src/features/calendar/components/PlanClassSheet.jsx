@@ -1,9 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useController } from 'react-hook-form';
 import { Text } from 'react-native';
 import { Button } from '@/shared/components/Button';
-import { DayField } from '@/shared/components/DayField';
 import { FieldError } from '@/shared/components/FieldError';
+import { FormDayField } from '@/shared/components/FormDayField';
 import { FormField } from '@/shared/components/FormField';
 import { Notice } from '@/shared/components/Notice';
 import { PermissionHint } from '@/shared/components/PermissionHint';
@@ -15,10 +14,9 @@ import { dotted } from '@/shared/utils/format';
 import { useClassPlan } from '../hooks/useClassPlan';
 
 function PlanFields({ control }) {
-  const { field: day } = useController({ control, name: 'day' });
   return (
     <>
-      <DayField label="Day" earliest={useToday()} value={day.value} onChange={day.onChange} />
+      <FormDayField control={control} name="day" label="Day" earliest={useToday()} />
       <FormField
         control={control}
         name="time"

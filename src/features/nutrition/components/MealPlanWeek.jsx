@@ -6,13 +6,13 @@ import { Columns } from '@/shared/components/Columns';
 import { EmptyCard } from '@/shared/components/EmptyCard';
 import { Grid } from '@/shared/components/Grid';
 import { Loaded } from '@/shared/components/Loaded';
+import { LockedCard } from '@/shared/components/LockedCard';
 import { PeriodPager } from '@/shared/components/PeriodPager';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useToday } from '@/shared/hooks/useToday';
 import { formatDay } from '@/shared/utils/format';
 import { useRecipes } from '../hooks/useNutritionContent';
 import { AddToListButton } from './AddToListButton';
-import { LockedCard } from './LockedCard';
 import { MealDayCard } from './MealDayCard';
 
 export function MealPlanWeek({ plans }) {

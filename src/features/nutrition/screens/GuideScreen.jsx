@@ -1,7 +1,7 @@
+import { LockedCard } from '@/shared/components/LockedCard';
 import { Page } from '@/shared/components/Page';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { GuideSection } from '../components/GuideSection';
-import { LockedCard } from '../components/LockedCard';
 import { MissingPage } from '../components/MissingPage';
 import { NumberedSection } from '../components/NumberedSection';
 import { useGuides } from '../hooks/useNutritionContent';

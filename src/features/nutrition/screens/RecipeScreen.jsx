@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 import { Columns } from '@/shared/components/Columns';
 import { FigureTiles } from '@/shared/components/FigureTiles';
+import { LockedCard } from '@/shared/components/LockedCard';
 import { Page } from '@/shared/components/Page';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { text } from '@/shared/theme';
@@ -8,7 +9,6 @@ import { dotted } from '@/shared/utils/format';
 import { AddToListButton } from '../components/AddToListButton';
 import { Emblem } from '../components/Emblem';
 import { IngredientList } from '../components/IngredientList';
-import { LockedCard } from '../components/LockedCard';
 import { MissingPage } from '../components/MissingPage';
 import { NumberedSection } from '../components/NumberedSection';
 import { useRecipes } from '../hooks/useNutritionContent';

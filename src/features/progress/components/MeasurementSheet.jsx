@@ -1,6 +1,5 @@
 import { MEASURES } from '@fourte/rules/measurements';
-import { useController } from 'react-hook-form';
-import { DayField } from '@/shared/components/DayField';
+import { FormDayField } from '@/shared/components/FormDayField';
 import { FormField } from '@/shared/components/FormField';
 import { Sheet } from '@/shared/components/Sheet';
 import { SubmitButton } from '@/shared/components/SubmitButton';
@@ -11,7 +10,6 @@ import { useMeasurementForm } from '../hooks/useMeasurementForm';
 export function MeasurementSheet({ measurement, onClose }) {
   const today = useToday();
   const { form, units } = useMeasurementForm(measurement ?? { date: today }, onClose);
-  const { field: date } = useController({ control: form.control, name: 'date' });
 
   return (
     <Sheet
@@ -20,7 +18,7 @@ export function MeasurementSheet({ measurement, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save measurement" />}
     >
-      <DayField label="Date" value={date.value} onChange={date.onChange} latest={today} />
+      <FormDayField control={form.control} name="date" label="Date" latest={today} />
       {MEASURES.map(({ field, label, unitIn }) => (
         <FormField
           key={field}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { EmptyCard } from '@/shared/components/EmptyCard';
+import { EmptyCard } from './EmptyCard';
 
 /** Stands where premium content would, and opens the Paywall. */
-export function LockedCard({ title, message }) {
+export function LockedCard({ icon = Lock, title, message }) {
   const navigation = useNavigation();
   return (
     <EmptyCard
-      icon={Lock}
+      icon={icon}
       title={title}
       message={message}
       action={{ label: 'See plans', onPress: () => navigation.navigate('Paywall') }}

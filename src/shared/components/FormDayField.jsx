@@ -1,0 +1,8 @@
+import { useController } from 'react-hook-form';
+import { DayField } from './DayField';
+
+/** A DayField bound to one field of a react-hook-form form. */
+export function FormDayField({ control, name, ...rest }) {
+  const { field } = useController({ control, name });
+  return <DayField value={field.value} onChange={field.onChange} {...rest} />;
+}
