@@ -28,6 +28,8 @@ async function openSecondTab(page) {
   const tab = await page.context().newPage();
   await tab.goto('/app/');
   await seeMinutes(tab, 0);
+  // Chromium hardly draws a tab that is behind another, so taps in it would crawl.
+  await page.bringToFront();
   return tab;
 }
 
