@@ -49,7 +49,8 @@ export async function askToAlert() {
  */
 export const replaceAlerts = (group, alerts) =>
   inTurn(async () => {
-    const wanted = new Map(alerts.map((alert) => [`${group}:${alert.id}`, alert]));
+    const ahead = alerts.filter(({ at = Infinity }) => at > Date.now());
+    const wanted = new Map(ahead.map((alert) => [`${group}:${alert.id}`, alert]));
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
       if (identifier.startsWith(`${group}:`) && !wanted.has(identifier)) {
         await Notifications.cancelScheduledNotificationAsync(identifier);
@@ -57,7 +58,6 @@ export const replaceAlerts = (group, alerts) =>
     }
     if (wanted.size > 0) await ensureChannel();
     for (const [identifier, { title, body, ...when }] of wanted) {
-      if (when.at <= Date.now()) continue;
       await Notifications.scheduleNotificationAsync({
         identifier,
         content: { title, body, sound: true },

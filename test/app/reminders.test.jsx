@@ -91,11 +91,12 @@ test.each([
   await expectTriggers([]);
 });
 
+const withClass = (session) => ({
+  path: '/live',
+  send: anyPasswordServer({ replies: { 'GET /live': [session] } }),
+});
+
 test('a live alert comes 15 minutes early, moves with its class, and can be taken back', async () => {
-  const withClass = (session) => ({
-    path: '/live',
-    send: anyPasswordServer({ replies: { 'GET /live': [session] } }),
-  });
   const alertFor = ({ startsAt }) => ({
     type: 'date',
     date: expect.closeTo(Date.parse(startsAt) - 15 * MINUTE_MS, -5),
@@ -109,5 +110,15 @@ test('a live alert comes 15 minutes early, moves with its class, and can be take
   await relaunch(withClass(moved));
   await expectTriggers([alertFor(moved)]);
   await tap('Remind me', 'checkbox');
+  await expectTriggers([]);
+});
+
+test('a live class that was brought forward and has begun leaves no alert for its old time', async () => {
+  await openApp(withClass(liveSessionOf('Barre', 180)));
+  await tap('Remind me', 'checkbox');
+  await expectTriggers([{ type: 'date' }]);
+
+  await relaunch(withClass(liveSessionOf('Barre', -5)));
+  await screen.findByRole('button', { name: 'Join class' });
   await expectTriggers([]);
 });
