@@ -20,7 +20,7 @@ const reps = wholeBetween(1, 100);
 
 export const title = text(120, 'Give a title.');
 export const description = text(2000, 'Give a description.');
-export const mediaFile = text(300, 'Name a file.');
+const mediaFile = text(300, 'Name a file.');
 
 /** Checks that need a whole, otherwise valid record. `findProblems` yields `[path, message]` pairs. */
 export const recordRules = (findProblems) =>

@@ -4,7 +4,7 @@ import { CONTENT_KINDS } from './kinds.js';
 
 const ROWS_PER_INSERT = 200;
 
-export class ContentError extends SetupError {
+class ContentError extends SetupError {
   constructor(problems) {
     const lines = problems
       .toSorted((a, b) => a.source.localeCompare(b.source, 'en', { numeric: true }))

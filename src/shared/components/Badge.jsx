@@ -2,9 +2,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, spacing, text } from '../theme';
 
 /** A word on a dark pill, readable over any picture. */
-export function Badge({ label, icon: Icon, color = colors.text, style }) {
+export function Badge({ label, icon: Icon, color = colors.text }) {
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       {Icon && <Icon size={12} color={color} />}
       <Text style={[text.tab, { color }]}>{label}</Text>
     </View>

@@ -2,11 +2,11 @@ import { StyleSheet, Text } from 'react-native';
 import { arrange, colors, spacing, surfaces, text } from '../theme';
 import { Tappable } from './Tappable';
 
-/** One of a row of equal choices, each a number or a short word: a radio, or a checkbox by `role`. */
-export function Tile({ label, spokenLabel, selected, role = 'radio', onPress }) {
+/** One of a row of equal choices, each a number or a short word. */
+export function Tile({ label, spokenLabel, selected, onPress }) {
   return (
     <Tappable
-      role={role}
+      role="radio"
       label={spokenLabel}
       checked={selected}
       style={[styles.tile, selected && styles.selected]}

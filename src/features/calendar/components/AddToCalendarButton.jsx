@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/shared/components/Button';
 import { PlanClassSheet } from './PlanClassSheet';
 
-export function AddToCalendarButton({ lesson, style }) {
+export function AddToCalendarButton({ lesson }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -11,7 +11,6 @@ export function AddToCalendarButton({ lesson, style }) {
         label="Add to calendar"
         icon={CalendarPlus}
         variant="secondary"
-        style={style}
         onPress={() => setOpen(true)}
       />
       {isOpen && <PlanClassSheet lesson={lesson} onClose={() => setOpen(false)} />}
