@@ -1,10 +1,10 @@
 import { decodeHeartRate } from '@fourte/rules/heartRate';
+import { OUT_OF_REACH } from './heartRateSource';
 import { ReadableError } from './ReadableError';
 import { waitUntil } from './waitUntil';
 
 const BLOCKED =
   'Bluetooth is blocked for Fourte. You can allow it in your browser’s site settings.';
-const OUT_OF_REACH = 'We couldn’t reach your monitor. Please try again.';
 
 // A browser grants a monitor only until the page closes.
 const granted = new Map();

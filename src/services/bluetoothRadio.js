@@ -1,5 +1,6 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleError, BleErrorCode, BleManager, State } from 'react-native-ble-plx';
+import { OUT_OF_REACH } from './heartRateSource';
 import { ReadableError } from './ReadableError';
 import { waitUntil } from './waitUntil';
 
@@ -8,7 +9,6 @@ const DENIED = {
   message: 'Fourte needs your permission to find monitors nearby. You can allow it in Settings.',
 };
 const TURNED_OFF = { message: 'Bluetooth is off. Turn it on and try again.' };
-const OUT_OF_REACH = { message: 'We couldn’t reach your monitor. Please try again.' };
 
 const STATE_PROBLEMS = {
   [State.Unauthorized]: DENIED,
@@ -19,7 +19,7 @@ const STATE_PROBLEMS = {
 const ERROR_PROBLEMS = {
   [BleErrorCode.BluetoothUnauthorized]: DENIED,
   [BleErrorCode.BluetoothPoweredOff]: TURNED_OFF,
-  [BleErrorCode.DeviceNotFound]: { ...OUT_OF_REACH, code: 'forgotten' },
+  [BleErrorCode.DeviceNotFound]: { message: OUT_OF_REACH, code: 'forgotten' },
   [BleErrorCode.LocationServicesDisabled]: {
     message: 'This phone finds monitors only while Location is on. Turn it on and try again.',
   },
@@ -64,6 +64,6 @@ export async function withBluetooth(signal, work) {
     await work(manager);
   } catch (error) {
     if (!(error instanceof BleError)) throw error;
-    throw readable(ERROR_PROBLEMS[error.errorCode] ?? OUT_OF_REACH, error);
+    throw readable(ERROR_PROBLEMS[error.errorCode] ?? { message: OUT_OF_REACH }, error);
   }
 }

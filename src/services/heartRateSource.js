@@ -17,6 +17,8 @@ import { waitUntil } from './waitUntil';
 
 const RETRY_MS = 2000;
 
+export const OUT_OF_REACH = 'We couldn’t reach your monitor. Please try again.';
+
 /** Listens to one monitor of a HeartRateSource until `signal` aborts, connecting again after each drop. */
 export async function keepListening(source, id, { signal, onReading, onNeedsHer }) {
   while (!signal.aborted) {

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { useFormFactor } from '../hooks/useFormFactor';
 import { useDraft } from '../state/useDraft';
-import { arrange, colors, radius, sizes, spacing, surfaces, text } from '../theme';
+import { arrange, colors, inputColors, radius, sizes, spacing, surfaces, text } from '../theme';
 import { FieldError } from './FieldError';
 import { Tappable } from './Tappable';
 
@@ -39,9 +39,7 @@ export function Composer({ label, draftName, isOff, onSend }) {
           rows={IS_WEB ? 1 : undefined}
           aria-label={label}
           placeholder={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          keyboardAppearance="dark"
+          {...inputColors}
           value={draft.text}
           onChangeText={(typed) => edit({ text: typed })}
           onKeyPress={IS_WEB && isDesktop ? sendOnEnter : undefined}

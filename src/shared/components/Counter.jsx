@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, Text, TextInput, useWindowDimensions, View } from 'react-native';
-import { arrange, colors, sizes, spacing, surfaces, text } from '../theme';
+import { arrange, colors, inputColors, sizes, spacing, surfaces, text } from '../theme';
 import { FieldError } from './FieldError';
 import { Tappable } from './Tappable';
 
@@ -54,7 +54,7 @@ export function Counter({
           value={typed ?? (value === null ? '' : String(show(value)))}
           onChangeText={type}
           inputMode={decimal ? 'decimal' : 'numeric'}
-          keyboardAppearance="dark"
+          {...inputColors}
           selectTextOnFocus
           style={styles.input}
         />

@@ -1,19 +1,16 @@
-import { daysBetween } from '@fourte/rules/days';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useToday } from '../hooks/useToday';
 import { arrange, colors, sizes, spacing, surfaces, text } from '../theme';
 import { formatDay } from '../utils/format';
+import { formatFarDay, nameNearDay } from '../utils/nearDays';
 import { MonthCalendar } from './MonthCalendar';
 import { Tappable } from './Tappable';
 
-const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
 function describeDay(day, today) {
-  const nearDay = NEAR_DAYS[daysBetween(today, day)];
-  if (nearDay) return `${nearDay}, ${formatDay(day)}`;
-  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekday' : 'year');
+  const nearDay = nameNearDay(day, today);
+  return nearDay ? `${nearDay}, ${formatDay(day)}` : formatFarDay(day, today, 'weekday');
 }
 
 /** A labelled day that opens a calendar in place. All days are 'YYYY-MM-DD'; both limits are optional. */

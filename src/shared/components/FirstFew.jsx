@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Button } from './Button';
 
-/** The first `count` of `items`, with a button that shows the rest. */
-export function FirstFew({ items, count, renderItem }) {
+/** Gives `children` the first `count` of `items` to draw, above a button that shows the rest. */
+export function FirstFew({ items, count, children }) {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? items : items.slice(0, count);
   return (
     <>
-      {shown.map(renderItem)}
+      {children(shown)}
       {shown.length < items.length && (
         <Button
           variant="quiet"

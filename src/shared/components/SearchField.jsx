@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { arrange, colors, sizes, spacing, surfaces, text } from '../theme';
+import { arrange, colors, inputColors, sizes, spacing, surfaces, text } from '../theme';
 import { Tappable } from './Tappable';
 
 const MAX_QUERY_LENGTH = 80;
@@ -13,14 +13,13 @@ export function SearchField({ label, value, onChange }) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance="dark"
+        {...inputColors}
         style={styles.input}
       />
       <View style={styles.icon}>

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, TextInput, View } from 'react-native';
-import { arrange, colors, sizes, spacing, surfaces, text } from '../theme';
+import { arrange, colors, inputColors, sizes, spacing, surfaces, text } from '../theme';
 import { FieldError } from './FieldError';
 
 /**
@@ -14,9 +14,7 @@ export function TextField({ label, hideLabel, error, style, ...input }) {
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        {...inputColors}
         style={[styles.input, input.multiline && styles.multiline, error && styles.invalid]}
         {...input}
       />

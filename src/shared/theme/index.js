@@ -1,5 +1,5 @@
 export { arrange } from './arrange';
-export { highlight, surfaces } from './surfaces';
+export { highlight, inputColors, surfaces } from './surfaces';
 export {
   breakpoints,
   colorOfWorkout,

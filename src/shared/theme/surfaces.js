@@ -11,3 +11,10 @@ export const surfaces = {
 
 /** Marks a card as chosen, or as a training day's own. */
 export const highlight = (color) => ({ borderColor: color, backgroundColor: tint(color) });
+
+/** What a TextInput takes as props, and not as style. */
+export const inputColors = {
+  placeholderTextColor: colors.textSecondary,
+  selectionColor: colors.accent,
+  keyboardAppearance: 'dark',
+};

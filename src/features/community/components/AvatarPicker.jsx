@@ -10,6 +10,7 @@ import { useServices } from '@/shared/state/useServices';
 import { arrange, spacing } from '@/shared/theme';
 import { readAgain } from '@/shared/utils/readAgain';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
+import { POSTS_PATH } from '../utils/postCache';
 import { UploadProblem } from './UploadProblem';
 
 const AVATAR_PATH = `${PROFILE_PATH}/avatar`;
@@ -22,7 +23,7 @@ export function AvatarPicker() {
 
   function show(changed) {
     queryClient.setQueryData([PROFILE_PATH], changed);
-    readAgain(queryClient, PROFILE_PATH, '/posts');
+    readAgain(queryClient, PROFILE_PATH, POSTS_PATH);
   }
   const upload = usePhotoUpload(async (photoUrl) => show(await api.put(AVATAR_PATH, { photoUrl })));
   const removal = useAction(async () => show(await api.delete(AVATAR_PATH)));

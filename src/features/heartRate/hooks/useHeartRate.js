@@ -31,7 +31,7 @@ function useConnection(monitor, onReading) {
 
 /** The rate from whichever linked monitor she is wearing. `bpm` is missing while there is no signal. */
 export function useHeartRate({ initialTally, onTally }) {
-  const { monitors } = useMonitors();
+  const { monitors, hasMonitor } = useMonitors();
   const zones = useZones();
   const tally = useRef(initialTally);
   const [latest, setLatest] = useState(null);
@@ -54,7 +54,7 @@ export function useHeartRate({ initialTally, onTally }) {
   const waitingBelt = useConnection(belt, onReading);
 
   return {
-    hasMonitor: monitors.some(({ source, record }) => source && record),
+    hasMonitor,
     waitingMonitor: waitingStrap ?? waitingBelt,
     bpm: latest?.bpm,
     zone: latest && zoneAt(latest.bpm, zones),

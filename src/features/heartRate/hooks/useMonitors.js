@@ -37,5 +37,6 @@ export function useMonitors() {
   const unlink = ({ kind }) =>
     remove(...items.filter((item) => item.kind === kind).map(({ id }) => id));
 
-  return { monitors, link, unlink };
+  const hasMonitor = monitors.some(({ source, record }) => source && record);
+  return { monitors, hasMonitor, link, unlink };
 }

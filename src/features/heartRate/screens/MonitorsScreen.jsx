@@ -6,7 +6,7 @@ import { ZonesSection } from '../components/ZonesSection';
 import { useMonitors } from '../hooks/useMonitors';
 
 export function MonitorsScreen() {
-  const { monitors } = useMonitors();
+  const { monitors, hasMonitor } = useMonitors();
   return (
     <Page back width="page" eyebrow="Settings" title="Heart rate monitors">
       <Columns
@@ -17,9 +17,7 @@ export function MonitorsScreen() {
             ))}
           </Section>
         }
-        second={
-          <ZonesSection hasMonitor={monitors.some(({ source, record }) => source && record)} />
-        }
+        second={<ZonesSection hasMonitor={hasMonitor} />}
       />
     </Page>
   );

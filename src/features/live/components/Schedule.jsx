@@ -23,29 +23,27 @@ export function Schedule({ sessions }) {
   const coming = (
     <Section title="Now and next">
       {open.length === 0 && <EmptyCard icon={Radio} {...liveCopy.nothingScheduled} />}
-      <FirstFew
-        items={open}
-        count={FIRST_SHOWN}
-        renderItem={(session) => (
-          <LiveCard
-            key={session.id}
-            session={session}
-            isLive={liveStateAt(session, now) === 'live'}
-            isSoon={startOf(session) - now < HOUR_MS}
-            entitled={entitled}
-          />
-        )}
-      />
+      <FirstFew items={open} count={FIRST_SHOWN}>
+        {(shown) =>
+          shown.map((session) => (
+            <LiveCard
+              key={session.id}
+              session={session}
+              isLive={liveStateAt(session, now) === 'live'}
+              isSoon={startOf(session) - now < HOUR_MS}
+              entitled={entitled}
+            />
+          ))
+        }
+      </FirstFew>
     </Section>
   );
   const replays = (
     <Section title="Replays">
       {ended.length === 0 && <EmptyCard {...liveCopy.noReplays} />}
-      <FirstFew
-        items={ended}
-        count={FIRST_SHOWN}
-        renderItem={(session) => <EndedRow key={session.id} session={session} />}
-      />
+      <FirstFew items={ended} count={FIRST_SHOWN}>
+        {(shown) => shown.map((session) => <EndedRow key={session.id} session={session} />)}
+      </FirstFew>
     </Section>
   );
   return <Columns first={coming} second={replays} />;
