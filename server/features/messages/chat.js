@@ -1,4 +1,5 @@
 import { messageSchema } from '@fourte/rules/schemas/community';
+import pLimit from 'p-limit';
 import { Server } from 'socket.io';
 import { toRefusal } from '../../http/errors.js';
 import { validate } from '../../services/refusal.js';
@@ -41,20 +42,14 @@ export async function startChat(httpServer, context) {
 
   io.on('connection', (socket) => {
     const { memberId } = socket.data;
-    let latest = Promise.resolve();
-
     // Her messages are stored in the order that she sent them, whatever became of the one before.
-    function sendInTurn(input) {
-      const next = () => send(memberId, input);
-      latest = latest.then(next, next);
-      return latest;
-    }
+    const inTurn = pLimit(1);
 
     socket.on('message:send', async (...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
       try {
         await sendsHere.spend(memberId);
-        const message = await sendInTurn(args[0]);
+        const message = await inTurn(() => send(memberId, args[0]));
         acknowledge?.({ message });
       } catch (error) {
         const refusal = toRefusal(error, log);

@@ -11,6 +11,9 @@ import { requireNoBlock } from './blocks.js';
 
 const PREVIEW_CHARACTERS = 44;
 
+/** SQL for the id of a conversation's other member, given the one bound as $1. */
+export const OTHER_MEMBER_ID = 'CASE WHEN first_id = $1 THEN second_id ELSE first_id END';
+
 // Unlike a join, this runs only for the rows that make the page.
 const latest = (column) =>
   `(SELECT ${column} FROM messages WHERE conversation_id = conversations.id AND position = message_count)`;
@@ -21,7 +24,7 @@ const HER_CONVERSATIONS = `
     ${PUBLIC_MEMBER} AS member, ${IS_BLOCKED}, (unread_by = $1) IS TRUE AS "isUnread",
     ${latest('text')}, ${latest('sender_id')} AS "lastSenderId", ${latest('sent_at')} AS "lastSentAt"
   FROM conversations
-  JOIN members ON members.id = CASE WHEN first_id = $1 THEN second_id ELSE first_id END
+  JOIN members ON members.id = ${OTHER_MEMBER_ID}
   WHERE $1 IN (first_id, second_id)`;
 
 function previewOf(text) {

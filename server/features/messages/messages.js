@@ -4,7 +4,7 @@ import { readPage } from '../../services/paging.js';
 import { invalid } from '../../services/refusal.js';
 import { estrangedFrom } from '../community/members.js';
 import { blocked } from './blocks.js';
-import { readConversation } from './conversations.js';
+import { OTHER_MEMBER_ID, readConversation } from './conversations.js';
 
 const MESSAGE = `id, conversation_id AS "conversationId", position, sender_id AS "senderId", text,
   sent_at AS "sentAt", 'sent' AS state`;
@@ -13,9 +13,9 @@ const MESSAGE = `id, conversation_id AS "conversationId", position, sender_id AS
 const APPEND = `
   WITH turn AS (
     UPDATE conversations SET position = DEFAULT, message_count = message_count + 1,
-      unread_by = CASE WHEN first_id = $1 THEN second_id ELSE first_id END
+      unread_by = ${OTHER_MEMBER_ID}
     WHERE id = $2 AND $1 IN (first_id, second_id)
-      AND CASE WHEN first_id = $1 THEN second_id ELSE first_id END NOT IN ${estrangedFrom('$1')}
+      AND ${OTHER_MEMBER_ID} NOT IN ${estrangedFrom('$1')}
     RETURNING message_count, unread_by
   )
   INSERT INTO messages (sender_id, conversation_id, id, text, sent_at, position)
