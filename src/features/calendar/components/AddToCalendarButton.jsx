@@ -4,16 +4,16 @@ import { Button } from '@/shared/components/Button';
 import { PlanClassSheet } from './PlanClassSheet';
 
 export function AddToCalendarButton({ lesson }) {
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
         label="Add to calendar"
         icon={CalendarPlus}
         variant="secondary"
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
-      {isOpen && <PlanClassSheet lesson={lesson} onClose={() => setOpen(false)} />}
+      {isOpen && <PlanClassSheet lesson={lesson} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ const THROUGH_LOCKS = { ignoreSessionUpdatesInBackground: true };
 export function useChromecast({ player, media, onRemoteChange }) {
   const client = useRemoteMediaClient(THROUGH_LOCKS);
   const deviceName = useCastDevice(THROUGH_LOCKS)?.friendlyName;
-  const [hasFailed, setFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const isCasting = Boolean(client && deviceName && media.url);
 
   const announce = useEffectEvent(onRemoteChange);
@@ -22,7 +22,7 @@ export function useChromecast({ player, media, onRemoteChange }) {
       startSec: player.currentTime,
       onFailure(error) {
         reportProblem(error);
-        setFailed(true);
+        setHasFailed(true);
         stopCasting();
       },
     });
@@ -40,5 +40,5 @@ export function useChromecast({ player, media, onRemoteChange }) {
 
   useEffect(() => () => leave(), []);
 
-  return { isCasting, hasFailed, dismissFailure: () => setFailed(false) };
+  return { isCasting, hasFailed, dismissFailure: () => setHasFailed(false) };
 }

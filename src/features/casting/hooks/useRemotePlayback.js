@@ -5,7 +5,7 @@ import { reportProblem } from '@/services/reportProblem';
 /** The browser's own casting of the video in `videoHost`. The element goes on steering the TV. */
 export function useRemotePlayback({ videoHost, media }) {
   const [state, setState] = useState({ isAvailable: false, isCasting: false });
-  const [hasFailed, setFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
     const video = videoHost.current?.querySelector('video');
@@ -16,7 +16,7 @@ export function useRemotePlayback({ videoHost, media }) {
   function choose() {
     chooseTv(videoHost.current.querySelector('video')).catch((error) => {
       reportProblem(error);
-      setFailed(true);
+      setHasFailed(true);
     });
   }
 
@@ -25,6 +25,6 @@ export function useRemotePlayback({ videoHost, media }) {
     isCasting: state.isCasting,
     choose,
     hasFailed,
-    dismissFailure: () => setFailed(false),
+    dismissFailure: () => setHasFailed(false),
   };
 }

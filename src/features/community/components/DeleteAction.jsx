@@ -5,10 +5,10 @@ import { IconAction } from './IconAction';
 
 /** Deletes her own `thing`, a post or a comment, after asking. */
 export function DeleteAction({ thing, message, onDelete }) {
-  const [isAsking, setAsking] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <IconAction icon={Trash} label={`Delete ${thing}`} onPress={() => setAsking(true)} />
+      <IconAction icon={Trash} label={`Delete ${thing}`} onPress={() => setIsAsking(true)} />
       {isAsking && (
         <ConfirmSheet
           destructive
@@ -16,7 +16,7 @@ export function DeleteAction({ thing, message, onDelete }) {
           message={message}
           confirmLabel="Delete"
           onConfirm={onDelete}
-          onClose={() => setAsking(false)}
+          onClose={() => setIsAsking(false)}
         />
       )}
     </>

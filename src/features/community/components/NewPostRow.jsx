@@ -14,7 +14,7 @@ export function NewPostRow() {
   const { profile } = useProfile();
   const { entitled } = useEntitlement();
   const writing = useDraft('post');
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
   if (!entitled) return <PlanNotice message={communityCopy.planToPost} />;
   return (
@@ -23,9 +23,9 @@ export function NewPostRow() {
         title={writing.draft.text ? 'Finish your post' : 'Write a post'}
         leading={<Avatar member={profile} size={36} />}
         trailing={<SquarePen size={sizes.icon} color={colors.accent} />}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
-      {isOpen && <NewPostSheet writing={writing} onClose={() => setOpen(false)} />}
+      {isOpen && <NewPostSheet writing={writing} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -20,7 +20,7 @@ export function PostActions({ post, onOpen, onDeleted }) {
   const online = useOnline();
   const like = useLike(post);
   const { remove } = usePosting();
-  const [isReporting, setReporting] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
 
   return (
     <>
@@ -50,7 +50,7 @@ export function PostActions({ post, onOpen, onDeleted }) {
             onDelete={() => remove(post.id).then(onDeleted)}
           />
         ) : (
-          <IconAction icon={Flag} label="Report post" onPress={() => setReporting(true)} />
+          <IconAction icon={Flag} label="Report post" onPress={() => setIsReporting(true)} />
         )}
       </View>
       <FieldError message={like.failure} />
@@ -58,7 +58,7 @@ export function PostActions({ post, onOpen, onDeleted }) {
         <ReportSheet
           title="Report this post"
           path={postPath(post.id)}
-          onClose={() => setReporting(false)}
+          onClose={() => setIsReporting(false)}
         />
       )}
     </>

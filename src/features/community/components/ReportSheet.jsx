@@ -16,10 +16,10 @@ import { arrange } from '@/shared/theme';
 export function ReportSheet({ title, path, onClose }) {
   const { api } = useServices();
   const [reason, setReason] = useState(null);
-  const [isSent, setSent] = useState(false);
+  const [isSent, setIsSent] = useState(false);
   const report = useAction(async () => {
     await api.post(`${path}/report`, { reason });
-    setSent(true);
+    setIsSent(true);
   });
 
   if (isSent) {

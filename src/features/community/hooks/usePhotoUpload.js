@@ -9,11 +9,11 @@ const UPLOAD = { timeout: 3 * MINUTE_MS };
 /** An action that lets her choose a photo, uploads it and hands its link to `onUploaded`. */
 export function usePhotoUpload(onUploaded) {
   const { api } = useServices();
-  const [isDenied, setDenied] = useState(false);
+  const [isDenied, setIsDenied] = useState(false);
 
   const upload = useAction(async () => {
     const picked = await pickPhoto();
-    setDenied(Boolean(picked.isDenied));
+    setIsDenied(Boolean(picked.isDenied));
     if (!picked.file) return;
     const form = new FormData();
     form.append('file', picked.file);

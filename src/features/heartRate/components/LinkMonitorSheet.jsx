@@ -9,8 +9,8 @@ import { MonitorSearch } from './MonitorSearch';
 /** Finds and links a monitor. Before a new link it asks for her birth year, if that is missing. */
 export function LinkMonitorSheet({ monitor, onClose }) {
   const { profile } = useProfile();
-  const [isAsking, setAsking] = useState(!profile.birthYear && !monitor.record);
-  const goOn = () => setAsking(false);
+  const [isAsking, setIsAsking] = useState(!profile.birthYear && !monitor.record);
+  const goOn = () => setIsAsking(false);
   return (
     <Sheet title={`Link a ${monitorKinds[monitor.kind].title}`} onClose={onClose}>
       {isAsking ? (

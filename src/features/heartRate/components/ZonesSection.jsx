@@ -39,9 +39,9 @@ function RateNowCard() {
 
 function ZonesCard() {
   const zones = useZones().filter(({ points }) => points > 0);
-  const [isEditing, setEditing] = useState(false);
-  const edit = () => setEditing(true);
-  const close = () => setEditing(false);
+  const [isEditing, setIsEditing] = useState(false);
+  const edit = () => setIsEditing(true);
+  const close = () => setIsEditing(false);
   return (
     <>
       {zones.length === 0 ? (

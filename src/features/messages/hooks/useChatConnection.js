@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useMemberData } from '@/shared/state/useMemberData';
@@ -7,7 +8,8 @@ import { chatListeners } from '../utils/threadCache';
 /** Keeps her connected for as long as the device is online. */
 export function useChatConnection() {
   const { chat } = useServices();
-  const { memberId, queryClient } = useMemberData();
+  const { memberId } = useMemberData();
+  const queryClient = useQueryClient();
   const online = useOnline();
   useEffect(
     () => (online ? chat.connect(memberId, chatListeners(queryClient)) : undefined),

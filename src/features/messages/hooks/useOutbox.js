@@ -1,4 +1,5 @@
 import { messageSchema } from '@fourte/rules/schemas/community';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { describeFailure } from '@/shared/copy/failures';
@@ -18,7 +19,8 @@ const notAmong = (messages) => (draft) => !messages.some(({ id }) => id === draf
 /** Her messages that aren't in the `thread` yet. They stay on the device until they are. */
 export function useOutbox(conversationId, thread) {
   const { chat, clock } = useServices();
-  const { memberId, queryClient } = useMemberData();
+  const { memberId } = useMemberData();
+  const queryClient = useQueryClient();
   const [drafts = NONE, setDrafts] = useDeviceValue(`outbox:${conversationId}`);
   const [attempts, setAttempts] = useState({});
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { useMemberData } from '@/shared/state/useMemberData';
@@ -10,7 +10,8 @@ import { useChatStatus } from './useChatConnection';
 /** Tells the server that she has seen a thread's `latest` message, once it is in front of her. */
 export function useReadMark(conversationId, latest) {
   const { api } = useServices();
-  const { memberId, queryClient } = useMemberData();
+  const { memberId } = useMemberData();
+  const queryClient = useQueryClient();
   const isOpen = useIsFocused();
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isConnected = useChatStatus() === 'online';

@@ -4,7 +4,7 @@ import { dotted } from '@/shared/utils/format';
 import { recipeEmblem } from '../utils/emblems';
 import { ContentCard } from './ContentCard';
 
-export const RecipeCard = memo(({ recipe }) => {
+export const RecipeCard = memo(function RecipeCard({ recipe }) {
   const navigation = useNavigation();
   return (
     <ContentCard

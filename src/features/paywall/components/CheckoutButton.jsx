@@ -1,4 +1,4 @@
-import { describeOffer } from '@fourte/rules/plans';
+import { describeOffer } from '@fourte/rules/purchases';
 import { StyleSheet, Text } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';

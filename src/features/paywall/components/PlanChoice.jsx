@@ -1,4 +1,4 @@
-import { describeOffer } from '@fourte/rules/plans';
+import { describeOffer } from '@fourte/rules/purchases';
 import { Text, View } from 'react-native';
 import { EmptyCard } from '@/shared/components/EmptyCard';
 import { OptionRow } from '@/shared/components/OptionRow';

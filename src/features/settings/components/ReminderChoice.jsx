@@ -6,7 +6,7 @@ import { OptionRow } from '@/shared/components/OptionRow';
 import { PermissionHint } from '@/shared/components/PermissionHint';
 import { settingsCopy } from '@/shared/copy/settings';
 import { useProfile } from '@/shared/state/useProfile';
-import { useReminderChoice } from '../hooks/useTrainingReminders';
+import { useReminderChoice } from '../hooks/useReminderChoice';
 import { describeReminders, formatHour } from '../utils/describeReminders';
 
 const HOUR_LABELS = Object.fromEntries(REMINDER_HOURS.map((hour) => [hour, formatHour(hour)]));

@@ -10,7 +10,7 @@ import { PermissionHint } from '@/shared/components/PermissionHint';
 import { settingsCopy } from '@/shared/copy/settings';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, text } from '@/shared/theme';
-import { useReminderChoice } from '../hooks/useTrainingReminders';
+import { useReminderChoice } from '../hooks/useReminderChoice';
 import { describeReminders } from '../utils/describeReminders';
 
 /** Offers reminders after a workout, until she has answered once. */
