@@ -44,6 +44,7 @@ export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }
             player={video.player}
             videoHost={video.hostRef}
             media={castMedia}
+            readPosition={() => playback.current().positionSec}
             onRemoteChange={playback.setRemote}
           />
           {timeline && (
