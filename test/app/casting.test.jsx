@@ -20,6 +20,7 @@ async function openPlayer(media) {
     <CastButton
       player={player}
       media={{ ...MEDIA, ...media, ...changes }}
+      readPosition={() => 312}
       onRemoteChange={(remote) => remotes.push(remote)}
     />
   );
@@ -64,6 +65,13 @@ test('the TV takes over at her position, and the phone steers it', async () => {
     ['setStreamMuted', true],
     ['play', undefined],
   ]);
+});
+
+test('the TV starts at her place although the phone’s own video hasn’t loaded yet', async () => {
+  const { player } = await openPlayer();
+  player.currentTime = 0;
+  await tv.connect();
+  expect(tv.commands).toMatchObject([['loadMedia', { startTime: 312 }]]);
 });
 
 test('a live class starts at the live edge', async () => {

@@ -46,11 +46,12 @@ function ChromecastButton({ isCasting }) {
  * @param props.player - The expo-video player.
  * @param props.videoHost - A ref to the view around the video, which the browser's twin needs.
  * @param {{url: ?string, title: string, thumbUrl: ?string, isLive: boolean}} props.media - What a TV can fetch.
+ * @param {() => number} props.readPosition - Her place in seconds, which `player` lacks until it has loaded.
  * @param props.onRemoteChange - Gets `{deviceName, play, pause, seekTo, setMuted, watch}` while a
  *   Chromecast plays in place of `player`, and null afterward.
  */
-export function CastButton({ player, media, onRemoteChange }) {
-  const tv = useChromecast({ player, media, onRemoteChange });
+export function CastButton({ player, media, readPosition, onRemoteChange }) {
+  const tv = useChromecast({ player, media, readPosition, onRemoteChange });
   return (
     <View style={arrange.row}>
       {Platform.OS === 'ios' && <AirPlayButton player={player} />}

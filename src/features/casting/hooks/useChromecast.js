@@ -7,7 +7,7 @@ import { reportProblem } from '@/services/reportProblem';
 const THROUGH_LOCKS = { ignoreSessionUpdatesInBackground: true };
 
 /** Moves the class to the Chromecast that she picks, for as long as the session and the class last. */
-export function useChromecast({ player, media, onRemoteChange }) {
+export function useChromecast({ player, media, readPosition, onRemoteChange }) {
   const client = useRemoteMediaClient(THROUGH_LOCKS);
   const deviceName = useCastDevice(THROUGH_LOCKS)?.friendlyName;
   const [hasFailed, setHasFailed] = useState(false);
@@ -19,7 +19,7 @@ export function useChromecast({ player, media, onRemoteChange }) {
     player.pause();
     return playOnTv(client, {
       media,
-      startSec: player.currentTime,
+      startSec: readPosition(),
       onFailure(error) {
         reportProblem(error);
         setHasFailed(true);
