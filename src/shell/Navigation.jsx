@@ -23,11 +23,11 @@ const DOCUMENT_TITLE = {
 };
 
 /** A stack of `routes`. The first is where it starts, and where Back ends. */
-export const Navigation = memo(function Navigation({ routes, initialState }) {
+export const Navigation = memo(function Navigation({ routes, initialState, onOtherPath }) {
   return (
     <NavigationContainer
       theme={THEME}
-      linking={linkingFor(routes)}
+      linking={linkingFor(routes, onOtherPath)}
       documentTitle={DOCUMENT_TITLE}
       initialState={initialState}
     >

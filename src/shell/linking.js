@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { linkPrefixes } from '@/services/linkPrefixes';
 
 const pathsOf = (routes) =>
@@ -8,8 +9,23 @@ const pathsOf = (routes) =>
     ]),
   );
 
-/** The server's own paths stand at the root, so the screens' addresses start with /app. */
-export const linkingFor = (routes) => ({
+// The server's own paths stand at the root, so the screens' addresses start with /app.
+const configFor = (routes) => ({
+  path: 'app',
+  initialRouteName: Object.keys(routes)[0],
+  screens: pathsOf(routes),
+});
+
+/** The stack of screens that a path opens, or undefined if it isn't one of `routes`. */
+export const stackAt = (path, routes) => getStateFromPath(path, configFor(routes))?.routes;
+
+/** @param [onOtherPath] - Hears of a link to somewhere outside `routes`. */
+export const linkingFor = (routes, onOtherPath) => ({
   prefixes: linkPrefixes,
-  config: { path: 'app', initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) },
+  config: configFor(routes),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    if (!state) onOtherPath?.(path);
+    return state;
+  },
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
-import { button, byRole, field, fill, see } from '../support/page.js';
+import { button, byRole, field, fill, see, signInAs } from '../support/page.js';
 import { storedRecords } from '../support/records.js';
 import { finishAndLog, playClass, videoPasses } from '../support/training.js';
 
@@ -64,6 +64,24 @@ test('checks 1, 2, 3 and 6: she signs up, buys a plan, plays a class and logs it
       [[20, 6, { exercise: 'goblet-squat', kg: 10, reps: 12, targetReps: 12 }]],
     );
   });
+});
+
+test('a link followed while signed out opens after sign-in, unlocked from its first moment', async () => {
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({ path: '/classes/squat-school' });
+  await page.route(
+    '**/entitlement',
+    async (check) => {
+      await see(byRole(page, 'progressbar', 'Loading'));
+      await check.continue();
+    },
+    { times: 1 },
+  );
+  await signInAs(page, member);
+  const poster = button(page, /^(Watch|Unlock) Squat School/);
+  assert.equal(await poster.getAttribute('aria-label'), 'Watch Squat School');
+  await button(page, 'Back').click();
+  await see(page, '0 / 180 min');
 });
 
 test('the keyboard alone completes the main job', async () => {
