@@ -1,7 +1,15 @@
-import { addDays, mondayOf } from './days.js';
+import { addDays, mondayOf, weekOf } from './days.js';
 import { sumOf } from './numbers.js';
 
 export const WEEKLY_TARGET_MINUTES = 180;
+
+/** How much more can be planned in a week of `minutes` without reaching the target. */
+export const minutesFreeAfter = (minutes) => WEEKLY_TARGET_MINUTES - 1 - minutes;
+
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** Sorts logs oldest first. The day leads, because she can correct it. */
+export const byWhenDone = (a, b) => compare(a.day, b.day) || compare(a.startedAt, b.startedAt);
 
 /** The logs of the Monday-to-Sunday week that holds `today`. */
 export function logsOfWeek(logs, today) {
@@ -15,8 +23,7 @@ export const weeklyMinutes = (logs, today) => sumOf(logsOfWeek(logs, today), (lo
 /** Consecutive weeks with a workout. The week under way counts once it has one, and never breaks the run. */
 export function weekStreak(logs, today) {
   const trainedDays = new Set(logs.map(({ day }) => day));
-  const hasWorkout = (monday) =>
-    [0, 1, 2, 3, 4, 5, 6].some((offset) => trainedDays.has(addDays(monday, offset)));
+  const hasWorkout = (monday) => weekOf(monday).some((day) => trainedDays.has(day));
   const thisMonday = mondayOf(today);
   let earlierWeeks = 0;
   while (hasWorkout(addDays(thisMonday, -7 * (earlierWeeks + 1)))) earlierWeeks += 1;

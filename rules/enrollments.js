@@ -3,11 +3,13 @@ import { daysBetween } from './days.js';
 // A stored enrollment says only when she started, resumed and left. Its progress is derived from her logs,
 // so two devices can never overwrite each other's days, and deleting a log reopens its day.
 
-export const IDLE_DAYS_TO_PAUSE = 14;
+const IDLE_DAYS_TO_PAUSE = 14;
 
 /** What a day asks for: one list of acceptable classes for each class that she has to do. */
 export const slotsOf = ({ versions, classIds }) =>
   versions ? [Object.values(versions)] : classIds.map((id) => [id]);
+
+export const datesDone = (days) => days.flatMap(({ doneOn }) => doneOn ?? []);
 
 const latestOf = (days) => days.reduce((latest, day) => (day > latest ? day : latest));
 
@@ -47,10 +49,7 @@ export const untouchedDays = (program) => fillDays(program, []);
 function stateOf(enrollment, days, { isLatest, today }) {
   if (enrollment.state === 'abandoned') return 'abandoned';
   if (days.every(({ isDone }) => isDone)) return 'completed';
-  const lastActiveOn = latestOf([
-    enrollment.starts.at(-1).day,
-    ...days.flatMap(({ doneOn }) => doneOn ?? []),
-  ]);
+  const lastActiveOn = latestOf([enrollment.starts.at(-1).day, ...datesDone(days)]);
   return isLatest && daysBetween(lastActiveOn, today) < IDLE_DAYS_TO_PAUSE ? 'active' : 'paused';
 }
 

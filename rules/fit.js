@@ -37,7 +37,13 @@ export const describeDemands = (demands) =>
 const avoidedOf = (demands, { goEasyOn }) =>
   demands.filter((demand) => goEasyOn.some((choice) => DEMANDS_TO_AVOID[choice].includes(demand)));
 
+export const isSwapped = (move, profile) => avoidedOf(move.demands, profile).length > 0;
+
 export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level === level;
+
+/** How many levels a class is above `level`; negative if it is below. */
+export const stepsUpFrom = (level, lesson) =>
+  lesson.allLevels ? 0 : LEVEL_ORDER.indexOf(lesson.level) - LEVEL_ORDER.indexOf(level);
 
 /**
  * How a class fits her. `rank` orders recommendations, lowest first: what she can't do at all weighs most,
@@ -45,9 +51,7 @@ export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level ===
  */
 export function judgeFit(lesson, profile) {
   const missing = lesson.equipment.filter((item) => !profile.equipment.includes(item));
-  const stepsUp = lesson.allLevels
-    ? 0
-    : LEVEL_ORDER.indexOf(lesson.level) - LEVEL_ORDER.indexOf(profile.level);
+  const stepsUp = stepsUpFrom(profile.level, lesson);
   const swaps = lesson.moveDemands
     .map((demands) => avoidedOf(demands, profile))
     .filter((demands) => demands.length > 0);
@@ -84,17 +88,13 @@ export function byBestFit(classes, profile) {
  * a go-easy choice. `options` are the other ways to do it.
  */
 export function adaptStep({ move }, profile) {
-  const avoided = avoidedOf(move.demands, profile);
-  const isSwapped = avoided.length > 0;
-  const { name, cue } = isSwapped ? move.easier : move;
+  const [avoided] = avoidedOf(move.demands, profile);
+  const { name, cue } = avoided ? move.easier : move;
   return {
     name,
     cue,
-
-    swapNote: isSwapped
-      ? `In place of ${move.name}, which has ${describeDemands(avoided.slice(0, 1))}`
-      : null,
-    options: isSwapped
+    swapNote: avoided ? `In place of ${move.name}, which has ${DEMANDS[avoided]}` : null,
+    options: avoided
       ? []
       : OPTIONS_BY_LEVEL[profile.level].map((kind) => ({ kind, ...move[kind] })),
   };

@@ -1,4 +1,5 @@
 import { beats } from './activity.js';
+import { isSwapped } from './fit.js';
 import { clamp } from './numbers.js';
 import { countedMoves } from './timeline.js';
 import { WEIGHT_UNITS } from './units.js';
@@ -6,6 +7,8 @@ import { WEIGHT_UNITS } from './units.js';
 const EASY_RPE = 7;
 const REPS_STEP = 2;
 const MAX_EXTRA_REPS = 4;
+const BIG_MUSCLES = ['legs', 'glutes', 'back', 'chest'];
+const RACK_SHARE_BY_LEVEL = { beginner: 0, intermediate: 0.25, advanced: 0.5 };
 const WEIGHT_STEPS = { metric: 0.5, imperial: 1 };
 
 // Less than any two dumbbells differ by, and more than a change of units shifts one.
@@ -42,8 +45,9 @@ const repsAfterEasy = (last, targetReps) =>
  * The next load for one exercise, from its entries, oldest first; null with none.
  *
  * @param [nextTargetReps] - The target in the class ahead, where it isn't the same as last time.
+ * @param [wayOn] - What a band or bodyweight move leads to once more reps are no challenge.
  */
-export function suggestLoad(history, nextTargetReps) {
+export function suggestLoad(history, nextTargetReps, wayOn = 'the harder option') {
   const last = history.at(-1);
   if (!last) return null;
   const verdict = verdictOn(history);
@@ -68,7 +72,7 @@ export function suggestLoad(history, nextTargetReps) {
   const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
   return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
     ? stay(
-        `Even ${last.reps} reps felt easy, so you’re ready for ${last.kg > 0 ? 'a heavier weight' : 'the harder option'}.`,
+        `Even ${last.reps} reps felt easy, so you’re ready for ${last.kg > 0 ? 'a heavier weight' : wayOn}.`,
       )
     : stay(`That felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
 }
@@ -80,10 +84,9 @@ export function suggestLoad(history, nextTargetReps) {
  */
 export function practicalLoad(history, targetReps, ownedKg) {
   const last = history.at(-1);
-  if (!last) return { kg: ownedKg[0] ?? 0, reps: targetReps };
   const suggestedKg = suggestLoad(history).kg;
-  // Without a list of her weights, the suggestion itself is the best guess.
-  const weights = ownedKg.length > 0 ? ownedKg : [suggestedKg];
+  // Without a list of her weights, the one that she last lifted is all that she is known to own.
+  const weights = ownedKg.length > 0 ? ownedKg : [last.kg];
   const heaviestUpTo = (kg) => weights.filter((weight) => weight <= kg + SAME_KG).at(-1);
   const currentKg = heaviestUpTo(last.kg) ?? (last.kg && weights[0]);
   const extraReps = extraRepsOf(last, targetReps);
@@ -111,16 +114,30 @@ export function practicalLoad(history, targetReps, ownedKg) {
 
 export const usesDumbbells = (move) => move.equipment.includes('dumbbells');
 
+/** A first try takes her lightest dumbbell, or for the big muscles one further up her rack, by her level. */
+function firstWeight(move, ownedKg, profile) {
+  const isHeavy = BIG_MUSCLES.includes(move.bodyParts[0]) && !isSwapped(move, profile);
+  const share = isHeavy ? RACK_SHARE_BY_LEVEL[profile.level] : 0;
+  return ownedKg[Math.floor((ownedKg.length - 1) * share)] ?? 0;
+}
+
 /** All that she is told about a step's load: her `targetReps`, `last` entry, `suggestion` and `practical` load. */
 export function planLoad({ move, reps }, histories, profile) {
   const targetReps = reps[profile.level];
   const history = histories.get(move.id) ?? [];
   const ownedKg = usesDumbbells(move) && usesDumbbells(profile) ? profile.dumbbellsKg : [];
+  // The harder option is never the way on from a move that she goes easy on.
+  const wayOn = isSwapped(move, profile)
+    ? 'a slower pace'
+    : move.harder && `the harder option: ${move.harder.name}`;
   return {
     targetReps,
     last: history.at(-1),
-    suggestion: suggestLoad(history, targetReps),
-    practical: practicalLoad(history, targetReps, ownedKg),
+    suggestion: suggestLoad(history, targetReps, wayOn),
+    practical:
+      history.length > 0
+        ? practicalLoad(history, targetReps, ownedKg)
+        : { kg: firstWeight(move, ownedKg, profile), reps: targetReps },
   };
 }
 

@@ -1,4 +1,4 @@
-import { currentEnrollment } from './enrollments.js';
+import { currentEnrollment, datesDone } from './enrollments.js';
 import { sumOf } from './numbers.js';
 import { classesOfDay, shortClassFor } from './recommend.js';
 import { fifthDay, scheduleWorkouts } from './schedule.js';
@@ -35,7 +35,7 @@ export function planAhead(enrollments, { chosenIdOf = () => undefined, ...her })
     );
   const methodDates = enrollments
     .filter(({ program }) => program.blockNumber)
-    .flatMap(({ days }) => days.flatMap(({ doneOn }) => doneOn ?? []));
+    .flatMap(({ days }) => datesDone(days));
   const schedule = scheduleWorkouts(enrollment, { ...her, minutesOf, methodDates });
 
   const fifth = enrollment.program.blockNumber && fifthDay(schedule, her);

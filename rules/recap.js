@@ -1,4 +1,4 @@
-import { beats, bestLoads } from './activity.js';
+import { beats, bestLoads, byWhenDone } from './activity.js';
 import { sumOf } from './numbers.js';
 import { historiesByExercise } from './overload.js';
 
@@ -20,7 +20,7 @@ export function recapEnrollment({ days }, allLogs) {
 
 /** The loads of one log that beat all that she had logged before it. A first try beats nothing. */
 export function newBestsIn(log, allLogs) {
-  const earlierBests = bestLoads(allLogs.filter(({ startedAt }) => startedAt < log.startedAt));
+  const earlierBests = bestLoads(allLogs.filter((other) => byWhenDone(other, log) < 0));
   return log.loads.filter(
     (load) =>
       load.reps > 0 &&

@@ -1,4 +1,4 @@
-import { byBestFit, judgeFit } from './fit.js';
+import { byBestFit, judgeFit, stepsUpFrom } from './fit.js';
 
 const isShortWorkout = ({ durationMin }, longest) =>
   durationMin >= 10 && durationMin <= Math.min(20, longest);
@@ -7,6 +7,18 @@ const PICK_COUNT = 4;
 
 // A swap has to save enough time to be worth it.
 const MINUTES_SAVED_BY_SWAP = 5;
+
+// What counts against a swap, where 1 is the worth of sharing every body part.
+const SWAP_COSTS = { levelUp: 1.5, levelDown: 0.35, otherKind: 0.5 };
+
+const KINDS_OF_WORK = [
+  ['strength', 'sculpt', 'toning', 'band'],
+  ['cardio', 'hiit'],
+  ['pilates', 'barre', 'yoga'],
+];
+
+const isSameKind = (...lessons) =>
+  KINDS_OF_WORK.some((kind) => lessons.every(({ category }) => kind.includes(category)));
 
 /** The version of a workout that makes most of what she owns. */
 function versionFor(versions, profile, classesById) {
@@ -22,7 +34,7 @@ export function classesOfDay({ versions, classIds }, profile, classesById) {
 }
 
 /** What she has the equipment for, best fit first, with the classes that she has done behind the others that fit. */
-export function recommendClasses(classes, profile, doneIds = new Set()) {
+function recommendClasses(classes, profile, doneIds = new Set()) {
   const doable = classes
     .map((lesson) => ({ lesson, ...judgeFit(lesson, profile) }))
     .filter((fit) => fit.hasEquipment);
@@ -30,16 +42,17 @@ export function recommendClasses(classes, profile, doneIds = new Set()) {
   return doable.sort((a, b) => tier(a) - tier(b) || a.rank - b.rank).map(({ lesson }) => lesson);
 }
 
-/** A shorter Express class that shares most body parts with `lesson`, or undefined. */
+/** A shorter Express class for the same body parts as `lesson`, as near her level as there is one; or undefined. */
 export function expressSwapFor(lesson, classes, profile) {
   const longest = lesson.durationMin - MINUTES_SAVED_BY_SWAP;
   const sharedParts = (other) =>
     other.bodyParts.filter((part) => lesson.bodyParts.includes(part)).length;
-  // Fit and category only settle a tie: they add up to less than one shared body part.
-  const likeness = (other) =>
-    sharedParts(other) +
-    0.5 * judgeFit(other, profile).fits +
-    0.25 * (other.category === lesson.category);
+  function likeness(other) {
+    const stepsUp = stepsUpFrom(profile.level, other);
+    const overlap = sharedParts(other) / Math.max(lesson.bodyParts.length, other.bodyParts.length);
+    const levelCost = stepsUp > 0 ? stepsUp * SWAP_COSTS.levelUp : -stepsUp * SWAP_COSTS.levelDown;
+    return overlap - levelCost - (isSameKind(lesson, other) ? 0 : SWAP_COSTS.otherKind);
+  }
   const candidates = classes.filter(
     (other) => isShortWorkout(other, longest) && sharedParts(other) > 0,
   );
@@ -63,9 +76,13 @@ export function judgeProgramFit(program, profile, classesById) {
   const hardest = byBestFit(lessons, profile).at(-1);
   if (!hardest) return null;
   const fit = judgeFit(hardest, profile);
+  const isOnlyPartly = !fit.fits && lessons.some((lesson) => judgeFit(lesson, profile).fits);
   const isOffLevel = program.level !== null && program.level !== profile.level;
   return {
     ...fit,
+    reasons: isOnlyPartly
+      ? fit.reasons.map((reason) => `Some days: ${reason.toLowerCase()}`)
+      : fit.reasons,
     lessons,
     rank:
       8 * !fit.hasEquipment +

@@ -1,9 +1,10 @@
-import { logsOfWeek, WEEKLY_TARGET_MINUTES, weeklyMinutes } from './activity.js';
+import { logsOfWeek, minutesFreeAfter, weeklyMinutes } from './activity.js';
 import { addDays, mondayOf, weekdayOf, weekOf } from './days.js';
+import { datesDone } from './enrollments.js';
 import { sumOf } from './numbers.js';
 import { METHOD_WORKOUTS } from './vocabulary.js';
 
-export const methodDaysPerWeek = ({ daysPerWeek }) => Math.min(daysPerWeek, METHOD_WORKOUTS.length);
+const methodDaysPerWeek = ({ daysPerWeek }) => Math.min(daysPerWeek, METHOD_WORKOUTS.length);
 
 /** Weekdays with rest between them, offered for each number of days. */
 export const USUAL_WEEKDAYS = { 2: [1, 4], 3: [1, 3, 5], 4: [1, 2, 4, 6], 5: [1, 2, 4, 5, 6] };
@@ -15,6 +16,9 @@ function restDaysBefore(days, { dayIndex }) {
 }
 
 const sameWeekAs = (date) => (other) => mondayOf(other) === mondayOf(date);
+
+const minutesFreeOn = (date, logs, plannedThatWeek) =>
+  minutesFreeAfter(weeklyMinutes(logs, date) + sumOf(plannedThatWeek, ({ minutes }) => minutes));
 
 /**
  * A `{day, date, minutes}` for each workout that is left, in order, from today on. Nothing is ever skipped.
@@ -44,12 +48,7 @@ export function scheduleWorkouts(
   const recentMethodDates = methodDates.filter((date) => date >= monday);
   function hasRoom(date, minutes) {
     const thatWeek = planned.filter((entry) => sameWeekAs(date)(entry.date));
-    if (
-      weeklyMinutes(recentLogs, date) + sumOf(thatWeek, (entry) => entry.minutes) + minutes >=
-      WEEKLY_TARGET_MINUTES
-    ) {
-      return false;
-    }
+    if (minutes > minutesFreeOn(date, recentLogs, thatWeek)) return false;
     return (
       !program.blockNumber ||
       isMethodDay(date, [
@@ -59,8 +58,9 @@ export function scheduleWorkouts(
     );
   }
 
-  let previousDate = days
-    .flatMap(({ doneOn }) => doneOn ?? [])
+  // Travel can date a log tomorrow. Anything later came from a wrong clock, and mustn't hold the plan up.
+  let previousDate = datesDone(days)
+    .filter((date) => date <= addDays(today, 1))
     .sort()
     .at(-1);
   for (const day of days.filter(({ isDone, restDay }) => !isDone && !restDay)) {
@@ -86,12 +86,5 @@ export function fifthDay(schedule, { profile, logs, today }) {
     (day) => day >= today && !taken.has(day) && profile.weekdays.includes(weekdayOf(day)),
   );
   if (!date || taken.size >= profile.daysPerWeek) return null;
-  return {
-    date,
-    minutesFree:
-      WEEKLY_TARGET_MINUTES -
-      1 -
-      weeklyMinutes(logs, today) -
-      sumOf(thisWeek, ({ minutes }) => minutes),
-  };
+  return { date, minutesFree: minutesFreeOn(today, logs, thisWeek) };
 }

@@ -1,4 +1,4 @@
-import { WEEKLY_TARGET_MINUTES } from './activity.js';
+import { minutesFreeAfter } from './activity.js';
 import { sumOf } from './numbers.js';
 import { classesOfDay, shortClassFor } from './recommend.js';
 import { METHOD_WORKOUTS } from './vocabulary.js';
@@ -13,8 +13,7 @@ export function previewWeek(profile, block, classesById) {
   }));
   if (weekdays.length === workouts.length) return workouts;
 
-  const minutesFree =
-    WEEKLY_TARGET_MINUTES - 1 - sumOf(workouts, ({ lesson }) => lesson?.durationMin ?? 0);
+  const minutesFree = minutesFreeAfter(sumOf(workouts, ({ lesson }) => lesson?.durationMin ?? 0));
   const extra = shortClassFor(minutesFree, [...classesById.values()], profile);
   return [
     ...workouts,

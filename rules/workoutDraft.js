@@ -1,9 +1,24 @@
+import { DAY_MS } from './days.js';
+
 // A draft is a workout under way: `{durationMin, positionSec, furthestSec, playedSec, …}`.
 
-export const hasBarelyPlayed = ({ playedSec }) => playedSec < 60;
+const GLANCE_SEC = 30;
+
+const hasBarelyPlayed = ({ playedSec }) => playedSec < 60;
+
+/** A class that she only glanced at, and left with Back, isn't offered again. */
+export const isWorthKeeping = ({ isKept, furthestSec, loads, answers }) =>
+  isKept || furthestSec >= GLANCE_SEC || Object.keys({ ...loads, ...answers }).length > 0;
+
+/** A look at a class on another day isn't when she started it. A live class happens only once. */
+export const keepsItsStart = (draft) =>
+  Boolean(draft.liveSessionId || draft.hasEnded || draft.answers.rpe) || !hasBarelyPlayed(draft);
+
+/** A download that locks in the middle of a class plays on for a day after she last opened it unlocked. */
+export const mayFinishDownload = ({ unlockedAt }, now) => now < unlockedAt + DAY_MS;
 
 /** She reached the last tenth, or did it without the video. */
-export const didWholeClass = (draft) =>
+const didWholeClass = (draft) =>
   hasBarelyPlayed(draft) || draft.furthestSec >= draft.durationMin * 54;
 
 export const minutesToLog = (draft) =>

@@ -59,7 +59,7 @@ test('buttons, keys, the scrub bar and the move list all move the video, and the
   await videoPasses(page, 600);
 });
 
-test('a killed app resumes at 12:00 with her weights, even after her plan lapses', async () => {
+test('a killed app resumes at 12:00 with her weights, and after a lapse for as long as its link lasts', async (context) => {
   const { page, member } = await openSquatSchool();
   await playClass(page);
   await seekVideo(page, squatStep.startSec);
@@ -79,6 +79,13 @@ test('a killed app resumes at 12:00 with her weights, even after her plan lapses
   await resume.click();
   await videoPasses(reopened, 720);
   assert.ok((await videoTime(reopened)) < 780);
+
+  context.after(() => app.shiftClock(0));
+  app.shiftClock(8 * HOUR_MS);
+  await reopened.route('**/media/videos/**', (uncached) => uncached.continue());
+  await reopened.goto('/app/classes/squat-school');
+  await button(reopened, /^Resume at 12:/).click();
+  await see(reopened, 'This class needs an active plan.');
   await button(reopened, 'Finish').click();
   assert.equal(await field(reopened, 'Goblet squat weight').inputValue(), '7.5');
 });
@@ -87,6 +94,9 @@ test('the video’s end opens the Log sheet, which loses nothing and saves once 
   const { page, member } = await openSquatSchool({ units: 'imperial' });
   await playClass(page);
   await seekVideo(page, 1199.5);
+  await see(page, 'How did it feel?');
+  await page.goBack();
+  await button(page, 'Log this workout').click();
   await button(page, 'Save workout').click();
   await see(page, 'Choose how it felt, from 1 to 10.');
   await byRole(page, 'radio', 'RPE 8').click();

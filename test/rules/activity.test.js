@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { weeklyMinutes, weekStreak } from '@fourte/rules/activity';
+import { byWhenDone, weeklyMinutes, weekStreak } from '@fourte/rules/activity';
 import { addDays, localDay, mondayOf } from '@fourte/rules/days';
 import { newBestsIn } from '@fourte/rules/recap';
 import { logOf } from '../support/records.js';
 
 const on = (...days) => days.map((day) => logOf({ day }));
+
+test('a log whose day she corrected takes its place by that day', () => {
+  const [monday, friday] = on('2027-01-04', '2027-01-08');
+  const corrected = { ...friday, day: '2027-01-02' };
+  assert.deepEqual([monday, corrected].sort(byWhenDone), [corrected, monday]);
+});
 
 test('a week runs from Monday to Sunday, wherever she travels', () => {
   const logs = [

@@ -120,4 +120,6 @@ test('the plan keeps its rest days, and a missed day moves the rest later', () =
     'day 8 on 14',
   ]);
   assert.equal(dates([did('a', 4, { minutes: 140 })], 5)[0], 'day 3 on 11');
+  const misdated = did('a', 4, { day: '2028-02-11', startedAt: '2027-01-04T09:00:00.000Z' });
+  assert.equal(dates([misdated], 6)[0], 'day 3 on 6');
 });

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@fourte/rules/days';
 import { countdownAt, nextMoveStart, previousMoveStart, sectionsOf } from '@fourte/rules/timeline';
-import { loadsToLog, minutesToLog, withEdits } from '@fourte/rules/workoutDraft';
+import {
+  isWorthKeeping,
+  keepsItsStart,
+  loadsToLog,
+  mayFinishDownload,
+  minutesToLog,
+  withEdits,
+} from '@fourte/rules/workoutDraft';
 
 const draftOf = (playedSec, furthestSec) => ({
   durationMin: 30,
@@ -40,6 +48,31 @@ test('her edits outlast the sheet, and what she left alone follows her further t
     load('press'),
     load('curl'),
   ]);
+});
+
+test('a glance at a class isn’t kept, unless she asked or entered something', () => {
+  const glance = draftOf(5, 5);
+  assert.equal(isWorthKeeping(glance), false);
+  for (const more of [
+    { isKept: true },
+    { furthestSec: 30 },
+    { answers: { rpe: 6 } },
+    { loads: { squat: load('squat') } },
+  ]) {
+    assert.equal(isWorthKeeping({ ...glance, ...more }), true);
+  }
+});
+
+test('a workout keeps its day once she has trained, and a live class always does', () => {
+  assert.equal(keepsItsStart(draftOf(59, 59)), false);
+  assert.equal(keepsItsStart(draftOf(60, 60)), true);
+  assert.equal(keepsItsStart({ ...draftOf(5, 5), liveSessionId: 'friday' }), true);
+});
+
+test('a locked download plays on for a day, and only in a class begun before the lock', () => {
+  assert.equal(mayFinishDownload({ unlockedAt: 1000 }, DAY_MS), true);
+  assert.equal(mayFinishDownload({ unlockedAt: 1000 }, DAY_MS + 1000), false);
+  assert.equal(mayFinishDownload(draftOf(600, 600), 0), false);
 });
 
 test('the timeline counts down moves and rests, and skips by move', () => {

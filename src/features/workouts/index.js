@@ -1,4 +1,4 @@
 export { LoadAdvice } from './components/LoadAdvice';
 export { LoadCounters } from './components/LoadCounters';
 export { LogFields } from './components/LogFields';
-export { describeAmount } from './utils/describeAmount';
+export { useAmountOf } from './hooks/useAmountOf';

@@ -1,10 +1,9 @@
+import { byWhenDone } from '@fourte/rules/activity';
 import { historiesByExercise } from '@fourte/rules/overload';
 import { oncePer } from '../utils/oncePer';
 import { useRecords } from './useRecords';
 
-const byStart = (a, b) => (a.startedAt < b.startedAt ? -1 : Number(a.startedAt > b.startedAt));
-
-const oldestFirst = oncePer((logs) => [...logs].sort(byStart));
+const oldestFirst = oncePer((logs) => [...logs].sort(byWhenDone));
 const classIdsOf = oncePer((logs) => new Set(logs.map(({ classId }) => classId)));
 const historiesOf = oncePer(historiesByExercise);
 

@@ -2,7 +2,7 @@ import { adaptStep } from '@fourte/rules/fit';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, Text, View } from 'react-native';
-import { describeAmount, LoadAdvice } from '@/features/workouts';
+import { LoadAdvice, useAmountOf } from '@/features/workouts';
 import { Card } from '@/shared/components/Card';
 import { Disc } from '@/shared/components/Disc';
 import { useProfile } from '@/shared/state/useProfile';
@@ -14,7 +14,8 @@ export function MoveRow({ step, number, color }) {
   const navigation = useNavigation();
   const { profile } = useProfile();
   const { name, cue, swapNote } = adaptStep(step, profile);
-  const amount = describeAmount(step, profile);
+  const amountOf = useAmountOf();
+  const amount = amountOf(step);
   return (
     <Card
       style={styles.row}

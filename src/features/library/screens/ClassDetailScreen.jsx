@@ -7,6 +7,7 @@ import { Columns } from '@/shared/components/Columns';
 import { FieldError } from '@/shared/components/FieldError';
 import { Loaded } from '@/shared/components/Loaded';
 import { Page } from '@/shared/components/Page';
+import { PlayButton } from '@/shared/components/PlayButton';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
@@ -18,7 +19,6 @@ import { dotted } from '@/shared/utils/format';
 import { ClassOverview } from '../components/ClassOverview';
 import { ClassPoster } from '../components/ClassPoster';
 import { ClassSections } from '../components/ClassSections';
-import { PlayButton } from '../components/PlayButton';
 import { useSavedClasses } from '../hooks/useSavedClasses';
 
 export function ClassDetailScreen({ route }) {
@@ -44,12 +44,8 @@ export function ClassDetailScreen({ route }) {
 
   const isSaved = savedIds.has(classId);
   const color = colorOfWorkout(programDay.dayIndex);
-  const playing = {
-    lesson,
-    locked: isLocked(lesson, entitled),
-    onPress: () => play(lesson, programDay),
-  };
-  const playButton = <PlayButton {...playing} color={color} />;
+  const playing = { lesson, onPress: () => play(lesson, programDay) };
+  const playButton = <PlayButton {...playing} label="Play" color={color} />;
   return (
     <Page
       back
@@ -76,7 +72,7 @@ export function ClassDetailScreen({ route }) {
       <Columns
         first={
           <>
-            <ClassPoster {...playing} />
+            <ClassPoster {...playing} locked={isLocked(lesson, entitled)} />
             {!isPhone && playButton}
             <ClassOverview lesson={lesson} />
             <DownloadButton lesson={lesson} />

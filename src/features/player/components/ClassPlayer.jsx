@@ -1,22 +1,22 @@
 import { sectionsOf } from '@fourte/rules/timeline';
 import { useState } from 'react';
 import { useClassSource } from '../hooks/useClassSource';
-import { useDraft } from '../hooks/useDraft';
+import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
 import { WorkoutPlayer } from './WorkoutPlayer';
 
-/** @param [props.download] - Her download of it, if she has one that may play. */
+/** @param [props.download] - Her download of it, if she has one. */
 export function ClassPlayer({ lesson, download, programDay }) {
   const { id, title, thumbUrl, videoUrl } = lesson;
   // The moves must be those of the video that plays, even if the class has been published anew since.
   const [played] = useState(download?.lesson ?? lesson);
-  const draft = useDraft({
+  const draft = useWorkoutDraft({
     classId: id,
     liveSessionId: null,
     title,
     durationMin: played.durationMin,
     ...programDay,
   });
-  const findUri = useClassSource({ lesson, openDownload: download?.openVideo, draft });
+  const findUri = useClassSource({ lesson, download, draft });
   return (
     <WorkoutPlayer
       draft={draft}

@@ -9,12 +9,18 @@ import { text } from '@/shared/theme';
 export function LeaveSheet({ draft, onLog, onClose }) {
   const leave = useGoBack();
   const discard = useAction(() => draft.remove().then(leave));
+
+  function keep() {
+    draft.change({ isKept: true });
+    leave();
+  }
+
   return (
     <Sheet title="Leave this class?" onClose={onClose}>
       <Text style={text.secondary}>If you keep it for later, it waits for you on Today.</Text>
       <FieldError message={discard.failure} />
       <Button label="Log it" onPress={onLog} />
-      <Button label="Keep for later" variant="secondary" onPress={leave} />
+      <Button label="Keep for later" variant="secondary" onPress={keep} />
       <Button label="Discard" variant="danger" onPress={discard.run} />
     </Sheet>
   );

@@ -4,12 +4,12 @@ import { ClinicianNote } from '@/shared/components/ClinicianNote';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import { useProfile } from '@/shared/state/useProfile';
-import { useDraft } from '../hooks/useDraft';
+import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
 import { WorkoutPlayer } from './WorkoutPlayer';
 
 export function LivePlayer({ session: { id, title, durationMin, streamUrl } }) {
   const { goEasyOn } = useProfile().profile;
-  const draft = useDraft({ classId: null, liveSessionId: id, title, durationMin });
+  const draft = useWorkoutDraft({ classId: null, liveSessionId: id, title, durationMin });
   // The instructor may move to another stream in the middle of a class.
   const latestUrl = useRef(streamUrl);
   useEffect(() => {

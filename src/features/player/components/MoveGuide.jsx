@@ -36,13 +36,15 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
           />
         </Card>
       )}
-      <View>
-        <Text style={large ? text.heading : text.subheading}>{next ?? 'Last move'}</Text>
+      <View style={large && arrange.tight}>
         {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
-          <Text key={kind} style={[text.secondary, large && styles.spaced]}>
+          <Text key={kind} style={text.secondary}>
             {dotted(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
           </Text>
         ))}
+        <Text style={[large ? text.heading : text.subheading, styles.next]}>
+          {next ?? 'Last move'}
+        </Text>
       </View>
     </>
   );
@@ -50,6 +52,11 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
 
 const styles = StyleSheet.create({
   load: { ...arrange.row, paddingVertical: spacing.sm, paddingRight: spacing.sm },
-  spaced: { marginTop: spacing.sm },
+  next: {
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   noted: { ...text.label, color: colors.success },
 });

@@ -1,14 +1,12 @@
 import { adaptStep } from '@fourte/rules/fit';
-import { countOf } from '@fourte/rules/text';
 import { roundsOf } from '@fourte/rules/timeline';
 import { SIDES } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
-import { describeAmount } from '@/features/workouts';
+import { useAmountOf } from '@/features/workouts';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
-import { usePlannedLoad } from '../hooks/usePlannedLoad';
 import { Countdown } from './Countdown';
 
 /** The move, her reps, its cue and its countdown. */
@@ -16,10 +14,7 @@ export function MoveHeadline({ playback, steps, color, large }) {
   const { profile } = useProfile();
   const { step, isResting } = useCurrentStep(playback, steps);
   const { name, cue, swapNote } = adaptStep(step, profile);
-  const plannedLoadOf = usePlannedLoad();
-  const amount = step.reps
-    ? countOf(plannedLoadOf(step).reps, 'rep')
-    : describeAmount(step, profile);
+  const amountOf = useAmountOf();
   const rounds = roundsOf(steps.filter(({ section }) => section === step.section));
   const place = dotted(
     step.section,
@@ -35,7 +30,7 @@ export function MoveHeadline({ playback, steps, color, large }) {
           <Text role="heading" aria-level={2} style={large ? text.display : text.figure}>
             {name}
           </Text>
-          <Text style={text.heading}>{dotted(amount, SIDES[step.side])}</Text>
+          <Text style={text.heading}>{dotted(amountOf(step), SIDES[step.side])}</Text>
         </View>
         <Countdown
           playback={playback}

@@ -1,7 +1,7 @@
 import { adaptStep } from '@fourte/rules/fit';
 import { SIDES } from '@fourte/rules/vocabulary';
 import { Text } from 'react-native';
-import { describeAmount } from '@/features/workouts';
+import { useAmountOf } from '@/features/workouts';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import { Sheet } from '@/shared/components/Sheet';
@@ -12,6 +12,7 @@ import { useCurrentStep } from '../hooks/useCurrentStep';
 
 export function MoveListSheet({ playback, steps, sections, color, onClose }) {
   const { profile } = useProfile();
+  const amountOf = useAmountOf();
   const current = useCurrentStep(playback, steps).step;
 
   function jumpTo({ startSec }) {
@@ -27,11 +28,7 @@ export function MoveListSheet({ playback, steps, sections, color, onClose }) {
             <Row
               key={step.startSec}
               title={adaptStep(step, profile).name}
-              detail={dotted(
-                step.round && `Round ${step.round}`,
-                describeAmount(step, profile),
-                SIDES[step.side],
-              )}
+              detail={dotted(step.round && `Round ${step.round}`, amountOf(step), SIDES[step.side])}
               trailing={<Text style={text.figureSmall}>{formatSeconds(step.startSec)}</Text>}
               style={step === current && highlight(color)}
               onPress={() => jumpTo(step)}

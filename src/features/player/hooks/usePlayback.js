@@ -8,11 +8,12 @@ export function usePlayback(draft, findUri) {
   const player = useVideoPlayer(null);
   const hostRef = useRef(null);
   const [playback] = useState(() => {
-    const { positionSec, durationMin, liveSessionId } = draft.current();
+    const { positionSec, durationMin, liveSessionId, hasEnded } = draft.current();
     return createPlayback({
       findUri,
       startSec: positionSec,
       lengthSec: durationMin * 60,
+      hasEnded: hasEnded && !liveSessionId,
       isLive: Boolean(liveSessionId),
     });
   });

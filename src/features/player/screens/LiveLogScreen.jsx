@@ -5,13 +5,13 @@ import { Page } from '@/shared/components/Page';
 import { useAction } from '@/shared/hooks/useAction';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { LogSheet } from '../components/LogSheet';
-import { useDraft } from '../hooks/useDraft';
+import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
 
 /** A live class that she kept for later. It may be over by now, so she logs it without the video. */
 export function LiveLogScreen({ route, navigation }) {
   const { liveSessionId } = route.params;
   const goBack = useGoBack();
-  const draft = useDraft({ classId: null, liveSessionId });
+  const draft = useWorkoutDraft({ classId: null, liveSessionId });
   const [isLogging, setIsLogging] = useState(false);
   const discard = useAction(() => draft.remove().then(goBack));
   const { title } = draft.current();

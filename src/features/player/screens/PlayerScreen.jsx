@@ -1,49 +1,39 @@
 import { isLocked } from '@fourte/rules/entitlement';
 import { check } from '@fourte/rules/schemas/check';
 import { programDayLinkSchema } from '@fourte/rules/schemas/workoutLog';
-import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
 import { useDownloadedClass } from '@/features/downloads';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { Page } from '@/shared/components/Page';
-import { trainingCopy } from '@/shared/copy/training';
 import { useClassQuery } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
-import { WORKOUT_DRAFTS_KEY } from '@/shared/state/useWorkoutDrafts';
+import { isUnderWay } from '@/shared/state/useWorkoutDrafts';
 import { ClassPlayer } from '../components/ClassPlayer';
+import { NotPlayingPage } from '../components/NotPlayingPage';
 
-export function PlayerScreen({ route, navigation }) {
+export function PlayerScreen({ route }) {
   const { classId } = route.params;
   const { values } = useMemberData();
   const { entitled } = useEntitlement();
   const query = useClassQuery(classId);
   const download = useDownloadedClass(classId);
   const lesson = query.data ?? download?.lesson;
-  // A lapse never cuts off a class under way.
-  const isUnderWay = values.get(WORKOUT_DRAFTS_KEY)?.some((draft) => draft.classId === classId);
-
-  if (lesson && (isUnderWay || !isLocked(lesson, entitled))) {
-    return (
-      <ClassPlayer
-        key={classId}
-        lesson={lesson}
-        download={download?.isLocked ? null : download}
-        programDay={check(programDayLinkSchema, route.params).value}
-      />
-    );
+  // Once she is let in, a lapse doesn't cut the class off.
+  const [admittedId, setAdmittedId] = useState(null);
+  if (
+    admittedId !== classId &&
+    lesson &&
+    (!isLocked(lesson, entitled) || isUnderWay(values, classId))
+  ) {
+    setAdmittedId(classId);
   }
+
+  if (!lesson || admittedId !== classId) return <NotPlayingPage classId={classId} query={query} />;
   return (
-    <Page back title={lesson?.title ?? 'Class'}>
-      {lesson ? (
-        <EmptyCard
-          icon={Lock}
-          {...trainingCopy.lockedClass}
-          action={{ label: 'See plans', onPress: () => navigation.navigate('Paywall') }}
-        />
-      ) : (
-        <Loaded query={query} />
-      )}
-    </Page>
+    <ClassPlayer
+      key={classId}
+      lesson={lesson}
+      download={download}
+      programDay={check(programDayLinkSchema, route.params).value}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { localDay } from '@fourte/rules/days';
-import { hasBarelyPlayed } from '@fourte/rules/workoutDraft';
+import { isWorthKeeping, keepsItsStart } from '@fourte/rules/workoutDraft';
 import { newId } from '@/services/newId';
 import { reportProblem } from '@/services/reportProblem';
 import { WORKOUT_DRAFTS_KEY } from '@/shared/state/useWorkoutDrafts';
@@ -23,20 +23,20 @@ export function openDraft({ values, clock }, subject) {
     positionSec: 0,
     furthestSec: 0,
     playedSec: 0,
+    hasEnded: false,
     loads: {},
     answers: {},
     ...start,
     ...earlier,
     ...subject,
   };
-  // A look at the class on another day isn't when she started it.
-  if (hasBarelyPlayed(draft) && !draft.answers.rpe) draft = { ...draft, ...start };
+  if (!keepsItsStart(draft)) draft = { ...draft, ...start };
   let isClosed = false;
 
   const store = (...kept) =>
     values.update([WORKOUT_DRAFTS_KEY], (drafts = []) => [
       ...kept,
-      ...drafts.filter((other) => !isSame(other)),
+      ...drafts.filter((other) => !isSame(other) && isWorthKeeping(other)),
     ]);
 
   function change(changes) {
@@ -52,7 +52,7 @@ export function openDraft({ values, clock }, subject) {
     follow(playback) {
       let updatedAt = Date.now();
       change({});
-      return playback.subscribe(({ positionSec, isPlaying }) => {
+      return playback.subscribe(({ positionSec, isPlaying, hasEnded }) => {
         const advance = positionSec - draft.positionSec;
         const isSeek =
           !isPlaying || advance < 0 || advance > (Date.now() - updatedAt) / 1000 + SEEK_SLACK_SEC;
@@ -61,10 +61,11 @@ export function openDraft({ values, clock }, subject) {
         const furthestSec = draft.liveSessionId
           ? playedSec
           : Math.max(draft.furthestSec, positionSec);
-        const isNewSecond = Math.floor(positionSec) !== Math.floor(draft.positionSec);
+        const isNews =
+          Math.floor(positionSec) !== Math.floor(draft.positionSec) || hasEnded !== draft.hasEnded;
         updatedAt = Date.now();
-        draft = { ...draft, positionSec, playedSec, furthestSec };
-        if (isNewSecond) change({});
+        draft = { ...draft, positionSec, playedSec, furthestSec, hasEnded };
+        if (isNews) change({});
       });
     },
 

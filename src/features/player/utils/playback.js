@@ -10,14 +10,14 @@ const TIME_UPDATE_SEC = 0.25;
  *
  * @param findUri - `({isRetry})` to the address to play. A retry asks for a fresh one.
  */
-export function createPlayback({ findUri, startSec, lengthSec, isLive }) {
+export function createPlayback({ findUri, startSec, lengthSec, hasEnded, isLive }) {
   const listeners = createListeners();
   let state = {
     positionSec: startSec,
-    isPlaying: true,
+    isPlaying: !hasEnded,
     isBuffering: true,
     isMuted: false,
-    hasEnded: false,
+    hasEnded,
     failure: null,
     castingTo: null,
   };

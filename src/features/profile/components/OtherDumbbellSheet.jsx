@@ -16,6 +16,7 @@ export function OtherDumbbellSheet({ unit, onAdd, onClose }) {
   return (
     <Sheet
       title="Another dumbbell"
+      hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Add weight" onPress={form.submit} />}
     >

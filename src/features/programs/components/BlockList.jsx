@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '@/shared/components/Row';
-import { dotted } from '@/shared/utils/format';
-import { describeProgress, nameOf, STATE_LABELS } from '../utils/programWords';
+import { describeStanding, nameOf } from '../utils/programWords';
 import { ComingBlockRow } from './ComingBlockRow';
 
 export function BlockList({ blocks, plan }) {
@@ -13,11 +12,7 @@ export function BlockList({ blocks, plan }) {
       <Row
         key={block.id}
         title={nameOf(block)}
-        detail={
-          enrollment
-            ? dotted(STATE_LABELS[enrollment.state], describeProgress(enrollment))
-            : 'Open any time'
-        }
+        detail={enrollment ? describeStanding(enrollment) : 'Open any time'}
         onPress={() => navigation.push('ProgramDetail', { programId: block.id })}
       />
     );

@@ -7,13 +7,7 @@ import { FitNote } from '@/shared/components/FitNote';
 import { Picture } from '@/shared/components/Picture';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
-import {
-  describeProgress,
-  METHOD_NAME,
-  nameOf,
-  STATE_LABELS,
-  workoutsOf,
-} from '../utils/programWords';
+import { describeStanding, METHOD_NAME, nameOf, workoutsOf } from '../utils/programWords';
 
 /** @param {number} props.place - Its place in the list, which picks its picture, so that neighbors differ. */
 export function ProgramCard({ program, fit, enrollment, place }) {
@@ -26,11 +20,7 @@ export function ProgramCard({ program, fit, enrollment, place }) {
     >
       <Picture uri={fit?.lessons[place % fit.lessons.length].thumbUrl} style={styles.picture} />
       <View style={styles.words}>
-        {enrollment && (
-          <Text style={styles.state}>
-            {dotted(STATE_LABELS[enrollment.state], describeProgress(enrollment))}
-          </Text>
-        )}
+        {enrollment && <Text style={styles.state}>{describeStanding(enrollment)}</Text>}
         <Text style={text.heading}>{program.blockNumber ? METHOD_NAME : program.title}</Text>
         <Text style={text.secondary}>
           {dotted(

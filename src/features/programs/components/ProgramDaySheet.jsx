@@ -1,12 +1,13 @@
 import { EQUIPMENT_CHOICES } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
 import { Text, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/ChipChoice';
 import { ClassCard } from '@/shared/components/ClassCard';
+import { FieldError } from '@/shared/components/FieldError';
+import { PlayButton } from '@/shared/components/PlayButton';
 import { Section } from '@/shared/components/Section';
 import { Sheet } from '@/shared/components/Sheet';
+import { useAction } from '@/shared/hooks/useAction';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { arrange, text } from '@/shared/theme';
@@ -19,7 +20,7 @@ export function ProgramDaySheet({ program, enrollment, day, onClose }) {
   const navigation = useNavigation();
   const viewer = useClassViewer();
   const play = usePlayClass();
-  const { choose } = useDayChoices();
+  const choose = useAction(useDayChoices().choose);
   const programDay = programDayOf(enrollment, day);
   const next = enrollment?.state === 'active' ? day.nextLesson : undefined;
 
@@ -37,11 +38,11 @@ export function ProgramDaySheet({ program, enrollment, day, onClose }) {
     <Sheet
       title={day.title ?? describeDay(program, day)}
       onClose={onClose}
-      footer={next && <Button icon={Play} label="Start workout" onPress={start} />}
+      footer={next && <PlayButton lesson={next} label="Start workout" onPress={start} />}
     >
       {Boolean(day.title) && <Text style={text.eyebrow}>{describeDay(program, day)}</Text>}
       {day.restDay && (
-        <Text style={text.secondary}>Nothing to do today. Rest is when you get stronger.</Text>
+        <Text style={text.secondary}>No workout on this day. Rest is when you get stronger.</Text>
       )}
       {day.lessons.map(({ lesson, isDone }, slot) => (
         <ClassCard key={slot} lesson={lesson} viewer={{ ...viewer, open, isDone: () => isDone }} />
@@ -55,9 +56,10 @@ export function ProgramDaySheet({ program, enrollment, day, onClose }) {
               value={Object.keys(EQUIPMENT_CHOICES).find(
                 (version) => day.versions[version] === next.id,
               )}
-              onChange={(version) => choose(enrollment, day, day.versions[version])}
+              onChange={(version) => choose.run(enrollment, day, day.versions[version])}
             />
           )}
+          <FieldError message={choose.failure} />
           <View style={arrange.wrap}>
             <ShortOnTimeChip enrollment={enrollment} day={day} lesson={next} />
           </View>

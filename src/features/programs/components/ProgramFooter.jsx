@@ -1,7 +1,6 @@
 import { blockAfter } from '@fourte/rules/plan';
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
-import { Button } from '@/shared/components/Button';
+import { PlayButton } from '@/shared/components/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { numberOfDay, programDayOf } from '../utils/programWords';
@@ -27,12 +26,13 @@ export function ProgramFooter({ program, enrollment, nextDay, plan }) {
   }
   if (enrollment.state === 'active') {
     return (
-      <Button
-        icon={Play}
-        label={`Start day ${numberOfDay(program, nextDay)}`}
-        disabled={!nextDay.nextLesson}
-        onPress={() => play(nextDay.nextLesson, programDayOf(enrollment, nextDay))}
-      />
+      nextDay.nextLesson && (
+        <PlayButton
+          lesson={nextDay.nextLesson}
+          label={`Start day ${numberOfDay(program, nextDay)}`}
+          onPress={() => play(nextDay.nextLesson, programDayOf(enrollment, nextDay))}
+        />
+      )
     );
   }
 

@@ -2,6 +2,8 @@ import { expressSwapFor } from '@fourte/rules/recommend';
 import Zap from 'lucide-react-native/icons/zap';
 import { useMemo } from 'react';
 import { Chip } from '@/shared/components/Chip';
+import { FieldError } from '@/shared/components/FieldError';
+import { useAction } from '@/shared/hooks/useAction';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useDayChoices } from '../hooks/useDayChoices';
@@ -10,7 +12,7 @@ import { useDayChoices } from '../hooks/useDayChoices';
 export function ShortOnTimeChip({ enrollment, day, lesson }) {
   const { classes } = useClasses();
   const { profile } = useProfile();
-  const { choose } = useDayChoices();
+  const choose = useAction(useDayChoices().choose);
   const isSwapped = !day.slots.some(({ classIds }) => classIds.includes(lesson.id));
   // On a day that she does without her equipment, the swap does without it too.
   const swap = useMemo(
@@ -23,11 +25,14 @@ export function ShortOnTimeChip({ enrollment, day, lesson }) {
   );
   if (!isSwapped && !swap) return null;
   return (
-    <Chip
-      icon={Zap}
-      label="Short on time"
-      selected={isSwapped}
-      onPress={() => choose(enrollment, day, isSwapped ? undefined : swap.id)}
-    />
+    <>
+      <Chip
+        icon={Zap}
+        label="Short on time"
+        selected={isSwapped}
+        onPress={() => choose.run(enrollment, day, isSwapped ? undefined : swap.id)}
+      />
+      <FieldError message={choose.failure} />
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/days';
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
-import { formatDay } from '@/shared/utils/format';
+import { dotted, formatDay } from '@/shared/utils/format';
 
 export const METHOD_NAME = 'Four-day method';
 
@@ -28,6 +28,9 @@ export function describeProgress({ days }) {
   const workouts = workoutsOf(days);
   return `${workouts.filter(({ isDone }) => isDone).length} of ${workouts.length} workouts done`;
 }
+
+export const describeStanding = (enrollment) =>
+  dotted(STATE_LABELS[enrollment.state], describeProgress(enrollment));
 
 /** "Today", "Tomorrow", a weekday within a week either way, or a date. */
 export function describeWhen(date, today) {

@@ -10,21 +10,22 @@ import { Chip } from '@/shared/components/Chip';
 import { Loaded } from '@/shared/components/Loaded';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses } from '@/shared/state/useCatalog';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
+import { nextLessonOf } from '../utils/plannedLessons';
 import { PlanCard } from './PlanCard';
 import { WorkoutCard } from './WorkoutCard';
 
 /** What her active program holds for today: its next workout, the optional class, or rest. */
-export function ActivePlan({
-  plan: { enrollment, schedule, extra, today, lessonsOf },
-  onOpenProgram,
-}) {
+export function ActivePlan({ plan, onOpenProgram }) {
+  const { enrollment, schedule, extra, today } = plan;
+  const { logs } = useWorkoutLogs();
   const play = usePlayClass();
   const { query } = useClasses();
   const { program } = enrollment;
   const [{ day, date }] = schedule;
-  const { lesson } = lessonsOf(enrollment, day).find(({ isDone }) => !isDone);
+  const lesson = nextLessonOf(plan);
   if (!lesson) return <Loaded query={query} />;
 
   const programDay = programDayOf(enrollment, day);
@@ -55,7 +56,7 @@ export function ActivePlan({
     );
   }
 
-  const hasTrained = enrollment.days.some(({ doneOn }) => doneOn === today);
+  const hasTrained = logs.some((log) => log.day === today);
   return (
     <PlanCard
       color={colors.success}

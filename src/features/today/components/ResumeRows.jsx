@@ -5,27 +5,34 @@ import { Row } from '@/shared/components/Row';
 import { useWorkoutDrafts } from '@/shared/state/useWorkoutDrafts';
 import { colorOfWorkout, highlight } from '@/shared/theme';
 import { formatSeconds } from '@/shared/utils/format';
+import { todaysLessonOf } from '../utils/plannedLessons';
 
-export function ResumeRows() {
+function describeDraft({ liveSessionId, title, hasEnded, positionSec, durationMin }) {
+  if (liveSessionId) return { title: `Log ${title}`, detail: 'A live class that you joined' };
+  if (hasEnded) return { title: `Log ${title}`, detail: 'You finished this class' };
+  return {
+    title: `Resume ${title}`,
+    detail: `At ${formatSeconds(positionSec)} of ${formatSeconds(durationMin * 60)}`,
+  };
+}
+
+/** Her unfinished workouts. Today's own is resumed from its card. */
+export function ResumeRows({ plan }) {
   const navigation = useNavigation();
-  return useWorkoutDrafts().map(
-    ({ id, classId, liveSessionId, title, positionSec, durationMin, dayIndex }) => (
+  const todaysId = todaysLessonOf(plan)?.id;
+  const open = ({ classId, liveSessionId }) =>
+    classId
+      ? navigation.navigate('Player', { classId })
+      : navigation.navigate('LiveLog', { liveSessionId });
+  return useWorkoutDrafts()
+    .filter(({ classId }) => classId !== todaysId)
+    .map((draft) => (
       <Row
-        key={id}
-        leading={<Disc icon={Play} color={colorOfWorkout(dayIndex)} />}
-        title={`${classId ? 'Resume' : 'Log'} ${title}`}
-        detail={
-          classId
-            ? `At ${formatSeconds(positionSec)} of ${formatSeconds(durationMin * 60)}`
-            : 'A live class that you joined'
-        }
-        style={highlight(colorOfWorkout(dayIndex))}
-        onPress={() =>
-          classId
-            ? navigation.navigate('Player', { classId })
-            : navigation.navigate('LiveLog', { liveSessionId })
-        }
+        key={draft.id}
+        leading={<Disc icon={Play} color={colorOfWorkout(draft.dayIndex)} />}
+        {...describeDraft(draft)}
+        style={highlight(colorOfWorkout(draft.dayIndex))}
+        onPress={() => open(draft)}
       />
-    ),
-  );
+    ));
 }

@@ -65,7 +65,7 @@ export function WeekCard({ plan: { schedule, extra, today } }) {
             </View>
           )}
           <Text style={text.caption}>
-            {daysTrained} of {daysPerWeek} days
+            {daysTrained > daysPerWeek ? daysTrained : `${daysTrained} of ${daysPerWeek}`} days
           </Text>
         </View>
       </View>

@@ -3,9 +3,8 @@ import { countRises } from '@fourte/rules/overload';
 import { countOf } from '@fourte/rules/text';
 import { describeEquipment } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
-import { Button } from '@/shared/components/Button';
 import { FitNote } from '@/shared/components/FitNote';
+import { PlayButton } from '@/shared/components/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClassQuery } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
@@ -29,12 +28,12 @@ export function WorkoutCard({ lesson, programDay, children, ...card }) {
       detail={dotted(
         `${lesson.durationMin} min`,
         describeEquipment(lesson.equipment),
-        rises > 0 && countOf(rises, 'lift goes up', 'lifts go up'),
+        rises > 0 && countOf(rises, 'move goes up', 'moves go up'),
       )}
       note={<FitNote fit={judgeFit(lesson, profile)} />}
       onOpen={() => navigation.navigate('ClassDetail', { classId: lesson.id, ...programDay })}
     >
-      <Button icon={Play} label="Start workout" onPress={() => play(lesson, programDay)} />
+      <PlayButton lesson={lesson} label="Start workout" onPress={() => play(lesson, programDay)} />
       {children}
     </PlanCard>
   );

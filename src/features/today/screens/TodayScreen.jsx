@@ -7,13 +7,13 @@ import { NextLiveRow } from '@/features/live';
 import { usePlan } from '@/features/programs';
 import { Chip } from '@/shared/components/Chip';
 import { Columns } from '@/shared/components/Columns';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { Page } from '@/shared/components/Page';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { SyncProblems } from '@/shared/components/SyncProblems';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
+import { AccessNotices } from '../components/AccessNotices';
 import { ComingUp } from '../components/ComingUp';
 import { LevelOffer } from '../components/LevelOffer';
 import { PickedClasses } from '../components/PickedClasses';
@@ -40,12 +40,12 @@ export function TodayScreen({ navigation }) {
       title="Today"
       actions={isPhone && linksAs(RoundButton, CORNER_LINKS)}
     >
-      <OfflineNotice message="Offline. Downloads still play, and what you log syncs later." />
+      <AccessNotices hasProgram={Boolean(plan.enrollment)} />
       <SyncProblems />
       <Columns
         first={
           <>
-            <ResumeRows />
+            <ResumeRows plan={plan} />
             <TodaysPlan plan={plan} />
             <LevelOffer />
           </>

@@ -1,8 +1,7 @@
 import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { Button } from '@/shared/components/Button';
-import { DayField } from '@/shared/components/DayField';
+import { FormDayField } from '@/shared/components/FormDayField';
 import { Sheet } from '@/shared/components/Sheet';
 import { SheetQuestion } from '@/shared/components/SheetQuestion';
 import { SubmitButton } from '@/shared/components/SubmitButton';
@@ -43,13 +42,7 @@ export function EditLogSheet({ log, title, onClose }) {
       }
     >
       <LogFields form={form} />
-      <Controller
-        control={form.control}
-        name="day"
-        render={({ field }) => (
-          <DayField label="Day" latest={today} value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormDayField control={form.control} name="day" label="Day" latest={today} />
       <Button label="Delete workout" variant="danger" onPress={() => setIsDeleting(true)} />
     </Sheet>
   );

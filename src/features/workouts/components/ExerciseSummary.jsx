@@ -1,4 +1,3 @@
-import { daysBetween } from '@fourte/rules/days';
 import { WEIGHT_UNITS } from '@fourte/rules/units';
 import { Text } from 'react-native';
 import { Card } from '@/shared/components/Card';
@@ -12,9 +11,7 @@ export function ExerciseSummary({ history }) {
   const { show, symbol } = WEIGHT_UNITS[useProfile().profile.units];
   const stepOf = useStepOfLoad();
   const isWeighted = history.some(({ kg }) => kg > 0);
-  const points = history
-    .map(({ day, kg, reps }) => ({ day, value: isWeighted ? show(kg) : reps }))
-    .sort((a, b) => daysBetween(b.day, a.day));
+  const points = history.map(({ day, kg, reps }) => ({ day, value: isWeighted ? show(kg) : reps }));
   return (
     <>
       <Card>

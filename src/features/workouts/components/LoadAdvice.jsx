@@ -23,7 +23,7 @@ export function LoadAdvice({ step, large }) {
 
   if (!suggestion) {
     const hint = usesDumbbells(step.move)
-      ? 'First time: start light, with a few reps to spare.'
+      ? `First time: start ${practical.kg > 0 ? `at ${format(practical.kg)}` : 'light'}, with a few reps to spare.`
       : large && 'First time: do the reps that you can.';
     return hint ? <Text style={text.caption}>{hint}</Text> : null;
   }

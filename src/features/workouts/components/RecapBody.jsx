@@ -1,4 +1,3 @@
-import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/activity';
 import { newBestsIn } from '@fourte/rules/recap';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, Text } from 'react-native';
@@ -6,22 +5,20 @@ import { ReminderOffer } from '@/features/settings';
 import { Card } from '@/shared/components/Card';
 import { FigureTiles } from '@/shared/components/FigureTiles';
 import { Grid } from '@/shared/components/Grid';
-import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
-import { useToday } from '@/shared/hooks/useToday';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, text } from '@/shared/theme';
 import { formatLoad } from '@/shared/utils/format';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 import { LoadAdvice } from './LoadAdvice';
+import { RecapWeek } from './RecapWeek';
 
 export function RecapBody({ log, logs }) {
   const { units } = useProfile().profile;
   const nameOf = useMoveName();
   const stepOf = useStepOfLoad();
-  const minutes = weeklyMinutes(logs, useToday());
   const bests = newBestsIn(log, logs);
   const figures = [
     { value: log.minutes, label: 'Minutes' },
@@ -33,16 +30,7 @@ export function RecapBody({ log, logs }) {
   return (
     <>
       <FigureTiles figures={figures.filter(({ value }) => value !== null)} />
-      <Card>
-        <Text style={text.secondary}>
-          <Text style={text.figure}>{minutes}</Text> of {WEEKLY_TARGET_MINUTES} minutes this week
-        </Text>
-        <ProgressBar
-          label="This week"
-          share={minutes / WEEKLY_TARGET_MINUTES}
-          color={colors.success}
-        />
-      </Card>
+      <RecapWeek day={log.day} logs={logs} />
       <ReminderOffer />
       {bests.length > 0 && (
         <Section title="Personal bests">

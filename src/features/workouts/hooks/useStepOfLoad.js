@@ -6,7 +6,12 @@ export function useStepOfLoad() {
   const { movesById } = useMoves();
   const { level } = useProfile().profile;
   return ({ exercise, kg, reps, targetReps }) => ({
-    move: movesById.get(exercise) ?? { id: exercise, equipment: kg === 0 ? [] : ['dumbbells'] },
+    move: movesById.get(exercise) ?? {
+      id: exercise,
+      bodyParts: [],
+      demands: [],
+      equipment: kg === 0 ? [] : ['dumbbells'],
+    },
     reps: { [level]: targetReps ?? reps },
   });
 }

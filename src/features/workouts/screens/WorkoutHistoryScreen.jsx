@@ -1,3 +1,4 @@
+import { awaitsUpload } from '@fourte/rules/sync';
 import { countOf } from '@fourte/rules/text';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useMemo, useState } from 'react';
@@ -10,14 +11,15 @@ import { dotted, formatDay } from '@/shared/utils/format';
 import { EditLogSheet } from '../components/EditLogSheet';
 import { useLogTitle } from '../hooks/useLogTitle';
 
-function describeLog({ day, minutes, rpe, avgHr, myzoneEffortPts, syncState }) {
+function describeLog(log) {
+  const { day, minutes, rpe, avgHr, myzoneEffortPts } = log;
   return dotted(
     formatDay(day, 'year'),
     `${minutes} min`,
     `RPE ${rpe}`,
     avgHr && `${avgHr} bpm`,
     myzoneEffortPts && countOf(myzoneEffortPts, 'effort point'),
-    syncState === 'pending' && 'Waiting to sync',
+    awaitsUpload(log) && 'Waiting to sync',
   );
 }
 

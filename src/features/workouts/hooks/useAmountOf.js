@@ -1,0 +1,14 @@
+import { planLoad } from '@fourte/rules/overload';
+import { countOf } from '@fourte/rules/text';
+import { useProfile } from '@/shared/state/useProfile';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+
+/** Returns `amountOf(step)`: how much of it she does next time, as "14 reps" or "40 sec". */
+export function useAmountOf() {
+  const { profile } = useProfile();
+  const histories = useExerciseHistories();
+  return (step) =>
+    step.reps
+      ? countOf(planLoad(step, histories, profile).practical.reps, 'rep')
+      : `${step.lengthSec} sec`;
+}

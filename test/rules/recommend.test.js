@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { expressSwapFor, judgeProgramFit } from '@fourte/rules/recommend';
+import { USUAL_ANSWERS } from '../support/client.js';
+import { classOf } from '../support/content.js';
+
+const lessonOf = (level, fields) =>
+  classOf({ id: level, level, durationMin: 15, moveDemands: [], ...fields });
+const her = (level) => ({ ...USUAL_ANSWERS, level });
+
+test('a short swap keeps to her level and the kind of work, before it matches every body part', () => {
+  const bodyParts = ['legs', 'glutes'];
+  const usual = lessonOf('beginner', { durationMin: 35, bodyParts });
+  for (const [level, other] of [
+    ['beginner', 'advanced'],
+    ['advanced', 'beginner'],
+  ]) {
+    const classes = [lessonOf(other, { bodyParts }), lessonOf(level)];
+    assert.equal(expressSwapFor(usual, classes, her(level)).level, level);
+  }
+  const kinds = ['yoga', 'sculpt'].map((category) => lessonOf('beginner', { category }));
+  assert.equal(expressSwapFor(usual, kinds, { ...her('beginner'), goal: null }).category, 'sculpt');
+  assert.equal(
+    expressSwapFor(usual, [lessonOf('beginner', { bodyParts: ['arms'] })], her('beginner')),
+    undefined,
+  );
+});
+
+test('a program says when only some of its days don’t fit her', () => {
+  const classesById = new Map(['beginner', 'intermediate'].map((id) => [id, lessonOf(id)]));
+  function reasons(...ids) {
+    const program = { level: null, goals: [], days: ids.map((id) => ({ classIds: [id] })) };
+    return judgeProgramFit(program, her('beginner'), classesById).reasons;
+  }
+  assert.deepEqual(reasons('beginner'), ['Fits you']);
+  assert.deepEqual(reasons('intermediate'), ['A step up from your level']);
+  assert.deepEqual(reasons('beginner', 'intermediate'), ['Some days: a step up from your level']);
+});
