@@ -36,15 +36,15 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
           />
         </Card>
       )}
-      <View style={large && arrange.tight}>
-        {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
-          <Text key={kind} style={text.secondary}>
-            {dotted(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
-          </Text>
-        ))}
-        <Text style={[large ? text.heading : text.subheading, styles.next]}>
-          {next ?? 'Last move'}
-        </Text>
+      <View style={arrange.tight}>
+        <View style={styles.options}>
+          {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
+            <Text key={kind} style={large ? text.secondary : text.caption}>
+              {dotted(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
+            </Text>
+          ))}
+        </View>
+        <Text style={large ? styles.next : text.subheading}>{next ?? 'Last move'}</Text>
       </View>
     </>
   );
@@ -52,7 +52,9 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
 
 const styles = StyleSheet.create({
   load: { ...arrange.row, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   next: {
+    ...text.heading,
     marginTop: spacing.sm,
     paddingTop: spacing.sm,
     borderTopWidth: 1,
