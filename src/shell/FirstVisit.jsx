@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { reportProblem } from '@/services/reportProblem';
 import { Spinner } from '@/shared/components/Spinner';
 import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
@@ -8,9 +9,9 @@ import { colors } from '@/shared/theme';
 
 const PATIENCE_MS = 4000;
 
-/** On a device that is new to her, waits a moment for her plan, or all would look locked. */
+/** On a device that is new to her, waits a moment for her plan and history, or all would look locked and empty. */
 export function FirstVisit({ children }) {
-  const { queryClient } = useMemberData();
+  const { queryClient, sync } = useMemberData();
   const { entitlement } = useEntitlement();
   const [isWaiting, setIsWaiting] = useState(!entitlement && onlineManager.isOnline());
 
@@ -21,10 +22,10 @@ export function FirstVisit({ children }) {
       { queryKey: [ENTITLEMENT_PATH] },
       { cancelRefetch: false },
     );
-    check.then(goOn);
+    Promise.all([check, sync().catch(reportProblem)]).then(goOn);
     const timer = setTimeout(goOn, PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, [isWaiting, queryClient]);
+  }, [isWaiting, queryClient, sync]);
 
   if (!isWaiting) return children;
   return (

@@ -23,6 +23,7 @@ export async function openMemberData({ memberId, profile }, { api, clock }) {
     memberId,
     records,
     values,
+    sync,
     queryClient,
     /** Makes the coming sign-out delete her store instead of keeping it for her return. */
     eraseAtSignOut() {

@@ -3,7 +3,7 @@ import { after, afterEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, field, fill, see, signInAs } from '../support/page.js';
-import { storedRecords } from '../support/records.js';
+import { logOf, storedRecords, storeRecords } from '../support/records.js';
 import { finishAndLog, playClass, videoPasses } from '../support/training.js';
 
 const app = await startApp();
@@ -82,6 +82,16 @@ test('a link followed while signed out opens after sign-in, unlocked from its fi
   assert.equal(await poster.getAttribute('aria-label'), 'Watch Squat School');
   await button(page, 'Back').click();
   await see(page, '0 / 180 min');
+});
+
+test('a new device shows her week only once it has her history', async () => {
+  const member = await app.signUp();
+  await storeRecords(member, 'workoutLog', [logOf()]);
+  const page = await app.open();
+  const checked = page.waitForResponse('**/entitlement');
+  await page.route('**/sync', (exchange) => checked.then(() => exchange.continue()), { times: 1 });
+  await signInAs(page, member);
+  assert.equal(await page.getByText('/ 180 min').textContent(), '20 / 180 min');
 });
 
 test('the keyboard alone completes the main job', async () => {
