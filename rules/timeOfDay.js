@@ -1,3 +1,7 @@
+import { addDays, localDay } from './days.js';
+
+const TRAINING_HOURS = { first: 7, last: 21 };
+
 const TYPED_TIME = /^(\d{1,2})(?:[:.h]?(\d\d))?(?:([ap])\.?(?:m\.?)?)?$/;
 
 /**
@@ -23,4 +27,13 @@ export function readTimeOfDay(text) {
 export function localMoment(day, minutes) {
   const [year, month, date] = day.split('-').map(Number);
   return new Date(year, month - 1, date, 0, minutes);
+}
+
+/** The next full hour after `now` at which she is likely to be up for a class. */
+export function nextTrainingHour(now) {
+  const { first, last } = TRAINING_HOURS;
+  const hour = new Date(now).getHours() + 1;
+  return hour > last
+    ? localMoment(addDays(localDay(now), 1), first * 60)
+    : localMoment(localDay(now), Math.max(hour, first) * 60);
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
 import { check } from '@fourte/rules/schemas/check';
-import { localMoment, readTimeOfDay } from '@fourte/rules/timeOfDay';
+import { localMoment, nextTrainingHour, readTimeOfDay } from '@fourte/rules/timeOfDay';
 
 process.env.TZ = 'America/New_York';
 
@@ -35,4 +35,16 @@ test('a time that is unclear, impossible or past gets a message that names the c
 test('a class is planned by her own clock, also on the day that it changes', () => {
   assert.equal(plan('2027-03-13', '6 pm').value.start.toISOString(), '2027-03-13T23:00:00.000Z');
   assert.equal(plan('2027-03-14', '6 pm').value.start.toISOString(), '2027-03-14T22:00:00.000Z');
+});
+
+test('the proposed time is the next full hour, or the coming morning at night', () => {
+  for (const [opened, proposed] of [
+    ['2027-01-07T09:20', '2027-01-07T10:00'],
+    ['2027-01-07T20:59', '2027-01-07T21:00'],
+    ['2027-01-07T21:00', '2027-01-08T07:00'],
+    ['2027-03-13T23:30', '2027-03-14T07:00'],
+    ['2027-01-08T02:10', '2027-01-08T07:00'],
+  ]) {
+    assert.deepEqual(nextTrainingHour(Date.parse(opened)), new Date(proposed), opened);
+  }
 });

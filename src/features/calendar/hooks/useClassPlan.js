@@ -1,5 +1,6 @@
-import { HOUR_MS, localDay, MINUTE_MS } from '@fourte/rules/days';
+import { localDay, MINUTE_MS } from '@fourte/rules/days';
 import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
+import { nextTrainingHour } from '@fourte/rules/timeOfDay';
 import { useState } from 'react';
 import { addToCalendar } from '@/services/calendar';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
@@ -10,11 +11,11 @@ import { formatTime } from '@/shared/utils/format';
 export function useClassPlan(lesson, onDone) {
   const [openedAt] = useState(Date.now);
   const [outcome, setOutcome] = useState(null);
-  const nextHour = new Date(openedAt + HOUR_MS).setMinutes(0, 0, 0);
+  const proposed = nextTrainingHour(openedAt);
 
   const form = useSchemaForm({
     schema: plannedClassSchema(openedAt),
-    defaultValues: { day: localDay(nextHour), time: formatTime(nextHour) },
+    defaultValues: { day: localDay(proposed), time: formatTime(proposed) },
     async onSubmit({ start }) {
       const answer = await addToCalendar({
         title: `Fourte: ${lesson.title}`,
