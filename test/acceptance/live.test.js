@@ -100,3 +100,9 @@ test('Remind me alerts an open browser tab before the class', async () => {
   await page.clock.fastForward(MINUTE_MS);
   assert.deepEqual(await shown.jsonValue(), ['Live: Barre']);
 });
+
+test('a live class that doesn’t exist says so, and offers no Retry', async () => {
+  const page = await app.open({ member: await app.signUp(), path: '/live/no-such-class' });
+  await see(page, 'We couldn’t find that live class.');
+  assert.equal(await button(page, 'Retry').count(), 0);
+});

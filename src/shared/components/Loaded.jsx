@@ -18,7 +18,7 @@ export function Loaded({ query, children }) {
     <Notice
       tone="error"
       message={describeFailure(query.error)}
-      action={{ label: 'Retry', onPress: query.refetch }}
+      action={query.error.status !== 404 && { label: 'Retry', onPress: query.refetch }}
     />
   );
 }
