@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
-import { button, byRole, field, fill, see } from '../support/page.js';
+import { button, byRole, field, fill, see, seeNo } from '../support/page.js';
 
 const app = await startApp();
 after(app.close);
@@ -80,4 +80,22 @@ test('her name and units are saved, and a change is never lost without a questio
   await see(page, 'Zoë <b>');
   const { displayName, units } = await member.ask('GET /profile');
   assert.deepEqual([displayName, units], ['Zoë <b>', 'imperial']);
+});
+
+test('a sheet leaves with its screen, but a screen behind can still ask about its changes', async () => {
+  const page = await app.open({ member: await app.signUp({ subscribed: true }) });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const goTo = (name) => byRole(page, 'tab', name).click();
+  await goTo('Community');
+  await button(page, /Write a post/).click();
+  await see(page, 'New post');
+  await page.goBack();
+  await seeNo(page, 'New post');
+
+  await goTo('Settings');
+  await button(page, /Ana/).click();
+  await fill(page, { Name: 'Anabel' });
+  await goTo('Progress');
+  await goTo('Today');
+  await see(page, 'Leave without saving?');
 });

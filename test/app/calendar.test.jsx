@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
@@ -15,7 +16,7 @@ async function planClass({ action }) {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 20) });
   createEventInCalendarAsync.mockReset().mockResolvedValue({ action, id: null });
   requestCalendarPermissionsAsync.mockReset().mockResolvedValue({ granted: false });
-  await renderAsync(<AddToCalendarButton lesson={classOf()} />);
+  await renderAsync(<AddToCalendarButton lesson={classOf()} />, { wrapper: NavigationContainer });
   await tap('Add to calendar');
   await tap('Day: Today, Jan 7');
   await tap('Friday, Jan 8', 'radio');

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
@@ -24,7 +25,7 @@ async function openPlayer(media) {
       onRemoteChange={(remote) => remotes.push(remote)}
     />
   );
-  await renderAsync(button());
+  await renderAsync(button(), { wrapper: NavigationContainer });
   return { player, remotes, changeMedia: (changes) => screen.rerenderAsync(button(changes)) };
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
@@ -16,6 +17,13 @@ const DISCARD = {
 };
 
 const ROOM_FOR_FOOTER = 140;
+
+/** A sheet leaves with its screen, unless it opened from behind, as LeaveGuard's question can. */
+function useIsShown() {
+  const isFocused = useIsFocused();
+  const [openedBehind] = useState(!isFocused);
+  return isFocused || openedBehind;
+}
 
 function StillPanel({ children }) {
   return <View style={[styles.panel, useFormFactor().isPhone && styles.docked]}>{children}</View>;
@@ -36,6 +44,7 @@ export function Sheet({
   Panel = StillPanel,
   children,
 }) {
+  const isShown = useIsShown();
   const insets = useSafeAreaInsets();
   // Sideways with the keyboard up, a fixed head and foot would leave the fields no room.
   const { isShort } = useFormFactor();
@@ -60,6 +69,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
