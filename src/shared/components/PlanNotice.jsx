@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Notice } from './Notice';
 
 /** Stands in the place of something that needs a plan. */
-export function PlanNotice({ message }) {
+export function PlanNotice({ message, tone }) {
   const navigation = useNavigation();
   const action = { label: 'See plans', onPress: () => navigation.navigate('Paywall') };
-  return <Notice icon={Lock} message={message} action={action} />;
+  return <Notice tone={tone} icon={Lock} message={message} action={action} />;
 }

@@ -13,7 +13,7 @@ import { UnderWayCard } from './UnderWayCard';
 export function DownloadButton({ lesson }) {
   const download = useDownload(lesson.id);
   const start = useStartDownloads([lesson.id]);
-  const [isRemoving, setRemoving] = useState(false);
+  const [isRemoving, setIsRemoving] = useState(false);
 
   if (isPending(download)) return <UnderWayCard title="Downloading" downloads={[download]} />;
   if (isStored(download)) {
@@ -23,13 +23,13 @@ export function DownloadButton({ lesson }) {
           label="Remove download"
           icon={CircleCheck}
           variant="secondary"
-          onPress={() => setRemoving(true)}
+          onPress={() => setIsRemoving(true)}
         />
         {isRemoving && (
           <RemoveDownloadSheet
             title={lesson.title}
             download={download}
-            onClose={() => setRemoving(false)}
+            onClose={() => setIsRemoving(false)}
           />
         )}
       </>

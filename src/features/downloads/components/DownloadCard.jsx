@@ -32,7 +32,7 @@ export function DownloadCard({ download }) {
   const shelf = useDownloadShelf();
   const cancel = useAction(() => shelf.remove([classId]));
   const retry = useStartDownloads([classId]);
-  const [isRemoving, setRemoving] = useState(false);
+  const [isRemoving, setIsRemoving] = useState(false);
   const { title, durationMin } = lesson;
 
   return (
@@ -50,7 +50,7 @@ export function DownloadCard({ download }) {
           </View>
         </Tappable>
         {isStored(download) ? (
-          <RoundButton icon={Trash} label={`Remove ${title}`} onPress={() => setRemoving(true)} />
+          <RoundButton icon={Trash} label={`Remove ${title}`} onPress={() => setIsRemoving(true)} />
         ) : (
           <RoundButton icon={X} label={`Cancel ${title}`} onPress={cancel.run} />
         )}
@@ -65,7 +65,11 @@ export function DownloadCard({ download }) {
       )}
       <FieldError message={cancel.failure} />
       {isRemoving && (
-        <RemoveDownloadSheet title={title} download={download} onClose={() => setRemoving(false)} />
+        <RemoveDownloadSheet
+          title={title}
+          download={download}
+          onClose={() => setIsRemoving(false)}
+        />
       )}
     </Card>
   );

@@ -6,11 +6,11 @@ import {
   MAX_DOWNLOADS,
   roomUsed,
 } from '@fourte/rules/downloads';
-import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { Text, View } from 'react-native';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
+import { PlanNotice } from '@/shared/components/PlanNotice';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { useEntitlement } from '@/shared/state/useEntitlement';
@@ -20,20 +20,11 @@ import { formatBytes } from '@/shared/utils/formatBytes';
 import { useDownloadLock } from '../hooks/useDownloadedClass';
 
 function LicenseNote({ download }) {
-  const navigation = useNavigation();
   const { entitlement } = useEntitlement();
   const lock = useDownloadLock(download);
-  if (lock) {
-    const renew = { label: 'See plans', onPress: () => navigation.navigate('Paywall') };
-    return (
-      <Notice
-        tone="warning"
-        icon={Lock}
-        message={downloadsCopy.locked[lock]}
-        action={lock === 'lapsed' && renew}
-      />
-    );
-  }
+  const message = downloadsCopy.locked[lock];
+  if (lock === 'lapsed') return <PlanNotice tone="warning" message={message} />;
+  if (lock) return <Notice tone="warning" icon={Lock} message={message} />;
   const lastDay = formatDay(localDay(licenseEndOf(download, entitlement)));
   return (
     <Text style={text.caption}>

@@ -2,8 +2,8 @@ import { isStored } from '@fourte/rules/downloads';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { picturePathOf } from '../utils/downloadShelf';
+import { useDownloadFolder } from './useDownloadFolder';
 import { useDownload } from './useDownloads';
-import { useDownloadFolder } from './useDownloadShelf';
 
 /** The address of a class's picture: its copy on this device, if the class is downloaded. */
 export function useClassPicture(lesson) {

@@ -5,8 +5,8 @@ import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { lessonKey } from '../utils/downloadShelf';
+import { useDownloadFolder } from './useDownloadFolder';
 import { useDownload } from './useDownloads';
-import { useDownloadFolder } from './useDownloadShelf';
 
 /** Why a stored download won't play, or null; see `lockOf`. */
 export function useDownloadLock(download) {

@@ -4,6 +4,7 @@ import { Chip } from '@/shared/components/Chip';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { EmptyCard } from '@/shared/components/EmptyCard';
 import { Grid } from '@/shared/components/Grid';
+import { LockedCard } from '@/shared/components/LockedCard';
 import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { Page } from '@/shared/components/Page';
 import { downloadsCopy } from '@/shared/copy/downloads';
@@ -16,8 +17,7 @@ import { useDownloadShelf } from '../hooks/useDownloadShelf';
 function NoDownloadsCard({ navigation }) {
   const { entitlement } = useEntitlement();
   if (entitlement?.active === false) {
-    const seePlans = { label: 'See plans', onPress: () => navigation.navigate('Paywall') };
-    return <EmptyCard icon={Download} {...downloadsCopy.needsPlan} action={seePlans} />;
+    return <LockedCard icon={Download} {...downloadsCopy.needsPlan} />;
   }
   const browse = {
     label: 'Browse classes',
@@ -29,7 +29,7 @@ function NoDownloadsCard({ navigation }) {
 export function DownloadsScreen({ navigation }) {
   const downloads = useDownloads();
   const shelf = useDownloadShelf();
-  const [isClearing, setClearing] = useState(false);
+  const [isClearing, setIsClearing] = useState(false);
   const hasAny = downloads.length > 0;
 
   return (
@@ -38,7 +38,7 @@ export function DownloadsScreen({ navigation }) {
       width="page"
       eyebrow="On this device"
       title="Downloads"
-      actions={hasAny && <Chip label="Clear all" onPress={() => setClearing(true)} />}
+      actions={hasAny && <Chip label="Clear all" onPress={() => setIsClearing(true)} />}
     >
       <OfflineNotice message={downloadsCopy.offline} />
       {hasAny ? (
@@ -60,7 +60,7 @@ export function DownloadsScreen({ navigation }) {
           message="Your workouts stay saved. You’ll need a connection to play these classes again."
           confirmLabel="Clear downloads"
           onConfirm={() => shelf.remove(downloads.map(({ classId }) => classId))}
-          onClose={() => setClearing(false)}
+          onClose={() => setIsClearing(false)}
         />
       )}
     </Page>
