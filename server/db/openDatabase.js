@@ -5,7 +5,7 @@ import { connect } from './connection.js';
 
 const MIGRATION_LOCK = 4_180;
 
-async function importFolder(name) {
+async function importModulesIn(name) {
   const folder = new URL(`${name}/`, import.meta.url);
   const files = (await readdir(folder)).filter((file) => file.endsWith('.js')).sort();
   return Promise.all(
@@ -19,7 +19,7 @@ async function migrate(sequelize, transaction) {
   // Processes that start together take turns.
   await run(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
   await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
-  const files = await importFolder('migrations');
+  const files = await importModulesIn('migrations');
   await new Umzug({
     migrations: files.map(({ name, sql }) => ({ name, up: () => run(sql) })),
     storage: {
@@ -34,7 +34,7 @@ async function migrate(sequelize, transaction) {
 export async function openDatabase(databaseUrl) {
   const sequelize = await connect(databaseUrl);
   await sequelize.transaction((transaction) => migrate(sequelize, transaction));
-  for (const { define } of await importFolder('models')) define(sequelize);
+  for (const { define } of await importModulesIn('models')) define(sequelize);
   return {
     ...sequelize.models,
     sequelize,

@@ -30,3 +30,12 @@ export function sendPacked(request, response, { caching, plain, gzipped }) {
   const { body, headers } = request.acceptsEncodings('gzip') ? gzipped : plain;
   response.writeHead(200, headers).end(body);
 }
+
+/** A handler whose reply is the same for every member. `build` is as for `contentCache.keep`. */
+export function packedRoute({ contentCache }, build) {
+  const readPacked = contentCache.keep(async () => {
+    const { value, staleAt } = await build();
+    return { value: await packJson(value), staleAt };
+  });
+  return async (request, response) => sendPacked(request, response, await readPacked());
+}

@@ -65,7 +65,7 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
         where: { publishedAt: { [Op.gt]: time } },
       });
       const movesById = await readMoves();
-      return { classes: rows.map((row) => toPreview(row, movesById)), nextReleaseAt };
+      return { value: rows.map((row) => toPreview(row, movesById)), staleAt: nextReleaseAt };
     },
 
     async readClass(memberId, id) {

@@ -17,5 +17,5 @@ export async function listPrograms({ db, now }) {
       lengthDays: row.days.length,
       days: row.days.map(row === nextBlock ? withoutClasses : withClasses),
     }));
-  return { programs, nextReleaseAt: coming[0]?.publishedAt };
+  return { value: programs, staleAt: coming[0]?.publishedAt };
 }
