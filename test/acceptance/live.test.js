@@ -58,6 +58,17 @@ test('without a plan she meets the Paywall, and buying takes her into the class'
   await videoPasses(page, (await videoTime(page)) + 0.5);
 });
 
+test('a browser that can’t play HLS itself gets the stream through hls.js', async () => {
+  await schedule(liveSessionOf('Barre', -1));
+  await startStream();
+  const page = await app.open({ member: await app.signUp({ subscribed: true }) });
+  await page.addInitScript(() => (HTMLMediaElement.prototype.canPlayType = () => ''));
+  await page.goto('/app/live/barre');
+  await videoPasses(page, 0);
+  await videoPasses(page, (await videoTime(page)) + 0.5);
+  assert.match(await page.locator('video').getAttribute('src'), /^blob:/);
+});
+
 test('the schedule follows the server’s clock and her time zone, and offers the replay', async () => {
   await schedule(liveSessionOf('Barre', 10), liveSessionOf('Core', 270), {
     ...liveSessionOf('New Year', 0),
