@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { addDays, localDay } from '@fourte/rules/days';
+import { addDays, DAY_MS, localDay } from '@fourte/rules/days';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, see, seeNo } from '../support/page.js';
@@ -54,6 +54,16 @@ test('Short on time swaps in an Express class, one tap starts it, and it complet
   await finishAndLog(page);
   await page.goto('/app/programs/method-block-5');
   await see(button(page, /Lower Body Today · (1\d|20) min · Done/));
+});
+
+test('a device whose clock is a year ahead neither pauses her program nor empties her week', async () => {
+  const { member } = await enrolledMember('method-block-5');
+  await storeRecords(member, 'workoutLog', [logOf()]);
+  const page = await app.open({ member });
+  await page.clock.setSystemTime(Date.now() + 365 * DAY_MS);
+  await page.reload();
+  await see(button(page, 'Start workout'));
+  await see(page, '20 / 180 min');
 });
 
 test('two devices complete different days offline, one in another version, and end with both done', async () => {

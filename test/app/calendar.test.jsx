@@ -11,6 +11,7 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),
 }));
+jest.mock('@/shared/hooks/useToday', () => ({ useToday: () => '2027-01-07' }));
 
 async function planClass({ action }) {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 20) });

@@ -1,10 +1,5 @@
 import { localDay, MINUTE_MS } from '@fourte/rules/days';
-import { useSyncExternalStore } from 'react';
-import { watchTime } from '../utils/watchTime';
+import { useClockReading } from './useClockReading';
 
-const watchMinutes = (listener) => watchTime(MINUTE_MS, listener);
-
-/** Her calendar day. It turns over at midnight, also while the app is open. */
-export function useToday() {
-  return useSyncExternalStore(watchMinutes, () => localDay(Date.now()));
-}
+/** The day in her time zone by the server's clock. It turns over at midnight, also while the app is open. */
+export const useToday = () => useClockReading(MINUTE_MS, localDay);

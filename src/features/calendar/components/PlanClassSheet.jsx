@@ -1,3 +1,4 @@
+import { localDay } from '@fourte/rules/days';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { Text } from 'react-native';
 import { Button } from '@/shared/components/Button';
@@ -8,7 +9,6 @@ import { Notice } from '@/shared/components/Notice';
 import { PermissionHint } from '@/shared/components/PermissionHint';
 import { Sheet } from '@/shared/components/Sheet';
 import { calendarCopy } from '@/shared/copy/calendar';
-import { useToday } from '@/shared/hooks/useToday';
 import { text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { useClassPlan } from '../hooks/useClassPlan';
@@ -16,7 +16,7 @@ import { useClassPlan } from '../hooks/useClassPlan';
 function PlanFields({ control }) {
   return (
     <>
-      <FormDayField control={control} name="day" label="Day" earliest={useToday()} />
+      <FormDayField control={control} name="day" label="Day" earliest={localDay(Date.now())} />
       <FormField
         control={control}
         name="time"

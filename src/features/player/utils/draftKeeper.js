@@ -17,7 +17,7 @@ export function openDraft({ values, clock }, subject) {
   const isSame = ({ classId, liveSessionId }) =>
     classId === subject.classId && liveSessionId === subject.liveSessionId;
   const earlier = values.get(WORKOUT_DRAFTS_KEY)?.find(isSame);
-  const start = { startedAt: new Date(clock.now()).toISOString(), day: localDay(Date.now()) };
+  const start = { startedAt: new Date(clock.now()).toISOString(), day: localDay(clock.now()) };
   let draft = {
     id: newId(),
     positionSec: 0,
