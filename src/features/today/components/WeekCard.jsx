@@ -20,7 +20,8 @@ import { dotted } from '@/shared/utils/format';
 function WeekdayMark({ date, logs, planned, isToday }) {
   const name = WEEKDAYS[weekdayOf(date)];
   const minutes = sumOf(logs, (log) => log.minutes);
-  const color = colorOfWorkout(logs[0]?.dayIndex ?? planned?.day?.dayIndex);
+  const shown = minutes > 0 ? logs.find(({ dayIndex }) => dayIndex) : planned?.day;
+  const color = colorOfWorkout(shown?.dayIndex);
   return (
     <View
       accessible
