@@ -1,4 +1,4 @@
-import { addDays, mondayOf, weekOf } from './days.js';
+import { addDays, mondayOf, weekNumberOf } from './days.js';
 import { sumOf } from './numbers.js';
 
 export const WEEKLY_TARGET_MINUTES = 180;
@@ -22,12 +22,11 @@ export const weeklyMinutes = (logs, today) => sumOf(logsOfWeek(logs, today), (lo
 
 /** Consecutive weeks with a workout. The week under way counts once it has one, and never breaks the run. */
 export function weekStreak(logs, today) {
-  const trainedDays = new Set(logs.map(({ day }) => day));
-  const hasWorkout = (monday) => weekOf(monday).some((day) => trainedDays.has(day));
-  const thisMonday = mondayOf(today);
+  const trainedWeeks = new Set(logs.map(({ day }) => weekNumberOf(day)));
+  const thisWeek = weekNumberOf(today);
   let earlierWeeks = 0;
-  while (hasWorkout(addDays(thisMonday, -7 * (earlierWeeks + 1)))) earlierWeeks += 1;
-  return earlierWeeks + Number(hasWorkout(thisMonday));
+  while (trainedWeeks.has(thisWeek - earlierWeeks - 1)) earlierWeeks += 1;
+  return earlierWeeks + Number(trainedWeeks.has(thisWeek));
 }
 
 /** More weight, or the same weight for more reps. */

@@ -32,6 +32,9 @@ export const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
 
 export const mondayOf = (day) => addDays(day, 1 - weekdayOf(day));
 
+/** Counts up each Monday. Day 0, in 1970, was a Thursday. */
+export const weekNumberOf = (day) => Math.floor((ordinalOf(day) + 3) / 7);
+
 /** Monday to Sunday of the week that holds `day`. */
 export function weekOf(day) {
   const monday = mondayOf(day);

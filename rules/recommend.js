@@ -33,14 +33,21 @@ export function classesOfDay({ versions, classIds }, profile, classesById) {
   );
 }
 
-/** What she has the equipment for, best fit first, with the classes that she has done behind the others that fit. */
-function recommendClasses(classes, profile, doneIds = new Set()) {
-  const doable = classes
-    .map((lesson) => ({ lesson, ...judgeFit(lesson, profile) }))
-    .filter((fit) => fit.hasEquipment);
-  const tier = ({ fits, lesson }) => (fits ? Number(doneIds.has(lesson.id)) : 2);
-  return doable.sort((a, b) => tier(a) - tier(b) || a.rank - b.rank).map(({ lesson }) => lesson);
+/** What she has the equipment for. Classes that she has done are a `tier` behind the others that fit. */
+function candidatesFor(classes, profile, doneIds = new Set()) {
+  return classes.flatMap((lesson, place) => {
+    const { hasEquipment, fits, rank } = judgeFit(lesson, profile);
+    const tier = fits ? Number(doneIds.has(lesson.id)) : 2;
+    return hasEquipment ? { lesson, tier, rank, place } : [];
+  });
 }
+
+const byPreference = (a, b) => a.tier - b.tier || a.rank - b.rank || a.place - b.place;
+
+const bestFirst = (candidates) => candidates.sort(byPreference).map(({ lesson }) => lesson);
+
+const recommendClasses = (classes, profile, doneIds) =>
+  bestFirst(candidatesFor(classes, profile, doneIds));
 
 /** A shorter Express class for the same body parts as `lesson`, as near her level as there is one; or undefined. */
 export function expressSwapFor(lesson, classes, profile) {
@@ -95,8 +102,10 @@ export function judgeProgramFit(program, profile, classesById) {
 /** A few classes for her, each from a different category. */
 export function picksFor(classes, profile, doneIds) {
   const bestByCategory = new Map();
-  for (const lesson of recommendClasses(classes, profile, doneIds)) {
-    if (!bestByCategory.has(lesson.category)) bestByCategory.set(lesson.category, lesson);
+  for (const candidate of candidatesFor(classes, profile, doneIds)) {
+    const { category } = candidate.lesson;
+    const best = bestByCategory.get(category);
+    if (!best || byPreference(candidate, best) < 0) bestByCategory.set(category, candidate);
   }
-  return [...bestByCategory.values()].slice(0, PICK_COUNT);
+  return bestFirst([...bestByCategory.values()]).slice(0, PICK_COUNT);
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expressSwapFor, judgeProgramFit } from '@fourte/rules/recommend';
+import { expressSwapFor, judgeProgramFit, picksFor } from '@fourte/rules/recommend';
 import { USUAL_ANSWERS } from '../support/client.js';
 import { classOf } from '../support/content.js';
 
@@ -23,6 +23,17 @@ test('a short swap keeps to her level and the kind of work, before it matches ev
   assert.equal(
     expressSwapFor(usual, [lessonOf('beginner', { bodyParts: ['arms'] })], her('beginner')),
     undefined,
+  );
+});
+
+test('picks are her best of each category, with what she hasn’t done first', () => {
+  const classes = ['yoga 1', 'strength 1', 'strength 2', 'strength 3', 'barre 1'].map((id) =>
+    lessonOf('beginner', { id, category: id.split(' ')[0] }),
+  );
+  const picks = picksFor(classes, her('beginner'), new Set(['yoga 1', 'strength 1']));
+  assert.deepEqual(
+    picks.map(({ id }) => id),
+    ['strength 2', 'barre 1', 'yoga 1'],
   );
 });
 

@@ -1,5 +1,30 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useMemberData } from './useMemberData';
+
+const HIDDEN_SCREEN_DELAY_MS = 200;
+
+/** A screen that is out of sight hears of a change a moment later, so that it doesn't slow the one in front. */
+function useSubscription(records) {
+  const screen = useContext(NavigationContext);
+  return useCallback(
+    (listener) => {
+      let timer;
+      const stopWatchingFocus = screen?.addListener('focus', listener);
+      const unsubscribe = records.subscribe(() => {
+        clearTimeout(timer);
+        if (screen?.isFocused() === false) timer = setTimeout(listener, HIDDEN_SCREEN_DELAY_MS);
+        else listener();
+      });
+      return () => {
+        clearTimeout(timer);
+        stopWatchingFocus?.();
+        unsubscribe();
+      };
+    },
+    [records, screen],
+  );
+}
 
 /**
  * Her synced records of one kind, in no set order, each as `{...data, id, updatedAt, syncState, rejection}`.
@@ -7,7 +32,7 @@ import { useMemberData } from './useMemberData';
  */
 export function useRecords(kind) {
   const { records } = useMemberData();
-  const items = useSyncExternalStore(records.subscribe, () => records.list(kind));
+  const items = useSyncExternalStore(useSubscription(records), () => records.list(kind));
   const verbs = useMemo(
     () => ({
       save: (...changed) => records.save(kind, changed),
