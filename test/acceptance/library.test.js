@@ -73,12 +73,12 @@ test('Back returns to the same filters at the same place in the list', async () 
     );
   const before = await eventually(async () => {
     await page.mouse.wheel(0, 300);
+    // The list adds rows when the page is idle, and a wheel that never rests can starve it.
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve))),
+    );
     assert.ok((await scrolled()) > 3000);
-    return page
-      .evaluate(
-        () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve))),
-      )
-      .then(cardInView);
+    return cardInView();
   });
   await page
     .getByRole('button')
