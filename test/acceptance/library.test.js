@@ -59,8 +59,6 @@ test('check 4: Pilates and Express list only Pilates classes under 30 minutes, o
 
 test('Back returns to the same filters at the same place in the list', async () => {
   const page = await app.open({ member, path: '/library?express=1' });
-  await cards(page).first().hover();
-  await page.mouse.wheel(0, 4000);
   const cardInView = () =>
     page.evaluate(
       () =>
@@ -72,13 +70,16 @@ test('Back returns to the same filters at the same place in the list', async () 
       Math.max(...[...document.querySelectorAll('div')].map(({ scrollTop }) => scrollTop)),
     );
   const before = await eventually(async () => {
-    await page.mouse.wheel(0, 300);
-    // The list adds rows when the page is idle, and a wheel that never rests can starve it.
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve))),
-    );
+    // Not by wheel: Chromium then puts off the idle callbacks in which the list adds rows.
+    await cards(page)
+      .last()
+      .evaluate((card) => card.scrollIntoView());
     assert.ok((await scrolled()) > 3000);
-    return cardInView();
+    return page
+      .evaluate(
+        () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve))),
+      )
+      .then(cardInView);
   });
   await page
     .getByRole('button')
