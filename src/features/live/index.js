@@ -1,1 +1,2 @@
 export { NextLiveRow } from './components/NextLiveRow';
+export { useLiveSchedule } from './hooks/useLiveSchedule';

@@ -1,6 +1,11 @@
+import { useLiveSchedule } from '@/features/live';
 import { useClasses } from '@/shared/state/useCatalog';
 
 export function useLogTitle() {
   const { classesById } = useClasses();
-  return ({ classId }) => (classId ? (classesById.get(classId)?.title ?? 'Workout') : 'Live class');
+  const { data: recentLive = [] } = useLiveSchedule();
+  return ({ classId, liveSessionId }) => {
+    if (classId) return classesById.get(classId)?.title ?? 'Workout';
+    return recentLive.find(({ id }) => id === liveSessionId)?.title ?? 'Live class';
+  };
 }
