@@ -1,6 +1,10 @@
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import { exportDevWebApp } from './exportApp.js';
+
+// Each file has a server with its own connections, and PostgreSQL allows 100 by default.
+const FILES_AT_ONCE = Math.min(3, availableParallelism());
 
 async function run(command, ...args) {
   const { exitCode } = await execa(command, args, {
@@ -27,5 +31,11 @@ if (words.length === 0) await run('npm', 'run', 'lint');
 if (phoneTests.length > 0) await run('jest', ...phoneTests);
 if (nodeTests.some((file) => file.includes('acceptance'))) await exportDevWebApp();
 if (nodeTests.length > 0) {
-  await run('node', '--test', '--test-reporter=spec', '--test-concurrency=2', ...nodeTests);
+  await run(
+    'node',
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${FILES_AT_ONCE}`,
+    ...nodeTests,
+  );
 }
