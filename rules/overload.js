@@ -20,10 +20,14 @@ const toHalfKg = (kg) => Math.round(kg * 2 + 1e-9) / 2;
 /** Each exercise's `{kg, reps, targetReps, rpe, day}` entries, one a log, from logs that are oldest first. */
 export function historiesByExercise(logs) {
   const histories = new Map();
-  for (const { loads, rpe, day } of logs) {
-    for (const [exercise, load] of new Map(loads.map((each) => [each.exercise, each]))) {
+  const latestLogs = new Map();
+  for (const log of logs) {
+    for (const { exercise, kg, reps, targetReps } of log.loads) {
       if (!histories.has(exercise)) histories.set(exercise, []);
-      histories.get(exercise).push({ ...load, rpe, day });
+      const history = histories.get(exercise);
+      if (latestLogs.get(exercise) === log) history.pop();
+      latestLogs.set(exercise, log);
+      history.push({ kg, reps, targetReps, rpe: log.rpe, day: log.day });
     }
   }
   return histories;

@@ -31,6 +31,9 @@ export function MainTabs() {
 }
 
 const styles = StyleSheet.create({
-  // A browser keeps the other tabs in the page, where the keyboard could still reach them.
-  behind: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  // A browser keeps the other tabs in the page, where it would lay them out and let the keyboard in.
+  behind: Platform.select({
+    web: { visibility: 'hidden', contentVisibility: 'hidden' },
+    default: {},
+  }),
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { WelcomeScreen } from '@/features/account';
 import { TodayScreen } from '@/features/today';
 import { Loaded } from '@/shared/components/Loaded';
@@ -19,11 +20,11 @@ function LaterScreen(props) {
 }
 
 /** Draws the screen that a route names. */
-export function RouteScreen(props) {
+export const RouteScreen = memo(function RouteScreen(props) {
   const Screen = FIRST_SCREENS[props.route.name] ?? LaterScreen;
   return (
     <ErrorBoundary>
       <Screen {...props} />
     </ErrorBoundary>
   );
-}
+});

@@ -38,8 +38,8 @@ export function ListPage({ width, items, columns = 1, renderItem, empty, childre
           </View>
         }
         initialNumToRender={columns === 1 ? 6 : 2}
-        maxToRenderPerBatch={4}
-        windowSize={3}
+        maxToRenderPerBatch={8}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[frame.column, styles.content]}
       />

@@ -2,22 +2,14 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useMemberData } from './useMemberData';
 
-const HIDDEN_SCREEN_DELAY_MS = 200;
-
-/** A screen that is out of sight hears of a change a moment later, so that it doesn't slow the one in front. */
+/** A screen that is out of sight catches up when it returns, so that it doesn't slow the one in front. */
 function useSubscription(records) {
   const screen = useContext(NavigationContext);
   return useCallback(
     (listener) => {
-      let timer;
       const stopWatchingFocus = screen?.addListener('focus', listener);
-      const unsubscribe = records.subscribe(() => {
-        clearTimeout(timer);
-        if (screen?.isFocused() === false) timer = setTimeout(listener, HIDDEN_SCREEN_DELAY_MS);
-        else listener();
-      });
+      const unsubscribe = records.subscribe(() => screen?.isFocused() !== false && listener());
       return () => {
-        clearTimeout(timer);
         stopWatchingFocus?.();
         unsubscribe();
       };

@@ -23,7 +23,7 @@ export function LogSheet({ draft, steps = [], onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save workout" />}
     >
-      <LogFields withAdvice form={form} />
+      <LogFields withAdvice control={form.control} />
     </Sheet>
   );
 }

@@ -36,8 +36,8 @@ export function useLogForm(draft, steps) {
     defaultValues: offered,
     async onSubmit(log) {
       await save({ ...log, id: opened.id, note: log.note || null });
-      await draft.remove();
       navigation.replace('WorkoutRecap', { logId: opened.id });
+      await draft.remove();
     },
   });
 

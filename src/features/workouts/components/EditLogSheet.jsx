@@ -41,7 +41,7 @@ export function EditLogSheet({ log, title, onClose }) {
         )
       }
     >
-      <LogFields form={form} />
+      <LogFields control={form.control} />
       <FormDayField control={form.control} name="day" label="Day" latest={today} />
       <Button label="Delete workout" variant="danger" onPress={() => setIsDeleting(true)} />
     </Sheet>

@@ -4,13 +4,16 @@ import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
 import { SearchField } from '@/shared/components/SearchField';
 import { useMoves } from '@/shared/state/useCatalog';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, text } from '@/shared/theme';
 import { createWordSearch } from '@/shared/utils/wordSearch';
 
 const MOVES_OFFERED = 6;
+const UNTRIED = { kg: 0, reps: 10 };
 
 export function ExerciseAdder({ takenIds, onAdd }) {
   const { moves } = useMoves();
+  const histories = useExerciseHistories();
   const [typed, setTyped] = useState(null);
   const search = useMemo(
     () =>
@@ -29,9 +32,10 @@ export function ExerciseAdder({ takenIds, onAdd }) {
     );
   }
 
-  function add(move) {
+  function add({ id }) {
+    const { kg, reps } = histories.get(id)?.at(-1) ?? UNTRIED;
     setTyped(null);
-    onAdd(move);
+    onAdd({ exercise: id, kg, reps, targetReps: null });
   }
 
   const offered = [...search(typed).keys()]

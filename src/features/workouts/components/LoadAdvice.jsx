@@ -12,7 +12,7 @@ import { formatLoad } from '@/shared/utils/format';
  *
  * @param {boolean} [props.large] - Readable from the mat.
  */
-export function LoadAdvice({ step, large }) {
+export function LoadAdvice({ step, large, onlyWithHistory }) {
   const { profile } = useProfile();
   const { last, suggestion, practical, targetReps } = planLoad(
     step,
@@ -25,7 +25,7 @@ export function LoadAdvice({ step, large }) {
     const hint = usesDumbbells(step.move)
       ? `First time: start ${practical.kg > 0 ? `at ${format(practical.kg)}` : 'light'}, with a few reps to spare.`
       : large && 'First time: do the reps that you can.';
-    return hint ? <Text style={text.caption}>{hint}</Text> : null;
+    return hint && !onlyWithHistory ? <Text style={text.caption}>{hint}</Text> : null;
   }
 
   const reps = countOf(practical.reps, 'rep');

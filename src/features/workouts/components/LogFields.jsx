@@ -1,6 +1,7 @@
 import { usesDumbbells } from '@fourte/rules/overload';
 import X from 'lucide-react-native/icons/x';
-import { useFieldArray } from 'react-hook-form';
+import { memo } from 'react';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { FieldError } from '@/shared/components/FieldError';
 import { FormCounter } from '@/shared/components/FormCounter';
@@ -8,7 +9,6 @@ import { FormField } from '@/shared/components/FormField';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { Section } from '@/shared/components/Section';
 import { useMoveName } from '@/shared/state/useCatalog';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, spacing, text } from '@/shared/theme';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 import { EffortPicker } from './EffortPicker';
@@ -16,23 +16,16 @@ import { ExerciseAdder } from './ExerciseAdder';
 import { LoadAdvice } from './LoadAdvice';
 import { LoadCounters } from './LoadCounters';
 
-const UNTRIED = { kg: 0, reps: 10 };
-
 /**
  * The fields of a form for a workout log.
  *
  * @param {boolean} [props.withAdvice] - Shows each move's suggestion, for a workout that isn't saved yet.
  */
-export function LogFields({ form: { control, formState }, withAdvice }) {
+export const LogFields = memo(function LogFields({ control, withAdvice }) {
+  const { errors } = useFormState({ control, name: 'loads' });
   const { fields: loads, append, remove } = useFieldArray({ control, name: 'loads' });
-  const histories = useExerciseHistories();
   const nameOf = useMoveName();
   const stepOf = useStepOfLoad();
-
-  function add({ id }) {
-    const { kg, reps } = histories.get(id)?.at(-1) ?? UNTRIED;
-    append({ exercise: id, kg, reps, targetReps: null });
-  }
 
   return (
     <>
@@ -49,7 +42,7 @@ export function LogFields({ form: { control, formState }, withAdvice }) {
             <View style={arrange.row}>
               <View style={arrange.fill}>
                 <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
-                {withAdvice && histories.has(load.exercise) && <LoadAdvice step={stepOf(load)} />}
+                {withAdvice && <LoadAdvice onlyWithHistory step={stepOf(load)} />}
               </View>
               <RoundButton
                 icon={X}
@@ -66,8 +59,8 @@ export function LogFields({ form: { control, formState }, withAdvice }) {
             />
           </View>
         ))}
-        <FieldError message={formState.errors.loads?.root?.message} />
-        <ExerciseAdder takenIds={loads.map(({ exercise }) => exercise)} onAdd={add} />
+        <FieldError message={errors.loads?.root?.message} />
+        <ExerciseAdder takenIds={loads.map(({ exercise }) => exercise)} onAdd={append} />
       </Section>
       <Section title="Time and note">
         <View style={arrange.row}>
@@ -89,7 +82,7 @@ export function LogFields({ form: { control, formState }, withAdvice }) {
       </Section>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   load: { gap: spacing.xs },
