@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { NextLiveRow } from '@/features/live';
 import { usePlan } from '@/features/programs';
@@ -28,6 +29,8 @@ const CHIP_LINKS = { Programs: CalendarDays, Downloads: Download };
 export function TodayScreen({ navigation }) {
   const { isPhone } = useFormFactor();
   const plan = usePlan();
+  // The picks judge the whole catalog, so they wait until her workout is on the screen.
+  const hasDrawnPlan = useDeferredValue(true, false);
   const linksAs = (Link, icons) =>
     Object.entries(icons).map(([name, icon]) => (
       <Link key={name} icon={icon} label={name} onPress={() => navigation.navigate(name)} />
@@ -62,7 +65,7 @@ export function TodayScreen({ navigation }) {
           </>
         }
       />
-      <PickedClasses />
+      {hasDrawnPlan && <PickedClasses />}
     </Page>
   );
 }
