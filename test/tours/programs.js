@@ -1,10 +1,10 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { button, see } from '../support/page.js';
+import { button, see, words } from '../support/page.js';
 
 export async function tour(app, visit) {
   const page = await app.open({ member: await app.signIn(TEST_LOGINS.subscriber) });
   await see(page, /week streak/);
-  await see(page, 'Fits you');
+  await see(words(page, 'Fits you').nth(3));
   await visit(page, 'today');
   for (const [state, path, sign] of [
     ['list', 'programs', 'Fits you'],

@@ -21,7 +21,7 @@ export function AccessNotices({ hasProgram }) {
       {hasProgram && access.hasLapsed && (
         <Notice
           icon={Lock}
-          message="Your plan has ended. Your program is right where you left it."
+          message="Your plan has ended. Your history and free classes stay open."
           action={{ label: 'See plans', onPress: () => navigation.navigate('Paywall') }}
         />
       )}
