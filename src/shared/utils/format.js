@@ -1,22 +1,15 @@
+import { weekdayOf, WEEKDAYS } from '@fourte/rules/days';
 import { countOf } from '@fourte/rules/text';
 import { WEIGHT_UNITS } from '@fourte/rules/units';
 
-const DAY_STYLES = {
-  short: { month: 'short', day: 'numeric' },
-  weekday: { weekday: 'long', month: 'short', day: 'numeric' },
-  year: { month: 'short', day: 'numeric', year: 'numeric' },
-};
-
-// Making a formatter costs far more than using one.
-const dayFormatters = {};
-
 /** A calendar day as "Jan 7" (short), "Thursday, Jan 7" (weekday) or "Jan 7, 2027" (year). */
 export function formatDay(day, style = 'short') {
-  dayFormatters[style] ??= new Intl.DateTimeFormat('en-US', {
-    ...DAY_STYLES[style],
-    timeZone: 'UTC',
-  });
-  return dayFormatters[style].format(new Date(day));
+  // Not Intl: its first use loads locale data, which holds Today back by a tenth of a second on a slow phone.
+  const [, date, month, year] = new Date(day).toUTCString().split(' ');
+  const short = `${month} ${Number(date)}`;
+  return { short, weekday: `${WEEKDAYS[weekdayOf(day)]}, ${short}`, year: `${short}, ${year}` }[
+    style
+  ];
 }
 
 /** An instant's time in her zone: "6:30 PM". */
