@@ -4,7 +4,7 @@ import { classesOfDay, shortClassFor } from './recommend.js';
 import { fifthDay, scheduleWorkouts } from './schedule.js';
 
 /**
- * Each of a day's slots with her `usual` class for it and the `lesson` that she will do, or did.
+ * Each of a day's slots with the `lesson` that she will do, or did.
  *
  * @param [chosenId] - A class that she chose for this day's next open slot, in place of her usual one.
  */
@@ -13,7 +13,6 @@ export function lessonsOfDay(day, { profile, classesById }, chosenId) {
   const nextOpen = day.slots.find(({ log }) => !log);
   return day.slots.map((slot, index) => ({
     isDone: Boolean(slot.log),
-    usual: usualClasses[index],
     lesson:
       classesById.get(slot === nextOpen ? chosenId : slot.log?.classId) ?? usualClasses[index],
   }));
