@@ -6,7 +6,34 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 const APP = ['src/**', 'App.jsx', 'index.js'];
-const FEATURES = readdirSync(new URL('src/features', import.meta.url));
+
+// A feature may import only those listed before it, so no two can depend on each other.
+const FEATURE_ORDER = [
+  'calendar',
+  'casting',
+  'heartRate',
+  'downloads',
+  'reminders',
+  'paywall',
+  'account',
+  'profile',
+  'messages',
+  'community',
+  'nutrition',
+  'workouts',
+  'progress',
+  'player',
+  'live',
+  'library',
+  'programs',
+  'settings',
+  'today',
+];
+
+function featuresBelow(feature) {
+  if (!FEATURE_ORDER.includes(feature)) throw new Error(`Add ${feature} to FEATURE_ORDER.`);
+  return FEATURE_ORDER.slice(0, FEATURE_ORDER.indexOf(feature));
+}
 
 const mayNotImport = (target, from) => ({ target, from });
 
@@ -23,12 +50,13 @@ const IMPORT_DIRECTIONS = [
     ['src/services', 'src/storage'],
     ['src/shell', 'src/features', 'src/shared', 'src/sync'],
   ),
+  { ...mayNotImport('src/lib', 'src'), except: ['lib'] },
   mayNotImport('server/services', ['server/features', 'server/http', 'server/admin']),
   mayNotImport('server/db', ['server/services', 'server/features', 'server/http', 'server/admin']),
-  ...FEATURES.map((feature) => ({
+  ...readdirSync(new URL('src/features', import.meta.url)).map((feature) => ({
     ...mayNotImport(`src/features/${feature}`, 'src/features'),
-    except: [feature, ...FEATURES.map((other) => `${other}/index.js`)],
-    message: 'Use another feature through its index.js.',
+    except: [feature, ...featuresBelow(feature)],
+    message: 'A feature imports only those before it in FEATURE_ORDER.',
   })),
 ];
 
@@ -78,6 +106,7 @@ export default [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTIONS }],
+      'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@/|@fourte/)'] }],
       'import/order': [
         'error',
         {

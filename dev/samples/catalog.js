@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { libraryClasses } from './classes/library.js';
 import { BACKDROPS, withThumbnails } from './classes/thumbnails.js';
 import { moveRecords } from './moves/index.js';

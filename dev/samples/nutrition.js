@@ -1,5 +1,5 @@
-import { addDays, daysBetween, localDay, mondayOf, weekdayOf } from '@fourte/rules/days';
-import { daysOfMonth } from '@fourte/rules/months';
+import { addDays, daysBetween, localDay, mondayOf, weekdayOf } from '@fourte/rules/basics/days';
+import { daysOfMonth } from '@fourte/rules/basics/months';
 import { BREAKFASTS } from './nutrition/breakfasts.js';
 import { DINNERS } from './nutrition/dinners.js';
 import { GUIDES } from './nutrition/guides.js';

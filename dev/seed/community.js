@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@fourte/rules/days';
+import { HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { addComment } from '@fourte/server/features/community/comments';
 import { createPost } from '@fourte/server/features/community/posts';
 import { startConversation } from '@fourte/server/features/messages/conversations';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, daysBetween, weekdayOf } from '@fourte/rules/days';
-import { roundTo } from '@fourte/rules/numbers';
-import { historiesByExercise, planLoad } from '@fourte/rules/overload';
-import { countedMoves } from '@fourte/rules/timeline';
+import { addDays, daysBetween, weekdayOf } from '@fourte/rules/basics/days';
+import { roundTo } from '@fourte/rules/basics/numbers';
+import { countedMoves } from '@fourte/rules/classes/timeline';
+import { historiesByExercise, planLoad } from '@fourte/rules/loads/overload';
 
 const EFFORTS = [6, 7, 8, 6, 7, 7, 6, 8, 7];
 

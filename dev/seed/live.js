@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
-import { closeOf } from '@fourte/rules/live';
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
+import { closeOf } from '@fourte/rules/live/live';
 import { attachReplay, goLive } from '@fourte/server/features/live/liveSessions';
 import { publish } from './seedOnce.js';
 

@@ -1,5 +1,5 @@
-import { DAY_MS, localDay } from '@fourte/rules/days';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { DAY_MS, localDay } from '@fourte/rules/basics/days';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { createMember } from '@fourte/server/features/auth/credentials';
 import { pushChanges } from '@fourte/server/features/sync/records';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';

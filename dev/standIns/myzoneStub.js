@@ -1,4 +1,4 @@
-import { waitUntil } from '@/services/waitUntil';
+import { waitUntil } from '@/lib/waitUntil';
 
 const BELT = { id: 'sample-belt', name: 'Sample Myzone belt' };
 

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { newId } from '@/services/newId';
-import { ReadableError } from '@/services/ReadableError';
+import { newId } from '@/lib/newId';
+import { ReadableError } from '@/lib/ReadableError';
 import { openRecordStore } from '@/storage/recordStore';
 import { findProduct, renewalsBy, SANDBOX_PRODUCTS, termsOf } from './sandboxProducts';
 

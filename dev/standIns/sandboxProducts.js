@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 
 export const SANDBOX_PRODUCTS = [
   {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { countCharacters } from '../text.js';
+import { countCharacters } from '../basics/text.js';
 import { atMostCharacters, keyword, optional, text } from './fields.js';
 
 export const SIGN_IN_CODE_DIGITS = 6;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { localMoment, readTimeOfDay } from '../timeOfDay.js';
+import { localMoment, readTimeOfDay } from '../basics/timeOfDay.js';
 import { day, ruleAt } from './fields.js';
 
 /** The day and typed time at which she plans a class, as its `start`, which must come after `now`. */

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { parseDecimal } from '../numbers.js';
+import { parseDecimal } from '../basics/numbers.js';
 import { instant, optional, text, wholeBetween } from './fields.js';
 
 export const deviceSchema = v.object({

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { countCharacters } from '../text.js';
+import { countCharacters } from '../basics/text.js';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { MEASURES } from '../measurements.js';
-import { parseDecimal } from '../numbers.js';
+import { parseDecimal } from '../basics/numbers.js';
+import { MEASURES } from '../progress/measurements.js';
 import { day, numberBetween, optional, ruleAt } from './fields.js';
 
 const girthCm = optional(numberBetween(30, 300, 'Enter 30 to 300 cm (12 to 118 in).'));

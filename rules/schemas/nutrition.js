@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { GUIDE_KINDS } from '../nutrition.js';
+import { GUIDE_KINDS } from '../nutrition/nutrition.js';
 import { GOALS } from '../vocabulary.js';
 import { description, recordRules, title } from './catalog.js';
 import {

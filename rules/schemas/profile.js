@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { parseDecimal } from '../numbers.js';
-import { UNIT_SYSTEMS } from '../units.js';
+import { parseDecimal } from '../basics/numbers.js';
+import { UNIT_SYSTEMS } from '../basics/units.js';
 import { EQUIPMENT_CHOICES, GO_EASY_CHOICES, GOALS, LEVELS } from '../vocabulary.js';
 import { displayName } from './account.js';
 import { numberBetween, oneOf, ruleAt, setUpTo, wholeBetween } from './fields.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { codeRequestSchema } from '@fourte/rules/schemas/account';
 import { wholeBetween } from '@fourte/rules/schemas/fields';
 import { SetupError } from '../settings.js';

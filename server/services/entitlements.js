@@ -1,4 +1,4 @@
-import { LICENSE_MS } from '@fourte/rules/entitlement';
+import { LICENSE_MS } from '@fourte/rules/plans/entitlement';
 import { planNeeded, Refusal } from './refusal.js';
 
 /** Her entitlement is whichever of her purchases lasts longest. */

@@ -1,5 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
-import { HOUR_MS } from '@fourte/rules/days';
+import { HOUR_MS } from '@fourte/rules/basics/days';
 import { digest, keyFor, sign } from './secrets.js';
 
 // A TV fetches the link itself and can't renew it, so it must outlast a class and its pauses.

@@ -1,4 +1,4 @@
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './refusal.js';
 import { digest } from './secrets.js';

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';

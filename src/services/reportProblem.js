@@ -1,4 +1,4 @@
-import { ReadableError } from './ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 
 /** The one place where unexpected errors are recorded. */
 export function reportProblem(error) {

@@ -1,8 +1,8 @@
-import { useDownloadUpkeep } from '@/features/downloads';
+import { useDownloadUpkeep } from '@/features/downloads/hooks/useDownloadShelf';
 import { useLiveAlertUpkeep } from '@/features/live/hooks/useLiveAlerts';
-import { useChatConnection } from '@/features/messages';
-import { usePlanUpkeep } from '@/features/paywall';
-import { useTrainingReminders } from '@/features/settings';
+import { useChatConnection } from '@/features/messages/hooks/useChatConnection';
+import { usePlanUpkeep } from '@/features/paywall/hooks/usePlanUpkeep';
+import { useTrainingReminders } from '@/features/reminders/hooks/useTrainingReminders';
 import { useMoves } from '@/shared/state/useCatalog';
 
 /** What runs for as long as she is signed in, whichever screen is open. */

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyCard } from '@/shared/components/EmptyCard';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { failures } from '@/shared/copy/failures';
 import { arrange, colors, spacing } from '@/shared/theme';
 

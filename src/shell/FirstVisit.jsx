@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportProblem } from '@/services/reportProblem';
-import { Spinner } from '@/shared/components/Spinner';
+import { Spinner } from '@/shared/components/status/Spinner';
 import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { colors } from '@/shared/theme';

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { arrange, colors, radius, sizes, spacing, text } from '@/shared/theme';
 
 /** One destination of the tab bar or the side rail. `wide` sets its name beside the icon. */

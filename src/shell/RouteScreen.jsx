@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { WelcomeScreen } from '@/features/account';
-import { TodayScreen } from '@/features/today';
-import { Loaded } from '@/shared/components/Loaded';
-import { Page } from '@/shared/components/Page';
+import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
+import { TodayScreen } from '@/features/today/screens/TodayScreen';
+import { Page } from '@/shared/components/layout/Page';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { ErrorBoundary } from './ErrorBoundary';
 import { useSecondLoad } from './useSecondLoad';
 

@@ -1,7 +1,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandMark } from '@/shared/components/BrandMark';
+import { BrandMark } from '@/shared/components/display/BrandMark';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, sizes, spacing, text, tint } from '@/shared/theme';
 import { DESTINATION_ABOVE, RAIL_ICONS, TAB_ICONS } from './destinations';

@@ -1,9 +1,9 @@
-import { createApi } from '@/services/api';
-import { createAuth } from '@/services/auth';
-import { createChat } from '@/services/chat';
-import { createHttpClient } from '@/services/httpClient';
-import { createServerClock } from '@/services/serverClock';
-import { serverUrl } from '@/services/serverUrl';
+import { createApi } from '@/services/server/api';
+import { createAuth } from '@/services/server/auth';
+import { createChat } from '@/services/server/chat';
+import { createHttpClient } from '@/services/server/httpClient';
+import { createServerClock } from '@/services/server/serverClock';
+import { serverUrl } from '@/services/server/serverUrl';
 import { tokenVault } from '@/storage/tokenVault';
 
 /**

@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { linkPrefixes } from '@/services/linkPrefixes';
+import { linkPrefixes } from '@/services/device/linkPrefixes';
 
 const pathsOf = (routes) =>
   Object.fromEntries(

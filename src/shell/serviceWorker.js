@@ -4,7 +4,7 @@ import { ExpirationPlugin } from 'workbox-expiration';
 import { createHandlerBoundToURL, getCacheKeyForURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
-import { WORKER_MESSAGES } from '@/services/workerMessages';
+import { WORKER_MESSAGES } from '@/services/offlineApp/workerMessages';
 
 const APP_ADDRESS = /^\/app($|[/?])/;
 const BUILT_FILE = /^\/(_expo|assets)\//;

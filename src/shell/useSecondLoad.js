@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { ReadableError } from '@/services/ReadableError';
+import { createListeners } from '@/lib/listeners';
+import { ReadableError } from '@/lib/ReadableError';
 import { failures } from '@/shared/copy/failures';
 import { useOnline } from '@/shared/hooks/useOnline';
-import { createListeners } from '@/storage/listeners';
 
 const listeners = createListeners();
 let state = {};

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { watchPresence } from '@/services/presence';
+import { watchPresence } from '@/services/device/presence';
 import { reportProblem } from '@/services/reportProblem';
 import { useServices } from '@/shared/state/useServices';
 import { openMemberData } from './openMemberData';

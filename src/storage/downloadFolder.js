@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { createTurns } from './turns';
+import { createTurns } from '@/lib/turns';
 
 const CANCEL_PATIENCE_MS = 300;
 

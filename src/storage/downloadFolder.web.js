@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { reportProblem } from '@/services/reportProblem';
 
 function unlessMissing(error) {

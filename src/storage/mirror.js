@@ -1,4 +1,4 @@
-import { createListeners } from './listeners';
+import { createListeners } from '@/lib/listeners';
 
 /** A collection held in memory, so that screens read it at once. It shows only what has been stored. */
 export async function mirrorCollection(store, name) {

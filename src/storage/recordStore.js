@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { createListeners } from './listeners';
+import { createListeners } from '@/lib/listeners';
+import { createTurns } from '@/lib/turns';
 import { collectionsAddedSince, STORE_VERSIONS } from './storeSchema';
-import { createTurns } from './turns';
 
 async function migrate(db) {
   const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');

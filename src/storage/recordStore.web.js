@@ -1,5 +1,5 @@
 import { deleteDB, openDB } from 'idb';
-import { createListeners } from './listeners';
+import { createListeners } from '@/lib/listeners';
 import { collectionsAddedSince, STORE_VERSIONS } from './storeSchema';
 
 export async function openRecordStore(name) {

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
-import { createTurns } from './turns';
+import { createTurns } from '@/lib/turns';
 
 const TOKENS_KEY = 'fourte.tokens';
 const PROFILE_KEY = 'fourte.profile';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { awaitsUpload } from '@fourte/rules/sync';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reportProblem } from '@/services/reportProblem';

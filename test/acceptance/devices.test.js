@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, afterEach, test } from 'node:test';
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import { addBluetoothStrap } from '../support/bluetoothStrap.js';
 import { eventually } from '../support/eventually.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { DAY_MS, localDay } from '@fourte/rules/days';
+import { DAY_MS, localDay } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import {
   downloadClass,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, before, test } from 'node:test';
-import { addDays, localDay, mondayOf } from '@fourte/rules/days';
+import { addDays, localDay, mondayOf } from '@fourte/rules/basics/days';
 import { sampleNutrition } from '../../dev/samples/nutrition.js';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';

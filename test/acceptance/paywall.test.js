@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import { button, byRole, see, signInAs } from '../support/page.js';
 

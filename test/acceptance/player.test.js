@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { HOUR_MS } from '@fourte/rules/days';
+import { HOUR_MS } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, field, fill, see, seeNo } from '../support/page.js';

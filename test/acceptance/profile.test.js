@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { startApp } from '../support/app.js';
 import { button, byRole, fill, see, seeNo } from '../support/page.js';
 import { logOf, storedRecords, storeRecords } from '../support/records.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { addDays, DAY_MS, localDay } from '@fourte/rules/days';
+import { addDays, DAY_MS, localDay } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, see, seeNo } from '../support/page.js';

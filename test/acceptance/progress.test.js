@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { localDay } from '@fourte/rules/days';
+import { localDay } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import { classOf, moveOf } from '../support/content.js';
 import { eventually } from '../support/eventually.js';

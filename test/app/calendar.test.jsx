@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { AddToCalendarButton } from '@/features/calendar';
+import { AddToCalendarButton } from '@/features/calendar/components/AddToCalendarButton';
 import { classOf } from '../support/content';
 import { fill, tap } from './support/openApp';
 import { phone } from './support/phone';

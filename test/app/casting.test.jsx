@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
-import { CastButton } from '@/features/casting';
+import { CastButton } from '@/features/casting/components/CastButton';
 import { tv } from './support/native/cast';
 
 const MEDIA = {

@@ -1,7 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 import { SANDBOX_PRODUCTS } from '../../dev/standIns/sandboxProducts';
 import { anyPasswordServer } from './support/anyPasswordServer';
 import { openApp, tap } from './support/openApp';

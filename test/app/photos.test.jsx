@@ -1,7 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
-import { pickPhoto } from '@/services/pickPhoto';
+import { pickPhoto } from '@/services/device/pickPhoto';
 import { openApp, tap } from './support/openApp';
 
 jest.mock('expo-image-picker', () => ({

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { liveSessionOf } from '../support/live';

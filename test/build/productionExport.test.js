@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { sumOf } from '@fourte/rules/numbers';
+import { sumOf } from '@fourte/rules/basics/numbers';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins.js';
 import { exportApp } from '../../scripts/exportApp.js';
 import { filesIn } from '../../scripts/web/filesIn.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { byWhenDone, weeklyMinutes, weekStreak } from '@fourte/rules/activity';
-import { addDays, localDay, mondayOf } from '@fourte/rules/days';
-import { newBestsIn } from '@fourte/rules/recap';
+import { addDays, localDay, mondayOf } from '@fourte/rules/basics/days';
+import { newBestsIn } from '@fourte/rules/programs/recap';
+import { byWhenDone, weeklyMinutes, weekStreak } from '@fourte/rules/workouts/activity';
 import { logOf } from '../support/records.js';
 
 const on = (...days) => days.map((day) => logOf({ day }));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
-import { admitDownload, lockOf, roomUsed } from '@fourte/rules/downloads';
+import { DAY_MS } from '@fourte/rules/basics/days';
+import { admitDownload, lockOf, roomUsed } from '@fourte/rules/plans/downloads';
 import fc from 'fast-check';
 
 const GB = 1e9;

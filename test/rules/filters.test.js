@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CHOICE_FILTERS, filterClasses, surveyClasses } from '@fourte/rules/filters';
+import { CHOICE_FILTERS, filterClasses, surveyClasses } from '@fourte/rules/classes/filters';
 import fc from 'fast-check';
 import { classOf } from '../support/content.js';
 

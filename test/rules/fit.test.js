@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { adaptStep, byBestFit, judgeFit } from '@fourte/rules/fit';
-import { adviseLevel } from '@fourte/rules/levelAdvice';
+import { adaptStep, byBestFit, judgeFit } from '@fourte/rules/classes/fit';
+import { adviseLevel } from '@fourte/rules/workouts/levelAdvice';
 import { USUAL_ANSWERS } from '../support/client.js';
 import { classOf, moveOf } from '../support/content.js';
 import { logOf } from '../support/records.js';

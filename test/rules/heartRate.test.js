@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { check } from '@fourte/rules/schemas/check';
+import { birthYearFormSchema } from '@fourte/rules/schemas/device';
+import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
 import {
   addReading,
   decodeHeartRate,
   heartRateZones,
   summarizeHeartRate,
-} from '@fourte/rules/heartRate';
-import { check } from '@fourte/rules/schemas/check';
-import { birthYearFormSchema } from '@fourte/rules/schemas/device';
-import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
+} from '@fourte/rules/workouts/heartRate';
 import fc from 'fast-check';
 import { logOf } from '../support/records.js';
 

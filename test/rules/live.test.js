@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fourte/rules/days';
-import { describeWait, liveStateAt } from '@fourte/rules/live';
-import { liveAlertTime } from '@fourte/rules/reminders';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
+import { describeWait, liveStateAt } from '@fourte/rules/live/live';
+import { liveAlertTime } from '@fourte/rules/live/reminders';
 import fc from 'fast-check';
 
 const barre = { startsAt: '2027-01-07T18:00:00.000Z', durationMin: 30 };

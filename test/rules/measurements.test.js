@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { measurementAsTyped, measurementTrends } from '@fourte/rules/measurements';
-import { parseDecimal } from '@fourte/rules/numbers';
+import { parseDecimal } from '@fourte/rules/basics/numbers';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { measurementAsTyped, measurementTrends } from '@fourte/rules/progress/measurements';
 import { check } from '@fourte/rules/schemas/check';
 import { measurementFormSchema, measurementSchema } from '@fourte/rules/schemas/measurement';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
-import { minutesByWeek } from '@fourte/rules/weeklyHistory';
+import { minutesByWeek } from '@fourte/rules/workouts/weeklyHistory';
 import fc from 'fast-check';
 import { axisTicks } from '../../src/shared/utils/chartScale.js';
 

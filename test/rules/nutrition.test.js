@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { goalFirst, plannedAround, plannedWeek, tagsOf, withTags } from '@fourte/rules/nutrition';
+import {
+  goalFirst,
+  plannedAround,
+  plannedWeek,
+  tagsOf,
+  withTags,
+} from '@fourte/rules/nutrition/nutrition';
 import fc from 'fast-check';
 import { sampleNutrition } from '../../dev/samples/nutrition.js';
 import { importPhoneCode } from '../support/appCode.js';

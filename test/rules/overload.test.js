@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { nextWeight, planLoad, practicalLoad, suggestLoad } from '@fourte/rules/overload';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { nextWeight, planLoad, practicalLoad, suggestLoad } from '@fourte/rules/loads/overload';
 import fc from 'fast-check';
 import { USUAL_ANSWERS } from '../support/client.js';
 import { moveOf } from '../support/content.js';

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { currentEnrollment, followEnrollments, startedEnrollment } from '@fourte/rules/enrollments';
-import { planAhead } from '@fourte/rules/plan';
+import { planAhead } from '@fourte/rules/programs/agenda';
+import {
+  currentEnrollment,
+  followEnrollments,
+  startedEnrollment,
+} from '@fourte/rules/programs/enrollments';
 import { USUAL_ANSWERS } from '../support/client.js';
 import { classOf } from '../support/content.js';
 import { logOf } from '../support/records.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { describeOffer, isUnreported } from '@fourte/rules/purchases';
+import { describeOffer, isUnreported } from '@fourte/rules/plans/purchases';
 import { SANDBOX_PRODUCTS } from '../../dev/standIns/sandboxProducts.js';
 
 const noPlan = { active: false, productId: null, expiresAt: null };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expressSwapFor, judgeProgramFit, picksFor } from '@fourte/rules/recommend';
+import { expressSwapFor, judgeProgramFit, picksFor } from '@fourte/rules/classes/recommend';
 import { USUAL_ANSWERS } from '../support/client.js';
 import { classOf } from '../support/content.js';
 

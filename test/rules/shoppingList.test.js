@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { sumOf } from '@fourte/rules/numbers';
-import { addQuantities, formatQuantity } from '@fourte/rules/quantities';
-import { addToList, itemsForMeals } from '@fourte/rules/shoppingList';
+import { sumOf } from '@fourte/rules/basics/numbers';
+import { addQuantities, formatQuantity } from '@fourte/rules/nutrition/quantities';
+import { addToList, itemsForMeals } from '@fourte/rules/nutrition/shoppingList';
 import fc from 'fast-check';
 import { recipeOf } from '../support/nutrition.js';
 

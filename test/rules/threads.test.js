@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { endOfHole, mergeMessages } from '@fourte/rules/threads';
+import { endOfHole, mergeMessages } from '@fourte/rules/community/threads';
 import fc from 'fast-check';
 
 const at = (...positions) => positions.map((position) => ({ position }));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { localMoment, nextTrainingHour, readTimeOfDay } from '@fourte/rules/basics/timeOfDay';
 import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
 import { check } from '@fourte/rules/schemas/check';
-import { localMoment, nextTrainingHour, readTimeOfDay } from '@fourte/rules/timeOfDay';
 
 process.env.TZ = 'America/New_York';
 

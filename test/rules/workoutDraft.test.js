@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
-import { countdownAt, nextMoveStart, previousMoveStart, sectionsOf } from '@fourte/rules/timeline';
+import { DAY_MS } from '@fourte/rules/basics/days';
+import {
+  countdownAt,
+  nextMoveStart,
+  previousMoveStart,
+  sectionsOf,
+} from '@fourte/rules/classes/timeline';
 import {
   isWorthKeeping,
   keepsItsStart,
@@ -9,7 +14,7 @@ import {
   mayFinishDownload,
   minutesToLog,
   withEdits,
-} from '@fourte/rules/workoutDraft';
+} from '@fourte/rules/workouts/workoutDraft';
 
 const draftOf = (playedSec, furthestSec) => ({
   durationMin: 30,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { CONTENT_KINDS } from '@fourte/server/features/content/kinds';
 import { runAdmin } from '../support/commands.js';
 import { classOf, moveOf } from '../support/content.js';

@@ -11,7 +11,7 @@ import { freeAddress, startServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
 const { createChat, chatListeners, threadQuery } = await importPhoneCode(
-  'src/services/chat',
+  'src/services/server/chat',
   'src/features/messages/utils/threadCache',
 );
 

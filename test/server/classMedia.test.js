@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { after, beforeEach, describe, test } from 'node:test';
-import { HOUR_MS, MINUTE_MS } from '@fourte/rules/days';
+import { HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { classOf, moveOf } from '../support/content.js';
 import { startServer } from '../support/server.js';
 

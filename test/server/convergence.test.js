@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fourte/rules/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import fc from 'fast-check';
 import { LOSING_REPLIES, startDevice, WORKING } from '../support/device.js';
 import { startServer } from '../support/server.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { OFFLINE, startDevice, WORKING } from '../support/device.js';
 import { eventually } from '../support/eventually.js';
 import { storedRecords } from '../support/records.js';

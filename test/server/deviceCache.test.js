@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { appCode } from '../support/device.js';
 
 const { openQueryCache, openRecordStore } = appCode;

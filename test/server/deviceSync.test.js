@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { onlineManager } from '@tanstack/react-query';
 import { appCode, LOSING_REPLIES, OFFLINE, startDevice, WORKING } from '../support/device.js';
 import { eventually } from '../support/eventually.js';

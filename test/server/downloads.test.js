@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { roomUsed } from '@fourte/rules/downloads';
+import { roomUsed } from '@fourte/rules/plans/downloads';
 import fc from 'fast-check';
 import { importPhoneCode } from '../support/appCode.js';
 import { classOf, moveOf } from '../support/content.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { after, beforeEach, test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { classOf, moveOf } from '../support/content.js';
 import { changeOf, logOf } from '../support/records.js';
 import { startServer } from '../support/server.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { checkContent } from '@fourte/server/features/content/checkContent';
 import { importFolder } from '@fourte/server/features/content/importFolder';
 import fc from 'fast-check';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@fourte/rules/days';
+import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { attachReplay, goLive } from '@fourte/server/features/live/liveSessions';
 import { keepLiveScheduleCurrent } from '../../dev/seed/live.js';
 import { classOf, moveOf } from '../support/content.js';

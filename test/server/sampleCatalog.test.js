@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, weekdayOf } from '@fourte/rules/days';
-import { judgeFit } from '@fourte/rules/fit';
-import { expressSwapFor } from '@fourte/rules/recommend';
+import { DAY_MS, weekdayOf } from '@fourte/rules/basics/days';
+import { judgeFit } from '@fourte/rules/classes/fit';
+import { expressSwapFor } from '@fourte/rules/classes/recommend';
 import { BODY_PARTS, CATEGORIES, GO_EASY_CHOICES, LEVELS } from '@fourte/rules/vocabulary';
 import fc from 'fast-check';
 import { sampleCatalog } from '../../dev/samples/catalog.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { createLog } from '@fourte/server/services/log';
 import { eventually } from '../support/eventually.js';
 import { startInbox } from '../support/inbox.js';

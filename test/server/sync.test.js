@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { SYNC_BATCH_SIZE } from '@fourte/rules/sync';
 import { changeOf, logOf, storedRecords, storeRecords } from '../support/records.js';
 import { startServer } from '../support/server.js';

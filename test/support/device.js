@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { importPhoneCode } from './appCode.js';
 
 export const appCode = await importPhoneCode(
-  ...['api', 'auth', 'httpClient', 'ReadableError', 'serverClock'].map(
-    (name) => `src/services/${name}`,
-  ),
-  ...['recordStore', 'turns'].map((name) => `src/storage/${name}`),
+  ...['api', 'auth', 'httpClient', 'serverClock'].map((name) => `src/services/server/${name}`),
+  ...['ReadableError', 'turns'].map((name) => `src/lib/${name}`),
+  'src/storage/recordStore',
   ...['keepSyncing', 'openRecords', 'queryCache'].map((name) => `src/sync/${name}`),
 );
 

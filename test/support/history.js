@@ -1,5 +1,5 @@
-import { addDays, localDay } from '@fourte/rules/days';
-import { roundTo } from '@fourte/rules/numbers';
+import { addDays, localDay } from '@fourte/rules/basics/days';
+import { roundTo } from '@fourte/rules/basics/numbers';
 import { logOf, storeRecords } from './records.js';
 
 /** Gives a member a past that ends today: about five workouts a week, and a measurement a day. */

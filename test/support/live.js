@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 
 /** A live class that starts so many minutes from now, or that long ago if negative. */
 export function liveSessionOf(title, minutesAhead) {

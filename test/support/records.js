@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { localDay } from '@fourte/rules/days';
+import { localDay } from '@fourte/rules/basics/days';
 import { SYNC_BATCH_SIZE } from '@fourte/rules/sync';
 
 /** One change for `POST /sync`. */

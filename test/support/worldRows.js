@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { sampleNutrition } from '../../dev/samples/nutrition.js';
 import { classOf, moveOf } from './content.js';
 

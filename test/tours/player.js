@@ -1,4 +1,4 @@
-import { addDays, localDay } from '@fourte/rules/days';
+import { addDays, localDay } from '@fourte/rules/basics/days';
 import { button, byRole, see } from '../support/page.js';
 import { logOf, storeRecords } from '../support/records.js';
 import { playClass, videoPasses, videoTime } from '../support/training.js';

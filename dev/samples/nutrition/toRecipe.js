@@ -1,4 +1,4 @@
-import { foldText } from '@fourte/rules/text';
+import { foldText } from '@fourte/rules/basics/text';
 
 function toIngredient(line) {
   const [, qty, unit = '', name] = /^([\d.]+) (?:(g|ml|tsp|tbsp) )?(.+)$/.exec(line);

@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, mondayOf } from '@fourte/rules/days';
+import { addDays, HOUR_MS, mondayOf } from '@fourte/rules/basics/days';
 import { GOALS, METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { composeClass } from '../classes/composeClass.js';
 import { rotate } from '../classes/rotate.js';

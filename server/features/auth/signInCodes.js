@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { SIGN_IN_CODE_DIGITS } from '@fourte/rules/schemas/account';
 import { Refusal } from '../../services/refusal.js';
 import { keyFor, sign } from '../../services/secrets.js';

@@ -1,5 +1,5 @@
 import { stat } from 'node:fs/promises';
-import { isExpress } from '@fourte/rules/filters';
+import { isExpress } from '@fourte/rules/classes/filters';
 import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { notFound } from '../../services/refusal.js';

@@ -1,4 +1,4 @@
-import { liveStateAt } from '@fourte/rules/live';
+import { liveStateAt } from '@fourte/rules/live/live';
 import { slug } from '@fourte/rules/schemas/fields';
 import { invalid, notFound, Refusal, validateId } from '../../services/refusal.js';
 

@@ -1,4 +1,4 @@
-import { closeOf, liveStateAt, startOf } from '@fourte/rules/live';
+import { closeOf, liveStateAt, startOf } from '@fourte/rules/live/live';
 import { Op } from 'sequelize';
 
 const MAX_STARTED = 20;

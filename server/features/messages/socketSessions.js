@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { toRefusal } from '../../http/errors.js';
 import { signedOut } from '../../services/refusal.js';
 

@@ -1,4 +1,4 @@
-import { isPreviewDay } from '@fourte/rules/nutrition';
+import { isPreviewDay } from '@fourte/rules/nutrition/nutrition';
 
 // What a member without a plan gets of a premium record. `locked` marks where something is withheld.
 

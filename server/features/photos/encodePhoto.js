@@ -1,4 +1,4 @@
-import { MAX_PHOTO_PIXELS, PHOTO_REFUSALS, PHOTO_SIDE } from '@fourte/rules/photos';
+import { MAX_PHOTO_PIXELS, PHOTO_REFUSALS, PHOTO_SIDE } from '@fourte/rules/community/photos';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../../services/refusal.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
-import { DAY_MS } from '@fourte/rules/days';
+import { DAY_MS } from '@fourte/rules/basics/days';
 import { invalid } from '../../services/refusal.js';
 
 const KEY_IN_URL = /photos\/[\da-f-]{36}\.jpg/;

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
-import { MAX_PHOTO_BYTES, PHOTO_REFUSALS } from '@fourte/rules/photos';
+import { MAX_PHOTO_BYTES, PHOTO_REFUSALS } from '@fourte/rules/community/photos';
 import multer from 'multer';
 import { invalid, Refusal } from '../../services/refusal.js';
 import { encodePhoto } from './encodePhoto.js';

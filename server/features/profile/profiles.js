@@ -1,4 +1,4 @@
-import { USUAL_WEEKDAYS } from '@fourte/rules/schedule';
+import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { signedOut } from '../../services/refusal.js';
 
 /** Her own profile, private answers included. */

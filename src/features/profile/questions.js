@@ -1,5 +1,5 @@
-import { WEEKDAYS } from '@fourte/rules/days';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { WEEKDAYS } from '@fourte/rules/basics/days';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { describeEquipment, GO_EASY_CHOICES, GOALS, LEVELS } from '@fourte/rules/vocabulary';
 import { dotted } from '@/shared/utils/format';
 import { DaysQuestion } from './components/DaysQuestion';

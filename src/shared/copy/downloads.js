@@ -1,6 +1,6 @@
-import { DAY_MS } from '@fourte/rules/days';
-import { MAX_DOWNLOAD_BYTES, MAX_DOWNLOADS } from '@fourte/rules/downloads';
-import { LICENSE_MS } from '@fourte/rules/entitlement';
+import { DAY_MS } from '@fourte/rules/basics/days';
+import { MAX_DOWNLOAD_BYTES, MAX_DOWNLOADS } from '@fourte/rules/plans/downloads';
+import { LICENSE_MS } from '@fourte/rules/plans/entitlement';
 import { formatBytes } from '../utils/formatBytes';
 import { failures } from './failures';
 

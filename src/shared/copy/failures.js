@@ -1,4 +1,4 @@
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 
 export const failures = {
   unexpected: 'That didn’t work. Please try again.',

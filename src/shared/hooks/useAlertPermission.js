@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { areAlertsAllowed, askToAlert } from '@/services/alerts';
+import { areAlertsAllowed, askToAlert } from '@/services/device/alerts';
 
 const queryKey = ['alert permission'];
 

@@ -1,5 +1,5 @@
-import { addDays } from '@fourte/rules/days';
-import { isLocked } from '@fourte/rules/entitlement';
+import { addDays } from '@fourte/rules/basics/days';
+import { isLocked } from '@fourte/rules/plans/entitlement';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useEntitlement } from '../state/useEntitlement';

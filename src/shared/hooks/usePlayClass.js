@@ -1,4 +1,4 @@
-import { isLocked } from '@fourte/rules/entitlement';
+import { isLocked } from '@fourte/rules/plans/entitlement';
 import { useNavigation } from '@react-navigation/native';
 import { useEntitlement } from '../state/useEntitlement';
 import { useMemberData } from '../state/useMemberData';

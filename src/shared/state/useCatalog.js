@@ -1,5 +1,5 @@
-import { adaptStep } from '@fourte/rules/fit';
-import { oncePer } from '../utils/oncePer';
+import { adaptStep } from '@fourte/rules/classes/fit';
+import { oncePer } from '@/lib/oncePer';
 import { useApiQuery } from './useApiQuery';
 import { useProfile } from './useProfile';
 

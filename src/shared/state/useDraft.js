@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { newId } from '@/services/newId';
+import { newId } from '@/lib/newId';
 import { reportProblem } from '@/services/reportProblem';
 import { useDeviceValue } from './useDeviceValue';
 

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@fourte/rules/days';
-import { isEntitled } from '@fourte/rules/entitlement';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { isEntitled } from '@fourte/rules/plans/entitlement';
 import { useServerNow } from '../hooks/useServerNow';
 import { useApiQuery } from './useApiQuery';
 

@@ -1,4 +1,4 @@
-import { isWorthKeeping } from '@fourte/rules/workoutDraft';
+import { isWorthKeeping } from '@fourte/rules/workouts/workoutDraft';
 import { useDeviceValue } from './useDeviceValue';
 
 export const WORKOUT_DRAFTS_KEY = 'workoutDrafts';

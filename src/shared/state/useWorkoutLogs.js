@@ -1,6 +1,6 @@
-import { byWhenDone } from '@fourte/rules/activity';
-import { historiesByExercise } from '@fourte/rules/overload';
-import { oncePer } from '../utils/oncePer';
+import { historiesByExercise } from '@fourte/rules/loads/overload';
+import { byWhenDone } from '@fourte/rules/workouts/activity';
+import { oncePer } from '@/lib/oncePer';
 import { useRecords } from './useRecords';
 
 const oldestFirst = oncePer((logs) => [...logs].sort(byWhenDone));

@@ -1,6 +1,6 @@
-import { weekdayOf, WEEKDAYS } from '@fourte/rules/days';
-import { countOf } from '@fourte/rules/text';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
+import { countOf } from '@fourte/rules/basics/text';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 
 /** A calendar day as "Jan 7" (short), "Thursday, Jan 7" (weekday) or "Jan 7, 2027" (year). */
 export function formatDay(day, style = 'short') {

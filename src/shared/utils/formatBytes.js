@@ -1,4 +1,4 @@
-import { roundTo } from '@fourte/rules/numbers';
+import { roundTo } from '@fourte/rules/basics/numbers';
 
 /** "8.4 MB", "412 MB" or "1.2 GB", in the decimal units that phones show their storage in. */
 export function formatBytes(bytes) {

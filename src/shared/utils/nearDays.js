@@ -1,4 +1,4 @@
-import { daysBetween } from '@fourte/rules/days';
+import { daysBetween } from '@fourte/rules/basics/days';
 import { formatDay } from './format';
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

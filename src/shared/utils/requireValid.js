@@ -1,5 +1,5 @@
 import { check } from '@fourte/rules/schemas/check';
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 
 /** The input as its schema cleans it, or an error with its first problem. */
 export function requireValid(schema, input) {

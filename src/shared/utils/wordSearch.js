@@ -1,5 +1,5 @@
-import { sumOf } from '@fourte/rules/numbers';
-import { foldText } from '@fourte/rules/text';
+import { sumOf } from '@fourte/rules/basics/numbers';
+import { foldText } from '@fourte/rules/basics/text';
 import Fuse from 'fuse.js/basic';
 
 // Two wrong letters in five, which is what one swapped pair costs in "sqaut".

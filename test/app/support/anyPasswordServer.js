@@ -1,5 +1,5 @@
-import { LICENSE_MS } from '@fourte/rules/entitlement';
-import { ReadableError } from '@/services/ReadableError';
+import { LICENSE_MS } from '@fourte/rules/plans/entitlement';
+import { ReadableError } from '@/lib/ReadableError';
 import { USUAL_ANSWERS } from '../../support/client';
 
 const PROFILE = {

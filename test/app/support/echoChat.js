@@ -1,4 +1,4 @@
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 
 /**
  * One conversation in memory, which echoes each message to the other account.

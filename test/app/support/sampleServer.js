@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { createHttpClient } from '@/services/httpClient';
+import { createHttpClient } from '@/services/server/httpClient';
 
 /** The real server with the samples, and a `send` to it. Its own process loads it, since jest can't. */
 export async function startSampleServer() {

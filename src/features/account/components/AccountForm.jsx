@@ -1,6 +1,6 @@
-import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
-import { Page } from '@/shared/components/Page';
+import { Button } from '@/shared/components/controls/Button';
+import { Page } from '@/shared/components/layout/Page';
+import { Notice } from '@/shared/components/status/Notice';
 
 /** A short form whose button follows its fields, so that the keyboard never covers it. */
 export function AccountForm({ form, submitLabel, after, children, ...title }) {

@@ -1,6 +1,6 @@
 import { codeSignInSchema } from '@fourte/rules/schemas/account';
-import { Button } from '@/shared/components/Button';
-import { FormField } from '@/shared/components/FormField';
+import { Button } from '@/shared/components/controls/Button';
+import { FormField } from '@/shared/components/forms/FormField';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useServices } from '@/shared/state/useServices';
 import { AccountForm } from './AccountForm';

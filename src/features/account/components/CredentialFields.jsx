@@ -1,4 +1,4 @@
-import { FormField } from '@/shared/components/FormField';
+import { FormField } from '@/shared/components/forms/FormField';
 
 export function EmailField(props) {
   return (

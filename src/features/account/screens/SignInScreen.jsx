@@ -1,5 +1,5 @@
 import { signInSchema } from '@fourte/rules/schemas/account';
-import { Button } from '@/shared/components/Button';
+import { Button } from '@/shared/components/controls/Button';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useServices } from '@/shared/state/useServices';
 import { AccountForm } from '../components/AccountForm';

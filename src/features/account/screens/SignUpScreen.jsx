@@ -1,7 +1,7 @@
 import { signUpSchema } from '@fourte/rules/schemas/account';
-import { Button } from '@/shared/components/Button';
-import { FormField } from '@/shared/components/FormField';
-import { LegalLinks } from '@/shared/components/LegalLinks';
+import { Button } from '@/shared/components/controls/Button';
+import { FormField } from '@/shared/components/forms/FormField';
+import { LegalLinks } from '@/shared/components/plans/LegalLinks';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useServices } from '@/shared/state/useServices';
 import { AccountForm } from '../components/AccountForm';

@@ -1,10 +1,10 @@
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
-import { BrandMark } from '@/shared/components/BrandMark';
-import { Button } from '@/shared/components/Button';
-import { Columns } from '@/shared/components/Columns';
-import { Page } from '@/shared/components/Page';
-import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
+import { Button } from '@/shared/components/controls/Button';
+import { BrandMark } from '@/shared/components/display/BrandMark';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Page } from '@/shared/components/layout/Page';
+import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, spacing, text } from '@/shared/theme';
 

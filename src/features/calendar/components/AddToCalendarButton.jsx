@@ -1,6 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
+import { Button } from '@/shared/components/controls/Button';
 import { PlanClassSheet } from './PlanClassSheet';
 
 export function AddToCalendarButton({ lesson }) {

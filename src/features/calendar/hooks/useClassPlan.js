@@ -1,8 +1,8 @@
-import { localDay, MINUTE_MS } from '@fourte/rules/days';
+import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
+import { nextTrainingHour } from '@fourte/rules/basics/timeOfDay';
 import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
-import { nextTrainingHour } from '@fourte/rules/timeOfDay';
 import { useState } from 'react';
-import { addToCalendar } from '@/services/calendar';
+import { addToCalendar } from '@/services/device/calendar';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { classPath } from '@/shared/state/useCatalog';
 import { formatTime } from '@/shared/utils/format';

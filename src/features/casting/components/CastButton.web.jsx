@@ -1,5 +1,5 @@
 import Cast from 'lucide-react-native/icons/cast';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { useRemotePlayback } from '../hooks/useRemotePlayback';
 import { CastFailedSheet } from './CastFailedSheet';
 

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Sheet } from '@/shared/components/Sheet';
+import { Button } from '@/shared/components/controls/Button';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { castingCopy } from '@/shared/copy/casting';
 import { text } from '@/shared/theme';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useCastDevice, useRemoteMediaClient } from 'react-native-google-cast';
-import { playOnTv, stopCasting } from '@/services/chromecast';
 import { reportProblem } from '@/services/reportProblem';
+import { playOnTv, stopCasting } from '@/services/video/chromecast';
 
 // Otherwise locking the phone would look like the end of the session.
 const THROUGH_LOCKS = { ignoreSessionUpdatesInBackground: true };

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { chooseTv, watchRemotePlayback } from '@/services/remotePlayback';
 import { reportProblem } from '@/services/reportProblem';
+import { chooseTv, watchRemotePlayback } from '@/services/video/remotePlayback';
 
 /** The browser's own casting of the video in `videoHost`. The element goes on steering the TV. */
 export function useRemotePlayback({ videoHost, media }) {

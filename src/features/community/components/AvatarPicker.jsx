@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/shared/components/Avatar';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
+import { Button } from '@/shared/components/controls/Button';
+import { Avatar } from '@/shared/components/display/Avatar';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { useAction } from '@/shared/hooks/useAction';
 import { PROFILE_PATH, useProfile } from '@/shared/state/useProfile';
 import { useServices } from '@/shared/state/useServices';

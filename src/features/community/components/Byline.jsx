@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
-import { Avatar } from '@/shared/components/Avatar';
-import { Tappable } from '@/shared/components/Tappable';
-import { Timestamp } from '@/shared/components/Timestamp';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Avatar } from '@/shared/components/display/Avatar';
+import { Timestamp } from '@/shared/components/display/Timestamp';
 import { arrange, sizes, text } from '@/shared/theme';
 
 /** Who wrote a post or a comment, and when. It opens her profile. */

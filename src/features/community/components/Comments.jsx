@@ -1,11 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
-import { Composer } from '@/shared/components/Composer';
-import { Loaded } from '@/shared/components/Loaded';
-import { MoreStatus } from '@/shared/components/MoreStatus';
-import { PlanNotice } from '@/shared/components/PlanNotice';
-import { Section } from '@/shared/components/Section';
+import { Button } from '@/shared/components/controls/Button';
+import { Composer } from '@/shared/components/forms/Composer';
+import { Card } from '@/shared/components/layout/Card';
+import { Section } from '@/shared/components/layout/Section';
+import { PlanNotice } from '@/shared/components/plans/PlanNotice';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { MoreStatus } from '@/shared/components/status/MoreStatus';
 import { communityCopy } from '@/shared/copy/community';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useEntitlement } from '@/shared/state/useEntitlement';

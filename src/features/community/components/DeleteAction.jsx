@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { IconAction } from './IconAction';
 
 /** Deletes her own `thing`, a post or a comment, after asking. */

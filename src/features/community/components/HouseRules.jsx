@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { Section } from '@/shared/components/Section';
+import { Card } from '@/shared/components/layout/Card';
+import { Section } from '@/shared/components/layout/Section';
 import { communityCopy } from '@/shared/copy/community';
 import { text } from '@/shared/theme';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 
 /** A bare icon on a card, with an optional `count` beside it. Other props go to Tappable. */

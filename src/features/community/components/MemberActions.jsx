@@ -2,11 +2,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
-import { useBlocking, useStartConversation } from '@/features/messages';
-import { Button } from '@/shared/components/Button';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
-import { FieldError } from '@/shared/components/FieldError';
-import { Notice } from '@/shared/components/Notice';
+import { useBlocking } from '@/features/messages/hooks/useBlocking';
+import { useStartConversation } from '@/features/messages/hooks/useConversations';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
+import { Notice } from '@/shared/components/status/Notice';
 import { messagesCopy } from '@/shared/copy/messages';
 import { ReportSheet } from './ReportSheet';
 

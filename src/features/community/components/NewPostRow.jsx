@@ -1,8 +1,8 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
-import { Avatar } from '@/shared/components/Avatar';
-import { PlanNotice } from '@/shared/components/PlanNotice';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
+import { Avatar } from '@/shared/components/display/Avatar';
+import { PlanNotice } from '@/shared/components/plans/PlanNotice';
 import { communityCopy } from '@/shared/copy/community';
 import { useDraft } from '@/shared/state/useDraft';
 import { useEntitlement } from '@/shared/state/useEntitlement';

@@ -1,12 +1,12 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Chip } from '@/shared/components/Chip';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { Picture } from '@/shared/components/Picture';
-import { Sheet } from '@/shared/components/Sheet';
-import { TextField } from '@/shared/components/TextField';
+import { Button } from '@/shared/components/controls/Button';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Picture } from '@/shared/components/display/Picture';
+import { TextField } from '@/shared/components/forms/TextField';
+import { Sheet } from '@/shared/components/sheets/Sheet';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { communityCopy } from '@/shared/copy/community';
 import { useAction } from '@/shared/hooks/useAction';
 import { useOnline } from '@/shared/hooks/useOnline';

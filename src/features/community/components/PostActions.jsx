@@ -1,10 +1,10 @@
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
 import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '@/shared/components/FieldError';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { arrange, spacing } from '@/shared/theme';

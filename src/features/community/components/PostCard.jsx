@@ -1,12 +1,12 @@
-import { clamp } from '@fourte/rules/numbers';
+import { clamp } from '@fourte/rules/basics/numbers';
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
-import { Notice } from '@/shared/components/Notice';
-import { Picture } from '@/shared/components/Picture';
+import { Button } from '@/shared/components/controls/Button';
+import { Picture } from '@/shared/components/display/Picture';
+import { Card } from '@/shared/components/layout/Card';
+import { Notice } from '@/shared/components/status/Notice';
 import { communityCopy } from '@/shared/copy/community';
 import { arrange, radius, text } from '@/shared/theme';
 import { Byline } from './Byline';

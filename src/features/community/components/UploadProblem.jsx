@@ -1,5 +1,5 @@
-import { FieldError } from '@/shared/components/FieldError';
-import { PermissionHint } from '@/shared/components/PermissionHint';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { PermissionHint } from '@/shared/components/status/PermissionHint';
 import { communityCopy } from '@/shared/copy/community';
 
 /** @param props.upload - From `usePhotoUpload`. */

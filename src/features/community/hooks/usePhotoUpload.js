@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { useState } from 'react';
-import { pickPhoto } from '@/services/pickPhoto';
+import { pickPhoto } from '@/services/device/pickPhoto';
 import { useAction } from '@/shared/hooks/useAction';
 import { useServices } from '@/shared/state/useServices';
 

@@ -1,10 +1,11 @@
 import Users from 'lucide-react-native/icons/users';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MessagesButton, RecentConversations } from '@/features/messages';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { PagedList } from '@/shared/components/PagedList';
-import { PageTitle } from '@/shared/components/PageTitle';
+import { MessagesButton } from '@/features/messages/components/MessagesButton';
+import { RecentConversations } from '@/features/messages/components/RecentConversations';
+import { PagedList } from '@/shared/components/layout/PagedList';
+import { PageTitle } from '@/shared/components/layout/PageTitle';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { communityCopy } from '@/shared/copy/community';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePageFrame } from '@/shared/hooks/usePageFrame';

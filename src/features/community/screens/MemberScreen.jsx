@@ -1,10 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Avatar } from '@/shared/components/Avatar';
-import { Button } from '@/shared/components/Button';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { Notice } from '@/shared/components/Notice';
-import { Page } from '@/shared/components/Page';
+import { Button } from '@/shared/components/controls/Button';
+import { Avatar } from '@/shared/components/display/Avatar';
+import { Page } from '@/shared/components/layout/Page';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { Notice } from '@/shared/components/status/Notice';
 import { communityCopy } from '@/shared/copy/community';
 import { useApiQuery } from '@/shared/state/useApiQuery';
 import { useMemberData } from '@/shared/state/useMemberData';

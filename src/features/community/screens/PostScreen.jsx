@@ -1,8 +1,8 @@
-import { Columns } from '@/shared/components/Columns';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { Page } from '@/shared/components/Page';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Page } from '@/shared/components/layout/Page';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { communityCopy } from '@/shared/copy/community';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { Comments } from '../components/Comments';

@@ -1,9 +1,9 @@
-import { isPending, isStored } from '@fourte/rules/downloads';
+import { isPending, isStored } from '@fourte/rules/plans/downloads';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { useDownload } from '../hooks/useDownloads';
 import { useStartDownloads } from '../hooks/useStartDownloads';
 import { RemoveDownloadSheet } from './RemoveDownloadSheet';

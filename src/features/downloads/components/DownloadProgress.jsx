@@ -1,7 +1,7 @@
-import { isStored, roomUsed } from '@fourte/rules/downloads';
-import { sumOf } from '@fourte/rules/numbers';
+import { sumOf } from '@fourte/rules/basics/numbers';
+import { isStored, roomUsed } from '@fourte/rules/plans/downloads';
 import { Text, View } from 'react-native';
-import { ProgressBar } from '@/shared/components/ProgressBar';
+import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { arrange, text } from '@/shared/theme';

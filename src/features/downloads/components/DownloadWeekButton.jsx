@@ -1,9 +1,9 @@
-import { isPending, takesRoom } from '@fourte/rules/downloads';
+import { isPending, takesRoom } from '@fourte/rules/plans/downloads';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { Notice } from '@/shared/components/Notice';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Notice } from '@/shared/components/status/Notice';
 import { useDownloadedIds, useDownloads } from '../hooks/useDownloads';
 import { useStartDownloads } from '../hooks/useStartDownloads';
 import { UnderWayCard } from './UnderWayCard';

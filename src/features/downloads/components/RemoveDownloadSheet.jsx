@@ -1,4 +1,4 @@
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { formatBytes } from '@/shared/utils/formatBytes';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
 

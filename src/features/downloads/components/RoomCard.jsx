@@ -1,17 +1,17 @@
-import { localDay } from '@fourte/rules/days';
+import { localDay } from '@fourte/rules/basics/days';
 import {
   isStored,
   licenseEndOf,
   MAX_DOWNLOAD_BYTES,
   MAX_DOWNLOADS,
   roomUsed,
-} from '@fourte/rules/downloads';
+} from '@fourte/rules/plans/downloads';
 import Lock from 'lucide-react-native/icons/lock';
 import { Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { Notice } from '@/shared/components/Notice';
-import { PlanNotice } from '@/shared/components/PlanNotice';
-import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Card } from '@/shared/components/layout/Card';
+import { PlanNotice } from '@/shared/components/plans/PlanNotice';
+import { Notice } from '@/shared/components/status/Notice';
+import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange, text } from '@/shared/theme';

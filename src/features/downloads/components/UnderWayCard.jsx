@@ -1,9 +1,9 @@
-import { isPending } from '@fourte/rules/downloads';
+import { isPending } from '@fourte/rules/plans/downloads';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { FieldError } from '@/shared/components/FieldError';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Card } from '@/shared/components/layout/Card';
 import { useAction } from '@/shared/hooks/useAction';
 import { arrange, sizes, spacing, text } from '@/shared/theme';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';

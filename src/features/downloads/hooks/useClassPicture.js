@@ -1,4 +1,4 @@
-import { isStored } from '@fourte/rules/downloads';
+import { isStored } from '@fourte/rules/plans/downloads';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { picturePathOf } from '../utils/downloadShelf';

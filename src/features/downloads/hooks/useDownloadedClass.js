@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@fourte/rules/days';
-import { isStored, lockOf } from '@fourte/rules/downloads';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { isStored, lockOf } from '@fourte/rules/plans/downloads';
 import { useCallback, useMemo } from 'react';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';

@@ -1,4 +1,4 @@
-import { isStored } from '@fourte/rules/downloads';
+import { isStored } from '@fourte/rules/plans/downloads';
 import { useMemo } from 'react';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { LIST_KEY } from '../utils/downloadShelf';

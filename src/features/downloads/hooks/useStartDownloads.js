@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { useAction } from '@/shared/hooks/useAction';
 import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement';

@@ -1,6 +1,6 @@
-import { admitDownload, isStored } from '@fourte/rules/downloads';
-import { newId } from '@/services/newId';
-import { ReadableError } from '@/services/ReadableError';
+import { admitDownload, isStored } from '@fourte/rules/plans/downloads';
+import { newId } from '@/lib/newId';
+import { ReadableError } from '@/lib/ReadableError';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { classPath } from '@/shared/state/useCatalog';
 

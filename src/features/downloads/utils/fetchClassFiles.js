@@ -1,4 +1,4 @@
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { downloadPath, filesOf, picturePathOf } from './downloadShelf';
 

@@ -1,4 +1,4 @@
-import { isPending, isStored } from '@fourte/rules/downloads';
+import { isPending, isStored } from '@fourte/rules/plans/downloads';
 import { onlineManager } from '@tanstack/react-query';
 import { reportProblem } from '@/services/reportProblem';
 import { downloadsCopy } from '@/shared/copy/downloads';

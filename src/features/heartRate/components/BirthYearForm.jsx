@@ -1,8 +1,8 @@
 import { birthYearFormSchema } from '@fourte/rules/schemas/device';
 import { Text } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { FormField } from '@/shared/components/FormField';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { FormField } from '@/shared/components/forms/FormField';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useProfile } from '@/shared/state/useProfile';

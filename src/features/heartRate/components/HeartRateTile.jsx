@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
+import { Chip } from '@/shared/components/controls/Chip';
 import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
 import { useHeartRate } from '../hooks/useHeartRate';
 import { LinkMonitorSheet } from './LinkMonitorSheet';

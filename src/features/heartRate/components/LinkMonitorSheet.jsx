@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { Sheet } from '@/shared/components/Sheet';
+import { Button } from '@/shared/components/controls/Button';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { monitorKinds } from '@/shared/copy/heartRate';
 import { useProfile } from '@/shared/state/useProfile';
 import { BirthYearForm } from './BirthYearForm';

@@ -1,6 +1,11 @@
-import { addReading, isPossibleRate, SIGNAL_TIMEOUT_MS, zoneAt } from '@fourte/rules/heartRate';
+import {
+  addReading,
+  isPossibleRate,
+  SIGNAL_TIMEOUT_MS,
+  zoneAt,
+} from '@fourte/rules/workouts/heartRate';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { keepListening } from '@/services/heartRateSource';
+import { keepListening } from '@/services/heartRate/heartRateSource';
 import { useMonitors } from './useMonitors';
 import { useZones } from './useZones';
 

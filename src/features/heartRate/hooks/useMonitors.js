@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { bluetoothHeartRate } from '@/services/bluetoothHeartRate';
-import { newId } from '@/services/newId';
+import { newId } from '@/lib/newId';
+import { bluetoothHeartRate } from '@/services/heartRate/bluetoothHeartRate';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { useRecords } from '@/shared/state/useRecords';
 import { useServices } from '@/shared/state/useServices';

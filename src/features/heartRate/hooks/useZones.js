@@ -1,4 +1,4 @@
-import { heartRateZones } from '@fourte/rules/heartRate';
+import { heartRateZones } from '@fourte/rules/workouts/heartRate';
 import { useToday } from '@/shared/hooks/useToday';
 import { useProfile } from '@/shared/state/useProfile';
 import { colors } from '@/shared/theme';

@@ -1,6 +1,6 @@
-import { Columns } from '@/shared/components/Columns';
-import { Page } from '@/shared/components/Page';
-import { Section } from '@/shared/components/Section';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Page } from '@/shared/components/layout/Page';
+import { Section } from '@/shared/components/layout/Section';
 import { MonitorCard } from '../components/MonitorCard';
 import { ZonesSection } from '../components/ZonesSection';
 import { useMonitors } from '../hooks/useMonitors';

@@ -1,13 +1,13 @@
-import { byBestFit } from '@fourte/rules/fit';
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
+import { byBestFit } from '@fourte/rules/classes/fit';
 import { BODY_PARTS } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
-import { ClassCard } from '@/shared/components/ClassCard';
-import { GridRow } from '@/shared/components/Grid';
-import { Section } from '@/shared/components/Section';
-import { Shelf } from '@/shared/components/Shelf';
+import { Button } from '@/shared/components/controls/Button';
+import { Card } from '@/shared/components/layout/Card';
+import { GridRow } from '@/shared/components/layout/Grid';
+import { Section } from '@/shared/components/layout/Section';
+import { Shelf } from '@/shared/components/layout/Shelf';
+import { ClassCard } from '@/shared/components/training/ClassCard';
 import { colorOfWorkout, sizes, text, tint } from '@/shared/theme';
 
 const NEW_ON_A_PHONE = 5;

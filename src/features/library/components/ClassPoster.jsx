@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
-import { useClassPicture } from '@/features/downloads';
-import { Disc } from '@/shared/components/Disc';
-import { Picture } from '@/shared/components/Picture';
-import { Tappable } from '@/shared/components/Tappable';
+import { useClassPicture } from '@/features/downloads/hooks/useClassPicture';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Disc } from '@/shared/components/display/Disc';
+import { Picture } from '@/shared/components/display/Picture';
 import { colors, radius, spacing } from '@/shared/theme';
 
 export function ClassPoster({ lesson, locked, onPress }) {

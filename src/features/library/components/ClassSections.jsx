@@ -1,6 +1,6 @@
-import { countOf } from '@fourte/rules/text';
-import { distinctMoves, roundsOf, sectionsOf } from '@fourte/rules/timeline';
-import { Section } from '@/shared/components/Section';
+import { countOf } from '@fourte/rules/basics/text';
+import { distinctMoves, roundsOf, sectionsOf } from '@fourte/rules/classes/timeline';
+import { Section } from '@/shared/components/layout/Section';
 import { dotted } from '@/shared/utils/format';
 import { MoveRow } from './MoveRow';
 

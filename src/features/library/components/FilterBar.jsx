@@ -1,11 +1,11 @@
-import { CHOICE_FILTERS } from '@fourte/rules/filters';
+import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { SearchField } from '@/shared/components/SearchField';
-import { Shelf } from '@/shared/components/Shelf';
+import { Chip } from '@/shared/components/controls/Chip';
+import { SearchField } from '@/shared/components/forms/SearchField';
+import { Shelf } from '@/shared/components/layout/Shelf';
 import { colors, highlight } from '@/shared/theme';
 import { SORT_LABELS } from '../utils/filterParams';
 import { ChoiceChips, SwitchChips } from './FilterChips';

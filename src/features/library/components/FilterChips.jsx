@@ -1,7 +1,7 @@
-import { CHOICE_FILTERS } from '@fourte/rules/filters';
+import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 import Zap from 'lucide-react-native/icons/zap';
-import { Chip } from '@/shared/components/Chip';
-import { toggled } from '@/shared/utils/toggled';
+import { toggled } from '@/lib/lists';
+import { Chip } from '@/shared/components/controls/Chip';
 import { SWITCH_LABELS } from '../utils/filterParams';
 
 /** One filter's choices, each with the number of classes that it gives. */

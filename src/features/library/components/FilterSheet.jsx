@@ -1,10 +1,10 @@
-import { CHOICE_FILTERS } from '@fourte/rules/filters';
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
+import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 import { Text, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { ChipChoice } from '@/shared/components/ChipChoice';
-import { Section } from '@/shared/components/Section';
-import { Sheet } from '@/shared/components/Sheet';
+import { Button } from '@/shared/components/controls/Button';
+import { ChipChoice } from '@/shared/components/controls/ChipChoice';
+import { Section } from '@/shared/components/layout/Section';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { arrange, text } from '@/shared/theme';
 import { SORT_LABELS } from '../utils/filterParams';
 import { ChoiceChips, SwitchChips } from './FilterChips';

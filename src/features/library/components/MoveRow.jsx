@@ -1,10 +1,11 @@
-import { adaptStep } from '@fourte/rules/fit';
+import { adaptStep } from '@fourte/rules/classes/fit';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, Text, View } from 'react-native';
-import { LoadAdvice, useAmountOf } from '@/features/workouts';
-import { Card } from '@/shared/components/Card';
-import { Disc } from '@/shared/components/Disc';
+import { LoadAdvice } from '@/features/workouts/components/LoadAdvice';
+import { useAmountOf } from '@/features/workouts/hooks/useAmountOf';
+import { Disc } from '@/shared/components/display/Disc';
+import { Card } from '@/shared/components/layout/Card';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';

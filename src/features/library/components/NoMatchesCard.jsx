@@ -1,6 +1,6 @@
-import { countOf, listOf } from '@fourte/rules/text';
+import { countOf, listOf } from '@fourte/rules/basics/text';
 import Search from 'lucide-react-native/icons/search';
-import { EmptyCard } from '@/shared/components/EmptyCard';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
 
 export function NoMatchesCard({ library: { wayOut, chosen, drop } }) {

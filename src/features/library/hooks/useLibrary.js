@@ -1,12 +1,12 @@
-import { surveyClasses } from '@fourte/rules/filters';
-import { judgeFit } from '@fourte/rules/fit';
+import { surveyClasses } from '@fourte/rules/classes/filters';
+import { judgeFit } from '@fourte/rules/classes/fit';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useDownloadedIds } from '@/features/downloads';
+import { useDownloadedIds } from '@/features/downloads/hooks/useDownloads';
+import { oncePer } from '@/lib/oncePer';
 import { useClasses, useMoves } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useDoneClassIds } from '@/shared/state/useWorkoutLogs';
-import { oncePer } from '@/shared/utils/oncePer';
 import { createWordSearch } from '@/shared/utils/wordSearch';
 import { listChosen, readFilters, toParams } from '../utils/filterParams';
 import { useSavedClasses } from './useSavedClasses';

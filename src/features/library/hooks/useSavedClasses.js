@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { newId } from '@/services/newId';
+import { newId } from '@/lib/newId';
 import { useRecords } from '@/shared/state/useRecords';
 
 export function useSavedClasses() {

@@ -1,12 +1,12 @@
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { ClassCard } from '@/shared/components/ClassCard';
-import { ListPage } from '@/shared/components/ListPage';
-import { Loaded } from '@/shared/components/Loaded';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { ListPage } from '@/shared/components/layout/ListPage';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
+import { ClassCard } from '@/shared/components/training/ClassCard';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { useColumnCount } from '@/shared/hooks/useColumnCount';
 import { BrowseShelves } from '../components/BrowseShelves';

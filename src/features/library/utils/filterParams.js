@@ -1,4 +1,4 @@
-import { CHOICE_FILTERS } from '@fourte/rules/filters';
+import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 
 // Filters live in the route's params, which on the web are the address: ?categories=pilates,barre&express=1
 

@@ -1,9 +1,9 @@
-import { localDay } from '@fourte/rules/days';
+import { localDay } from '@fourte/rules/basics/days';
 import { useNavigation } from '@react-navigation/native';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
 import { colors } from '@/shared/theme';
 import { dotted, formatDay } from '@/shared/utils/format';
 

@@ -1,9 +1,9 @@
-import { liveStateAt } from '@fourte/rules/live';
+import { liveStateAt } from '@fourte/rules/live/live';
 import { useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
 import { useServerNow } from '@/shared/hooks/useServerNow';
-import { useLiveSchedule } from '../hooks/useLiveSchedule';
+import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
 import { describeStart } from '../utils/describeStart';
 
 /** The class that is on now or next, and always the way to the schedule. */

@@ -1,10 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Text, View } from 'react-native';
-import { canAlert, canAlertWhenClosed } from '@/services/alerts';
-import { Chip } from '@/shared/components/Chip';
-import { FieldError } from '@/shared/components/FieldError';
-import { PermissionHint } from '@/shared/components/PermissionHint';
+import { canAlert, canAlertWhenClosed } from '@/services/device/alerts';
+import { Chip } from '@/shared/components/controls/Chip';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { PermissionHint } from '@/shared/components/status/PermissionHint';
 import { liveCopy } from '@/shared/copy/live';
 import { useAction } from '@/shared/hooks/useAction';
 import { arrange, text } from '@/shared/theme';

@@ -1,10 +1,10 @@
-import { HOUR_MS } from '@fourte/rules/days';
-import { liveStateAt, startOf } from '@fourte/rules/live';
+import { HOUR_MS } from '@fourte/rules/basics/days';
+import { liveStateAt, startOf } from '@fourte/rules/live/live';
 import Radio from 'lucide-react-native/icons/radio';
-import { Columns } from '@/shared/components/Columns';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { FirstFew } from '@/shared/components/FirstFew';
-import { Section } from '@/shared/components/Section';
+import { Columns } from '@/shared/components/layout/Columns';
+import { FirstFew } from '@/shared/components/layout/FirstFew';
+import { Section } from '@/shared/components/layout/Section';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { liveCopy } from '@/shared/copy/live';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useEntitlement } from '@/shared/state/useEntitlement';

@@ -1,12 +1,12 @@
-import { liveAlertTime } from '@fourte/rules/reminders';
+import { liveAlertTime } from '@fourte/rules/live/reminders';
 import { useEffect } from 'react';
-import { replaceAlerts } from '@/services/alerts';
+import { replaceAlerts } from '@/services/device/alerts';
 import { reportProblem } from '@/services/reportProblem';
 import { useAlertPermission } from '@/shared/hooks/useAlertPermission';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
+import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
 import { useServices } from '@/shared/state/useServices';
 import { formatTime } from '@/shared/utils/format';
-import { useLiveSchedule } from './useLiveSchedule';
 
 /** When she asked to be reminded, by live class id. */
 const useAskedTimes = () => useDeviceValue('liveAlerts');

@@ -1,8 +1,8 @@
-import { liveStateAt, startOf } from '@fourte/rules/live';
+import { liveStateAt, startOf } from '@fourte/rules/live/live';
 import { useState } from 'react';
 import { useApiQuery } from '@/shared/state/useApiQuery';
+import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
 import { useServices } from '@/shared/state/useServices';
-import { useLiveSchedule } from './useLiveSchedule';
 
 const EAGER_MS = 2000;
 const RELAXED_MS = 30_000;

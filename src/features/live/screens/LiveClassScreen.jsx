@@ -1,8 +1,8 @@
-import { LivePlayer } from '@/features/player';
-import { Loaded } from '@/shared/components/Loaded';
-import { Notice } from '@/shared/components/Notice';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { Page } from '@/shared/components/Page';
+import { LivePlayer } from '@/features/player/components/LivePlayer';
+import { Page } from '@/shared/components/layout/Page';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { Notice } from '@/shared/components/status/Notice';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { liveCopy } from '@/shared/copy/live';
 import { Lobby } from '../components/Lobby';
 import { useLiveClass } from '../hooks/useLiveClass';

@@ -1,9 +1,9 @@
-import { Loaded } from '@/shared/components/Loaded';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { Page } from '@/shared/components/Page';
+import { Page } from '@/shared/components/layout/Page';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { liveCopy } from '@/shared/copy/live';
+import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
 import { Schedule } from '../components/Schedule';
-import { useLiveSchedule } from '../hooks/useLiveSchedule';
 
 export function LiveScreen() {
   return (

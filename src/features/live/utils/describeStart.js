@@ -1,5 +1,5 @@
-import { DAY_MS, localDay } from '@fourte/rules/days';
-import { describeWait, startOf } from '@fourte/rules/live';
+import { DAY_MS, localDay } from '@fourte/rules/basics/days';
+import { describeWait, startOf } from '@fourte/rules/live/live';
 import { dotted, formatDay, formatTime } from '@/shared/utils/format';
 
 /** In her time zone: "Thursday, Jan 7 · 6:30 PM". */

@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Avatar } from '@/shared/components/Avatar';
-import { Card } from '@/shared/components/Card';
-import { Chip } from '@/shared/components/Chip';
-import { FieldError } from '@/shared/components/FieldError';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Avatar } from '@/shared/components/display/Avatar';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, sizes, text } from '@/shared/theme';
 import { useBlocking } from '../hooks/useBlocking';
 

@@ -1,9 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet } from 'react-native';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { PagedList } from '@/shared/components/PagedList';
-import { PageTitle } from '@/shared/components/PageTitle';
+import { PagedList } from '@/shared/components/layout/PagedList';
+import { PageTitle } from '@/shared/components/layout/PageTitle';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { spacing } from '@/shared/theme';

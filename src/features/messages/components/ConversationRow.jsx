@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Avatar } from '@/shared/components/Avatar';
-import { Card } from '@/shared/components/Card';
-import { Timestamp } from '@/shared/components/Timestamp';
+import { Avatar } from '@/shared/components/display/Avatar';
+import { Timestamp } from '@/shared/components/display/Timestamp';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, colors, highlight, radius, sizes, text } from '@/shared/theme';
 
 export const ConversationRow = memo(function ConversationRow({ conversation, isOpen }) {

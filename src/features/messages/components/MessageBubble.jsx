@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { FieldError } from '@/shared/components/FieldError';
-import { Timestamp } from '@/shared/components/Timestamp';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Timestamp } from '@/shared/components/display/Timestamp';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { arrange, colors, highlight, radius, spacing, surfaces, text } from '@/shared/theme';
 
 export const MessageBubble = memo(function MessageBubble({

@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@fourte/rules/days';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
-import { Loaded } from '@/shared/components/Loaded';
-import { MoreStatus } from '@/shared/components/MoreStatus';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { MoreStatus } from '@/shared/components/status/MoreStatus';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { arrange, spacing, text } from '@/shared/theme';

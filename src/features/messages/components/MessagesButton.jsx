@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, Text, View } from 'react-native';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { arrange, colors, radius, sizes, spacing, text } from '@/shared/theme';
 import { useConversations } from '../hooks/useConversations';
 

@@ -1,4 +1,4 @@
-import { Section } from '@/shared/components/Section';
+import { Section } from '@/shared/components/layout/Section';
 import { useConversations } from '../hooks/useConversations';
 import { ConversationRow } from './ConversationRow';
 

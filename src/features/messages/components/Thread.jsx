@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/shared/components/Notice';
+import { Notice } from '@/shared/components/status/Notice';
 import { sizes, spacing } from '@/shared/theme';
 import { useChatStatus } from '../hooks/useChatConnection';
 import { useOutbox } from '../hooks/useOutbox';

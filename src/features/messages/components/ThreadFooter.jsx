@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { Composer } from '@/shared/components/Composer';
-import { Notice } from '@/shared/components/Notice';
-import { PlanNotice } from '@/shared/components/PlanNotice';
+import { Composer } from '@/shared/components/forms/Composer';
+import { PlanNotice } from '@/shared/components/plans/PlanNotice';
+import { Notice } from '@/shared/components/status/Notice';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useBlocking } from '../hooks/useBlocking';

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { Page } from '@/shared/components/Page';
+import { Page } from '@/shared/components/layout/Page';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useApiQuery } from '@/shared/state/useApiQuery';
 import { BlockedMemberRow } from '../components/BlockedMemberRow';

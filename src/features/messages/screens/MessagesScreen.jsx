@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { KeyboardRoom } from '@/shared/components/KeyboardRoom';
+import { KeyboardRoom } from '@/shared/components/layout/KeyboardRoom';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePageFrame } from '@/shared/hooks/usePageFrame';

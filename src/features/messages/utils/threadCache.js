@@ -1,4 +1,4 @@
-import { endOfHole, mergeMessages } from '@fourte/rules/threads';
+import { endOfHole, mergeMessages } from '@fourte/rules/community/threads';
 import { readAgain, restartQueries } from '@/shared/utils/readAgain';
 
 export const CONVERSATIONS_PATH = '/conversations';

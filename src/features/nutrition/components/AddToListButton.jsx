@@ -1,11 +1,11 @@
-import { itemsForMeals } from '@fourte/rules/shoppingList';
+import { itemsForMeals } from '@fourte/rules/nutrition/shoppingList';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useCallback, useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { Notice } from '@/shared/components/Notice';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Notice } from '@/shared/components/status/Notice';
 import { useAction } from '@/shared/hooks/useAction';
 import { useShoppingList } from '../hooks/useShoppingList';
 

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { Emblem } from './Emblem';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Grid } from '@/shared/components/Grid';
-import { Loaded } from '@/shared/components/Loaded';
+import { Grid } from '@/shared/components/layout/Grid';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { guideEmblem } from '../utils/emblems';
 import { ContentCard } from './ContentCard';

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, sizes, text } from '@/shared/theme';
 
 export function GuideSection({ section: { heading, body, points }, color }) {

@@ -1,7 +1,7 @@
-import { formatQuantity } from '@fourte/rules/quantities';
+import { formatQuantity } from '@fourte/rules/nutrition/quantities';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { Section } from '@/shared/components/Section';
+import { Card } from '@/shared/components/layout/Card';
+import { Section } from '@/shared/components/layout/Section';
 import { arrange, text } from '@/shared/theme';
 
 export function IngredientList({ ingredients }) {

@@ -1,9 +1,9 @@
-import { sumOf } from '@fourte/rules/numbers';
+import { sumOf } from '@fourte/rules/basics/numbers';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { Disc } from '@/shared/components/Disc';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Disc } from '@/shared/components/display/Disc';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 import { dotted, formatDay } from '@/shared/utils/format';
 import { recipeEmblem } from '../utils/emblems';

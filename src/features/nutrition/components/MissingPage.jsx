@@ -1,8 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { Page } from '@/shared/components/Page';
-import { Spinner } from '@/shared/components/Spinner';
+import { Page } from '@/shared/components/layout/Page';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { Spinner } from '@/shared/components/status/Spinner';
 
 /** Stands in for a recipe or guide that is still loading, can't be loaded or doesn't exist. */
 export function MissingPage({ title, query, copy }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { Disc } from '@/shared/components/Disc';
-import { Section } from '@/shared/components/Section';
+import { Disc } from '@/shared/components/display/Disc';
+import { Card } from '@/shared/components/layout/Card';
+import { Section } from '@/shared/components/layout/Section';
 import { arrange, sizes, spacing, text } from '@/shared/theme';
 
 export function NumberedSection({ title, lines }) {

@@ -1,12 +1,12 @@
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Text } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { SearchField } from '@/shared/components/SearchField';
-import { Shelf } from '@/shared/components/Shelf';
+import { Chip } from '@/shared/components/controls/Chip';
+import { SearchField } from '@/shared/components/forms/SearchField';
+import { Shelf } from '@/shared/components/layout/Shelf';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { text } from '@/shared/theme';
 

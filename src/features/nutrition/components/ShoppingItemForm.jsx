@@ -1,10 +1,10 @@
 import { shoppingItemSchema } from '@fourte/rules/schemas/shoppingItem';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '@/shared/components/FieldError';
-import { FormField } from '@/shared/components/FormField';
-import { LeaveGuard } from '@/shared/components/LeaveGuard';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { FormField } from '@/shared/components/forms/FormField';
+import { LeaveGuard } from '@/shared/components/forms/LeaveGuard';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { arrange, spacing, text } from '@/shared/theme';
 

@@ -2,8 +2,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, Text, View } from 'react-native';
-import { FieldError } from '@/shared/components/FieldError';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { useAction } from '@/shared/hooks/useAction';
 import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
 

@@ -1,5 +1,5 @@
-import { isLocked } from '@fourte/rules/entitlement';
-import { goalFirst } from '@fourte/rules/nutrition';
+import { goalFirst } from '@fourte/rules/nutrition/nutrition';
+import { isLocked } from '@fourte/rules/plans/entitlement';
 import { useMemo } from 'react';
 import { useApiQuery } from '@/shared/state/useApiQuery';
 import { useEntitlement } from '@/shared/state/useEntitlement';

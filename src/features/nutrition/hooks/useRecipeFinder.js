@@ -1,6 +1,6 @@
-import { tagsOf, withTags } from '@fourte/rules/nutrition';
+import { tagsOf, withTags } from '@fourte/rules/nutrition/nutrition';
 import { useEffect, useMemo, useState } from 'react';
-import { toggled } from '@/shared/utils/toggled';
+import { toggled } from '@/lib/lists';
 import { createRecipeSearch } from '../utils/recipeSearch';
 import { useRecipes } from './useNutritionContent';
 

@@ -1,6 +1,6 @@
-import { addToList } from '@fourte/rules/shoppingList';
+import { addToList } from '@fourte/rules/nutrition/shoppingList';
 import { useMemo } from 'react';
-import { newId } from '@/services/newId';
+import { newId } from '@/lib/newId';
 import { useRecords } from '@/shared/state/useRecords';
 
 const byName = (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id);

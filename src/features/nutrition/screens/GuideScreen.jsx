@@ -1,5 +1,5 @@
-import { LockedCard } from '@/shared/components/LockedCard';
-import { Page } from '@/shared/components/Page';
+import { Page } from '@/shared/components/layout/Page';
+import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { GuideSection } from '../components/GuideSection';
 import { MissingPage } from '../components/MissingPage';

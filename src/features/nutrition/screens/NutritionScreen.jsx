@@ -1,9 +1,9 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState } from 'react';
-import { ChipChoice } from '@/shared/components/ChipChoice';
-import { ListPage } from '@/shared/components/ListPage';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { ChipChoice } from '@/shared/components/controls/ChipChoice';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { ListPage } from '@/shared/components/layout/ListPage';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useColumnCount } from '@/shared/hooks/useColumnCount';
 import { GuideGrid } from '../components/GuideGrid';

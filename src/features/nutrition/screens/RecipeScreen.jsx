@@ -1,8 +1,8 @@
 import { Text } from 'react-native';
-import { Columns } from '@/shared/components/Columns';
-import { FigureTiles } from '@/shared/components/FigureTiles';
-import { LockedCard } from '@/shared/components/LockedCard';
-import { Page } from '@/shared/components/Page';
+import { FigureTiles } from '@/shared/components/display/FigureTiles';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Page } from '@/shared/components/layout/Page';
+import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';

@@ -1,10 +1,10 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { Chip } from '@/shared/components/Chip';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { FieldError } from '@/shared/components/FieldError';
-import { ListPage } from '@/shared/components/ListPage';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
-import { SyncProblems } from '@/shared/components/SyncProblems';
+import { Chip } from '@/shared/components/controls/Chip';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { ListPage } from '@/shared/components/layout/ListPage';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
+import { SyncProblems } from '@/shared/components/status/SyncProblems';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useAction } from '@/shared/hooks/useAction';
 import { useColumnCount } from '@/shared/hooks/useColumnCount';

@@ -1,4 +1,4 @@
-import { GUIDE_KINDS } from '@fourte/rules/nutrition';
+import { GUIDE_KINDS } from '@fourte/rules/nutrition/nutrition';
 import Apple from 'lucide-react-native/icons/apple';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

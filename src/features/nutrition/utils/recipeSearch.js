@@ -1,4 +1,4 @@
-import { oncePer } from '@/shared/utils/oncePer';
+import { oncePer } from '@/lib/oncePer';
 import { createWordSearch } from '@/shared/utils/wordSearch';
 
 const detailsOf = oncePer(({ tags, ingredients }) => [

@@ -1,7 +1,7 @@
-import { describeOffer } from '@fourte/rules/purchases';
+import { describeOffer } from '@fourte/rules/plans/purchases';
 import { StyleSheet, Text } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Button } from '@/shared/components/controls/Button';
+import { Notice } from '@/shared/components/status/Notice';
 import { paywallCopy } from '@/shared/copy/paywall';
 import { text } from '@/shared/theme';
 

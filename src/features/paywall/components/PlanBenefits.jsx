@@ -3,7 +3,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Radio from 'lucide-react-native/icons/radio';
 import Salad from 'lucide-react-native/icons/salad';
 import { StyleSheet, Text, View } from 'react-native';
-import { Disc } from '@/shared/components/Disc';
+import { Disc } from '@/shared/components/display/Disc';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, sizes, spacing, text, trainingColors } from '@/shared/theme';
 

@@ -1,7 +1,7 @@
-import { describeOffer } from '@fourte/rules/purchases';
+import { describeOffer } from '@fourte/rules/plans/purchases';
 import { Text, View } from 'react-native';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { OptionRow } from '@/shared/components/OptionRow';
+import { OptionRow } from '@/shared/components/controls/OptionRow';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { paywallCopy } from '@/shared/copy/paywall';
 import { arrange, text } from '@/shared/theme';
 

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 import { paywallCopy } from '@/shared/copy/paywall';
 import { useAction } from '@/shared/hooks/useAction';
 import { useServices } from '@/shared/state/useServices';

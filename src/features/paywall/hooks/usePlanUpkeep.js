@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@fourte/rules/days';
-import { isUnreported } from '@fourte/rules/purchases';
+import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { isUnreported } from '@fourte/rules/plans/purchases';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { reportProblem } from '@/services/reportProblem';

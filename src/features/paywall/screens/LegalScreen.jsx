@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
-import { Page } from '@/shared/components/Page';
-import { Section } from '@/shared/components/Section';
+import { Page } from '@/shared/components/layout/Page';
+import { Section } from '@/shared/components/layout/Section';
 import { legalPages } from '@/shared/copy/legal';
 import { text } from '@/shared/theme';
 

@@ -1,4 +1,4 @@
-import { sectionsOf } from '@fourte/rules/timeline';
+import { sectionsOf } from '@fourte/rules/classes/timeline';
 import { useState } from 'react';
 import { useClassSource } from '../hooks/useClassSource';
 import { useWorkoutDraft } from '../hooks/useWorkoutDraft';

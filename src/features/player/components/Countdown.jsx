@@ -1,4 +1,4 @@
-import { countdownAt } from '@fourte/rules/timeline';
+import { countdownAt } from '@fourte/rules/classes/timeline';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { arrange, colors, text } from '@/shared/theme';

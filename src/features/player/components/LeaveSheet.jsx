@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { Sheet } from '@/shared/components/Sheet';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useAction } from '@/shared/hooks/useAction';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { text } from '@/shared/theme';

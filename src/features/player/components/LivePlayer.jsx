@@ -1,8 +1,8 @@
 import Radio from 'lucide-react-native/icons/radio';
 import { useEffect, useRef } from 'react';
-import { ClinicianNote } from '@/shared/components/ClinicianNote';
-import { Row } from '@/shared/components/Row';
-import { Section } from '@/shared/components/Section';
+import { Row } from '@/shared/components/controls/Row';
+import { Section } from '@/shared/components/layout/Section';
+import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
 import { WorkoutPlayer } from './WorkoutPlayer';

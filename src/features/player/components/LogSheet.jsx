@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { LogFields } from '@/features/workouts';
-import { Sheet } from '@/shared/components/Sheet';
-import { SubmitButton } from '@/shared/components/SubmitButton';
+import { LogFields } from '@/features/workouts/components/LogFields';
+import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useLogForm } from '../hooks/useLogForm';
 
 let SlidingPanel;

@@ -1,10 +1,10 @@
-import { adaptStep } from '@fourte/rules/fit';
+import { adaptStep } from '@fourte/rules/classes/fit';
 import { SIDES } from '@fourte/rules/vocabulary';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, Text, View } from 'react-native';
-import { LoadAdvice } from '@/features/workouts';
-import { Card } from '@/shared/components/Card';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { LoadAdvice } from '@/features/workouts/components/LoadAdvice';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { Card } from '@/shared/components/layout/Card';
 import { OPTION_LABELS } from '@/shared/copy/training';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, spacing, text } from '@/shared/theme';

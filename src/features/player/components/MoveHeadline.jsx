@@ -1,8 +1,8 @@
-import { adaptStep } from '@fourte/rules/fit';
-import { roundsOf } from '@fourte/rules/timeline';
+import { adaptStep } from '@fourte/rules/classes/fit';
+import { roundsOf } from '@fourte/rules/classes/timeline';
 import { SIDES } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
-import { useAmountOf } from '@/features/workouts';
+import { useAmountOf } from '@/features/workouts/hooks/useAmountOf';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';

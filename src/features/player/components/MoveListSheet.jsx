@@ -1,10 +1,10 @@
-import { adaptStep } from '@fourte/rules/fit';
+import { adaptStep } from '@fourte/rules/classes/fit';
 import { SIDES } from '@fourte/rules/vocabulary';
 import { Text } from 'react-native';
-import { useAmountOf } from '@/features/workouts';
-import { Row } from '@/shared/components/Row';
-import { Section } from '@/shared/components/Section';
-import { Sheet } from '@/shared/components/Sheet';
+import { useAmountOf } from '@/features/workouts/hooks/useAmountOf';
+import { Row } from '@/shared/components/controls/Row';
+import { Section } from '@/shared/components/layout/Section';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useProfile } from '@/shared/state/useProfile';
 import { highlight, text } from '@/shared/theme';
 import { dotted, formatSeconds } from '@/shared/utils/format';

@@ -1,10 +1,10 @@
-import { isLocked } from '@fourte/rules/entitlement';
+import { isLocked } from '@fourte/rules/plans/entitlement';
 import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { LockedCard } from '@/shared/components/LockedCard';
-import { Page } from '@/shared/components/Page';
+import { Page } from '@/shared/components/layout/Page';
+import { LockedCard } from '@/shared/components/plans/LockedCard';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { trainingCopy } from '@/shared/copy/training';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';

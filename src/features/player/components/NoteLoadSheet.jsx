@@ -1,10 +1,10 @@
-import { usesDumbbells } from '@fourte/rules/overload';
+import { usesDumbbells } from '@fourte/rules/loads/overload';
 import { loadSchema } from '@fourte/rules/schemas/workoutLog';
 import { Text } from 'react-native';
-import { LoadCounters } from '@/features/workouts';
-import { Button } from '@/shared/components/Button';
-import { Section } from '@/shared/components/Section';
-import { Sheet } from '@/shared/components/Sheet';
+import { LoadCounters } from '@/features/workouts/components/LoadCounters';
+import { Button } from '@/shared/components/controls/Button';
+import { Section } from '@/shared/components/layout/Section';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';

@@ -1,4 +1,4 @@
-import { clamp } from '@fourte/rules/numbers';
+import { clamp } from '@fourte/rules/basics/numbers';
 import { useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, sizes, spacing, text } from '@/shared/theme';

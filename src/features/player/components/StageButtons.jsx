@@ -4,8 +4,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HeartRateTile } from '@/features/heartRate';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { HeartRateTile } from '@/features/heartRate/components/HeartRateTile';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { spacing } from '@/shared/theme';
 import { usePlaybackValue } from '../hooks/usePlayback';
 

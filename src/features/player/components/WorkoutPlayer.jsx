@@ -1,9 +1,9 @@
 import List from 'lucide-react-native/icons/list';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
-import { CastButton } from '@/features/casting';
-import { Button } from '@/shared/components/Button';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { CastButton } from '@/features/casting/components/CastButton';
+import { Button } from '@/shared/components/controls/Button';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { arrange, breakpoints, colorOfWorkout, text } from '@/shared/theme';
 import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
 import { MoveGuide } from './MoveGuide';

@@ -1,6 +1,6 @@
-import { mayFinishDownload } from '@fourte/rules/workoutDraft';
+import { mayFinishDownload } from '@fourte/rules/workouts/workoutDraft';
 import { useEffect, useState } from 'react';
-import { ReadableError } from '@/services/ReadableError';
+import { ReadableError } from '@/lib/ReadableError';
 import { reportProblem } from '@/services/reportProblem';
 import { classPath } from '@/shared/state/useCatalog';
 import { useServices } from '@/shared/state/useServices';

@@ -1,4 +1,4 @@
-import { stepIndexAt } from '@fourte/rules/timeline';
+import { stepIndexAt } from '@fourte/rules/classes/timeline';
 import { usePlaybackValue } from './usePlayback';
 
 /** The step under way, or during a rest the coming one. It redraws only when that changes. */

@@ -1,7 +1,7 @@
-import { summarizeHeartRate } from '@fourte/rules/heartRate';
+import { countedMoves } from '@fourte/rules/classes/timeline';
 import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
-import { countedMoves } from '@fourte/rules/timeline';
-import { loadsToLog, minutesToLog, withEdits } from '@fourte/rules/workoutDraft';
+import { summarizeHeartRate } from '@fourte/rules/workouts/heartRate';
+import { loadsToLog, minutesToLog, withEdits } from '@fourte/rules/workouts/workoutDraft';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';

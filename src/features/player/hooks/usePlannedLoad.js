@@ -1,4 +1,4 @@
-import { planLoad } from '@fourte/rules/overload';
+import { planLoad } from '@fourte/rules/loads/overload';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 

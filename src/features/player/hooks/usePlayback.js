@@ -1,6 +1,6 @@
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { createVideoDriver } from '@/services/videoDriver';
+import { createVideoDriver } from '@/services/video/videoDriver';
 import { createPlayback } from '../utils/playback';
 
 /** Plays a draft's video from where she left it. `hostRef` goes on the view around the VideoView. */

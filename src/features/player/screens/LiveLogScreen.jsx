@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { Page } from '@/shared/components/Page';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Page } from '@/shared/components/layout/Page';
 import { useAction } from '@/shared/hooks/useAction';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { LogSheet } from '../components/LogSheet';

@@ -1,8 +1,8 @@
-import { isLocked } from '@fourte/rules/entitlement';
+import { isLocked } from '@fourte/rules/plans/entitlement';
 import { check } from '@fourte/rules/schemas/check';
 import { programDayLinkSchema } from '@fourte/rules/schemas/workoutLog';
 import { useState } from 'react';
-import { useDownloadedClass } from '@/features/downloads';
+import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClass';
 import { useClassQuery } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';

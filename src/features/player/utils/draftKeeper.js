@@ -1,6 +1,6 @@
-import { localDay } from '@fourte/rules/days';
-import { isWorthKeeping, keepsItsStart } from '@fourte/rules/workoutDraft';
-import { newId } from '@/services/newId';
+import { localDay } from '@fourte/rules/basics/days';
+import { isWorthKeeping, keepsItsStart } from '@fourte/rules/workouts/workoutDraft';
+import { newId } from '@/lib/newId';
 import { reportProblem } from '@/services/reportProblem';
 import { WORKOUT_DRAFTS_KEY } from '@/shared/state/useWorkoutDrafts';
 

@@ -1,6 +1,6 @@
-import { clamp } from '@fourte/rules/numbers';
+import { clamp } from '@fourte/rules/basics/numbers';
+import { createListeners } from '@/lib/listeners';
 import { reportProblem } from '@/services/reportProblem';
-import { createListeners } from '@/storage/listeners';
 import { createRecovery } from './recovery';
 
 const TIME_UPDATE_SEC = 0.25;

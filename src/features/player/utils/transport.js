@@ -1,4 +1,4 @@
-import { nextMoveStart, previousMoveStart } from '@fourte/rules/timeline';
+import { nextMoveStart, previousMoveStart } from '@fourte/rules/classes/timeline';
 
 export const SKIP_SEC = 10;
 

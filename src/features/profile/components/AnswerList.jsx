@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Disc } from '@/shared/components/Disc';
-import { FieldError } from '@/shared/components/FieldError';
-import { OptionRow } from '@/shared/components/OptionRow';
+import { toggled } from '@/lib/lists';
+import { OptionRow } from '@/shared/components/controls/OptionRow';
+import { Disc } from '@/shared/components/display/Disc';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { arrange } from '@/shared/theme';
-import { toggled } from '@/shared/utils/toggled';
 
 /** One field's options. A field that holds a list takes several, and there `none` stands for the empty list. */
 export function AnswerList({ control, name, label, titles, details }) {

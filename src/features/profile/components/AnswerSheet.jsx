@@ -1,7 +1,7 @@
 import { trainingAnswersSchema } from '@fourte/rules/schemas/profile';
 import { Text } from 'react-native';
-import { Sheet } from '@/shared/components/Sheet';
-import { SubmitButton } from '@/shared/components/SubmitButton';
+import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useProfile } from '@/shared/state/useProfile';
 import { text } from '@/shared/theme';

@@ -1,13 +1,13 @@
-import { WEEKDAYS } from '@fourte/rules/days';
-import { USUAL_WEEKDAYS } from '@fourte/rules/schedule';
+import { WEEKDAYS } from '@fourte/rules/basics/days';
+import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { FieldError } from '@/shared/components/FieldError';
-import { Section } from '@/shared/components/Section';
-import { Tile } from '@/shared/components/Tile';
+import { toggled } from '@/lib/lists';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Tile } from '@/shared/components/controls/Tile';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Section } from '@/shared/components/layout/Section';
 import { arrange, text } from '@/shared/theme';
-import { toggled } from '@/shared/utils/toggled';
 
 const PACES = {
   2: 'The method’s four workouts, in order, over two weeks.',

@@ -1,13 +1,13 @@
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { ChipChoice } from '@/shared/components/ChipChoice';
-import { FieldError } from '@/shared/components/FieldError';
-import { Section } from '@/shared/components/Section';
+import { toggled } from '@/lib/lists';
+import { Chip } from '@/shared/components/controls/Chip';
+import { ChipChoice } from '@/shared/components/controls/ChipChoice';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Section } from '@/shared/components/layout/Section';
 import { arrange } from '@/shared/theme';
-import { toggled } from '@/shared/utils/toggled';
 import { OtherDumbbellSheet } from './OtherDumbbellSheet';
 
 const COMMON_WEIGHTS = {

@@ -1,7 +1,7 @@
-import { DEMANDS_TO_AVOID, describeDemands } from '@fourte/rules/fit';
+import { DEMANDS_TO_AVOID, describeDemands } from '@fourte/rules/classes/fit';
 import { GO_EASY_CHOICES } from '@fourte/rules/vocabulary';
 import { useWatch } from 'react-hook-form';
-import { ClinicianNote } from '@/shared/components/ClinicianNote';
+import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { AnswerList } from './AnswerList';
 
 const DETAILS = Object.fromEntries(

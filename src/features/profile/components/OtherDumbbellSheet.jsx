@@ -1,7 +1,7 @@
 import { typedDumbbellSchema } from '@fourte/rules/schemas/profile';
-import { Button } from '@/shared/components/Button';
-import { FormField } from '@/shared/components/FormField';
-import { Sheet } from '@/shared/components/Sheet';
+import { Button } from '@/shared/components/controls/Button';
+import { FormField } from '@/shared/components/forms/FormField';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 
 export function OtherDumbbellSheet({ unit, onAdd, onClose }) {

@@ -1,6 +1,6 @@
-import { USUAL_WEEKDAYS } from '@fourte/rules/schedule';
+import { unitSystemOf } from '@fourte/rules/basics/units';
+import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { trainingAnswersSchema } from '@fourte/rules/schemas/profile';
-import { unitSystemOf } from '@fourte/rules/units';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';

@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { Page } from '@/shared/components/Page';
-import { PageTitle } from '@/shared/components/PageTitle';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { Button } from '@/shared/components/controls/Button';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Page } from '@/shared/components/layout/Page';
+import { PageTitle } from '@/shared/components/layout/PageTitle';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useServices } from '@/shared/state/useServices';
 import { arrange, colors, radius, spacing } from '@/shared/theme';

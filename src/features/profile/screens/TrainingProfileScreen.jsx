@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Page } from '@/shared/components/Page';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
+import { Page } from '@/shared/components/layout/Page';
 import { useProfile } from '@/shared/state/useProfile';
 import { AnswerSheet } from '../components/AnswerSheet';
 import { QUESTIONS } from '../questions';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
 import { describeStanding, nameOf } from '../utils/programWords';
 import { ComingBlockRow } from './ComingBlockRow';
 

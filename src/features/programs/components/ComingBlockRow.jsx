@@ -1,7 +1,7 @@
-import { localDay } from '@fourte/rules/days';
+import { localDay } from '@fourte/rules/basics/days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
 import { colors, surfaces } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
 

@@ -3,7 +3,7 @@ import Dot from 'lucide-react-native/icons/dot';
 import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, Text, View } from 'react-native';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { arrange, colors, highlight, radius, spacing, surfaces, text } from '@/shared/theme';
 
 const MARK_SIZE = 14;

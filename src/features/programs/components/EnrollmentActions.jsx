@@ -1,9 +1,9 @@
-import { addDays } from '@fourte/rules/days';
+import { addDays } from '@fourte/rules/basics/days';
 import { useState } from 'react';
-import { DownloadWeekButton } from '@/features/downloads';
-import { Button } from '@/shared/components/Button';
-import { Columns } from '@/shared/components/Columns';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { DownloadWeekButton } from '@/features/downloads/components/DownloadWeekButton';
+import { Button } from '@/shared/components/controls/Button';
+import { Columns } from '@/shared/components/layout/Columns';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { nameOf } from '../utils/programWords';
 
 export function EnrollmentActions({ enrollment, days, plan }) {

@@ -1,10 +1,10 @@
-import { recapEnrollment } from '@fourte/rules/recap';
+import { recapEnrollment } from '@fourte/rules/programs/recap';
 import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { FigureTiles } from '@/shared/components/FigureTiles';
-import { Grid } from '@/shared/components/Grid';
-import { Row } from '@/shared/components/Row';
-import { Section } from '@/shared/components/Section';
+import { Row } from '@/shared/components/controls/Row';
+import { FigureTiles } from '@/shared/components/display/FigureTiles';
+import { Grid } from '@/shared/components/layout/Grid';
+import { Section } from '@/shared/components/layout/Section';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
-import { FieldError } from '@/shared/components/FieldError';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { useClasses } from '@/shared/state/useCatalog';

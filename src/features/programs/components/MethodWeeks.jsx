@@ -1,8 +1,8 @@
-import { sumOf } from '@fourte/rules/numbers';
+import { sumOf } from '@fourte/rules/basics/numbers';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Columns } from '@/shared/components/Columns';
-import { Section } from '@/shared/components/Section';
-import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Section } from '@/shared/components/layout/Section';
+import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { colors } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { describeWhen, methodWeekOf, workoutNumberOf } from '../utils/programWords';

@@ -1,10 +1,10 @@
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
 import { describeLevel } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { FitNote } from '@/shared/components/FitNote';
-import { Picture } from '@/shared/components/Picture';
+import { Picture } from '@/shared/components/display/Picture';
+import { Card } from '@/shared/components/layout/Card';
+import { FitNote } from '@/shared/components/training/FitNote';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { describeStanding, METHOD_NAME, nameOf, workoutsOf } from '../utils/programWords';

@@ -1,12 +1,12 @@
 import { EQUIPMENT_CHOICES } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
-import { ChipChoice } from '@/shared/components/ChipChoice';
-import { ClassCard } from '@/shared/components/ClassCard';
-import { FieldError } from '@/shared/components/FieldError';
-import { PlayButton } from '@/shared/components/PlayButton';
-import { Section } from '@/shared/components/Section';
-import { Sheet } from '@/shared/components/Sheet';
+import { ChipChoice } from '@/shared/components/controls/ChipChoice';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Section } from '@/shared/components/layout/Section';
+import { Sheet } from '@/shared/components/sheets/Sheet';
+import { ClassCard } from '@/shared/components/training/ClassCard';
+import { PlayButton } from '@/shared/components/training/PlayButton';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';

@@ -1,6 +1,6 @@
-import { blockAfter } from '@fourte/rules/plan';
+import { blockAfter } from '@fourte/rules/programs/agenda';
 import { useNavigation } from '@react-navigation/native';
-import { PlayButton } from '@/shared/components/PlayButton';
+import { PlayButton } from '@/shared/components/training/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { numberOfDay, programDayOf } from '../utils/programWords';

@@ -1,9 +1,9 @@
 import { describeLevel } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Chip } from '@/shared/components/Chip';
-import { Columns } from '@/shared/components/Columns';
-import { Page } from '@/shared/components/Page';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Page } from '@/shared/components/layout/Page';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { dotted } from '@/shared/utils/format';
 import { usePlan } from '../hooks/usePlan';

@@ -1,7 +1,7 @@
-import { sumOf } from '@fourte/rules/numbers';
-import { FigureTiles } from '@/shared/components/FigureTiles';
-import { Section } from '@/shared/components/Section';
-import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
+import { sumOf } from '@fourte/rules/basics/numbers';
+import { FigureTiles } from '@/shared/components/display/FigureTiles';
+import { Section } from '@/shared/components/layout/Section';
+import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { dotted } from '@/shared/utils/format';
 import { describeWhen, workoutsOf } from '../utils/programWords';
 

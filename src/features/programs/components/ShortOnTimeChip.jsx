@@ -1,8 +1,8 @@
-import { expressSwapFor } from '@fourte/rules/recommend';
+import { expressSwapFor } from '@fourte/rules/classes/recommend';
 import Zap from 'lucide-react-native/icons/zap';
 import { useMemo } from 'react';
-import { Chip } from '@/shared/components/Chip';
-import { FieldError } from '@/shared/components/FieldError';
+import { Chip } from '@/shared/components/controls/Chip';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';

@@ -1,6 +1,6 @@
-import { followEnrollments, startedEnrollment } from '@fourte/rules/enrollments';
+import { followEnrollments, startedEnrollment } from '@fourte/rules/programs/enrollments';
 import { useMemo } from 'react';
-import { newId } from '@/services/newId';
+import { newId } from '@/lib/newId';
 import { useToday } from '@/shared/hooks/useToday';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useRecords } from '@/shared/state/useRecords';

@@ -1,4 +1,4 @@
-import { lessonsOfDay, planAhead } from '@fourte/rules/plan';
+import { lessonsOfDay, planAhead } from '@fourte/rules/programs/agenda';
 import { useMemo } from 'react';
 import { useToday } from '@/shared/hooks/useToday';
 import { useClasses } from '@/shared/state/useCatalog';

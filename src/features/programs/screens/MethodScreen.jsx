@@ -1,9 +1,9 @@
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { Text } from 'react-native';
-import { Columns } from '@/shared/components/Columns';
-import { Page } from '@/shared/components/Page';
-import { Section } from '@/shared/components/Section';
-import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
+import { Columns } from '@/shared/components/layout/Columns';
+import { Page } from '@/shared/components/layout/Page';
+import { Section } from '@/shared/components/layout/Section';
+import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { text } from '@/shared/theme';
 
 const IDEAS = {

@@ -1,6 +1,6 @@
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Loaded } from '@/shared/components/Loaded';
-import { Page } from '@/shared/components/Page';
+import { Page } from '@/shared/components/layout/Page';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { trainingCopy } from '@/shared/copy/training';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { ComingBlockRow } from '../components/ComingBlockRow';

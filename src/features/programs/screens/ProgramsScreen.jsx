@@ -1,11 +1,11 @@
-import { judgeProgramFit } from '@fourte/rules/recommend';
+import { judgeProgramFit } from '@fourte/rules/classes/recommend';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { Chip } from '@/shared/components/Chip';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { Grid } from '@/shared/components/Grid';
-import { Loaded } from '@/shared/components/Loaded';
-import { Page } from '@/shared/components/Page';
-import { Section } from '@/shared/components/Section';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Grid } from '@/shared/components/layout/Grid';
+import { Page } from '@/shared/components/layout/Page';
+import { Section } from '@/shared/components/layout/Section';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { trainingCopy } from '@/shared/copy/training';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';

@@ -1,5 +1,5 @@
-import { untouchedDays } from '@fourte/rules/enrollments';
-import { sumOf } from '@fourte/rules/numbers';
+import { sumOf } from '@fourte/rules/basics/numbers';
+import { untouchedDays } from '@fourte/rules/programs/enrollments';
 
 function statusOf(day, nextDay) {
   if (day.restDay) return 'rest';

@@ -1,4 +1,4 @@
-import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/days';
+import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { dotted, formatDay } from '@/shared/utils/format';
 

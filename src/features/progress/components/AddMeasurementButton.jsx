@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
+import { Button } from '@/shared/components/controls/Button';
 import { MeasurementSheet } from './MeasurementSheet';
 
 export function AddMeasurementButton() {

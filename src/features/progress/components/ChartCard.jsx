@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, text } from '@/shared/theme';
 
 /** A chart under its title, its latest `figure` and a short `note`. */

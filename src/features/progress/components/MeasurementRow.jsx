@@ -1,11 +1,11 @@
-import { MEASURES } from '@fourte/rules/measurements';
+import { MEASURES } from '@fourte/rules/progress/measurements';
 import { awaitsUpload } from '@fourte/rules/sync';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { FieldError } from '@/shared/components/FieldError';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Card } from '@/shared/components/layout/Card';
 import { arrange, colors, text } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
 

@@ -1,8 +1,8 @@
-import { MEASURES } from '@fourte/rules/measurements';
-import { FormDayField } from '@/shared/components/FormDayField';
-import { FormField } from '@/shared/components/FormField';
-import { Sheet } from '@/shared/components/Sheet';
-import { SubmitButton } from '@/shared/components/SubmitButton';
+import { MEASURES } from '@fourte/rules/progress/measurements';
+import { FormDayField } from '@/shared/components/forms/FormDayField';
+import { FormField } from '@/shared/components/forms/FormField';
+import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useToday } from '@/shared/hooks/useToday';
 import { useMeasurementForm } from '../hooks/useMeasurementForm';
 

@@ -1,12 +1,12 @@
-import { bestLoads } from '@fourte/rules/activity';
-import { daysBetween } from '@fourte/rules/days';
+import { daysBetween } from '@fourte/rules/basics/days';
+import { bestLoads } from '@fourte/rules/workouts/activity';
 import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { FirstFew } from '@/shared/components/FirstFew';
-import { Grid } from '@/shared/components/Grid';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
+import { FirstFew } from '@/shared/components/layout/FirstFew';
+import { Grid } from '@/shared/components/layout/Grid';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { progressCopy } from '@/shared/copy/progress';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { colors } from '@/shared/theme';

@@ -1,8 +1,8 @@
+import { countOf, listOf } from '@fourte/rules/basics/text';
 import { awaitsUpload } from '@fourte/rules/sync';
-import { countOf, listOf } from '@fourte/rules/text';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { Notice } from '@/shared/components/Notice';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { Notice } from '@/shared/components/status/Notice';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { progressCopy } from '@/shared/copy/progress';
 import { RECORD_NAMES } from '@/shared/copy/records';
 import { useUnsynced } from '@/shared/state/useUnsynced';

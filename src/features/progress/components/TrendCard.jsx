@@ -1,5 +1,5 @@
-import { roundTo } from '@fourte/rules/numbers';
-import { LineChart } from '@/shared/components/LineChart';
+import { roundTo } from '@fourte/rules/basics/numbers';
+import { LineChart } from '@/shared/components/charts/LineChart';
 import { colors } from '@/shared/theme';
 import { ChartCard } from './ChartCard';
 

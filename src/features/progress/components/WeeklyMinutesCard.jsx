@@ -1,7 +1,7 @@
-import { WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/activity';
-import { minutesByWeek } from '@fourte/rules/weeklyHistory';
+import { WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/workouts/activity';
+import { minutesByWeek } from '@fourte/rules/workouts/weeklyHistory';
 import { Line, Rect } from 'react-native-svg';
-import { ChartFrame } from '@/shared/components/ChartFrame';
+import { ChartFrame } from '@/shared/components/charts/ChartFrame';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';

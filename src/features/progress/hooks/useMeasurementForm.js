@@ -1,7 +1,7 @@
-import { measurementAsTyped } from '@fourte/rules/measurements';
+import { measurementAsTyped } from '@fourte/rules/progress/measurements';
 import { measurementFormSchema } from '@fourte/rules/schemas/measurement';
 import { useState } from 'react';
-import { newId } from '@/services/newId';
+import { newId } from '@/lib/newId';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useProfile } from '@/shared/state/useProfile';
 import { useRecords } from '@/shared/state/useRecords';

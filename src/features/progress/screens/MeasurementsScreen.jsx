@@ -1,10 +1,10 @@
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { ListPage } from '@/shared/components/ListPage';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { ListPage } from '@/shared/components/layout/ListPage';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { progressCopy } from '@/shared/copy/progress';
 import { useColumnCount } from '@/shared/hooks/useColumnCount';
 import { useProfile } from '@/shared/state/useProfile';

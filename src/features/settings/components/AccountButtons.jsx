@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { Button } from '@/shared/components/controls/Button';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { settingsCopy } from '@/shared/copy/settings';
 import { useServices } from '@/shared/state/useServices';
 import { DeleteAccountSheet } from './DeleteAccountSheet';

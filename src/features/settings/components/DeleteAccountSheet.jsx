@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useEraseDownloads } from '@/features/downloads';
+import { useEraseDownloads } from '@/features/downloads/hooks/useDownloadFolder';
 import { reportProblem } from '@/services/reportProblem';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { settingsCopy } from '@/shared/copy/settings';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useServices } from '@/shared/state/useServices';

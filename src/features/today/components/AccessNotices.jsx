@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { Notice } from '@/shared/components/Notice';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { Notice } from '@/shared/components/status/Notice';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 
 function describeOffline({ entitlement, entitled }) {

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
+import { ShortOnTimeChip } from '@/features/programs/components/ShortOnTimeChip';
 import {
   describeDay,
   describeWhen,
   nameOf,
   programDayOf,
-  ShortOnTimeChip,
-} from '@/features/programs';
-import { Chip } from '@/shared/components/Chip';
-import { Loaded } from '@/shared/components/Loaded';
+} from '@/features/programs/utils/programWords';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';

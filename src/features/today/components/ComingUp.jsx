@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeWhen, numberOfDay } from '@/features/programs';
-import { Section } from '@/shared/components/Section';
-import { TrainingDayRow } from '@/shared/components/TrainingDayRow';
+import { describeWhen, numberOfDay } from '@/features/programs/utils/programWords';
+import { Section } from '@/shared/components/layout/Section';
+import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { dotted } from '@/shared/utils/format';
 
 const WORKOUTS_SHOWN = 3;

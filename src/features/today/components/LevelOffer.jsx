@@ -1,9 +1,9 @@
-import { adviseLevel } from '@fourte/rules/levelAdvice';
 import { LEVELS } from '@fourte/rules/vocabulary';
+import { adviseLevel } from '@fourte/rules/workouts/levelAdvice';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { FieldError } from '@/shared/components/FieldError';
+import { Chip } from '@/shared/components/controls/Chip';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';

@@ -1,10 +1,10 @@
-import { slotsOf } from '@fourte/rules/enrollments';
-import { picksFor } from '@fourte/rules/recommend';
+import { picksFor } from '@fourte/rules/classes/recommend';
+import { slotsOf } from '@fourte/rules/programs/enrollments';
 import { useMemo } from 'react';
-import { ClassCard } from '@/shared/components/ClassCard';
-import { Grid } from '@/shared/components/Grid';
-import { Loaded } from '@/shared/components/Loaded';
-import { Section } from '@/shared/components/Section';
+import { Grid } from '@/shared/components/layout/Grid';
+import { Section } from '@/shared/components/layout/Section';
+import { Loaded } from '@/shared/components/status/Loaded';
+import { ClassCard } from '@/shared/components/training/ClassCard';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useClasses } from '@/shared/state/useCatalog';

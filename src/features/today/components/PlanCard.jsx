@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Picture } from '@/shared/components/Picture';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Picture } from '@/shared/components/display/Picture';
 import { arrange, colors, spacing, surfaces, text } from '@/shared/theme';
 
 /** Today's main card. Its picture and words open `onOpen`; its children are its buttons. */

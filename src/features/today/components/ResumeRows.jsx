@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
-import { Disc } from '@/shared/components/Disc';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
+import { Disc } from '@/shared/components/display/Disc';
 import { useWorkoutDrafts } from '@/shared/state/useWorkoutDrafts';
 import { colorOfWorkout, highlight } from '@/shared/theme';
 import { formatSeconds } from '@/shared/utils/format';

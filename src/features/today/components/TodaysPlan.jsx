@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeProgress, nameOf } from '@/features/programs';
-import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
-import { Loaded } from '@/shared/components/Loaded';
+import { describeProgress, nameOf } from '@/features/programs/utils/programWords';
+import { Button } from '@/shared/components/controls/Button';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { useAction } from '@/shared/hooks/useAction';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useRecords } from '@/shared/state/useRecords';

@@ -1,16 +1,16 @@
+import { weekdayOf, WEEKDAYS, weekOf } from '@fourte/rules/basics/days';
+import { sumOf } from '@fourte/rules/basics/numbers';
 import {
   logsOfWeek,
   WEEKLY_TARGET_MINUTES,
   weeklyMinutes,
   weekStreak,
-} from '@fourte/rules/activity';
-import { weekdayOf, WEEKDAYS, weekOf } from '@fourte/rules/days';
-import { sumOf } from '@fourte/rules/numbers';
+} from '@fourte/rules/workouts/activity';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Card } from '@/shared/components/Card';
+import { Card } from '@/shared/components/layout/Card';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors, radius, spacing, text } from '@/shared/theme';

@@ -1,10 +1,10 @@
-import { judgeFit } from '@fourte/rules/fit';
-import { countRises } from '@fourte/rules/overload';
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
+import { judgeFit } from '@fourte/rules/classes/fit';
+import { countRises } from '@fourte/rules/loads/overload';
 import { describeEquipment } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { FitNote } from '@/shared/components/FitNote';
-import { PlayButton } from '@/shared/components/PlayButton';
+import { FitNote } from '@/shared/components/training/FitNote';
+import { PlayButton } from '@/shared/components/training/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClassQuery } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';

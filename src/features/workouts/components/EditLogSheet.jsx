@@ -1,10 +1,10 @@
 import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
 import { useState } from 'react';
-import { Button } from '@/shared/components/Button';
-import { FormDayField } from '@/shared/components/FormDayField';
-import { Sheet } from '@/shared/components/Sheet';
-import { SheetQuestion } from '@/shared/components/SheetQuestion';
-import { SubmitButton } from '@/shared/components/SubmitButton';
+import { Button } from '@/shared/components/controls/Button';
+import { FormDayField } from '@/shared/components/forms/FormDayField';
+import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { Sheet } from '@/shared/components/sheets/Sheet';
+import { SheetQuestion } from '@/shared/components/sheets/SheetQuestion';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';

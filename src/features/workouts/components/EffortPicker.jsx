@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
-import { FieldError } from '@/shared/components/FieldError';
-import { Tile } from '@/shared/components/Tile';
+import { Tile } from '@/shared/components/controls/Tile';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { EFFORT_WORDS } from '@/shared/copy/training';
 import { arrange, text } from '@/shared/theme';
 

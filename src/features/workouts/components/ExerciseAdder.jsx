@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { Chip } from '@/shared/components/Chip';
-import { SearchField } from '@/shared/components/SearchField';
+import { Chip } from '@/shared/components/controls/Chip';
+import { SearchField } from '@/shared/components/forms/SearchField';
 import { useMoves } from '@/shared/state/useCatalog';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, text } from '@/shared/theme';

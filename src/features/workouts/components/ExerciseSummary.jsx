@@ -1,7 +1,7 @@
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { Text } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { LineChart } from '@/shared/components/LineChart';
+import { LineChart } from '@/shared/components/charts/LineChart';
+import { Card } from '@/shared/components/layout/Card';
 import { useProfile } from '@/shared/state/useProfile';
 import { text } from '@/shared/theme';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';

@@ -1,6 +1,6 @@
-import { planLoad, usesDumbbells } from '@fourte/rules/overload';
-import { countOf } from '@fourte/rules/text';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { countOf } from '@fourte/rules/basics/text';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { planLoad, usesDumbbells } from '@fourte/rules/loads/overload';
 import { StyleSheet, Text, View } from 'react-native';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';

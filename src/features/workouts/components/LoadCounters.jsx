@@ -1,9 +1,9 @@
-import { nextWeight, usesDumbbells } from '@fourte/rules/overload';
-import { WEIGHT_UNITS } from '@fourte/rules/units';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { nextWeight, usesDumbbells } from '@fourte/rules/loads/overload';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FormCounter } from '@/shared/components/FormCounter';
+import { FormCounter } from '@/shared/components/forms/FormCounter';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange } from '@/shared/theme';
 

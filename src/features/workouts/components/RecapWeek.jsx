@@ -1,8 +1,8 @@
-import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/activity';
-import { mondayOf } from '@fourte/rules/days';
+import { mondayOf } from '@fourte/rules/basics/days';
+import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
 import { Text } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Card } from '@/shared/components/layout/Card';
+import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors, text } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';

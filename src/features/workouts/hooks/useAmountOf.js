@@ -1,5 +1,5 @@
-import { planLoad } from '@fourte/rules/overload';
-import { countOf } from '@fourte/rules/text';
+import { countOf } from '@fourte/rules/basics/text';
+import { planLoad } from '@fourte/rules/loads/overload';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 

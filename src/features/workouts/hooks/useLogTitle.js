@@ -1,5 +1,5 @@
-import { useLiveSchedule } from '@/features/live';
 import { useClasses } from '@/shared/state/useCatalog';
+import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
 
 export function useLogTitle() {
   const { classesById } = useClasses();

@@ -1,7 +1,7 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { ListPage } from '@/shared/components/ListPage';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
+import { ListPage } from '@/shared/components/layout/ListPage';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';

@@ -1,10 +1,10 @@
+import { countOf } from '@fourte/rules/basics/text';
 import { awaitsUpload } from '@fourte/rules/sync';
-import { countOf } from '@fourte/rules/text';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useMemo, useState } from 'react';
-import { EmptyCard } from '@/shared/components/EmptyCard';
-import { ListPage } from '@/shared/components/ListPage';
-import { Row } from '@/shared/components/Row';
+import { Row } from '@/shared/components/controls/Row';
+import { ListPage } from '@/shared/components/layout/ListPage';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { dotted, formatDay } from '@/shared/utils/format';

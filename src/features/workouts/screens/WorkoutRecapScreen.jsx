@@ -1,5 +1,5 @@
-import { Button } from '@/shared/components/Button';
-import { Page } from '@/shared/components/Page';
+import { Button } from '@/shared/components/controls/Button';
+import { Page } from '@/shared/components/layout/Page';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { RecapBody } from '../components/RecapBody';
 import { useLogTitle } from '../hooks/useLogTitle';

@@ -1,0 +1,46 @@
+import { addDays, mondayOf, weekNumberOf } from '../basics/days.js';
+import { sumOf } from '../basics/numbers.js';
+
+export const WEEKLY_TARGET_MINUTES = 180;
+
+/** How much more can be planned in a week of `minutes` without reaching the target. */
+export const minutesFreeAfter = (minutes) => WEEKLY_TARGET_MINUTES - 1 - minutes;
+
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** Sorts logs oldest first. The day leads, because she can correct it. */
+export const byWhenDone = (a, b) => compare(a.day, b.day) || compare(a.startedAt, b.startedAt);
+
+/** The logs of the Monday-to-Sunday week that holds `today`. */
+export function logsOfWeek(logs, today) {
+  const monday = mondayOf(today);
+  const sunday = addDays(monday, 6);
+  return logs.filter(({ day }) => day >= monday && day <= sunday);
+}
+
+export const weeklyMinutes = (logs, today) => sumOf(logsOfWeek(logs, today), (log) => log.minutes);
+
+/** Consecutive weeks with a workout. The week under way counts once it has one, and never breaks the run. */
+export function weekStreak(logs, today) {
+  const trainedWeeks = new Set(logs.map(({ day }) => weekNumberOf(day)));
+  const thisWeek = weekNumberOf(today);
+  let earlierWeeks = 0;
+  while (trainedWeeks.has(thisWeek - earlierWeeks - 1)) earlierWeeks += 1;
+  return earlierWeeks + Number(trainedWeeks.has(thisWeek));
+}
+
+/** More weight, or the same weight for more reps. */
+export const beats = (load, other) =>
+  load.kg > other.kg || (load.kg === other.kg && load.reps > other.reps);
+
+/** Her best `{exercise, kg, reps, day}` by exercise, from logs that are oldest first. */
+export function bestLoads(logs) {
+  const bests = new Map();
+  for (const { loads, day } of logs) {
+    for (const load of loads) {
+      const best = bests.get(load.exercise);
+      if (load.reps > 0 && (!best || beats(load, best))) bests.set(load.exercise, { ...load, day });
+    }
+  }
+  return bests;
+}

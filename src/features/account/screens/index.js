@@ -1,3 +1,0 @@
-export { EmailCodeScreen } from './EmailCodeScreen';
-export { SignInScreen } from './SignInScreen';
-export { SignUpScreen } from './SignUpScreen';

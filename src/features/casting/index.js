@@ -1,1 +1,0 @@
-export { CastButton } from './components/CastButton';

@@ -1,3 +1,0 @@
-export { CommunityScreen } from './CommunityScreen';
-export { MemberScreen } from './MemberScreen';
-export { PostScreen } from './PostScreen';

@@ -1,1 +1,0 @@
-export { DownloadsScreen } from './DownloadsScreen';

@@ -1,1 +1,0 @@
-export { HeartRateTile } from './components/HeartRateTile';

@@ -1,2 +1,0 @@
-export { ClassDetailScreen } from './ClassDetailScreen';
-export { LibraryScreen } from './LibraryScreen';

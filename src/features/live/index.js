@@ -1,2 +1,0 @@
-export { NextLiveRow } from './components/NextLiveRow';
-export { useLiveSchedule } from './hooks/useLiveSchedule';

@@ -1,2 +1,0 @@
-export { LiveClassScreen } from './LiveClassScreen';
-export { LiveScreen } from './LiveScreen';

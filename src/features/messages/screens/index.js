@@ -1,2 +1,0 @@
-export { BlockedMembersScreen } from './BlockedMembersScreen';
-export { MessagesScreen, MessagesScreen as ThreadScreen } from './MessagesScreen';

@@ -1,2 +1,0 @@
-export { usePlanUpkeep } from './hooks/usePlanUpkeep';
-export { useProducts } from './hooks/useProducts';

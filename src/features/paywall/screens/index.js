@@ -1,2 +1,0 @@
-export { LegalScreen } from './LegalScreen';
-export { PaywallScreen } from './PaywallScreen';

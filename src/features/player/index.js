@@ -1,1 +1,0 @@
-export { LivePlayer } from './components/LivePlayer';

@@ -1,2 +1,0 @@
-export { LiveLogScreen } from './LiveLogScreen';
-export { PlayerScreen } from './PlayerScreen';

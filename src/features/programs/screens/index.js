@@ -1,3 +1,0 @@
-export { MethodScreen } from './MethodScreen';
-export { ProgramDetailScreen } from './ProgramDetailScreen';
-export { ProgramsScreen } from './ProgramsScreen';

@@ -1,2 +1,0 @@
-export { MeasurementsScreen } from './MeasurementsScreen';
-export { ProgressScreen } from './ProgressScreen';

@@ -1,2 +1,0 @@
-export { ReminderOffer } from './components/ReminderOffer';
-export { useTrainingReminders } from './hooks/useTrainingReminders';

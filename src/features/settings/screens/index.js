@@ -1,3 +1,0 @@
-export { EditProfileScreen } from './EditProfileScreen';
-export { RemindersScreen } from './RemindersScreen';
-export { SettingsScreen } from './SettingsScreen';

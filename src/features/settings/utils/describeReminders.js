@@ -1,8 +1,0 @@
-import { WEEKDAYS } from '@fourte/rules/days';
-import { listOf } from '@fourte/rules/text';
-
-export const formatHour = (hour) => `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
-
-/** "Monday and Thursday at 6 PM". */
-export const describeReminders = (weekdays, hour) =>
-  `${listOf(weekdays.map((weekday) => WEEKDAYS[weekday]))} at ${formatHour(hour)}`;

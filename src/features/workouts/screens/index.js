@@ -1,3 +1,0 @@
-export { ExerciseProgressScreen } from './ExerciseProgressScreen';
-export { WorkoutHistoryScreen } from './WorkoutHistoryScreen';
-export { WorkoutRecapScreen } from './WorkoutRecapScreen';

@@ -1,0 +1,73 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createTurns } from '@/lib/turns';
+
+const CHANNEL_ID = 'reminders';
+
+export const canAlert = true;
+export const canAlertWhenClosed = true;
+
+// Without a handler, nothing shows while the app is in front.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+// A change takes several calls to the system, so changes wait their turn.
+const inTurn = createTurns();
+
+async function ensureChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function triggerOf({ at, weekday, hour }) {
+  const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+  if (at) return { type: DATE, date: at };
+  // The library counts weekdays from Sunday, and Fourte from Monday.
+  return { type: WEEKLY, weekday: (weekday % 7) + 1, hour, minute: 0 };
+}
+
+export const areAlertsAllowed = async () => (await Notifications.getPermissionsAsync()).granted;
+
+export async function askToAlert() {
+  // Android shows no prompt until the app has a channel.
+  await ensureChannel();
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/**
+ * Makes `alerts` the only ones set in `group`. Each is `{id, title, body}`, with either `at`
+ * (milliseconds on the device's clock) or a `weekday` and `hour` on which it repeats.
+ */
+export const replaceAlerts = (group, alerts) =>
+  inTurn(async () => {
+    const ahead = alerts.filter(({ at = Infinity }) => at > Date.now());
+    const wanted = new Map(ahead.map((alert) => [`${group}:${alert.id}`, alert]));
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (identifier.startsWith(`${group}:`) && !wanted.has(identifier)) {
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+    }
+    if (wanted.size > 0) await ensureChannel();
+    for (const [identifier, { title, body, ...when }] of wanted) {
+      await Notifications.scheduleNotificationAsync({
+        identifier,
+        content: { title, body, sound: true },
+        trigger: { ...triggerOf(when), channelId: CHANNEL_ID },
+      });
+    }
+  });
+
+export const clearAlerts = () =>
+  inTurn(async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  });

@@ -1,9 +1,0 @@
-import { needsClinicianNote } from '@fourte/rules/fit';
-import { Notice } from './Notice';
-
-export function ClinicianNote({ goEasyOn }) {
-  if (!needsClinicianNote({ goEasyOn })) return null;
-  return (
-    <Notice message="During and after pregnancy, or with pelvic floor symptoms, check with your clinician before you train." />
-  );
-}

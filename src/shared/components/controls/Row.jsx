@@ -1,0 +1,37 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, Text, View } from 'react-native';
+import { arrange, colors, sizes, spacing, text } from '../../theme';
+import { Card } from '../layout/Card';
+
+/**
+ * A card with a title and a line of detail. A tappable one ends in a chevron.
+ *
+ * @param {React.ReactNode} [props.leading] - Stands where `icon` would.
+ * @param {React.ReactNode} [props.trailing] - Stands where the chevron would.
+ */
+export function Row({
+  title,
+  detail,
+  icon: Icon,
+  iconColor = colors.accent,
+  leading,
+  trailing,
+  style,
+  ...rest
+}) {
+  return (
+    <Card style={[styles.row, style]} {...rest}>
+      {Icon ? <Icon size={24} color={iconColor} /> : leading}
+      <View style={arrange.fill}>
+        <Text style={text.subheading}>{title}</Text>
+        {Boolean(detail) && <Text style={text.secondary}>{detail}</Text>}
+      </View>
+      {trailing ??
+        (rest.onPress && <ChevronRight size={sizes.icon} color={colors.textSecondary} />)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...arrange.row, gap: spacing.md },
+});

@@ -1,0 +1,44 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { tapFeedback } from '@/services/device/haptics';
+
+const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
+
+/**
+ * The base of everything that can be tapped: haptics, a pressed look and accessibility props.
+ *
+ * @param {string} [props.label] - What a screen reader says, where the visible text isn't enough.
+ * @param {boolean} [props.checked] - For the checkbox, radio and switch roles.
+ */
+export function Tappable({ role = 'button', label, checked, disabled, onPress, style, ...rest }) {
+  const isCheckable = CHECKABLE_ROLES.includes(role);
+
+  function press() {
+    tapFeedback();
+    onPress();
+  }
+
+  // In a browser, Pressable answers the space bar only for buttons.
+  function pressOnSpace(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    press();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={isCheckable ? Boolean(checked) : undefined}
+      disabled={disabled}
+      onPress={press}
+      onKeyDown={isCheckable && !disabled ? pressOnSpace : undefined}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

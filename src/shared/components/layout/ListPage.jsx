@@ -1,0 +1,54 @@
+import { Fragment, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { inRowsOf } from '@/lib/inRowsOf';
+import { usePageFrame } from '../../hooks/usePageFrame';
+import { arrange, sizes, spacing } from '../../theme';
+import { GridRow } from './Grid';
+import { PageTitle } from './PageTitle';
+
+// By place, not by item: a changed list then refills its rows instead of building new ones.
+const keyByPlace = (row, index) => String(index);
+
+/**
+ * A Page that ends in a virtualized list or grid of `items`, whose cells keep no state of their own.
+ * `children` stand above the list, and `empty` in its place.
+ */
+export function ListPage({ width, items, columns = 1, renderItem, empty, children, ...title }) {
+  const frame = usePageFrame(width);
+  const rows = useMemo(() => inRowsOf(columns, items), [columns, items]);
+  return (
+    <View style={frame.screen}>
+      <FlatList
+        data={rows}
+        keyExtractor={keyByPlace}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            <GridRow columns={columns}>
+              {row.map((item, column) => (
+                <Fragment key={column}>{renderItem(item)}</Fragment>
+              ))}
+            </GridRow>
+          </View>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <PageTitle {...title} />
+            {children}
+            {items.length === 0 && empty}
+          </View>
+        }
+        initialNumToRender={columns === 1 ? 6 : 2}
+        maxToRenderPerBatch={8}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[frame.column, styles.content]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.lg },
+  header: { ...arrange.stack, paddingBottom: sizes.rowGap },
+  row: { paddingBottom: sizes.rowGap },
+});

@@ -1,0 +1,44 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, Text, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { arrange, colors, radius, sizes, spacing, text, tint } from '../../theme';
+import { Chip } from '../controls/Chip';
+
+const TONE_COLORS = {
+  info: colors.lilac,
+  warning: colors.warm,
+  error: colors.danger,
+  success: colors.success,
+};
+
+/**
+ * A tinted line of news.
+ *
+ * @param {'info'|'warning'|'error'|'success'} [props.tone]
+ * @param {{label: string, onPress: () => void}} [props.action]
+ */
+export function Notice({ message, tone = 'info', icon: Icon = Info, action }) {
+  useAnnouncement(tone === 'error' && message);
+  const color = TONE_COLORS[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: tint(color) }]}
+    >
+      <Icon size={sizes.icon} color={color} />
+      <Text style={styles.message}>{message}</Text>
+      {action && <Chip {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    ...arrange.wrap,
+    gap: sizes.rowGap,
+    paddingHorizontal: spacing.md,
+    paddingVertical: sizes.rowGap,
+    borderRadius: radius.md,
+  },
+  message: { ...text.secondary, color: colors.text, flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

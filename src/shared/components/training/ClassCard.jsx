@@ -1,0 +1,58 @@
+import { judgeFit } from '@fourte/rules/classes/fit';
+import { describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { arrange, colors, radius, sizes, spacing, text } from '../../theme';
+import { dotted } from '../../utils/format';
+import { Badge } from '../display/Badge';
+import { Picture } from '../display/Picture';
+import { Card } from '../layout/Card';
+import { FitNote } from './FitNote';
+
+/**
+ * A class with its picture beside it, or above it as a `tile`. It opens Class Detail.
+ *
+ * @param props.viewer - From `useClassViewer`, read once for a whole list.
+ */
+export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
+  return (
+    <Card style={tile ? styles.tile : styles.row} onPress={() => viewer.open(lesson)}>
+      <View>
+        <Picture uri={lesson.thumbUrl} style={tile ? styles.widePicture : styles.picture} />
+        <View style={styles.badges}>
+          {viewer.isLocked(lesson) && <Badge icon={Lock} label="Locked" />}
+          {viewer.isDone(lesson) && <Badge label="Done" color={colors.success} />}
+          {viewer.isNew(lesson) && !viewer.isDone(lesson) && (
+            <Badge label="New" color={colors.warm} />
+          )}
+        </View>
+      </View>
+      <View style={tile ? styles.wordsBelow : styles.wordsBeside}>
+        <Text style={text.subheading}>{lesson.title}</Text>
+        <Text style={text.caption}>
+          {dotted(`${lesson.durationMin} min`, describeLevel(lesson))}
+        </Text>
+        <Text style={text.caption}>{describeEquipment(lesson.equipment)}</Text>
+        <FitNote brief fit={judgeFit(lesson, viewer.profile)} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...arrange.row, gap: sizes.rowGap, padding: spacing.sm },
+  tile: { flexGrow: 1, gap: 0, padding: spacing.sm },
+  picture: { width: 124, height: 96, borderRadius: radius.md },
+  widePicture: { aspectRatio: 16 / 9, borderRadius: radius.md },
+  badges: {
+    ...arrange.spread,
+    position: 'absolute',
+    bottom: spacing.xs,
+    left: spacing.xs,
+    right: spacing.xs,
+    gap: 0,
+  },
+  wordsBeside: { ...arrange.fill, gap: 2 },
+  wordsBelow: { gap: 2, padding: spacing.sm },
+});
