@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import { SYNC_BATCH_SIZE } from '../sync.js';
 import { deviceSchema } from './device.js';
 import { enrollmentSchema } from './enrollment.js';
-import { flag, instant, listUpTo, optional, uuid } from './fields.js';
+import { flag, instant, listUpTo, optional, slug, uuid } from './fields.js';
 import { measurementSchema } from './measurement.js';
-import { savedClassSchema } from './savedClass.js';
 import { shoppingItemSchema } from './shoppingItem.js';
 import { workoutLogSchema } from './workoutLog.js';
+
+const savedClassSchema = v.object({ classId: slug });
 
 const RECORD_SCHEMAS = {
   workoutLog: workoutLogSchema,

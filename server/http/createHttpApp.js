@@ -13,10 +13,9 @@ import { profileRoutes } from '../features/profile/routes.js';
 import { programRoutes } from '../features/programs/routes.js';
 import { purchaseRoutes } from '../features/purchases/routes.js';
 import { syncRoutes } from '../features/sync/routes.js';
-import { notFound } from '../services/refusal.js';
+import { notFound, signedOut } from '../services/refusal.js';
 import { sendCompressedJson } from './compressedJson.js';
 import { sendErrors } from './errors.js';
-import { requireMember } from './requireMember.js';
 import { securityHeaders } from './securityHeaders.js';
 
 // Each feature gives a table from "METHOD /path" to its handler, or to a list of handlers.
@@ -34,6 +33,23 @@ export const MEMBER_FEATURES = [
   communityRoutes,
   messageRoutes,
 ];
+
+const BEARER = 'Bearer ';
+
+/** Refuses anyone who isn't signed in, and sets `request.memberId`. */
+function requireMember({ sessions, rateLimits }) {
+  const writes = rateLimits.local({ count: 3000, seconds: 60 });
+
+  return async (request, response, next) => {
+    const { authorization } = request.headers;
+    if (!authorization?.startsWith(BEARER)) throw signedOut();
+    const { memberId } = await sessions.identify(authorization.slice(BEARER.length));
+    if (request.method !== 'GET') await writes.spend(memberId);
+    request.memberId = memberId;
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  };
+}
 
 export function createHttpApp(context, webApp) {
   const app = express();

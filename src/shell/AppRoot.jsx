@@ -1,10 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
 import { MemberDataContext } from '@/shared/state/useMemberData';
 import { MemberNavigation } from './MemberNavigation';
 import { Navigation } from './Navigation';
 import { GUEST_ROUTES } from './routes';
 import { useSignedInMember } from './useSignedInMember';
-import { useWantedPath } from './useWantedPath';
+
+/** `[path, remember]` for a link that she followed while signed out, to be opened once she is in. */
+function useWantedPath(isSignedIn) {
+  const wanted = useRef(null);
+  const remember = useCallback((path) => {
+    wanted.current = path;
+  }, []);
+  // The address that one member signs out at is no link for the next.
+  useEffect(() => (isSignedIn ? () => remember(null) : undefined), [isSignedIn, remember]);
+  return [wanted.current, remember];
+}
 
 export function AppRoot() {
   const memberData = useSignedInMember();

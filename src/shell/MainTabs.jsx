@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
-import { arrange } from '@/shared/theme';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { arrange, colors, spacing } from '@/shared/theme';
+import { TAB_ICONS } from './destinations';
+import { NavItem } from './NavItem';
 import { TAB_ROUTES } from './routes';
 import { RouteScreen } from './RouteScreen';
-import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
@@ -12,6 +14,27 @@ function TabScreen(props) {
   return (
     <View style={[arrange.fill, !useIsFocused() && styles.behind]}>
       <RouteScreen {...props} />
+    </View>
+  );
+}
+
+function TabBar({ state, navigation, insets }) {
+  if (!useFormFactor().isPhone) return null;
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
+      {state.routes.map(({ name, params }, index) => (
+        <NavItem
+          key={name}
+          name={name}
+          icon={TAB_ICONS[name]}
+          isCurrent={index === state.index}
+          style={arrange.fill}
+          onPress={() => navigation.navigate(name, params)}
+        />
+      ))}
     </View>
   );
 }
@@ -31,6 +54,13 @@ export function MainTabs() {
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   // A browser keeps the other tabs in the page, where it would lay them out and let the keyboard in.
   behind: Platform.select({
     web: { visibility: 'hidden', contentVisibility: 'hidden' },

@@ -1,10 +1,13 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
-import { colors } from '@/shared/theme';
-import { AppFrame } from './AppFrame';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { arrange, colors } from '@/shared/theme';
 import { linkingFor } from './linking';
 import { RouteScreen } from './RouteScreen';
+import { SideRail } from './SideRail';
 
 const Stack = createNativeStackNavigator();
 
@@ -21,6 +24,22 @@ const THEME = {
 const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Fourte` : 'Fourte'),
 };
+
+/** Sets the side rail beside a member's screens, from tablet width. */
+function AppFrame({ routes, state, navigation, children }) {
+  const { isPhone } = useFormFactor();
+  const insets = useSafeAreaInsets();
+  const hasRail =
+    !isPhone && 'Tabs' in routes && !routes[state.routes[state.index].name].fullScreen;
+  return (
+    <View style={[styles.frame, !hasRail && { paddingLeft: insets.left }]}>
+      {hasRail && <SideRail state={state} navigation={navigation} />}
+      <View role="main" style={arrange.fill}>
+        {children}
+      </View>
+    </View>
+  );
+}
 
 /** A stack of `routes`. The first is where it starts, and where Back ends. */
 export const Navigation = memo(function Navigation({ routes, initialState, onOtherPath }) {
@@ -46,4 +65,8 @@ export const Navigation = memo(function Navigation({ routes, initialState, onOth
       </Stack.Navigator>
     </NavigationContainer>
   );
+});
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
 });

@@ -5,7 +5,7 @@ import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { measurementAsTyped, measurementTrends } from '@fourte/rules/progress/measurements';
 import { check } from '@fourte/rules/schemas/check';
 import { measurementFormSchema, measurementSchema } from '@fourte/rules/schemas/measurement';
-import { minutesByWeek } from '@fourte/rules/workouts/weeklyHistory';
+import { minutesByWeek } from '@fourte/rules/workouts/activity';
 import fc from 'fast-check';
 import { axisTicks } from '../../src/shared/utils/chartScale.js';
 

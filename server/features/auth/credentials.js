@@ -1,8 +1,22 @@
+import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import { UniqueConstraintError } from 'sequelize';
 import { Refusal } from '../../services/refusal.js';
-import { hashPassword, matchesPassword } from './passwords.js';
 
 export const findByEmail = ({ db }, email) => db.Member.findOne({ where: { email }, raw: true });
+
+// Hashing shares Node's four worker threads with file reads. Two at a time leaves room for video.
+const inTurn = pLimit(2);
+
+/** The library's defaults are Argon2id with 19 MiB and two passes. */
+const hashPassword = (password) => inTurn(() => hash(password));
+
+/** Takes as long without a stored hash, so that timing doesn't tell who has an account. */
+async function matchesPassword(storedHash, password) {
+  if (storedHash) return inTurn(() => verify(storedHash, password));
+  await hashPassword(password);
+  return false;
+}
 
 export async function createMember({ db, now }, { password, ...details }) {
   try {

@@ -1,5 +1,21 @@
+import { isPreviewDay } from '@fourte/rules/nutrition/nutrition';
 import { packJson, sendPacked } from '../../http/packedJson.js';
-import { previewGuide, previewMealPlan, previewRecipe } from './previews.js';
+
+// What a member without a plan gets of a premium record. `locked` marks where something is withheld.
+
+const previewRecipe = (recipe) => ({ ...recipe, ingredients: [], steps: [], locked: true });
+
+const previewGuide = (guide) => ({
+  ...guide,
+  sections: guide.sections.map(({ heading }) => ({ heading, body: '', points: [] })),
+  locked: true,
+});
+
+const previewMealPlan = (plan) => ({
+  ...plan,
+  days: plan.days.map((day) => (isPreviewDay(day.date) ? day : { ...day, recipeIds: [] })),
+  locked: true,
+});
 
 export function nutritionRoutes({ db, contentCache, entitlements }) {
   /** Packs a list twice: whole, and with previews in place of its premium records. */

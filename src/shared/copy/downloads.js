@@ -1,7 +1,7 @@
 import { DAY_MS } from '@fourte/rules/basics/days';
 import { MAX_DOWNLOAD_BYTES, MAX_DOWNLOADS } from '@fourte/rules/plans/downloads';
 import { LICENSE_MS } from '@fourte/rules/plans/entitlement';
-import { formatBytes } from '../utils/formatBytes';
+import { formatBytes } from '../utils/format';
 import { failures } from './failures';
 
 export const downloadsCopy = {

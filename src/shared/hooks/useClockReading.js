@@ -1,7 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useMemberData } from '../state/useMemberData';
 import { useServices } from '../state/useServices';
-import { watchTime } from '../utils/watchTime';
+
+/** Calls `listener` every so often, and on coming back to the app, since timers stop in the background. */
+function watchTime(everyMs, listener) {
+  const timer = setInterval(listener, everyMs);
+  const stopWatchingFocus = focusManager.subscribe(() => listener());
+  return () => {
+    clearInterval(timer);
+    stopWatchingFocus();
+  };
+}
 
 /** `read(now)` of the server's time, taken every `stepMs`, and whenever a sync may have set the clock. */
 export function useClockReading(stepMs, read) {

@@ -9,3 +9,9 @@ export function useFormFactor() {
     isShort: height < breakpoints.short,
   };
 }
+
+export function useColumnCount(onDesktop = 3) {
+  const { isPhone, isDesktop } = useFormFactor();
+  if (isPhone) return 1;
+  return isDesktop ? onDesktop : 2;
+}

@@ -1,4 +1,5 @@
-import { weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
+import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
+import { roundTo } from '@fourte/rules/basics/numbers';
 import { countOf } from '@fourte/rules/basics/text';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 
@@ -30,3 +31,18 @@ export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
 export function formatLoad({ kg, reps }, units) {
   return kg > 0 ? `${WEIGHT_UNITS[units].format(kg)} × ${reps}` : countOf(reps, 'rep');
 }
+
+/** "8.4 MB", "412 MB" or "1.2 GB", in the decimal units that phones show their storage in. */
+export function formatBytes(bytes) {
+  const megabytes = roundTo(bytes / 1e6, bytes < 1e7 ? 1 : 0);
+  return megabytes < 1000 ? `${megabytes} MB` : `${roundTo(bytes / 1e9, 1)} GB`;
+}
+
+const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Undefined for a day that is further off. */
+export const nameNearDay = (day, today) => NEAR_DAYS[daysBetween(today, day)];
+
+/** A day in `style`, or with its year if that isn't this one. */
+export const formatFarDay = (day, today, style) =>
+  formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? style : 'year');

@@ -1,7 +1,91 @@
+import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
+import { nextTrainingHour } from '@fourte/rules/basics/timeOfDay';
+import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
+import { Text } from 'react-native';
+import { addToCalendar } from '@/services/device/calendar';
 import { Button } from '@/shared/components/controls/Button';
-import { PlanClassSheet } from './PlanClassSheet';
+import { FieldError } from '@/shared/components/forms/FieldError';
+import { FormDayField } from '@/shared/components/forms/FormDayField';
+import { FormField } from '@/shared/components/forms/FormField';
+import { Sheet } from '@/shared/components/sheets/Sheet';
+import { Notice } from '@/shared/components/status/Notice';
+import { PermissionHint } from '@/shared/components/status/PermissionHint';
+import { calendarCopy } from '@/shared/copy/calendar';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { classPath } from '@/shared/state/useCatalog';
+import { text } from '@/shared/theme';
+import { dotted, formatTime } from '@/shared/utils/format';
+
+function PlanFields({ control }) {
+  return (
+    <>
+      <FormDayField control={control} name="day" label="Day" earliest={localDay(Date.now())} />
+      <FormField
+        control={control}
+        name="time"
+        label="Time"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+    </>
+  );
+}
+
+/** The form that puts a class in her calendar. `outcome` is what `addToCalendar` last answered. */
+function useClassPlan(lesson, onDone) {
+  const [openedAt] = useState(Date.now);
+  const [outcome, setOutcome] = useState(null);
+  const proposed = nextTrainingHour(openedAt);
+
+  const form = useSchemaForm({
+    schema: plannedClassSchema(openedAt),
+    defaultValues: { day: localDay(proposed), time: formatTime(proposed) },
+    async onSubmit({ start }) {
+      const answer = await addToCalendar({
+        title: `Fourte: ${lesson.title}`,
+        notes: lesson.description,
+        start,
+        end: new Date(start.getTime() + lesson.durationMin * MINUTE_MS),
+        path: `app${classPath(lesson.id)}`,
+      });
+      setOutcome(answer);
+      if (answer === 'done') onDone();
+    },
+  });
+
+  return { form, outcome };
+}
+
+function PlanClassSheet({ lesson, onClose }) {
+  const { form, outcome } = useClassPlan(lesson, onClose);
+  const added = calendarCopy.added[outcome];
+  const footer = added ? (
+    <Button label="Done" onPress={onClose} />
+  ) : (
+    <Button label="Add" busy={form.busy} onPress={form.submit} />
+  );
+  return (
+    <Sheet
+      title="When will you train?"
+      hasChanges={form.formState.isDirty && !added}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Text style={text.secondary}>{dotted(lesson.title, `${lesson.durationMin} min`)}</Text>
+      {added ? (
+        <Notice tone="success" icon={CalendarCheck} message={added} />
+      ) : (
+        <PlanFields control={form.control} />
+      )}
+      {outcome === 'denied' && <PermissionHint message={calendarCopy.denied} />}
+      <FieldError message={form.failure} />
+    </Sheet>
+  );
+}
 
 export function AddToCalendarButton({ lesson }) {
   const [isOpen, setIsOpen] = useState(false);

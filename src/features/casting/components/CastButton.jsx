@@ -1,9 +1,17 @@
 import { useEventListener } from 'expo';
 import { VideoAirPlayButton } from 'expo-video';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { CastState, CastButton as SystemCastButton, useCastState } from 'react-native-google-cast';
+import {
+  CastButton as SystemCastButton,
+  CastState,
+  useCastDevice,
+  useCastState,
+  useRemoteMediaClient,
+} from 'react-native-google-cast';
+import { reportProblem } from '@/services/reportProblem';
+import { playOnTv, stopCasting } from '@/services/video/chromecast';
 import { arrange, colors, highlight, sizes, surfaces } from '@/shared/theme';
-import { useChromecast } from '../hooks/useChromecast';
 import { CastFailedSheet } from './CastFailedSheet';
 
 function AirPlayButton({ player }) {
@@ -38,6 +46,46 @@ function ChromecastButton({ isCasting }) {
       />
     </View>
   );
+}
+
+// Otherwise locking the phone would look like the end of the session.
+const THROUGH_LOCKS = { ignoreSessionUpdatesInBackground: true };
+
+/** Moves the class to the Chromecast that she picks, for as long as the session and the class last. */
+function useChromecast({ player, media, readPosition, onRemoteChange }) {
+  const client = useRemoteMediaClient(THROUGH_LOCKS);
+  const deviceName = useCastDevice(THROUGH_LOCKS)?.friendlyName;
+  const [hasFailed, setHasFailed] = useState(false);
+  const isCasting = Boolean(client && deviceName && media.url);
+
+  const announce = useEffectEvent(onRemoteChange);
+  const leave = useEffectEvent(() => client && stopCasting());
+  const start = useEffectEvent(() => {
+    player.pause();
+    return playOnTv(client, {
+      media,
+      startSec: readPosition(),
+      onFailure(error) {
+        reportProblem(error);
+        setHasFailed(true);
+        stopCasting();
+      },
+    });
+  });
+
+  useEffect(() => {
+    if (!isCasting) return undefined;
+    const { controls, release } = start();
+    announce({ deviceName, ...controls });
+    return () => {
+      release();
+      announce(null);
+    };
+  }, [isCasting, client, deviceName]);
+
+  useEffect(() => () => leave(), []);
+
+  return { isCasting, hasFailed, dismissFailure: () => setHasFailed(false) };
 }
 
 /**

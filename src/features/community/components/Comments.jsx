@@ -1,3 +1,5 @@
+import { commentSchema } from '@fourte/rules/schemas/community';
+import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Composer } from '@/shared/components/forms/Composer';
@@ -10,8 +12,13 @@ import { communityCopy } from '@/shared/copy/community';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
+import { usePagedQuery } from '@/shared/state/usePagedQuery';
+import { useServices } from '@/shared/state/useServices';
 import { arrange, sizes, spacing, text } from '@/shared/theme';
-import { useComments } from '../hooks/useComments';
+import { addNewest } from '@/shared/utils/pagedCache';
+import { readAgain } from '@/shared/utils/readAgain';
+import { requireValid } from '@/shared/utils/requireValid';
+import { changePost, deleteListed, postPath } from '../utils/postCache';
 import { Byline } from './Byline';
 import { DeleteAction } from './DeleteAction';
 
@@ -30,6 +37,30 @@ function CommentCard({ comment, onDelete }) {
       </Text>
     </Card>
   );
+}
+
+/** A post's comments, newest first, with `add` and `remove`. */
+function useComments(post) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const path = `${postPath(post.id)}/comments`;
+
+  function recount(change) {
+    changePost(queryClient, post.id, { commentCount: post.commentCount + change });
+    readAgain(queryClient, postPath(post.id));
+  }
+
+  return {
+    ...usePagedQuery(path, { staleTime: 0 }),
+    async add(draft) {
+      addNewest(queryClient, path, await api.post(path, requireValid(commentSchema, draft)));
+      recount(1);
+    },
+    async remove(id) {
+      await deleteListed({ api, queryClient }, { path: `/comments/${id}`, listPath: path, id });
+      recount(-1);
+    },
+  };
 }
 
 export function Comments({ post }) {

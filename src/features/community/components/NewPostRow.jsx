@@ -1,14 +1,83 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/shared/components/controls/Button';
+import { Chip } from '@/shared/components/controls/Chip';
 import { Row } from '@/shared/components/controls/Row';
 import { Avatar } from '@/shared/components/display/Avatar';
+import { Picture } from '@/shared/components/display/Picture';
+import { TextField } from '@/shared/components/forms/TextField';
 import { PlanNotice } from '@/shared/components/plans/PlanNotice';
+import { Sheet } from '@/shared/components/sheets/Sheet';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { communityCopy } from '@/shared/copy/community';
+import { useAction } from '@/shared/hooks/useAction';
+import { useOnline } from '@/shared/hooks/useOnline';
 import { useDraft } from '@/shared/state/useDraft';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useProfile } from '@/shared/state/useProfile';
-import { colors, sizes } from '@/shared/theme';
-import { NewPostSheet } from './NewPostSheet';
+import { arrange, colors, radius, sizes } from '@/shared/theme';
+import { usePhotoUpload } from '../hooks/usePhotoUpload';
+import { usePosting } from '../hooks/usePosts';
+import { UploadProblem } from './UploadProblem';
+
+/** Closing it keeps her draft, photo included. */
+function NewPostSheet({ writing: { draft, edit, clear }, onClose }) {
+  const online = useOnline();
+  const { publish } = usePosting();
+  const upload = usePhotoUpload((photoUrl) => edit({ photoUrl }));
+  const post = useAction(async () => {
+    await publish(draft);
+    clear(draft);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title="New post"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Post"
+          disabled={!online || upload.busy}
+          busy={post.busy}
+          onPress={post.run}
+        />
+      }
+    >
+      <OfflineNotice message={communityCopy.draftKept} />
+      <TextField
+        multiline
+        autoFocus
+        hideLabel
+        rows={5}
+        label="Your post"
+        placeholder="A win, a question, a recipe that worked…"
+        value={draft.text}
+        onChangeText={(text) => edit({ text })}
+        error={post.failure}
+      />
+      {draft.photoUrl ? (
+        <View style={arrange.wrap}>
+          <Picture uri={draft.photoUrl} label="Your photo" style={styles.photo} />
+          <Chip label="Remove photo" icon={X} onPress={() => edit({ photoUrl: null })} />
+        </View>
+      ) : (
+        <Button
+          label="Add a photo"
+          icon={ImagePlus}
+          variant="secondary"
+          disabled={!online}
+          busy={upload.busy}
+          onPress={upload.run}
+        />
+      )}
+      <UploadProblem upload={upload} />
+    </Sheet>
+  );
+}
 
 export function NewPostRow() {
   const { profile } = useProfile();
@@ -29,3 +98,7 @@ export function NewPostRow() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: 112, height: 112, borderRadius: radius.md },
+});

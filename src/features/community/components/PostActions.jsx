@@ -1,19 +1,43 @@
 import { countOf } from '@fourte/rules/basics/text';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@/shared/components/forms/FieldError';
+import { describeFailure } from '@/shared/copy/failures';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useMemberData } from '@/shared/state/useMemberData';
+import { useServices } from '@/shared/state/useServices';
 import { arrange, spacing } from '@/shared/theme';
-import { useLike } from '../hooks/useLike';
 import { usePosting } from '../hooks/usePosts';
-import { postPath } from '../utils/postCache';
+import { changePost, postPath } from '../utils/postCache';
 import { DeleteAction } from './DeleteAction';
 import { IconAction } from './IconAction';
 import { ReportSheet } from './ReportSheet';
+
+/** A post's like as she last set it, shown before the server has answered. */
+function useLike(post) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const path = `${postPath(post.id)}/like`;
+
+  const { mutate, isPending, variables, error } = useMutation({
+    // Quick taps reach the server in order.
+    scope: { id: path },
+    mutationFn: (wanted) => (wanted ? api.put(path) : api.delete(path)),
+    onSuccess: ({ isLiked, likeCount }) => changePost(queryClient, post.id, { isLiked, likeCount }),
+  });
+
+  const isLiked = isPending ? variables : post.isLiked;
+  return {
+    isLiked,
+    count: post.likeCount + Number(isLiked) - Number(post.isLiked),
+    toggle: () => mutate(!isLiked),
+    failure: error && describeFailure(error),
+  };
+}
 
 export function PostActions({ post, onOpen, onDeleted }) {
   const { memberId } = useMemberData();

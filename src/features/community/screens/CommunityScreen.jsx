@@ -1,21 +1,36 @@
 import Users from 'lucide-react-native/icons/users';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { MessagesButton } from '@/features/messages/components/MessagesButton';
 import { RecentConversations } from '@/features/messages/components/RecentConversations';
+import { Card } from '@/shared/components/layout/Card';
 import { PagedList } from '@/shared/components/layout/PagedList';
 import { PageTitle } from '@/shared/components/layout/PageTitle';
+import { Section } from '@/shared/components/layout/Section';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { communityCopy } from '@/shared/copy/community';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePageFrame } from '@/shared/hooks/usePageFrame';
-import { arrange, sizes, spacing } from '@/shared/theme';
-import { HouseRules } from '../components/HouseRules';
+import { arrange, sizes, spacing, text } from '@/shared/theme';
 import { NewPostRow } from '../components/NewPostRow';
 import { PostCard } from '../components/PostCard';
 import { useFeed } from '../hooks/usePosts';
 
 const renderPost = ({ item }) => <PostCard post={item} />;
+
+function HouseRules() {
+  return (
+    <Section title="House rules">
+      <Card>
+        {communityCopy.houseRules.map((rule) => (
+          <Text key={rule} style={text.secondary}>
+            {rule}
+          </Text>
+        ))}
+      </Card>
+    </Section>
+  );
+}
 
 export function CommunityScreen() {
   const { isPhone } = useFormFactor();

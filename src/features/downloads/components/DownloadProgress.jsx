@@ -5,7 +5,7 @@ import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { arrange, text } from '@/shared/theme';
-import { formatBytes } from '@/shared/utils/formatBytes';
+import { formatBytes } from '@/shared/utils/format';
 import { PROGRESS_KEY } from '../utils/downloadShelf';
 
 /** How much of `downloads` has arrived. Nothing else redraws as it does. */

@@ -1,5 +1,5 @@
 import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
-import { formatBytes } from '@/shared/utils/formatBytes';
+import { formatBytes } from '@/shared/utils/format';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
 
 export function RemoveDownloadSheet({ title, download, onClose }) {

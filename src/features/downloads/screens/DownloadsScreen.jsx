@@ -1,16 +1,32 @@
+import { localDay } from '@fourte/rules/basics/days';
+import {
+  isStored,
+  licenseEndOf,
+  MAX_DOWNLOAD_BYTES,
+  MAX_DOWNLOADS,
+  roomUsed,
+} from '@fourte/rules/plans/downloads';
 import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
+import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
+import { Card } from '@/shared/components/layout/Card';
 import { Grid } from '@/shared/components/layout/Grid';
 import { Page } from '@/shared/components/layout/Page';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
+import { PlanNotice } from '@/shared/components/plans/PlanNotice';
 import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
+import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { useEntitlement } from '@/shared/state/useEntitlement';
+import { arrange, text } from '@/shared/theme';
+import { formatBytes, formatDay } from '@/shared/utils/format';
 import { DownloadCard } from '../components/DownloadCard';
-import { RoomCard } from '../components/RoomCard';
+import { useDownloadLock } from '../hooks/useDownloadedClass';
 import { useDownloads } from '../hooks/useDownloads';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
 
@@ -24,6 +40,43 @@ function NoDownloadsCard({ navigation }) {
     onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
   };
   return <EmptyCard icon={Download} {...downloadsCopy.empty} action={browse} />;
+}
+
+function LicenseNote({ download }) {
+  const { entitlement } = useEntitlement();
+  const lock = useDownloadLock(download);
+  const message = downloadsCopy.locked[lock];
+  if (lock === 'lapsed') return <PlanNotice tone="warning" message={message} />;
+  if (lock) return <Notice tone="warning" icon={Lock} message={message} />;
+  const lastDay = formatDay(localDay(licenseEndOf(download, entitlement)));
+  return (
+    <Text style={text.caption}>
+      Ready to play offline until {lastDay}. Going online extends that.
+    </Text>
+  );
+}
+
+/** How much of the two caps her downloads use, and how long they stay playable. */
+function RoomCard({ downloads }) {
+  const { count, bytes } = roomUsed(downloads);
+  const oldest = downloads.find(isStored);
+  return (
+    <Card>
+      <View style={arrange.spread}>
+        <Text style={text.secondary}>
+          <Text style={text.figure}>{count}</Text> / {MAX_DOWNLOADS} classes
+        </Text>
+        <Text style={text.figureSmall}>
+          {formatBytes(bytes)} of {formatBytes(MAX_DOWNLOAD_BYTES)}
+        </Text>
+      </View>
+      <ProgressBar
+        label="Room used"
+        share={Math.max(count / MAX_DOWNLOADS, bytes / MAX_DOWNLOAD_BYTES)}
+      />
+      {oldest && <LicenseNote download={oldest} />}
+    </Card>
+  );
 }
 
 export function DownloadsScreen({ navigation }) {

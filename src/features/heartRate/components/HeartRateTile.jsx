@@ -1,9 +1,17 @@
+import {
+  addReading,
+  isPossibleRate,
+  SIGNAL_TIMEOUT_MS,
+  zoneAt,
+} from '@fourte/rules/workouts/heartRate';
 import Heart from 'lucide-react-native/icons/heart';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { keepListening } from '@/services/heartRate/heartRateSource';
 import { Chip } from '@/shared/components/controls/Chip';
 import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
-import { useHeartRate } from '../hooks/useHeartRate';
+import { useMonitors } from '../hooks/useMonitors';
+import { useZones } from '../hooks/useZones';
 import { LinkMonitorSheet } from './LinkMonitorSheet';
 
 function RatePill({ bpm, zone }) {
@@ -18,6 +26,63 @@ function RatePill({ bpm, zone }) {
       </View>
     </View>
   );
+}
+
+/** Stays connected to a monitor, and returns it if that takes a tap from her. */
+function useConnection(monitor, onReading) {
+  const { source, record, id } = monitor;
+  const [stuckAt, setStuckAt] = useState(null);
+  // Kept as the time of the link, so that linking again clears it.
+  const markStuck = useEffectEvent(() => setStuckAt(record.linkedAt));
+  const hear = useEffectEvent((reading) => {
+    setStuckAt(null);
+    onReading(reading);
+  });
+
+  useEffect(() => {
+    if (!source || !id) return undefined;
+    const listening = new AbortController();
+    keepListening(source, id, {
+      signal: listening.signal,
+      onReading: (reading) => hear(reading),
+      onNeedsHer: () => markStuck(),
+    });
+    return () => listening.abort();
+  }, [source, id]);
+
+  return source && record && (!id || stuckAt === record.linkedAt) ? monitor : null;
+}
+
+/** The rate from whichever linked monitor she is wearing. `bpm` is missing while there is no signal. */
+function useHeartRate({ initialTally, onTally }) {
+  const { monitors, hasMonitor } = useMonitors();
+  const zones = useZones();
+  const tally = useRef(initialTally);
+  const [latest, setLatest] = useState(null);
+
+  function onReading({ bpm }) {
+    if (!isPossibleRate(bpm)) return;
+    const reading = { bpm, at: Date.now() };
+    tally.current = addReading(tally.current, reading, zones);
+    setLatest(reading);
+    onTally(tally.current);
+  }
+
+  useEffect(() => {
+    const timer = latest && setTimeout(() => setLatest(null), SIGNAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [latest]);
+
+  const [strap, belt] = monitors;
+  const waitingStrap = useConnection(strap, onReading);
+  const waitingBelt = useConnection(belt, onReading);
+
+  return {
+    hasMonitor,
+    waitingMonitor: waitingStrap ?? waitingBelt,
+    bpm: latest?.bpm,
+    zone: latest && zoneAt(latest.bpm, zones),
+  };
 }
 
 /**

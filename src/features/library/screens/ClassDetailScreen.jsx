@@ -1,10 +1,17 @@
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import { CATEGORIES } from '@fourte/rules/vocabulary';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
 import { AddToCalendarButton } from '@/features/calendar/components/AddToCalendarButton';
 import { DownloadButton } from '@/features/downloads/components/DownloadButton';
+import { useClassPicture } from '@/features/downloads/hooks/useClassPicture';
 import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClass';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Disc } from '@/shared/components/display/Disc';
+import { Picture } from '@/shared/components/display/Picture';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
@@ -15,12 +22,22 @@ import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
-import { colorOfWorkout } from '@/shared/theme';
+import { colorOfWorkout, colors, radius, spacing } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { ClassOverview } from '../components/ClassOverview';
-import { ClassPoster } from '../components/ClassPoster';
 import { ClassSections } from '../components/ClassSections';
 import { useSavedClasses } from '../hooks/useSavedClasses';
+
+function ClassPoster({ lesson, locked, onPress }) {
+  return (
+    <Tappable label={`${locked ? 'Unlock' : 'Watch'} ${lesson.title}`} onPress={onPress}>
+      <Picture uri={useClassPicture(lesson)} style={styles.picture} />
+      <View style={styles.corner}>
+        <Disc icon={locked ? Lock : Play} color={colors.text} />
+      </View>
+    </Tappable>
+  );
+}
 
 export function ClassDetailScreen({ route }) {
   const { classId, ...programDay } = route.params;
@@ -87,3 +104,8 @@ export function ClassDetailScreen({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 16 / 9, borderRadius: radius.lg },
+  corner: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+});

@@ -1,19 +1,36 @@
-import { countOf } from '@fourte/rules/basics/text';
+import { countOf, listOf } from '@fourte/rules/basics/text';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { ListPage } from '@/shared/components/layout/ListPage';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { ClassCard } from '@/shared/components/training/ClassCard';
+import { trainingCopy } from '@/shared/copy/training';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
-import { useColumnCount } from '@/shared/hooks/useColumnCount';
+import { useColumnCount } from '@/shared/hooks/useFormFactor';
 import { BrowseShelves } from '../components/BrowseShelves';
 import { FilterBar } from '../components/FilterBar';
 import { FilterSheet } from '../components/FilterSheet';
-import { NoMatchesCard } from '../components/NoMatchesCard';
 import { useLibrary } from '../hooks/useLibrary';
+
+function NoMatchesCard({ library: { wayOut, chosen, drop } }) {
+  if (!wayOut) return <EmptyCard icon={Search} {...trainingCopy.noClasses} />;
+  const names = listOf(
+    chosen.filter(({ key }) => wayOut.drop.includes(key)).map(({ label }) => label),
+  );
+  return (
+    <EmptyCard
+      icon={Search}
+      title="No class matches all of that"
+      message={`Without ${names}, you get ${countOf(wayOut.count, 'class', 'classes')}.`}
+      action={{ label: `Drop ${names}`, onPress: () => drop(wayOut.drop) }}
+    />
+  );
+}
 
 export function LibraryScreen() {
   const library = useLibrary();

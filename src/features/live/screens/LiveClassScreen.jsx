@@ -1,11 +1,42 @@
+import { liveStateAt, startOf } from '@fourte/rules/live/live';
+import { useState } from 'react';
 import { LivePlayer } from '@/features/player/components/LivePlayer';
 import { Page } from '@/shared/components/layout/Page';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { liveCopy } from '@/shared/copy/live';
+import { useApiQuery } from '@/shared/state/useApiQuery';
+import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
+import { useServices } from '@/shared/state/useServices';
 import { Lobby } from '../components/Lobby';
-import { useLiveClass } from '../hooks/useLiveClass';
+
+const EAGER_MS = 2000;
+const RELAXED_MS = 30_000;
+
+function pauseBeforeAsking(session, now) {
+  if (!session || session.streamUrl || liveStateAt(session, now) === 'ended') return RELAXED_MS;
+  return startOf(session) - now < 2 * RELAXED_MS ? EAGER_MS : RELAXED_MS;
+}
+
+/**
+ * Follows one live class. `joined` is the class with its stream, from the moment that she may watch.
+ * It then stays, so that neither the class's end nor a lapse cuts her off before she has logged it.
+ */
+function useLiveClass(id) {
+  const { clock } = useServices();
+  const query = useApiQuery(`/live/${encodeURIComponent(id)}`, {
+    initialData: useLiveSchedule().data?.find((session) => session.id === id),
+    refetchInterval: ({ state }) => pauseBeforeAsking(state.data, clock.now()),
+    // A stream is of no use later.
+    staleTime: 0,
+    gcTime: 0,
+    meta: { keep: false },
+  });
+  const [joined, setJoined] = useState(null);
+  if (query.data?.streamUrl && query.data.streamUrl !== joined?.streamUrl) setJoined(query.data);
+  return { query, joined };
+}
 
 export function LiveClassScreen({ route }) {
   const { query, joined } = useLiveClass(route.params.liveSessionId);

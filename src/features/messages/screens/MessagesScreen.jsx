@@ -1,13 +1,43 @@
 import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardRoom } from '@/shared/components/layout/KeyboardRoom';
+import { PagedList } from '@/shared/components/layout/PagedList';
+import { PageTitle } from '@/shared/components/layout/PageTitle';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePageFrame } from '@/shared/hooks/usePageFrame';
 import { arrange, colors, spacing } from '@/shared/theme';
-import { ConversationList } from '../components/ConversationList';
+import { ConversationRow } from '../components/ConversationRow';
 import { ThreadPane } from '../components/ThreadPane';
+import { useConversations } from '../hooks/useConversations';
+
+/** @param {string} [props.openId] - The conversation that shows beside the list. */
+function ConversationList({ openId }) {
+  const { isPhone } = useFormFactor();
+  const conversations = useConversations();
+  const { unreadCount } = conversations;
+  return (
+    <PagedList
+      list={conversations}
+      header={
+        <>
+          <PageTitle
+            back={isPhone}
+            eyebrow={unreadCount > 0 ? `${unreadCount} unread` : 'Private'}
+            title="Messages"
+          />
+          {!openId && <OfflineNotice />}
+        </>
+      }
+      empty={<EmptyCard icon={MessageCircle} {...messagesCopy.noConversations} />}
+      renderItem={({ item }) => <ConversationRow conversation={item} isOpen={item.id === openId} />}
+      style={styles.conversations}
+    />
+  );
+}
 
 /** Draws both Messages and Thread: a phone shows the list or a thread, and a wider screen shows both. */
 export function MessagesScreen({ route }) {
@@ -34,6 +64,7 @@ export function MessagesScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  conversations: { paddingHorizontal: spacing.md },
   panes: { flexDirection: 'row' },
   list: { width: '44%', maxWidth: 380, borderRightWidth: 1, borderColor: colors.border },
   unchosen: { ...arrange.fill, ...arrange.center, padding: spacing.lg },

@@ -1,8 +1,14 @@
 import { addDays, weekOf } from '@fourte/rules/basics/days';
+import { sumOf } from '@fourte/rules/basics/numbers';
 import { plannedAround, plannedWeek } from '@fourte/rules/nutrition/nutrition';
+import { useNavigation } from '@react-navigation/native';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { PeriodPager } from '@/shared/components/controls/PeriodPager';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Disc } from '@/shared/components/display/Disc';
+import { Card } from '@/shared/components/layout/Card';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Grid } from '@/shared/components/layout/Grid';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
@@ -10,10 +16,47 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useToday } from '@/shared/hooks/useToday';
-import { formatDay } from '@/shared/utils/format';
+import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
+import { dotted, formatDay } from '@/shared/utils/format';
 import { useRecipes } from '../hooks/useNutritionContent';
+import { recipeEmblem } from '../utils/emblems';
 import { AddToListButton } from './AddToListButton';
-import { MealDayCard } from './MealDayCard';
+
+function MealRow({ recipe }) {
+  const navigation = useNavigation();
+  const { icon, color, label } = recipeEmblem(recipe);
+  return (
+    <Tappable
+      onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+      style={styles.meal}
+    >
+      <Disc icon={icon} color={color} size={36} />
+      <View style={arrange.fill}>
+        <Text style={text.label}>{recipe.title}</Text>
+        <Text style={text.caption}>{dotted(label, recipe.minutes && `${recipe.minutes} min`)}</Text>
+      </View>
+    </Tappable>
+  );
+}
+
+function MealDayCard({ date, meals, isToday }) {
+  const total = (figure) => sumOf(meals, (recipe) => recipe[figure]).toLocaleString('en-US');
+  return (
+    <Card style={[styles.card, isToday && styles.today]}>
+      <View>
+        <Text role="heading" aria-level={2} style={text.subheading}>
+          {formatDay(date, 'weekday')}
+        </Text>
+        <Text style={text.caption}>
+          {dotted(isToday && 'Today', `${total('kcal')} kcal`, `${total('protein')} g protein`)}
+        </Text>
+      </View>
+      {meals.map((recipe, index) => (
+        <MealRow key={index} recipe={recipe} />
+      ))}
+    </Card>
+  );
+}
 
 export function MealPlanWeek({ plans }) {
   const recipes = useRecipes();
@@ -52,3 +95,9 @@ export function MealPlanWeek({ plans }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.sm },
+  today: { borderColor: colors.accent },
+  meal: { ...arrange.row, gap: sizes.rowGap, minHeight: sizes.target },
+});

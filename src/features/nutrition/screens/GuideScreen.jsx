@@ -1,11 +1,31 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card } from '@/shared/components/layout/Card';
 import { Page } from '@/shared/components/layout/Page';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { nutritionCopy } from '@/shared/copy/nutrition';
-import { GuideSection } from '../components/GuideSection';
+import { arrange, sizes, text } from '@/shared/theme';
 import { MissingPage } from '../components/MissingPage';
 import { NumberedSection } from '../components/NumberedSection';
 import { useGuides } from '../hooks/useNutritionContent';
 import { guideEmblem } from '../utils/emblems';
+
+function GuideSection({ section: { heading, body, points }, color }) {
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} style={text.heading}>
+        {heading}
+      </Text>
+      {Boolean(body) && <Text style={text.body}>{body}</Text>}
+      {points.map((point, index) => (
+        <View key={index} style={styles.point}>
+          <Check size={text.body.lineHeight} color={color} />
+          <Text style={styles.words}>{point}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
 
 export function GuideScreen({ route }) {
   const { query, items } = useGuides();
@@ -29,3 +49,8 @@ export function GuideScreen({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  point: { flexDirection: 'row', gap: sizes.rowGap },
+  words: { ...text.body, ...arrange.fill },
+});

@@ -1,19 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { Grid } from '@/shared/components/layout/Grid';
 import { ListPage } from '@/shared/components/layout/ListPage';
+import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { nutritionCopy } from '@/shared/copy/nutrition';
-import { useColumnCount } from '@/shared/hooks/useColumnCount';
-import { GuideGrid } from '../components/GuideGrid';
+import { useColumnCount } from '@/shared/hooks/useFormFactor';
+import { dotted } from '@/shared/utils/format';
+import { ContentCard } from '../components/ContentCard';
 import { MealPlanWeek } from '../components/MealPlanWeek';
-import { RecipeCard } from '../components/RecipeCard';
 import { RecipeFilters } from '../components/RecipeFilters';
 import { useGuides, useMealPlans } from '../hooks/useNutritionContent';
 import { useRecipeFinder } from '../hooks/useRecipeFinder';
+import { guideEmblem, recipeEmblem } from '../utils/emblems';
 
 const SECTIONS = { recipes: 'Recipes', plan: 'Meal plan', guides: 'Guides' };
+
+const RecipeCard = memo(function RecipeCard({ recipe }) {
+  const navigation = useNavigation();
+  return (
+    <ContentCard
+      item={recipe}
+      emblem={recipeEmblem(recipe)}
+      detail={dotted(`${recipe.kcal} kcal`, `${recipe.protein} g protein`)}
+      onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+    />
+  );
+});
+
+function GuideGrid({ guides: { query, items } }) {
+  const navigation = useNavigation();
+  if (!query.data) return <Loaded query={query} />;
+  if (items.length === 0) return <EmptyCard icon={BookOpen} {...nutritionCopy.noGuides} />;
+  return (
+    <Grid>
+      {items.map((guide) => (
+        <ContentCard
+          key={guide.id}
+          item={guide}
+          emblem={guideEmblem(guide)}
+          detail={guide.description}
+          onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
+        />
+      ))}
+    </Grid>
+  );
+}
 
 export function NutritionScreen({ navigation }) {
   const [section, setSection] = useState('recipes');

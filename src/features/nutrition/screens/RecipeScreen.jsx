@@ -1,18 +1,35 @@
-import { Text } from 'react-native';
+import { formatQuantity } from '@fourte/rules/nutrition/quantities';
+import { StyleSheet, Text, View } from 'react-native';
 import { FigureTiles } from '@/shared/components/display/FigureTiles';
+import { Card } from '@/shared/components/layout/Card';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
+import { Section } from '@/shared/components/layout/Section';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { nutritionCopy } from '@/shared/copy/nutrition';
-import { text } from '@/shared/theme';
+import { arrange, text } from '@/shared/theme';
 import { dotted } from '@/shared/utils/format';
 import { AddToListButton } from '../components/AddToListButton';
 import { Emblem } from '../components/Emblem';
-import { IngredientList } from '../components/IngredientList';
 import { MissingPage } from '../components/MissingPage';
 import { NumberedSection } from '../components/NumberedSection';
 import { useRecipes } from '../hooks/useNutritionContent';
 import { recipeEmblem } from '../utils/emblems';
+
+function IngredientList({ ingredients }) {
+  return (
+    <Section title="Ingredients">
+      <Card role="list">
+        {ingredients.map((ingredient, index) => (
+          <View key={index} role="listitem" style={arrange.row}>
+            <Text style={styles.name}>{ingredient.name}</Text>
+            <Text style={styles.quantity}>{formatQuantity(ingredient)}</Text>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
 
 export function RecipeScreen({ route }) {
   const { query, items } = useRecipes();
@@ -60,3 +77,8 @@ export function RecipeScreen({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { ...text.body, ...arrange.fill },
+  quantity: { ...text.label, maxWidth: '50%' },
+});

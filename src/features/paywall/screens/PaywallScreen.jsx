@@ -1,9 +1,11 @@
+import { describeOffer } from '@fourte/rules/plans/purchases';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Store from 'lucide-react-native/icons/store';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
+import { OptionRow } from '@/shared/components/controls/OptionRow';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
@@ -16,10 +18,9 @@ import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useServices } from '@/shared/state/useServices';
-import { arrange, spacing } from '@/shared/theme';
+import { arrange, spacing, text } from '@/shared/theme';
 import { CheckoutButton } from '../components/CheckoutButton';
 import { PlanBenefits } from '../components/PlanBenefits';
-import { PlanChoice } from '../components/PlanChoice';
 import { useCheckout } from '../hooks/useCheckout';
 import { useProducts } from '../hooks/useProducts';
 
@@ -27,6 +28,29 @@ const findChosen = (products, chosenId) =>
   products.find(({ id }) => id === chosenId) ??
   products.find(({ source }) => source === 'subscription') ??
   products[0];
+
+function PlanChoice({ products, chosen, onChoose }) {
+  if (products.length === 0) return <EmptyCard {...paywallCopy.noProducts} />;
+  return (
+    <>
+      <View role="radiogroup" aria-label="Plans" style={arrange.stack}>
+        {products.map((product) => (
+          <OptionRow
+            key={product.id}
+            title={product.title}
+            detail={describeOffer(product).cost}
+            selected={product === chosen}
+            onPress={() => onChoose(product.id)}
+          />
+        ))}
+      </View>
+      <Text style={text.caption}>
+        Cancel a subscription in your store account, at least a day before it renews or your trial
+        ends.
+      </Text>
+    </>
+  );
+}
 
 export function PaywallScreen({ navigation }) {
   const { isPhone } = useFormFactor();

@@ -1,13 +1,38 @@
 import { adaptStep } from '@fourte/rules/classes/fit';
-import { roundsOf } from '@fourte/rules/classes/timeline';
+import { countdownAt, roundsOf } from '@fourte/rules/classes/timeline';
 import { SIDES } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { useAmountOf } from '@/features/workouts/hooks/useAmountOf';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { dotted, formatSeconds } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
-import { Countdown } from './Countdown';
+import { usePlaybackValue } from '../hooks/usePlayback';
+
+const RING = { cx: 50, cy: 50, r: 46, fill: 'none', strokeWidth: 7 };
+const RING_LENGTH = 2 * Math.PI * RING.r;
+
+function Countdown({ playback, steps, color, large }) {
+  const second = usePlaybackValue(playback, ({ positionSec }) => Math.floor(positionSec));
+  const { leftSec, lengthSec } = countdownAt(steps, second);
+  const size = large ? 136 : 84;
+  return (
+    <View role="timer" style={[arrange.center, { width: size, height: size }]}>
+      <Svg viewBox="0 0 100 100" width={size} height={size} style={styles.ring}>
+        <Circle {...RING} stroke={colors.border} />
+        <Circle
+          {...RING}
+          stroke={color}
+          strokeDasharray={[(RING_LENGTH * leftSec) / lengthSec, RING_LENGTH]}
+        />
+      </Svg>
+      <Text allowFontScaling={false} style={large ? text.figureLarge : text.figure}>
+        {formatSeconds(leftSec)}
+      </Text>
+    </View>
+  );
+}
 
 /** The move, her reps, its cue and its countdown. */
 export function MoveHeadline({ playback, steps, color, large }) {
@@ -46,6 +71,7 @@ export function MoveHeadline({ playback, steps, color, large }) {
 }
 
 const styles = StyleSheet.create({
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   row: { ...arrange.row, gap: sizes.rowGap },
   rest: { color: colors.success },
   swap: { ...text.label, color: colors.warm },

@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+import { activateKeepAwakeAsync, useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
@@ -6,7 +8,20 @@ import { transportFor } from '../utils/transport';
 import { useFullScreen } from './useFullScreen';
 import { useKeys } from './useKeys';
 import { usePlayback, usePlaybackValue } from './usePlayback';
-import { useScreenAwake } from './useScreenAwake';
+
+const TAG = 'player';
+
+function useScreenAwake() {
+  useKeepAwake(TAG, { suppressDeactivateWarnings: true });
+  // A browser drops the lock whenever the page is hidden.
+  useEffect(
+    () =>
+      focusManager.subscribe(
+        (isFocused) => isFocused && activateKeepAwakeAsync(TAG).catch(reportProblem),
+      ),
+    [],
+  );
+}
 
 /** The Player's state: its video, the open sheet and full screen, with the keys and the Back button that work them. */
 export function useWorkoutPlayer(draft, findUri, steps) {

@@ -1,5 +1,4 @@
-import { WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/workouts/activity';
-import { minutesByWeek } from '@fourte/rules/workouts/weeklyHistory';
+import { minutesByWeek, WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/workouts/activity';
 import { Line, Rect } from 'react-native-svg';
 import { ChartFrame } from '@/shared/components/charts/ChartFrame';
 import { useToday } from '@/shared/hooks/useToday';

@@ -1,22 +1,70 @@
-import { countOf } from '@fourte/rules/basics/text';
+import { roundTo } from '@fourte/rules/basics/numbers';
+import { countOf, listOf } from '@fourte/rules/basics/text';
 import { measurementTrends } from '@fourte/rules/progress/measurements';
+import { awaitsUpload } from '@fourte/rules/sync';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
 import Ruler from 'lucide-react-native/icons/ruler';
+import { LineChart } from '@/shared/components/charts/LineChart';
 import { Row } from '@/shared/components/controls/Row';
 import { Grid } from '@/shared/components/layout/Grid';
 import { Page } from '@/shared/components/layout/Page';
 import { Section } from '@/shared/components/layout/Section';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Notice } from '@/shared/components/status/Notice';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { SyncProblems } from '@/shared/components/status/SyncProblems';
 import { progressCopy } from '@/shared/copy/progress';
+import { RECORD_NAMES } from '@/shared/copy/records';
 import { useProfile } from '@/shared/state/useProfile';
+import { useUnsynced } from '@/shared/state/useRecords';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { colors } from '@/shared/theme';
 import { AddMeasurementButton } from '../components/AddMeasurementButton';
+import { ChartCard } from '../components/ChartCard';
 import { PersonalBests } from '../components/PersonalBests';
-import { SyncStatus } from '../components/SyncStatus';
-import { TrendCard } from '../components/TrendCard';
 import { WeeklyMinutesCard } from '../components/WeeklyMinutesCard';
 import { useMeasurements } from '../hooks/useMeasurements';
+
+/** Counts her changes of every kind that haven't reached the server yet. */
+function SyncStatus() {
+  const waiting = useUnsynced().changes.filter(awaitsUpload);
+  if (waiting.length === 0) return <OfflineNotice message={progressCopy.offline} />;
+
+  const counts = Object.entries(RECORD_NAMES).flatMap(([kind, names]) => {
+    const { length } = waiting.filter((change) => change.kind === kind);
+    return length > 0 ? countOf(length, ...names) : [];
+  });
+  return (
+    <Notice
+      icon={CloudUpload}
+      message={`Saved on this device and waiting to sync: ${listOf(counts)}.`}
+    />
+  );
+}
+
+const LINE_COLORS = { weightKg: colors.lilac, waistCm: colors.warm, hipCm: colors.success };
+
+// Plain words and no color: neither direction is the right one for everybody.
+function describeChange(points, unit) {
+  if (points.length === 1) return 'Your starting point';
+  const change = roundTo(points.at(-1).value - points[0].value, 2);
+  if (change === 0) return 'No change overall';
+  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} ${unit} overall`;
+}
+
+function TrendCard({ trend: { field, label, unit, points } }) {
+  return (
+    <ChartCard
+      title={label}
+      figure={points.at(-1).value}
+      unit={unit}
+      note={describeChange(points, unit)}
+    >
+      <LineChart points={points} unit={unit} label={label} color={LINE_COLORS[field]} />
+    </ChartCard>
+  );
+}
 
 export function ProgressScreen({ navigation }) {
   const { logs } = useWorkoutLogs();

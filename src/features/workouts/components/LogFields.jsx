@@ -1,20 +1,48 @@
 import { usesDumbbells } from '@fourte/rules/loads/overload';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useFieldArray, useFormState } from 'react-hook-form';
+import { useController, useFieldArray, useFormState } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { Tile } from '@/shared/components/controls/Tile';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { FormCounter } from '@/shared/components/forms/FormCounter';
 import { FormField } from '@/shared/components/forms/FormField';
 import { Section } from '@/shared/components/layout/Section';
+import { EFFORT_WORDS } from '@/shared/copy/training';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { arrange, colors, spacing, text } from '@/shared/theme';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
-import { EffortPicker } from './EffortPicker';
 import { ExerciseAdder } from './ExerciseAdder';
 import { LoadAdvice } from './LoadAdvice';
 import { LoadCounters } from './LoadCounters';
+
+const SCALE = Object.keys(EFFORT_WORDS).map(Number);
+
+function EffortPicker({ control }) {
+  const { field, fieldState } = useController({ control, name: 'rpe' });
+  return (
+    <>
+      <View role="radiogroup" aria-label="Effort" style={arrange.wrap}>
+        {SCALE.map((rpe) => (
+          <Tile
+            key={rpe}
+            label={rpe}
+            spokenLabel={`RPE ${rpe}`}
+            selected={rpe === field.value}
+            onPress={() => field.onChange(rpe)}
+          />
+        ))}
+      </View>
+      <Text style={text.secondary}>
+        {field.value
+          ? `RPE ${field.value} · ${EFFORT_WORDS[field.value]}`
+          : '1 is barely any effort, and 10 is all you had.'}
+      </Text>
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
 
 /**
  * The fields of a form for a workout log.

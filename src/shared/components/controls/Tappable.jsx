@@ -1,7 +1,12 @@
+import { selectionAsync } from 'expo-haptics';
 import { Pressable, StyleSheet } from 'react-native';
-import { tapFeedback } from '@/services/device/haptics';
+import { reportProblem } from '@/services/reportProblem';
 
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
+
+function tapFeedback() {
+  selectionAsync().catch(reportProblem);
+}
 
 /**
  * The base of everything that can be tapped: haptics, a pressed look and accessibility props.

@@ -2,8 +2,7 @@ import { localDay } from '@fourte/rules/basics/days';
 import { Text } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { text } from '../../theme';
-import { formatTime } from '../../utils/format';
-import { formatFarDay, nameNearDay } from '../../utils/nearDays';
+import { formatFarDay, formatTime, nameNearDay } from '../../utils/format';
 
 /** When something was written: "Yesterday, 6:30 PM". If `brief`, today's time or another day's name. */
 export function Timestamp({ instant, brief, style }) {

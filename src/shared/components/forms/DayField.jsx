@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { arrange, colors, sizes, spacing, surfaces, text } from '../../theme';
-import { formatDay } from '../../utils/format';
-import { formatFarDay, nameNearDay } from '../../utils/nearDays';
+import { formatDay, formatFarDay, nameNearDay } from '../../utils/format';
 import { Tappable } from '../controls/Tappable';
 import { MonthCalendar } from './MonthCalendar';
 

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inRowsOf } from '@/lib/inRowsOf';
-import { useColumnCount } from '../../hooks/useColumnCount';
+import { inRowsOf } from '@/lib/lists';
+import { useColumnCount } from '../../hooks/useFormFactor';
 import { arrange, sizes } from '../../theme';
 
 /** One row of equal cells. A virtualized list draws these itself. */

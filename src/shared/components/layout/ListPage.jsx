@@ -1,6 +1,6 @@
 import { Fragment, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { inRowsOf } from '@/lib/inRowsOf';
+import { inRowsOf } from '@/lib/lists';
 import { usePageFrame } from '../../hooks/usePageFrame';
 import { arrange, sizes, spacing } from '../../theme';
 import { GridRow } from './Grid';

@@ -1,6 +1,6 @@
 import { RECORD_NAMES } from '../../copy/records';
 import { useAction } from '../../hooks/useAction';
-import { useUnsynced } from '../../state/useUnsynced';
+import { useUnsynced } from '../../state/useRecords';
 import { Notice } from './Notice';
 
 /** Tells her of each change that the server rejected, and lets her discard it. */

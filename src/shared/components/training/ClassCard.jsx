@@ -5,10 +5,19 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, sizes, spacing, text } from '../../theme';
 import { dotted } from '../../utils/format';
-import { Badge } from '../display/Badge';
 import { Picture } from '../display/Picture';
 import { Card } from '../layout/Card';
 import { FitNote } from './FitNote';
+
+/** A word on a dark pill, readable over any picture. */
+function Badge({ label, icon: Icon, color = colors.text }) {
+  return (
+    <View style={styles.badge}>
+      {Icon && <Icon size={12} color={color} />}
+      <Text style={[text.tab, { color }]}>{label}</Text>
+    </View>
+  );
+}
 
 /**
  * A class with its picture beside it, or above it as a `tile`. It opens Class Detail.
@@ -41,6 +50,14 @@ export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
 });
 
 const styles = StyleSheet.create({
+  badge: {
+    ...arrange.row,
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.background,
+  },
   row: { ...arrange.row, gap: sizes.rowGap, padding: spacing.sm },
   tile: { flexGrow: 1, gap: 0, padding: spacing.sm },
   picture: { width: 124, height: 96, borderRadius: radius.md },

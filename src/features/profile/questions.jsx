@@ -1,17 +1,58 @@
 import { WEEKDAYS } from '@fourte/rules/basics/days';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { describeEquipment, GO_EASY_CHOICES, GOALS, LEVELS } from '@fourte/rules/vocabulary';
+import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
+import Flame from 'lucide-react-native/icons/flame';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sprout from 'lucide-react-native/icons/sprout';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { dotted } from '@/shared/utils/format';
+import { AnswerList } from './components/AnswerList';
 import { DaysQuestion } from './components/DaysQuestion';
 import { EquipmentQuestion } from './components/EquipmentQuestion';
-import { GoalQuestion } from './components/GoalQuestion';
 import { GoEasyQuestion } from './components/GoEasyQuestion';
-import { LevelQuestion } from './components/LevelQuestion';
 
 function describeDumbbells({ equipment, dumbbellsKg, units }) {
   if (!equipment.includes('dumbbells') || dumbbellsKg.length === 0) return null;
   const { show, symbol } = WEIGHT_UNITS[units];
   return `${dumbbellsKg.map(show).join(', ')} ${symbol}`;
+}
+
+const GOAL_DETAILS = {
+  lose_fat: { icon: Flame, detail: 'More HIIT and cardio, with strength' },
+  tone: { icon: Sparkles, detail: 'More sculpt, Pilates and barre' },
+  strength: { icon: BicepsFlexed, detail: 'More lifting, a little heavier each week' },
+};
+
+function GoalQuestion({ form }) {
+  return (
+    <AnswerList
+      control={form.control}
+      name="goal"
+      label="Goal"
+      titles={GOALS}
+      details={GOAL_DETAILS}
+    />
+  );
+}
+
+const LEVEL_DETAILS = {
+  beginner: { icon: Sprout, detail: 'I can walk for 20 minutes and squat to a chair' },
+  intermediate: { icon: TrendingUp, detail: 'I can do 15 squats and hold a plank for 30 seconds' },
+  advanced: { icon: Mountain, detail: 'I can do 10 full push-ups and I lift most weeks' },
+};
+
+function LevelQuestion({ form }) {
+  return (
+    <AnswerList
+      control={form.control}
+      name="level"
+      label="Level"
+      titles={LEVELS}
+      details={LEVEL_DETAILS}
+    />
+  );
 }
 
 /** Onboarding asks these in order, and her training profile edits them one at a time. */

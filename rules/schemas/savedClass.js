@@ -1,4 +1,0 @@
-import * as v from 'valibot';
-import { slug } from './fields.js';
-
-export const savedClassSchema = v.object({ classId: slug });
