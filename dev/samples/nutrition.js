@@ -24,7 +24,7 @@ function mealsOn(date) {
   });
 }
 
-function planOf(anyDay) {
+function mealPlanFor(anyDay) {
   const month = anyDay.slice(0, 7);
   const days = daysOfMonth(anyDay).map((date) => ({ date, recipeIds: mealsOn(date) }));
   return { id: `meals-${month}`, month, days };
@@ -32,10 +32,10 @@ function planOf(anyDay) {
 
 /** Sample recipes and guides, with meal plans for the month of `now` and the next. */
 export function sampleNutrition(now) {
-  const thisMonth = planOf(localDay(now));
+  const thisMonth = mealPlanFor(localDay(now));
   return {
     recipes: [...BREAKFASTS, ...LUNCHES, ...DINNERS, ...SNACKS],
     guides: GUIDES,
-    mealPlans: [thisMonth, planOf(addDays(thisMonth.days.at(-1).date, 1))],
+    mealPlans: [thisMonth, mealPlanFor(addDays(thisMonth.days.at(-1).date, 1))],
   };
 }

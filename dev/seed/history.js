@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, daysBetween, weekdayOf } from '@fourte/rules/basics/days';
 import { roundTo } from '@fourte/rules/basics/numbers';
 import { countedMoves } from '@fourte/rules/classes/timeline';
-import { historiesByExercise, planLoad } from '@fourte/rules/loads/overload';
+import { historiesByExercise, prescribeLoad } from '@fourte/rules/loads/overload';
 
 const EFFORTS = [6, 7, 8, 6, 7, 7, 6, 8, 7];
 
@@ -18,7 +18,7 @@ function loadsFor(lesson, { moves }, earlierLogs, profile) {
     move: { equipment: [], ...moves.find(({ id }) => id === step.moveId) },
   }));
   return countedMoves(steps).map((step) => {
-    const { last, practical, targetReps } = planLoad(step, histories, profile);
+    const { last, practical, targetReps } = prescribeLoad(step, histories, profile);
     const startsHeavier =
       !last &&
       practical.kg > 0 &&

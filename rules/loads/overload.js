@@ -49,9 +49,9 @@ const repsAfterEasy = (last, targetReps) =>
  * The next load for one exercise, from its entries, oldest first; null with none.
  *
  * @param [nextTargetReps] - The target in the class ahead, where it isn't the same as last time.
- * @param [wayOn] - What a band or bodyweight move leads to once more reps are no challenge.
+ * @param [nextChallenge] - What a band or bodyweight move leads to once more reps are no challenge.
  */
-export function suggestLoad(history, nextTargetReps, wayOn = 'the harder option') {
+export function suggestLoad(history, nextTargetReps, nextChallenge = 'the harder option') {
   const last = history.at(-1);
   if (!last) return null;
   const verdict = verdictOn(history);
@@ -76,7 +76,7 @@ export function suggestLoad(history, nextTargetReps, wayOn = 'the harder option'
   const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
   return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
     ? stay(
-        `Even ${last.reps} reps felt easy, so you’re ready for ${last.kg > 0 ? 'a heavier weight' : wayOn}.`,
+        `Even ${last.reps} reps felt easy, so you’re ready for ${last.kg > 0 ? 'a heavier weight' : nextChallenge}.`,
       )
     : stay(`That felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
 }
@@ -126,18 +126,18 @@ function firstWeight(move, ownedKg, profile) {
 }
 
 /** All that she is told about a step's load: her `targetReps`, `last` entry, `suggestion` and `practical` load. */
-export function planLoad({ move, reps }, histories, profile) {
+export function prescribeLoad({ move, reps }, histories, profile) {
   const targetReps = reps[profile.level];
   const history = histories.get(move.id) ?? [];
   const ownedKg = usesDumbbells(move) && usesDumbbells(profile) ? profile.dumbbellsKg : [];
   // The harder option is never the way on from a move that she goes easy on.
-  const wayOn = isSwapped(move, profile)
+  const nextChallenge = isSwapped(move, profile)
     ? 'a slower pace'
     : move.harder && `the harder option: ${move.harder.name}`;
   return {
     targetReps,
     last: history.at(-1),
-    suggestion: suggestLoad(history, targetReps, wayOn),
+    suggestion: suggestLoad(history, targetReps, nextChallenge),
     practical:
       history.length > 0
         ? practicalLoad(history, targetReps, ownedKg)
@@ -147,14 +147,14 @@ export function planLoad({ move, reps }, histories, profile) {
 
 /** How many of a class's moves ask more of her than last time. */
 export function countRises(steps, histories, profile) {
-  const plans = countedMoves(steps).map((step) => planLoad(step, histories, profile));
-  return plans.filter(({ last, practical }) => last && beats(practical, last)).length;
+  const loads = countedMoves(steps).map((step) => prescribeLoad(step, histories, profile));
+  return loads.filter(({ last, practical }) => last && beats(practical, last)).length;
 }
 
 /** The dumbbells that a class's moves call for, lightest first. */
 export function dumbbellsToSetOut(steps, histories, profile) {
   const weights = countedMoves(steps).map(
-    (step) => planLoad(step, histories, profile).practical.kg,
+    (step) => prescribeLoad(step, histories, profile).practical.kg,
   );
   return [...new Set(weights)].filter((kg) => kg > 0).sort((a, b) => a - b);
 }

@@ -20,12 +20,12 @@ export const isPreviewDay = (date) => weekdayOf(date) === 1;
  * The open `{date, meals}` of the week that holds `day`, from whichever months' plans cover it.
  * Where two plans have a date, the first wins. `hasLocks` says that a day or a recipe is locked.
  */
-export function plannedWeek(plans, recipes, day) {
+export function mealsOfWeek(mealPlans, recipes, day) {
   const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
-  const allDays = plans.flatMap((plan) =>
-    plan.days.map((planned) => ({
-      ...planned,
-      locked: plan.locked && !isPreviewDay(planned.date),
+  const allDays = mealPlans.flatMap((mealPlan) =>
+    mealPlan.days.map((mealDay) => ({
+      ...mealDay,
+      locked: mealPlan.locked && !isPreviewDay(mealDay.date),
     })),
   );
   const week = weekOf(day).flatMap((date) => allDays.find((other) => other.date === date) ?? []);
@@ -40,9 +40,9 @@ export function plannedWeek(plans, recipes, day) {
 }
 
 /** Whether any meals are planned before, and after, the week that holds `day`. */
-export function plannedAround(plans, day) {
+export function hasMealsAround(mealPlans, day) {
   const week = weekOf(day);
-  const allDays = plans.flatMap(({ days }) => days);
+  const allDays = mealPlans.flatMap(({ days }) => days);
   return {
     hasEarlier: allDays.some(({ date }) => date < week[0]),
     hasLater: allDays.some(({ date }) => date > week.at(-1)),

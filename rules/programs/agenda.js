@@ -22,29 +22,29 @@ export function lessonsOfDay(day, { profile, classesById }, chosenId) {
  * Where she stands: her current `enrollment` and, while it is active, its `schedule` and this week's optional `extra`.
  *
  * @param enrollments - From `followEnrollments`.
- * @param [her.chosenIdOf] - `(enrollment, day)` to the class that she chose for that day.
+ * @param [member.chosenIdOf] - `(enrollment, day)` to the class that she chose for that day.
  */
-export function planAhead(enrollments, { chosenIdOf = () => undefined, ...her }) {
+export function agendaOf(enrollments, { chosenIdOf = () => undefined, ...member }) {
   const enrollment = currentEnrollment(enrollments);
   if (enrollment?.state !== 'active') return { enrollment, schedule: [], extra: null };
 
   const minutesOf = (day) =>
-    sumOf(lessonsOfDay(day, her, chosenIdOf(enrollment, day)), ({ isDone, lesson }) =>
+    sumOf(lessonsOfDay(day, member, chosenIdOf(enrollment, day)), ({ isDone, lesson }) =>
       isDone || !lesson ? 0 : lesson.durationMin,
     );
   const methodDates = enrollments
     .filter(({ program }) => program.blockNumber)
     .flatMap(({ days }) => datesDone(days));
-  const schedule = scheduleWorkouts(enrollment, { ...her, minutesOf, methodDates });
+  const schedule = scheduleWorkouts(enrollment, { ...member, minutesOf, methodDates });
 
-  const fifth = enrollment.program.blockNumber && fifthDay(schedule, her);
+  const fifth = enrollment.program.blockNumber && fifthDay(schedule, member);
   const lesson =
     fifth &&
     shortClassFor(
       fifth.minutesFree,
-      [...her.classesById.values()],
-      her.profile,
-      new Set(her.logs.map(({ classId }) => classId)),
+      [...member.classesById.values()],
+      member.profile,
+      new Set(member.logs.map(({ classId }) => classId)),
     );
   return { enrollment, schedule, extra: lesson ? { date: fifth.date, lesson } : null };
 }

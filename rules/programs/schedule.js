@@ -17,23 +17,23 @@ function restDaysBefore(days, { dayIndex }) {
 
 const sameWeekAs = (date) => (other) => mondayOf(other) === mondayOf(date);
 
-const minutesFreeOn = (date, logs, plannedThatWeek) =>
-  minutesFreeAfter(weeklyMinutes(logs, date) + sumOf(plannedThatWeek, ({ minutes }) => minutes));
+const minutesFreeOn = (date, logs, scheduledThatWeek) =>
+  minutesFreeAfter(weeklyMinutes(logs, date) + sumOf(scheduledThatWeek, ({ minutes }) => minutes));
 
 /**
  * A `{day, date, minutes}` for each workout that is left, in order, from today on. Nothing is ever skipped.
  * The method follows her weekdays; other programs follow their own rest days. With what she has logged,
- * no week is planned up to the weekly target.
+ * no week is scheduled up to the weekly target.
  *
  * @param enrollment - From `followEnrollments`.
- * @param her.minutesOf - How long what is left of a day takes her.
- * @param her.methodDates - When she did method workouts, in any block.
+ * @param member.minutesOf - How long what is left of a day takes her.
+ * @param member.methodDates - When she did method workouts, in any block.
  */
 export function scheduleWorkouts(
   { program, days, starts },
   { profile, logs, today, minutesOf, methodDates },
 ) {
-  const planned = [];
+  const scheduled = [];
 
   function isMethodDay(date, datesThatWeek) {
     // On the day that she starts or resumes, she wants to train whatever the weekday.
@@ -47,7 +47,7 @@ export function scheduleWorkouts(
   const recentLogs = logs.filter(({ day }) => day >= monday);
   const recentMethodDates = methodDates.filter((date) => date >= monday);
   function hasRoom(date, minutes) {
-    const thatWeek = planned.filter((entry) => sameWeekAs(date)(entry.date));
+    const thatWeek = scheduled.filter((entry) => sameWeekAs(date)(entry.date));
     if (minutes > minutesFreeOn(date, recentLogs, thatWeek)) return false;
     return (
       !program.blockNumber ||
@@ -58,7 +58,7 @@ export function scheduleWorkouts(
     );
   }
 
-  // Travel can date a log tomorrow. Anything later came from a wrong clock, and mustn't hold the plan up.
+  // Travel can date a log tomorrow. Anything later came from a wrong clock, and mustn't hold her schedule up.
   let previousDate = datesDone(days)
     .filter((date) => date <= addDays(today, 1))
     .sort()
@@ -68,10 +68,10 @@ export function scheduleWorkouts(
     const rested = previousDate ? addDays(previousDate, 1 + restDaysBefore(days, day)) : today;
     let date = rested > today ? rested : today;
     while (!hasRoom(date, minutes)) date = addDays(date, 1);
-    planned.push({ day, date, minutes });
+    scheduled.push({ day, date, minutes });
     previousDate = date;
   }
-  return planned;
+  return scheduled;
 }
 
 /** With five days a week: this week's `{date, minutesFree}` for an optional class beside the method's four. */

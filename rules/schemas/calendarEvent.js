@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { localMoment, readTimeOfDay } from '../basics/timeOfDay.js';
 import { day, ruleAt } from './fields.js';
 
-/** The day and typed time at which she plans a class, as its `start`, which must come after `now`. */
-export const plannedClassSchema = (now) =>
+/** The day and typed time of a class in her calendar, as its `start`, which must come after `now`. */
+export const calendarEventSchema = (now) =>
   v.pipe(
     v.object({
       day,
@@ -16,8 +16,8 @@ export const plannedClassSchema = (now) =>
     }),
     ruleAt(
       'time',
-      (plan) => localMoment(plan.day, plan.time[0]) > now,
+      (event) => localMoment(event.day, event.time[0]) > now,
       'That time has passed. Pick a later time or day.',
     ),
-    v.transform((plan) => ({ start: localMoment(plan.day, plan.time[0]) })),
+    v.transform((event) => ({ start: localMoment(event.day, event.time[0]) })),
   );

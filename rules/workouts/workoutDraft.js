@@ -25,11 +25,11 @@ export const minutesToLog = (draft) =>
   didWholeClass(draft) ? draft.durationMin : Math.round(draft.playedSec / 60);
 
 /**
- * The loads that the Log sheet opens with: each planned one that she got to, with what she entered in its place,
+ * The loads that the Log sheet opens with: each prescribed one that she got to, with what she entered in its place,
  * less those that she took out, and then those that she added.
  */
-export function loadsToLog(draft, planned) {
-  const reached = planned.filter(
+export function loadsToLog(draft, prescribed) {
+  const reached = prescribed.filter(
     ({ startSec }) => didWholeClass(draft) || startSec < draft.furthestSec,
   );
   const loads = new Map(reached.map(({ startSec, ...load }) => [load.exercise, load]));

@@ -30,7 +30,7 @@ async function migrate(sequelize, transaction) {
   }).up();
 }
 
-/** Connects and migrates. The result holds each model by name, `transaction`, and `select` for bound SQL. */
+/** Connects and migrates. The result holds each model by name, `transaction`, and `query`, which runs bound SQL and returns its rows. */
 export async function openDatabase(databaseUrl) {
   const sequelize = await connect(databaseUrl);
   await sequelize.transaction((transaction) => migrate(sequelize, transaction));
@@ -39,7 +39,7 @@ export async function openDatabase(databaseUrl) {
     ...sequelize.models,
     sequelize,
     transaction: (work) => sequelize.transaction(work),
-    select: (sql, bind, transaction) =>
+    query: (sql, bind, transaction) =>
       sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
   };
 }

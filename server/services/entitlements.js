@@ -6,7 +6,7 @@ export function createEntitlements({ db, now }) {
   const isAhead = (time) => time?.getTime() > now();
 
   async function read(memberId) {
-    const [purchase] = await db.select(
+    const [purchase] = await db.query(
       'SELECT * FROM purchases WHERE member_id = $1 ORDER BY expires_at DESC NULLS FIRST LIMIT 1',
       [memberId],
     );
@@ -35,7 +35,7 @@ export function createEntitlements({ db, now }) {
 
     /** Stores a purchase, or its renewal. One purchase unlocks one account, and a revoked one stays ended. */
     async record(memberId, { id, productId, source, expiresAt = null, trialEndsAt = null }) {
-      const [stored] = await db.select(
+      const [stored] = await db.query(
         `INSERT INTO purchases (id, member_id, product_id, source, expires_at, trial_ends_at)
          VALUES ($1, $2, $3, $4, $5, $6)
          ON CONFLICT (id) DO UPDATE
@@ -56,7 +56,7 @@ export function createEntitlements({ db, now }) {
     },
 
     async revoke(memberId) {
-      await db.select(
+      await db.query(
         `UPDATE purchases SET revoked = true, expires_at = $2
          WHERE member_id = $1 AND (expires_at IS NULL OR expires_at > $2)`,
         [memberId, new Date(now())],

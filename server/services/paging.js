@@ -12,7 +12,7 @@ const PAST_THE_NEWEST = String(Number.MAX_SAFE_INTEGER);
 export async function readPage(db, { sql, bind, cursor, size, present = (row) => row }) {
   const before = cursor || PAST_THE_NEWEST;
   if (!/^\d{1,16}$/.test(before)) throw invalid({ cursor: 'We couldn’t find that page.' });
-  const rows = await db.select(
+  const rows = await db.query(
     `SELECT * FROM (${sql}) list WHERE position < $${bind.length + 1}::bigint
      ORDER BY position DESC LIMIT ${size + 1}`,
     [...bind, before],

@@ -95,7 +95,7 @@ export function createSessions({ db, settings, signals, now }) {
     },
 
     async end(refreshToken) {
-      const [ended] = await db.select(
+      const [ended] = await db.query(
         `DELETE FROM sessions USING refresh_tokens WHERE hash = $1 AND id = session_id
          RETURNING id AS "sessionId", member_id AS "memberId"`,
         [digest(refreshToken)],

@@ -42,7 +42,7 @@ export async function openSignals({ settings, db, log }) {
     on: (name, listener) => listeners.on(name, listener),
     async send(name, detail) {
       listeners.emit(name, detail);
-      await db.select('SELECT pg_notify($1, $2)', [
+      await db.query('SELECT pg_notify($1, $2)', [
         CHANNEL,
         JSON.stringify({ from: processId, name, detail }),
       ]);

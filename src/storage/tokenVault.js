@@ -9,8 +9,9 @@ const PROFILE_KEY = 'fourte.profile';
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /**
- * Keeps the session: `{profile, accessToken, refreshToken, owesSignOut}`, each of them optional.
+ * Keeps the session: `{profile, accessToken, refreshToken, isSignOutPending}`, each of them optional.
  * The profile stays out of the keychain, which outlives the app on iOS, so a new install starts signed out.
+ * A token with no profile is that of a session which the server has yet to end.
  */
 export const tokenVault = {
   headers: {},
@@ -20,10 +21,11 @@ export const tokenVault = {
       SecureStore.getItemAsync(TOKENS_KEY, KEYCHAIN),
       Storage.getItemAsync(PROFILE_KEY),
     ]);
-    return { ...JSON.parse(tokens), profile: JSON.parse(profile) };
+    const session = { ...JSON.parse(tokens), profile: JSON.parse(profile) };
+    return { ...session, isSignOutPending: Boolean(session.refreshToken && !session.profile) };
   },
 
-  async write({ profile = null, ...tokens }) {
+  async write({ profile = null, isSignOutPending, ...tokens }) {
     await SecureStore.setItemAsync(TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN);
     await Storage.setItemAsync(PROFILE_KEY, JSON.stringify(profile));
   },

@@ -1,6 +1,10 @@
 const KEY = 'fourte.session';
 
-const readSession = () => JSON.parse(localStorage.getItem(KEY)) ?? {};
+/** An entry with no profile stands for a session which the server has yet to end. */
+function readSession() {
+  const stored = JSON.parse(localStorage.getItem(KEY));
+  return { profile: stored?.profile, isSignOutPending: Boolean(stored && !stored.profile) };
+}
 
 /** No token is ever put in web storage: the refresh token is an HttpOnly cookie, and the other is in memory. */
 export const tokenVault = {
@@ -8,8 +12,8 @@ export const tokenVault = {
 
   read: async () => readSession(),
 
-  async write({ profile, owesSignOut }) {
-    if (profile || owesSignOut) localStorage.setItem(KEY, JSON.stringify({ profile, owesSignOut }));
+  async write({ profile, isSignOutPending }) {
+    if (profile || isSignOutPending) localStorage.setItem(KEY, JSON.stringify({ profile }));
     else localStorage.removeItem(KEY);
   },
 

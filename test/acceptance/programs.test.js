@@ -30,7 +30,7 @@ test('check 8: day 1 of the challenge is marked done, and deleting its log reope
   await button(page, 'Done').click();
   await see(page, 'Done for today');
   await see(button(page, 'Train anyway'));
-  await button(page, 'See plan').click();
+  await button(page, 'See program').click();
   await see(button(page, 'Day 1, done'));
   await see(page, /· Active$/);
 
@@ -81,7 +81,7 @@ test('two devices complete different days offline, one in another version, and e
     await page.context().setOffline(true);
     await finishAndLog(page);
     await button(page, 'Done').click();
-    await button(page, 'See plan').click();
+    await button(page, 'See program').click();
     pages.push(page);
   }
   for (const page of pages) await page.context().setOffline(false);
@@ -153,6 +153,6 @@ test('a block can’t be played until the server’s clock releases it', async (
   assert.equal((await comingBlock(later)).released, true);
   assert.ok((await later.ask(classRoute)).videoUrl);
   const page = await app.open({ member });
-  await button(page, 'See plan').click();
+  await button(page, 'See program').click();
   await see(page, /^Block 5: .* · Active$/);
 });

@@ -13,7 +13,7 @@ jest.mock('expo-calendar/legacy', () => ({
 }));
 jest.mock('@/shared/hooks/useToday', () => ({ useToday: () => '2027-01-07' }));
 
-async function planClass({ action }) {
+async function addClassToCalendar({ action }) {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 20) });
   createEventInCalendarAsync.mockReset().mockResolvedValue({ action, id: null });
   requestCalendarPermissionsAsync.mockReset().mockResolvedValue({ granted: false });
@@ -26,7 +26,7 @@ async function planClass({ action }) {
 }
 
 test('opens the phone’s new-event form at her day and time, asking for no permission', async () => {
-  await planClass({ action: Platform.select({ ios: 'saved', android: 'done' }) });
+  await addClassToCalendar({ action: Platform.select({ ios: 'saved', android: 'done' }) });
   await waitFor(() => expect(screen.queryByLabelText('Time')).toBeNull());
   expect(createEventInCalendarAsync.mock.calls[0][0]).toEqual({
     title: 'Fourte: Squat School',
@@ -39,14 +39,14 @@ test('opens the phone’s new-event form at her day and time, asking for no perm
 
 if (Platform.OS === 'ios') {
   test('canceling the phone’s form keeps what she chose', async () => {
-    await planClass({ action: 'canceled' });
+    await addClassToCalendar({ action: 'canceled' });
     expect(createEventInCalendarAsync).toHaveBeenCalled();
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('6.30pm');
   });
 
   test('before iOS 17 it asks first, and a refusal shows a hint', async () => {
     phone.setVersion({ ios: '16.4' });
-    await planClass({ action: 'saved' });
+    await addClassToCalendar({ action: 'saved' });
     await screen.findByText('Open Settings');
     expect(createEventInCalendarAsync).not.toHaveBeenCalled();
   });

@@ -6,13 +6,13 @@ import { USUAL_ANSWERS } from '../support/client.js';
 import { classOf, moveOf } from '../support/content.js';
 import { logOf } from '../support/records.js';
 
-const her = (answers) => ({ ...USUAL_ANSWERS, ...answers });
+const profileOf = (answers) => ({ ...USUAL_ANSWERS, ...answers });
 const lessonOf = (fields) =>
   classOf({
     moveDemands: [['jumping'], ['jumping', 'weight_on_wrists'], ['lying_on_back']],
     ...fields,
   });
-const reasons = (lesson, answers) => judgeFit(lessonOf(lesson), her(answers)).reasons;
+const reasons = (lesson, answers) => judgeFit(lessonOf(lesson), profileOf(answers)).reasons;
 
 test('a class says how it fits her', () => {
   assert.deepEqual(reasons(), ['Fits you']);
@@ -34,7 +34,7 @@ test('a class says how it fits her', () => {
 
 test('her goal orders the classes that fit, and never lifts one that she can’t do', () => {
   const classes = ['yoga', 'hiit', 'barre', 'strength'].map((category) => lessonOf({ category }));
-  const firstFor = (goal, list = classes) => byBestFit(list, her({ goal }))[0].category;
+  const firstFor = (goal, list = classes) => byBestFit(list, profileOf({ goal }))[0].category;
   assert.deepEqual(
     ['lose_fat', 'tone', 'strength'].map((goal) => firstFor(goal)),
     ['hiit', 'barre', 'strength'],
@@ -43,7 +43,7 @@ test('her goal orders the classes that fit, and never lifts one that she can’t
 });
 
 test('the swap leads where a move meets a go-easy choice, and her level sets the options', () => {
-  const adapted = (answers) => adaptStep({ move: moveOf() }, her(answers));
+  const adapted = (answers) => adaptStep({ move: moveOf() }, profileOf(answers));
   const optionsAt = (level) => adapted({ level }).options.map(({ name }) => name);
   assert.equal(adapted({ goEasyOn: ['wrists'] }).name, 'Goblet squat');
   assert.deepEqual(adapted({ goEasyOn: ['knees'] }), {
@@ -62,7 +62,7 @@ test('six easy workouts in a row offer the next level, and three very hard ones 
   );
   function offer(efforts, answers, classId = answers?.level ?? 'intermediate') {
     const logs = efforts.map((rpe, index) => logOf({ classId, rpe, day: `2027-01-1${index}` }));
-    return adviseLevel(logs, her(answers), classesById)?.level;
+    return adviseLevel(logs, profileOf(answers), classesById)?.level;
   }
   const sixEasy = [5, 4, 5, 3, 5, 5];
   assert.equal(offer([9, ...sixEasy]), 'advanced');

@@ -5,8 +5,8 @@ import { sumOf } from '@fourte/rules/basics/numbers';
 import { LEVEL_ORDER } from '@fourte/rules/classes/fit';
 import { expressSwapFor } from '@fourte/rules/classes/recommend';
 import { countedMoves } from '@fourte/rules/classes/timeline';
-import { historiesByExercise, planLoad } from '@fourte/rules/loads/overload';
-import { blockAfter, lessonsOfDay, planAhead } from '@fourte/rules/programs/agenda';
+import { historiesByExercise, prescribeLoad } from '@fourte/rules/loads/overload';
+import { blockAfter, lessonsOfDay, agendaOf } from '@fourte/rules/programs/agenda';
 import { followEnrollments, startedEnrollment } from '@fourte/rules/programs/enrollments';
 import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { weeklyMinutes } from '@fourte/rules/workouts/activity';
@@ -44,16 +44,17 @@ function checkPlan({ enrollment, schedule, extra }, her) {
     enrollment.days.filter(({ isDone }) => !isDone).map(({ dayIndex }) => dayIndex),
   );
   const planned = [
-    ...schedule.map(({ day, date }) => ({ date, lesson: lessonsOfDay(day, her)[0].lesson })),
+    ...schedule.map(({ day, date }) => ({ date, lesson: lessonsOfDay(day, member)[0].lesson })),
     ...(extra ? [extra] : []),
   ];
-  for (const { lesson } of planned) assertSheOwns(her.profile, lesson);
+  for (const { lesson } of planned) assertSheOwns(member.profile, lesson);
   for (const monday of new Set(planned.map(({ date }) => mondayOf(date)))) {
     const thatWeek = planned.filter(({ date }) => mondayOf(date) === monday);
     assert.ok(
-      weeklyMinutes(her.logs, monday) + sumOf(thatWeek, ({ lesson }) => lesson.durationMin) < 180,
+      weeklyMinutes(member.logs, monday) + sumOf(thatWeek, ({ lesson }) => lesson.durationMin) <
+        180,
     );
-    assert.ok(thatWeek.length <= her.profile.daysPerWeek);
+    assert.ok(thatWeek.length <= member.profile.daysPerWeek);
   }
 }
 
@@ -61,7 +62,7 @@ function train({ logs, profile, today }, lesson, programDay) {
   assertSheOwns(profile, lesson);
   const histories = historiesByExercise(logs);
   const loads = countedMoves(lesson.moves).map((step) => {
-    const { practical, targetReps } = planLoad(step, histories, profile);
+    const { practical, targetReps } = prescribeLoad(step, histories, profile);
     return { exercise: step.move.id, ...practical, targetReps };
   });
   logs.push(
@@ -71,24 +72,25 @@ function train({ logs, profile, today }, lesson, programDay) {
 
 function simulate(firstProfile, seed) {
   const rolls = fc.sample(fc.noBias(fc.nat(99)), { seed, numRuns: DAYS });
-  const her = { profile: firstProfile, classesById, logs: [] };
+  const member = { profile: firstProfile, classesById, logs: [] };
   const stored = new Map();
-  const followed = () => followEnrollments({ enrollments: [...stored.values()], programs, ...her });
+  const followed = () =>
+    followEnrollments({ enrollments: [...stored.values()], programs, ...member });
   const start = (enrollment) =>
     stored.set(
       enrollment.id,
       startedEnrollment(enrollment, {
         enrollments: [...stored.values()],
-        now: Date.parse(`${her.today}T08:00Z`),
-        today: her.today,
+        now: Date.parse(`${member.today}T08:00Z`),
+        today: member.today,
       }),
     );
   let pauses = 0;
 
   for (const [offset, roll] of rolls.entries()) {
-    her.today = addDays(FIRST_DAY, offset);
+    member.today = addDays(FIRST_DAY, offset);
     if (offset === PROFILE_CHANGES_ON) {
-      her.profile = profileOf(
+      member.profile = profileOf(
         LEVEL_ORDER[roll % 3],
         EQUIPMENT_SETS[roll % 4],
         2 + (Math.floor(roll / 4) % 4),
@@ -106,22 +108,22 @@ function simulate(firstProfile, seed) {
         programId: (current ? blockAfter(current.program, blocks, followed()) : blocks[0]).id,
       });
     }
-    const plan = planAhead(followed(), her);
-    checkPlan(plan, her);
+    const agenda = agendaOf(followed(), member);
+    checkPlan(agenda, member);
 
-    const [{ day, date }] = plan.schedule;
-    const [{ lesson }] = lessonsOfDay(day, her);
+    const [{ day, date }] = agenda.schedule;
+    const [{ lesson }] = lessonsOfDay(day, member);
     const [missesIt, isShortOnTime] = [roll < 15, roll >= 92];
     if (missesIt) continue;
-    if (date === her.today) {
-      train(her, isShortOnTime ? expressSwapFor(lesson, classes, her.profile) : lesson, {
-        enrollmentId: plan.enrollment.id,
+    if (date === member.today) {
+      train(member, isShortOnTime ? expressSwapFor(lesson, classes, member.profile) : lesson, {
+        enrollmentId: agenda.enrollment.id,
         dayIndex: day.dayIndex,
       });
     }
-    if (plan.extra?.date === her.today) train(her, plan.extra.lesson);
+    if (agenda.extra?.date === member.today) train(member, agenda.extra.lesson);
   }
-  return { logs: her.logs, enrollments: followed(), pauses };
+  return { logs: member.logs, enrollments: followed(), pauses };
 }
 
 test('twelve weeks of the method hold for every level, equipment and number of days', () => {

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import {
   goalFirst,
-  plannedAround,
-  plannedWeek,
+  hasMealsAround,
+  mealsOfWeek,
   tagsOf,
   withTags,
 } from '@fourte/rules/nutrition/nutrition';
@@ -75,7 +75,7 @@ describe('the meal plan', () => {
   const february = mealPlanOf({ '2026-02-01': ['beet'], '2026-02-02': ['beef'] });
 
   function weekOfJanuary28(plans) {
-    const { days, hasLocks } = plannedWeek(plans, RECIPES, '2026-01-28');
+    const { days, hasLocks } = mealsOfWeek(plans, RECIPES, '2026-01-28');
     return { hasLocks, days: days.map(({ date, meals }) => `${date} ${idsOf(meals)}`) };
   }
 
@@ -95,11 +95,11 @@ describe('the meal plan', () => {
 
   test('counts a locked recipe in an open plan, whose ingredients she couldn’t shop for', () => {
     const recipes = [recipeOf({ id: 'beef', locked: true })];
-    assert.equal(plannedWeek([february], recipes, '2026-02-02').hasLocks, true);
+    assert.equal(mealsOfWeek([february], recipes, '2026-02-02').hasLocks, true);
   });
 
   test('pages only toward weeks with meals', () => {
-    const around = (day) => plannedAround([january, february], day);
+    const around = (day) => hasMealsAround([january, february], day);
     assert.deepEqual(around('2026-01-28'), { hasEarlier: false, hasLater: true });
     assert.deepEqual(around('2026-02-08'), { hasEarlier: true, hasLater: false });
   });

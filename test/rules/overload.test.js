@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
-import { nextWeight, planLoad, practicalLoad, suggestLoad } from '@fourte/rules/loads/overload';
+import {
+  nextWeight,
+  prescribeLoad,
+  practicalLoad,
+  suggestLoad,
+} from '@fourte/rules/loads/overload';
 import fc from 'fast-check';
 import { USUAL_ANSWERS } from '../support/client.js';
 import { moveOf } from '../support/content.js';
@@ -66,7 +71,7 @@ test('band and bodyweight moves progress by reps', () => {
 
 function plan(move, answers, ...history) {
   const step = { move: moveOf(move), reps: { beginner: 12, intermediate: 12, advanced: 12 } };
-  return planLoad(step, new Map([[step.move.id, history]]), { ...USUAL_ANSWERS, ...answers });
+  return prescribeLoad(step, new Map([[step.move.id, history]]), { ...USUAL_ANSWERS, ...answers });
 }
 
 test('a first weight follows her level, but not for small muscles or a move that she goes easy on', () => {

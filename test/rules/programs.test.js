@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { planAhead } from '@fourte/rules/programs/agenda';
+import { agendaOf } from '@fourte/rules/programs/agenda';
 import {
   currentEnrollment,
   followEnrollments,
@@ -103,7 +103,7 @@ test('a device whose clock is behind still starts the program that she chose', (
 
 test('the plan keeps its rest days, and a missed day moves the rest later', () => {
   function dates(logs, date) {
-    const { schedule } = planAhead(follow(logs, date), {
+    const { schedule } = agendaOf(follow(logs, date), {
       profile: USUAL_ANSWERS,
       classesById,
       logs,

@@ -6,7 +6,7 @@ import { classOf } from '../support/content.js';
 
 const lessonOf = (level, fields) =>
   classOf({ id: level, level, durationMin: 15, moveDemands: [], ...fields });
-const her = (level) => ({ ...USUAL_ANSWERS, level });
+const profileOf = (level) => ({ ...USUAL_ANSWERS, level });
 
 test('a short swap keeps to her level and the kind of work, before it matches every body part', () => {
   const bodyParts = ['legs', 'glutes'];
@@ -16,12 +16,15 @@ test('a short swap keeps to her level and the kind of work, before it matches ev
     ['advanced', 'beginner'],
   ]) {
     const classes = [lessonOf(other, { bodyParts }), lessonOf(level)];
-    assert.equal(expressSwapFor(usual, classes, her(level)).level, level);
+    assert.equal(expressSwapFor(usual, classes, profileOf(level)).level, level);
   }
   const kinds = ['yoga', 'sculpt'].map((category) => lessonOf('beginner', { category }));
-  assert.equal(expressSwapFor(usual, kinds, { ...her('beginner'), goal: null }).category, 'sculpt');
   assert.equal(
-    expressSwapFor(usual, [lessonOf('beginner', { bodyParts: ['arms'] })], her('beginner')),
+    expressSwapFor(usual, kinds, { ...profileOf('beginner'), goal: null }).category,
+    'sculpt',
+  );
+  assert.equal(
+    expressSwapFor(usual, [lessonOf('beginner', { bodyParts: ['arms'] })], profileOf('beginner')),
     undefined,
   );
 });
@@ -30,7 +33,7 @@ test('picks are her best of each category, with what she hasn’t done first', (
   const classes = ['yoga 1', 'strength 1', 'strength 2', 'strength 3', 'barre 1'].map((id) =>
     lessonOf('beginner', { id, category: id.split(' ')[0] }),
   );
-  const picks = picksFor(classes, her('beginner'), new Set(['yoga 1', 'strength 1']));
+  const picks = picksFor(classes, profileOf('beginner'), new Set(['yoga 1', 'strength 1']));
   assert.deepEqual(
     picks.map(({ id }) => id),
     ['strength 2', 'barre 1', 'yoga 1'],
@@ -41,7 +44,7 @@ test('a program says when only some of its days don’t fit her', () => {
   const classesById = new Map(['beginner', 'intermediate'].map((id) => [id, lessonOf(id)]));
   function reasons(...ids) {
     const program = { level: null, goals: [], days: ids.map((id) => ({ classIds: [id] })) };
-    return judgeProgramFit(program, her('beginner'), classesById).reasons;
+    return judgeProgramFit(program, profileOf('beginner'), classesById).reasons;
   }
   assert.deepEqual(reasons('beginner'), ['Fits you']);
   assert.deepEqual(reasons('intermediate'), ['A step up from your level']);

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { localMoment, nextTrainingHour, readTimeOfDay } from '@fourte/rules/basics/timeOfDay';
-import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
+import { calendarEventSchema } from '@fourte/rules/schemas/calendarEvent';
 import { check } from '@fourte/rules/schemas/check';
 
 process.env.TZ = 'America/New_York';
 
 const NOW = Date.parse('2027-03-13T15:00:00Z');
-const plan = (day, time) => check(plannedClassSchema(NOW), { day, time });
+const plan = (day, time) => check(calendarEventSchema(NOW), { day, time });
 
 test('reads a time in the ways that people type it', () => {
   for (const typed of ['6:30 PM', ' 6.30pm ', '630p', '6:30 p.m.', '18:30', '1830', '18h30']) {

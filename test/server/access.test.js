@@ -90,15 +90,14 @@ const ROUTES = [
 ];
 
 // Limits count refused calls too, and a refresh token names its member only through its session.
-const tables = await context.db.select(
+const tables = await context.db.query(
   `SELECT tablename FROM pg_tables
    WHERE schemaname = 'public' AND tablename NOT IN ('rate_limits', 'refresh_tokens')`,
 );
 const EVERY_ROW = tables
   .map(({ tablename }) => `SELECT t::text AS line FROM ${tablename} t`)
   .join(' UNION ALL ');
-const readEveryRow = async () =>
-  (await context.db.select(EVERY_ROW)).map(({ line }) => line).sort();
+const readEveryRow = async () => (await context.db.query(EVERY_ROW)).map(({ line }) => line).sort();
 
 /** Makes a call, which may tell nothing private and change only the caller's rows; if refused, none. */
 async function guarded(caller, call) {

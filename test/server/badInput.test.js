@@ -9,7 +9,7 @@ import { startWorld } from '../support/world.js';
 
 const world = await startWorld(2);
 after(() => world.close());
-beforeEach(() => world.context.db.select('DELETE FROM rate_limits'));
+beforeEach(() => world.context.db.query('DELETE FROM rate_limits'));
 
 const TRIES_PER_ROUTE = 100;
 

@@ -12,7 +12,7 @@ const server = await startServer({ mailer: { send: async () => {} } });
 const { db } = server.context;
 after(server.close);
 
-const namesFrom = async (sql) => (await db.select(sql)).map(({ name }) => name).sort();
+const namesFrom = async (sql) => (await db.query(sql)).map(({ name }) => name).sort();
 
 const allTables = () =>
   namesFrom(`SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`);
@@ -28,7 +28,7 @@ const tablesOfMembers = () =>
 async function tablesHolding(traces) {
   const found = [];
   for (const table of await allTables()) {
-    const rows = await db.select(`SELECT 1 FROM "${table}" t WHERE t::text LIKE ANY($1)`, [
+    const rows = await db.query(`SELECT 1 FROM "${table}" t WHERE t::text LIKE ANY($1)`, [
       traces.map((trace) => `%${trace}%`),
     ]);
     if (rows.length > 0) found.push(table);

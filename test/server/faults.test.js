@@ -27,10 +27,10 @@ const WAITING_QUERIES = `FROM pg_stat_activity WHERE datname = current_database(
 /** Runs `fault` while the request that `start` makes is held up at `table`. Resolves as that request does. */
 async function interrupt(table, start, fault) {
   const { outcome } = await db.transaction(async (transaction) => {
-    await db.select(`LOCK TABLE ${table}`, [], transaction);
+    await db.query(`LOCK TABLE ${table}`, [], transaction);
     const started = Promise.allSettled([start()]);
     await eventually(async () =>
-      assert.notDeepEqual(await db.select(`SELECT pid ${WAITING_QUERIES}`), []),
+      assert.notDeepEqual(await db.query(`SELECT pid ${WAITING_QUERIES}`), []),
     );
     await fault();
     return { outcome: started };
@@ -64,7 +64,7 @@ test('a server killed in the middle of a sync loses and doubles nothing', async 
 
 const DATABASE_FAULTS = {
   'PostgreSQL ends a connection': () =>
-    db.select(`SELECT pg_terminate_backend(pid) ${WAITING_QUERIES}`),
+    db.query(`SELECT pg_terminate_backend(pid) ${WAITING_QUERIES}`),
   'the line to PostgreSQL breaks': databaseLine.cut,
 };
 

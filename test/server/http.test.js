@@ -51,8 +51,8 @@ test('twenty wrong passwords lock that account for a while, and not her househol
 
 test('an address past its limit can’t sign in, and stays signed in', async (t) => {
   const member = await server.signUp();
-  await db.select(`UPDATE rate_limits SET points = 999 WHERE key LIKE 'auth:%'`);
-  t.after(() => db.select('DELETE FROM rate_limits'));
+  await db.query(`UPDATE rate_limits SET points = 999 WHERE key LIKE 'auth:%'`);
+  t.after(() => db.query('DELETE FROM rate_limits'));
   await server.signIn(member);
   const headers = { 'X-Forwarded-For': '203.0.113.7' };
   assert.equal((await server.call('POST /auth/signin', member, { headers })).status, 429);
@@ -77,8 +77,8 @@ test('neither the log nor a failure’s reply holds a secret or what she typed',
   await server.call('POST /auth/refresh', { refreshToken: `${member.refreshToken}x` });
   await postText('/auth/signin', '{"password": her-password}');
 
-  await db.select('ALTER TABLE members ADD CONSTRAINT broken CHECK (false) NOT VALID');
-  t.after(() => db.select('ALTER TABLE members DROP CONSTRAINT broken'));
+  await db.query('ALTER TABLE members ADD CONSTRAINT broken CHECK (false) NOT VALID');
+  t.after(() => db.query('ALTER TABLE members DROP CONSTRAINT broken'));
   const details = { email: 'her-email@fourte.test', password: 'her-password', displayName: 'Bo' };
   assert.deepEqual((await server.call('POST /auth/signup', details)).body, {
     error: { code: 'failed', message: 'Something went wrong on our side. Please try again.' },

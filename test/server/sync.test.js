@@ -77,8 +77,8 @@ test('a device that pulls while others write misses nothing', async () => {
 
 test('a device’s cursor still brings new records after the database is restored from a backup', async () => {
   const { cursor } = await sync([item('Oats'), item('Milk')]);
-  await db.select('DELETE FROM records WHERE member_id = $1', [member.id]);
-  await db.select('UPDATE members SET sync_revision = 0 WHERE id = $1', [member.id]);
+  await db.query('DELETE FROM records WHERE member_id = $1', [member.id]);
+  await db.query('UPDATE members SET sync_revision = 0 WHERE id = $1', [member.id]);
   server.shiftClock(MINUTE_MS);
   await sync([item('Eggs')]);
   assert.equal((await sync([], cursor)).changes[0].data.name, 'Eggs');

@@ -78,4 +78,4 @@ const CROWD = `
   UPDATE conversations SET message_count = $1 WHERE id = $4`;
 
 export const addCrowd = ({ context, ana, postId, conversationId }, size) =>
-  context.db.select(CROWD, [size, ana.id, postId, conversationId]);
+  context.db.query(CROWD, [size, ana.id, postId, conversationId]);

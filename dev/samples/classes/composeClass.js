@@ -18,7 +18,7 @@ const slugOf = (title) => title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
 
 const midSentence = ({ name }) => name.replace(/^(?!Romanian)./, (first) => first.toLowerCase());
 
-function describePlan(moves) {
+function describeWork(moves) {
   const [first, second] = moves.map(midSentence);
   return `After the warm-up come ${moves.length} moves, starting with ${first} and ${second}.`;
 }
@@ -53,7 +53,7 @@ export function composeClass({ about, moveIds, allLevels = false, ...lesson }) {
     id,
     ...lesson,
     allLevels,
-    description: `${about} ${describePlan(workMoves)} ${LEVEL_NOTES[allLevels ? 'all' : level]}`,
+    description: `${about} ${describeWork(workMoves)} ${LEVEL_NOTES[allLevels ? 'all' : level]}`,
     bodyParts: stressedParts(workMoves),
     equipment: Object.keys(EQUIPMENT).filter((item) =>
       workMoves.some(({ equipment }) => equipment.includes(item)),

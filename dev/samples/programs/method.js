@@ -3,7 +3,7 @@ import { GOALS, METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { composeClass } from '../classes/composeClass.js';
 import { rotate } from '../classes/rotate.js';
 import { BACKDROPS } from '../classes/thumbnails.js';
-import { WORKOUT_PLANS } from './methodWorkouts.js';
+import { WORKOUT_OUTLINES } from './methodWorkouts.js';
 
 const BLOCKS = {
   Foundations: 'Learn the main lifts and find the weights that suit you.',
@@ -28,9 +28,9 @@ function buildBlock([title, description], index, now) {
   const publishedAt = releaseOf(blockNumber, now);
   const classes = [];
   const week = METHOD_WORKOUTS.map((workout, day) => {
-    const { versions: plans, ...shape } = WORKOUT_PLANS[day];
+    const { versions: outlines, ...shape } = WORKOUT_OUTLINES[day];
     const versions = {};
-    for (const [version, { main, extras }] of Object.entries(plans)) {
+    for (const [version, { main, extras }] of Object.entries(outlines)) {
       const lesson = composeClass({
         ...shape,
         title: `${VERSION_NAMES[version]} ${workout.title}: ${title}`,

@@ -1,8 +1,8 @@
 /**
- * The sample plan for each of METHOD_WORKOUTS. A version's `main` lifts open it in every block, so
+ * The sample outline for each of METHOD_WORKOUTS. A version's `main` lifts open it in every block, so
  * that her loads carry over, and its `extras` change places from block to block.
  */
-export const WORKOUT_PLANS = [
+export const WORKOUT_OUTLINES = [
   {
     category: 'strength',
     durationMin: 35,

@@ -33,7 +33,7 @@ export async function mailSignInCode(context, email) {
 /** Uses the code up and returns its member's id. */
 export async function redeemSignInCode({ db, settings, now }, { email, code }) {
   // The try is counted before it is judged, so that guesses sent together all count.
-  const [open] = await db.select(
+  const [open] = await db.query(
     `UPDATE sign_in_codes SET tries = tries + 1 FROM members
      WHERE members.id = member_id AND email = $1 AND tries < $2 AND expires_at > $3
      RETURNING member_id AS "memberId"`,

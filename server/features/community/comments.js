@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
-import { estrangedFrom, presentMember, PUBLIC_MEMBER } from './members.js';
+import { blockedEitherWay, presentMember, PUBLIC_MEMBER } from './members.js';
 import { readPost } from './posts.js';
 
 // The comments that the reader, bound as $1, may see on the post bound as $2.
@@ -9,7 +9,7 @@ const VISIBLE_COMMENTS = `
   SELECT comments.id, position, post_id AS "postId", author_id AS "authorId",
     ${PUBLIC_MEMBER} AS author, text, comments.created_at AS "createdAt"
   FROM comments JOIN members ON members.id = author_id
-  WHERE post_id = $2 AND author_id NOT IN ${estrangedFrom('$1')}`;
+  WHERE post_id = $2 AND author_id NOT IN ${blockedEitherWay('$1')}`;
 
 const presentComment = (context, { position, author, ...comment }) => ({
   ...comment,
@@ -32,7 +32,7 @@ export async function addComment(context, authorId, postId, { id, text }) {
   await readPost(context, authorId, postId);
   const comment = { id: id ?? randomUUID(), postId, authorId, text, createdAt: new Date(now()) };
   await db.Comment.bulkCreate([comment], { ignoreDuplicates: true });
-  const [row] = await db.select(`${VISIBLE_COMMENTS} AND author_id = $1 AND comments.id = $3`, [
+  const [row] = await db.query(`${VISIBLE_COMMENTS} AND author_id = $1 AND comments.id = $3`, [
     authorId,
     postId,
     comment.id,

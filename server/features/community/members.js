@@ -1,7 +1,7 @@
 import { invalid, notFound } from '../../services/refusal.js';
 
 /** SQL for the ids of everyone whom a member blocked or was blocked by. */
-export const estrangedFrom = (member) => `(
+export const blockedEitherWay = (member) => `(
   SELECT blocked_id FROM blocks WHERE blocker_id = ${member}
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${member})`;
 
@@ -19,7 +19,7 @@ export const presentMember = ({ mediaLinks }, [id, displayName, avatar]) => ({
 });
 
 export async function readMember(context, readerId, memberId) {
-  const [row] = await context.db.select(
+  const [row] = await context.db.query(
     `SELECT ${PUBLIC_MEMBER} AS member, ${IS_BLOCKED} FROM members WHERE id = $2`,
     [readerId, memberId],
   );

@@ -14,7 +14,7 @@ export async function fileReport(context, report) {
 
 /** Every report, newest first. The post's fields are null in a report about a member. */
 export async function listReports({ db, mediaLinks }) {
-  const rows = await db.select(
+  const rows = await db.query(
     `SELECT reports.id, reason, reports.created_at AS "createdAt", reporter.email AS "reporterEmail",
        member_id AS "memberId", reported.email AS "memberEmail", reported.display_name AS "memberName",
        post_id AS "postId", text, photo, hidden

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
 import { claimPhoto, discardPhoto } from '../photos/photos.js';
-import { estrangedFrom, presentMember, PUBLIC_MEMBER } from './members.js';
+import { blockedEitherWay, presentMember, PUBLIC_MEMBER } from './members.js';
 
 // The posts that the reader, bound as $1, may see. Counting afresh keeps the counts right when an account goes.
 const VISIBLE_POSTS = `
@@ -12,9 +12,9 @@ const VISIBLE_POSTS = `
     (SELECT count(*)::int FROM likes WHERE post_id = posts.id) AS "likeCount",
     EXISTS (SELECT FROM likes WHERE post_id = posts.id AND member_id = $1) AS "isLiked",
     (SELECT count(*)::int FROM comments
-     WHERE post_id = posts.id AND comments.author_id NOT IN ${estrangedFrom('$1')}) AS "commentCount"
+     WHERE post_id = posts.id AND comments.author_id NOT IN ${blockedEitherWay('$1')}) AS "commentCount"
   FROM posts JOIN members ON members.id = author_id
-  WHERE (NOT hidden OR author_id = $1) AND author_id NOT IN ${estrangedFrom('$1')}`;
+  WHERE (NOT hidden OR author_id = $1) AND author_id NOT IN ${blockedEitherWay('$1')}`;
 
 const presentPost = (context, { position, author, photo, ...post }) => ({
   ...post,
@@ -32,7 +32,7 @@ export const listPosts = (context, readerId, cursor) =>
   });
 
 export async function readPost(context, readerId, postId) {
-  const [row] = await context.db.select(`${VISIBLE_POSTS} AND posts.id = $2`, [readerId, postId]);
+  const [row] = await context.db.query(`${VISIBLE_POSTS} AND posts.id = $2`, [readerId, postId]);
   if (!row) throw notFound('post');
   return presentPost(context, row);
 }
@@ -41,7 +41,7 @@ export async function createPost(context, authorId, { id, text, photoUrl }) {
   const { db, now } = context;
   const postId = id ?? randomUUID();
   await db.transaction(async (transaction) => {
-    const [isNew] = await db.select(
+    const [isNew] = await db.query(
       `INSERT INTO posts (id, author_id, text, created_at) VALUES ($1, $2, $3, $4)
        ON CONFLICT (id) DO NOTHING RETURNING id`,
       [postId, authorId, text, new Date(now())],
@@ -57,7 +57,7 @@ export async function createPost(context, authorId, { id, text, photoUrl }) {
 }
 
 export async function deletePost(context, authorId, postId) {
-  const [post] = await context.db.select(
+  const [post] = await context.db.query(
     'DELETE FROM posts WHERE id = $1 AND author_id = $2 RETURNING photo',
     [postId, authorId],
   );

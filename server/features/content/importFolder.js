@@ -90,7 +90,7 @@ export function importFolder(context, folder, options = {}) {
   const { db } = context;
   // One import's cleanup would take the files that another has stored and not yet named.
   return db.transaction(async (transaction) => {
-    const [{ isFree }] = await db.select(
+    const [{ isFree }] = await db.query(
       'SELECT pg_try_advisory_xact_lock($1) AS "isFree"',
       [IMPORT_LOCK],
       transaction,

@@ -1,6 +1,6 @@
 import { Refusal } from '../../services/refusal.js';
 import {
-  estrangedFrom,
+  blockedEitherWay,
   presentMember,
   PUBLIC_MEMBER,
   requireOtherMember,
@@ -9,7 +9,7 @@ import {
 export const blocked = () => new Refusal(403, 'blocked', "Can't message this member");
 
 export async function requireNoBlock({ db }, memberId, otherId) {
-  const [found] = await db.select(`SELECT 1 WHERE $2::uuid IN ${estrangedFrom('$1')}`, [
+  const [found] = await db.query(`SELECT 1 WHERE $2::uuid IN ${blockedEitherWay('$1')}`, [
     memberId,
     otherId,
   ]);
@@ -17,7 +17,7 @@ export async function requireNoBlock({ db }, memberId, otherId) {
 }
 
 export async function listBlocked(context, blockerId) {
-  const rows = await context.db.select(
+  const rows = await context.db.query(
     `SELECT ${PUBLIC_MEMBER} AS member FROM blocks JOIN members ON members.id = blocked_id
      WHERE blocker_id = $1 ORDER BY display_name`,
     [blockerId],
@@ -31,7 +31,7 @@ export async function block(context, blockerId, blockedId) {
   await requireOtherMember(context, blockerId, blockedId);
   await db.Block.bulkCreate([{ blockerId, blockedId }], { ignoreDuplicates: true });
   const memberIds = [blockerId, blockedId].sort();
-  const [theirs] = await db.select(
+  const [theirs] = await db.query(
     'SELECT id FROM conversations WHERE first_id = $1 AND second_id = $2',
     memberIds,
   );

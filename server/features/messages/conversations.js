@@ -48,7 +48,7 @@ export async function listConversations(context, readerId, cursor) {
     size: 30,
     present: (row) => presentConversation(context, row),
   });
-  const [unread] = await context.db.select(
+  const [unread] = await context.db.query(
     'SELECT count(*)::int FROM conversations WHERE $1 IN (first_id, second_id) AND unread_by = $1',
     [readerId],
   );
@@ -56,7 +56,7 @@ export async function listConversations(context, readerId, cursor) {
 }
 
 export async function readConversation(context, readerId, id) {
-  const [row] = await context.db.select(`${HER_CONVERSATIONS} AND conversations.id = $2`, [
+  const [row] = await context.db.query(`${HER_CONVERSATIONS} AND conversations.id = $2`, [
     readerId,
     id,
   ]);
@@ -69,7 +69,7 @@ export async function startConversation(context, memberId, otherId) {
   await context.entitlements.require(memberId);
   await requireOtherMember(context, memberId, otherId);
   await requireNoBlock(context, memberId, otherId);
-  const [{ id }] = await context.db.select(
+  const [{ id }] = await context.db.query(
     `INSERT INTO conversations (id, first_id, second_id) VALUES ($1, $2, $3)
      ON CONFLICT (first_id, second_id) DO UPDATE SET message_count = conversations.message_count
      RETURNING id`,
@@ -80,7 +80,7 @@ export async function startConversation(context, memberId, otherId) {
 
 /** It stays unread if another message has come since the one that she saw. */
 export async function markRead(context, readerId, id, messageId) {
-  await context.db.select(
+  await context.db.query(
     `UPDATE conversations SET unread_by = NULL FROM messages
      WHERE conversations.id = $2 AND unread_by = $1
        AND messages.id = $3 AND conversation_id = $2 AND messages.position = message_count`,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { UniqueConstraintError } from 'sequelize';
 import { readPage } from '../../services/paging.js';
 import { invalid } from '../../services/refusal.js';
-import { estrangedFrom } from '../community/members.js';
+import { blockedEitherWay } from '../community/members.js';
 import { blocked } from './blocks.js';
 import { OTHER_MEMBER_ID, readConversation } from './conversations.js';
 
@@ -15,7 +15,7 @@ const APPEND = `
     UPDATE conversations SET position = DEFAULT, message_count = message_count + 1,
       unread_by = ${OTHER_MEMBER_ID}
     WHERE id = $2 AND $1 IN (first_id, second_id)
-      AND ${OTHER_MEMBER_ID} NOT IN ${estrangedFrom('$1')}
+      AND ${OTHER_MEMBER_ID} NOT IN ${blockedEitherWay('$1')}
     RETURNING message_count, unread_by
   )
   INSERT INTO messages (sender_id, conversation_id, id, text, sent_at, position)
@@ -38,7 +38,7 @@ export async function storeMessage(context, senderId, { id, conversationId, text
   const names = [senderId, conversationId, id ?? randomUUID()];
   let isIdTaken = false;
   try {
-    const [appended] = await db.select(APPEND, [...names, text, new Date(now())]);
+    const [appended] = await db.query(APPEND, [...names, text, new Date(now())]);
     if (appended) {
       const { recipientId, ...message } = appended;
       return { message, recipientId, isRepeat: false };
@@ -49,7 +49,7 @@ export async function storeMessage(context, senderId, { id, conversationId, text
   }
 
   const { member } = await readConversation(context, senderId, conversationId);
-  const [message] = await db.select(
+  const [message] = await db.query(
     `SELECT ${MESSAGE} FROM messages WHERE sender_id = $1 AND conversation_id = $2 AND id = $3`,
     names,
   );

@@ -36,7 +36,7 @@ export function guardSockets(io, { db, sessions, signals, now, log }) {
   async function closeEnded() {
     const sockets = [...io.sockets.sockets.values()];
     if (sockets.length === 0) return;
-    const rows = await db.select('SELECT id FROM sessions WHERE id = ANY($1) AND expires_at > $2', [
+    const rows = await db.query('SELECT id FROM sessions WHERE id = ANY($1) AND expires_at > $2', [
       sockets.map(({ data }) => data.sessionId),
       new Date(now()),
     ]);

@@ -37,7 +37,7 @@ export async function discardPhoto({ db, media }, key) {
 
 /** Removes the uploads that nobody used within a day. */
 export async function discardAbandonedPhotos(context) {
-  const abandoned = await context.db.select(
+  const abandoned = await context.db.query(
     'UPDATE photos SET in_use = true WHERE NOT in_use AND created_at < $1 RETURNING key',
     [new Date(context.now() - DAY_MS)],
   );

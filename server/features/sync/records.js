@@ -38,7 +38,7 @@ export async function pushChanges({ db, now }, memberId, changes) {
     } else if (!(latest.get(valid.id)?.updatedAt > valid.updatedAt)) latest.set(valid.id, valid);
   }
   if (latest.size > 0) {
-    await db.select(UPSERT, [
+    await db.query(UPSERT, [
       memberId,
       JSON.stringify([...latest.values()]),
       latest.size,
@@ -63,6 +63,6 @@ const PAGE = `
 
 /** A page of what changed after `cursor`. Its changes are JSON text, which the server has no need to parse. */
 export async function pullChanges({ db }, memberId, cursor) {
-  const [page] = await db.select(PAGE, [memberId, cursor ?? 0]);
+  const [page] = await db.query(PAGE, [memberId, cursor ?? 0]);
   return page;
 }

@@ -7,7 +7,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sprout from 'lucide-react-native/icons/sprout';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { AnswerList } from './components/AnswerList';
 import { DaysQuestion } from './components/DaysQuestion';
 import { EquipmentQuestion } from './components/EquipmentQuestion';
@@ -80,7 +80,7 @@ export const QUESTIONS = [
     fields: ['equipment', 'dumbbellsKg', 'units'],
     Answers: EquipmentQuestion,
     summarize: (profile) =>
-      dotted(describeEquipment(profile.equipment), describeDumbbells(profile)),
+      joinFacts(describeEquipment(profile.equipment), describeDumbbells(profile)),
   },
   {
     label: 'Training days',

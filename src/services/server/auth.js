@@ -52,8 +52,8 @@ export function createAuth(send, vault) {
 
   // Offline the server can't be told, so the vault remembers that it is owed a sign-out.
   async function settleSignOut() {
-    const { owesSignOut, refreshToken } = await vault.read();
-    if (!owesSignOut) return;
+    const { isSignOutPending, refreshToken } = await vault.read();
+    if (!isSignOutPending) return;
     await post('/auth/signout', { refreshToken });
     await keep({});
   }
@@ -83,7 +83,7 @@ export function createAuth(send, vault) {
     requestCode: (details) => post('/auth/code', details),
 
     async signOut() {
-      await keep({ owesSignOut: true, refreshToken: tokens.refreshToken });
+      await keep({ isSignOutPending: true, refreshToken: tokens.refreshToken });
       tellServerOfSignOut();
     },
 

@@ -25,7 +25,7 @@ export function formatSeconds(seconds) {
 }
 
 /** Facts on one line, leaving out the missing ones: "28 min · Dumbbells". */
-export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 /** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
 export function formatLoad({ kg, reps }, units) {

@@ -1,6 +1,6 @@
 import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
 import { nextTrainingHour } from '@fourte/rules/basics/timeOfDay';
-import { plannedClassSchema } from '@fourte/rules/schemas/calendarEvent';
+import { calendarEventSchema } from '@fourte/rules/schemas/calendarEvent';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
@@ -17,9 +17,9 @@ import { calendarCopy } from '@/shared/copy/calendar';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { classPath } from '@/shared/state/useCatalog';
 import { text } from '@/shared/theme';
-import { dotted, formatTime } from '@/shared/utils/format';
+import { joinFacts, formatTime } from '@/shared/utils/format';
 
-function PlanFields({ control }) {
+function DayAndTimeFields({ control }) {
   return (
     <>
       <FormDayField control={control} name="day" label="Day" earliest={localDay(Date.now())} />
@@ -36,13 +36,13 @@ function PlanFields({ control }) {
 }
 
 /** The form that puts a class in her calendar. `outcome` is what `addToCalendar` last answered. */
-function useClassPlan(lesson, onDone) {
+function useCalendarEventForm(lesson, onDone) {
   const [openedAt] = useState(Date.now);
   const [outcome, setOutcome] = useState(null);
   const proposed = nextTrainingHour(openedAt);
 
   const form = useSchemaForm({
-    schema: plannedClassSchema(openedAt),
+    schema: calendarEventSchema(openedAt),
     defaultValues: { day: localDay(proposed), time: formatTime(proposed) },
     async onSubmit({ start }) {
       const answer = await addToCalendar({
@@ -60,8 +60,8 @@ function useClassPlan(lesson, onDone) {
   return { form, outcome };
 }
 
-function PlanClassSheet({ lesson, onClose }) {
-  const { form, outcome } = useClassPlan(lesson, onClose);
+function CalendarEventSheet({ lesson, onClose }) {
+  const { form, outcome } = useCalendarEventForm(lesson, onClose);
   const added = calendarCopy.added[outcome];
   const footer = added ? (
     <Button label="Done" onPress={onClose} />
@@ -75,11 +75,11 @@ function PlanClassSheet({ lesson, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <Text style={text.secondary}>{dotted(lesson.title, `${lesson.durationMin} min`)}</Text>
+      <Text style={text.secondary}>{joinFacts(lesson.title, `${lesson.durationMin} min`)}</Text>
       {added ? (
         <Notice tone="success" icon={CalendarCheck} message={added} />
       ) : (
-        <PlanFields control={form.control} />
+        <DayAndTimeFields control={form.control} />
       )}
       {outcome === 'denied' && <PermissionHint message={calendarCopy.denied} />}
       <FieldError message={form.failure} />
@@ -97,7 +97,7 @@ export function AddToCalendarButton({ lesson }) {
         variant="secondary"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <PlanClassSheet lesson={lesson} onClose={() => setIsOpen(false)} />}
+      {isOpen && <CalendarEventSheet lesson={lesson} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

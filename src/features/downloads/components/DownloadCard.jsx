@@ -13,7 +13,7 @@ import { Notice } from '@/shared/components/status/Notice';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { arrange, colors, radius, sizes, text } from '@/shared/theme';
-import { dotted, formatBytes } from '@/shared/utils/format';
+import { joinFacts, formatBytes } from '@/shared/utils/format';
 import { useClassPicture } from '../hooks/useClassPicture';
 import { useDownloadLock } from '../hooks/useDownloadedClass';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
@@ -44,7 +44,9 @@ export function DownloadCard({ download }) {
           <Picture uri={picture} style={styles.picture} />
           <View style={arrange.fill}>
             <Text style={text.subheading}>{title}</Text>
-            <Text style={text.secondary}>{dotted(`${durationMin} min`, formatBytes(bytes))}</Text>
+            <Text style={text.secondary}>
+              {joinFacts(`${durationMin} min`, formatBytes(bytes))}
+            </Text>
             {lock && <Text style={styles.locked}>Locked</Text>}
           </View>
         </Tappable>

@@ -11,7 +11,7 @@ import { FitNote } from '@/shared/components/training/FitNote';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
-import { dotted, formatDay } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 
 function describeSetUp(lesson, histories, profile) {
   const { show, symbol } = WEIGHT_UNITS[profile.units];
@@ -37,7 +37,7 @@ export function ClassOverview({ lesson }) {
     'Set out': describeSetUp(lesson, histories, profile),
     Contains: demands.length > 0 && `Moves with ${listOf(demands)}`,
     'Your last time':
-      lastLog && dotted(formatDay(lastLog.day), `${lastLog.minutes} min`, `RPE ${lastLog.rpe}`),
+      lastLog && joinFacts(formatDay(lastLog.day), `${lastLog.minutes} min`, `RPE ${lastLog.rpe}`),
   };
 
   return (

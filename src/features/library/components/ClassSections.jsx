@@ -11,7 +11,7 @@ import { Card } from '@/shared/components/layout/Card';
 import { Section } from '@/shared/components/layout/Section';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 
 /** A move as she will do it. One that is counted in reps opens its history. */
 function MoveRow({ step, number, color }) {
@@ -32,7 +32,9 @@ function MoveRow({ step, number, color }) {
       <Disc number={number} size={spacing.xl} color={step.reps ? color : undefined} />
       <View style={styles.words}>
         <Text style={text.subheading}>{name}</Text>
-        <Text style={text.secondary}>{dotted(step.side ? `${amount} a side` : amount, cue)}</Text>
+        <Text style={text.secondary}>
+          {joinFacts(step.side ? `${amount} a side` : amount, cue)}
+        </Text>
         {swapNote && <Text style={styles.swap}>{swapNote}</Text>}
         {step.reps && <LoadAdvice step={step} />}
       </View>
@@ -45,7 +47,7 @@ export function ClassSections({ lesson, color }) {
   return sectionsOf(lesson).map(({ name, steps, startSec, lengthSec }) => (
     <Section
       key={startSec}
-      title={dotted(
+      title={joinFacts(
         name,
         roundsOf(steps) > 1 && countOf(roundsOf(steps), 'round'),
         `${Math.max(1, Math.round(lengthSec / 60))} min`,

@@ -23,7 +23,7 @@ import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { colorOfWorkout, colors, radius, spacing } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { ClassOverview } from '../components/ClassOverview';
 import { ClassSections } from '../components/ClassSections';
 import { useSavedClasses } from '../hooks/useSavedClasses';
@@ -68,7 +68,7 @@ export function ClassDetailScreen({ route }) {
     <Page
       back
       width="page"
-      eyebrow={dotted(
+      eyebrow={joinFacts(
         CATEGORIES[lesson.category],
         lesson.isExpress && 'Express',
         !lesson.premium && 'Free',

@@ -12,7 +12,7 @@ import { PageTitle } from '@/shared/components/layout/PageTitle';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange, colors, spacing, text } from '@/shared/theme';
-import { dotted, formatSeconds } from '@/shared/utils/format';
+import { joinFacts, formatSeconds } from '@/shared/utils/format';
 import { formatStart } from '../utils/describeStart';
 import { RemindMe } from './RemindMe';
 
@@ -53,7 +53,7 @@ export function Lobby({ session }) {
       <PageTitle
         eyebrow={formatStart(session)}
         title={title}
-        intro={dotted(`${durationMin} min`, description)}
+        intro={joinFacts(`${durationMin} min`, description)}
       />
       <Card style={styles.stage}>
         <Disc icon={Radio} color={state === 'ended' ? undefined : colors.accent} size={64} />

@@ -24,7 +24,7 @@ import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
 import { arrange, colors, highlight, text } from '@/shared/theme';
-import { dotted, formatDay } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 import { RemindMe } from '../components/RemindMe';
 import { formatStart } from '../utils/describeStart';
 
@@ -39,7 +39,7 @@ const EndedRow = memo(function EndedRow({ session: { title, startsAt, replayClas
         icon={Clock}
         iconColor={colors.textSecondary}
         title={title}
-        detail={dotted(day, 'No replay yet')}
+        detail={joinFacts(day, 'No replay yet')}
       />
     );
   }
@@ -47,7 +47,7 @@ const EndedRow = memo(function EndedRow({ session: { title, startsAt, replayClas
     <Row
       icon={CirclePlay}
       title={title}
-      detail={dotted(day, 'Watch the replay')}
+      detail={joinFacts(day, 'Watch the replay')}
       onPress={() => navigation.navigate('ClassDetail', { classId: replayClassId })}
     />
   );
@@ -65,7 +65,7 @@ const LiveCard = memo(function LiveCard({ session, isLive, isSoon, entitled }) {
         </Text>
         <Text style={text.heading}>{session.title}</Text>
         <Text style={text.secondary}>
-          {dotted(`${session.durationMin} min`, session.description)}
+          {joinFacts(`${session.durationMin} min`, session.description)}
         </Text>
       </View>
       {isLive ? (

@@ -1,10 +1,10 @@
 import { DAY_MS, localDay } from '@fourte/rules/basics/days';
 import { describeWait, startOf } from '@fourte/rules/live/live';
-import { dotted, formatDay, formatTime } from '@/shared/utils/format';
+import { joinFacts, formatDay, formatTime } from '@/shared/utils/format';
 
 /** In her time zone: "Thursday, Jan 7 · 6:30 PM". */
 export const formatStart = ({ startsAt }) =>
-  dotted(formatDay(localDay(startsAt), 'weekday'), formatTime(startsAt));
+  joinFacts(formatDay(localDay(startsAt), 'weekday'), formatTime(startsAt));
 
 /** For a class that hasn't ended: a countdown in its last day, and its date before that. */
 export function describeStart(session, now) {

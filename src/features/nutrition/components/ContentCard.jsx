@@ -2,15 +2,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card } from '@/shared/components/layout/Card';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { Emblem } from './Emblem';
 
 /** A recipe or a guide in a list. */
 export function ContentCard({ item: { title, suitsGoal, locked }, emblem, detail, onPress }) {
-  const kind = dotted(emblem.label, suitsGoal && 'For your goal');
+  const kind = joinFacts(emblem.label, suitsGoal && 'For your goal');
   return (
     <Card
-      label={dotted(title, kind, detail, locked && 'Locked')}
+      label={joinFacts(title, kind, detail, locked && 'Locked')}
       onPress={onPress}
       style={styles.card}
     >

@@ -1,6 +1,6 @@
 import { addDays, weekOf } from '@fourte/rules/basics/days';
 import { sumOf } from '@fourte/rules/basics/numbers';
-import { plannedAround, plannedWeek } from '@fourte/rules/nutrition/nutrition';
+import { hasMealsAround, mealsOfWeek } from '@fourte/rules/nutrition/nutrition';
 import { useNavigation } from '@react-navigation/native';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
@@ -17,7 +17,7 @@ import { Loaded } from '@/shared/components/status/Loaded';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useToday } from '@/shared/hooks/useToday';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
-import { dotted, formatDay } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 import { useRecipes } from '../hooks/useNutritionContent';
 import { recipeEmblem } from '../utils/emblems';
 import { AddToListButton } from './AddToListButton';
@@ -33,7 +33,9 @@ function MealRow({ recipe }) {
       <Disc icon={icon} color={color} size={36} />
       <View style={arrange.fill}>
         <Text style={text.label}>{recipe.title}</Text>
-        <Text style={text.caption}>{dotted(label, recipe.minutes && `${recipe.minutes} min`)}</Text>
+        <Text style={text.caption}>
+          {joinFacts(label, recipe.minutes && `${recipe.minutes} min`)}
+        </Text>
       </View>
     </Tappable>
   );
@@ -48,7 +50,7 @@ function MealDayCard({ date, meals, isToday }) {
           {formatDay(date, 'weekday')}
         </Text>
         <Text style={text.caption}>
-          {dotted(isToday && 'Today', `${total('kcal')} kcal`, `${total('protein')} g protein`)}
+          {joinFacts(isToday && 'Today', `${total('kcal')} kcal`, `${total('protein')} g protein`)}
         </Text>
       </View>
       {meals.map((recipe, index) => (
@@ -58,16 +60,16 @@ function MealDayCard({ date, meals, isToday }) {
   );
 }
 
-export function MealPlanWeek({ plans }) {
+export function MealPlanWeek({ mealPlans }) {
   const recipes = useRecipes();
   const today = useToday();
   const [weeksAhead, setWeeksAhead] = useState(0);
-  const unloaded = [plans, recipes].find(({ query }) => !query.data);
+  const unloaded = [mealPlans, recipes].find(({ query }) => !query.data);
   if (unloaded) return <Loaded query={unloaded.query} />;
 
   const week = weekOf(addDays(today, 7 * weeksAhead));
   const [monday, sunday] = [week[0], week.at(-1)];
-  const { days, hasLocks } = plannedWeek(plans.items, recipes.items, monday);
+  const { days, hasLocks } = mealsOfWeek(mealPlans.items, recipes.items, monday);
   const canShop = days.length > 0 && !hasLocks;
 
   return (
@@ -77,7 +79,7 @@ export function MealPlanWeek({ plans }) {
           <PeriodPager
             title={`${formatDay(monday)} – ${formatDay(sunday)}`}
             period="week"
-            {...plannedAround(plans.items, monday)}
+            {...hasMealsAround(mealPlans.items, monday)}
             onStep={(step) => setWeeksAhead(weeksAhead + step)}
           />
         }

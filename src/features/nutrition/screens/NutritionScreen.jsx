@@ -11,7 +11,7 @@ import { Loaded } from '@/shared/components/status/Loaded';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useColumnCount } from '@/shared/hooks/useFormFactor';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { ContentCard } from '../components/ContentCard';
 import { MealPlanWeek } from '../components/MealPlanWeek';
 import { RecipeFilters } from '../components/RecipeFilters';
@@ -19,7 +19,7 @@ import { useGuides, useMealPlans } from '../hooks/useNutritionContent';
 import { useRecipeFinder } from '../hooks/useRecipeFinder';
 import { guideEmblem, recipeEmblem } from '../utils/emblems';
 
-const SECTIONS = { recipes: 'Recipes', plan: 'Meal plan', guides: 'Guides' };
+const SECTIONS = { recipes: 'Recipes', mealPlan: 'Meal plan', guides: 'Guides' };
 
 const RecipeCard = memo(function RecipeCard({ recipe }) {
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ const RecipeCard = memo(function RecipeCard({ recipe }) {
     <ContentCard
       item={recipe}
       emblem={recipeEmblem(recipe)}
-      detail={dotted(`${recipe.kcal} kcal`, `${recipe.protein} g protein`)}
+      detail={joinFacts(`${recipe.kcal} kcal`, `${recipe.protein} g protein`)}
       onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
     />
   );
@@ -57,7 +57,7 @@ export function NutritionScreen({ navigation }) {
   const columns = useColumnCount();
   // All three load now, so that each is on the device when she next opens it offline.
   const finder = useRecipeFinder();
-  const plans = useMealPlans();
+  const mealPlans = useMealPlans();
   const guides = useGuides();
 
   return (
@@ -79,7 +79,7 @@ export function NutritionScreen({ navigation }) {
       <ChipChoice label="Show" options={SECTIONS} value={section} onChange={setSection} />
       {finder.query.data && <OfflineNotice message={nutritionCopy.offline} />}
       {section === 'recipes' && <RecipeFilters finder={finder} />}
-      {section === 'plan' && <MealPlanWeek plans={plans} />}
+      {section === 'mealPlan' && <MealPlanWeek mealPlans={mealPlans} />}
       {section === 'guides' && <GuideGrid guides={guides} />}
     </ListPage>
   );

@@ -8,7 +8,7 @@ import { Section } from '@/shared/components/layout/Section';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { arrange, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { AddToListButton } from '../components/AddToListButton';
 import { Emblem } from '../components/Emblem';
 import { MissingPage } from '../components/MissingPage';
@@ -50,7 +50,7 @@ export function RecipeScreen({ route }) {
     <Page
       back
       width="page"
-      eyebrow={dotted(emblem.label, `Serves ${servings}`)}
+      eyebrow={joinFacts(emblem.label, `Serves ${servings}`)}
       title={recipe.title}
       intro={recipe.description}
       footer={!locked && <AddToListButton meals={[recipe]} />}

@@ -9,7 +9,7 @@ import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
-import { usePlannedLoad } from '../hooks/usePlannedLoad';
+import { usePrescribedLoad } from '../hooks/usePrescribedLoad';
 
 let SlidingPanel;
 
@@ -22,12 +22,12 @@ export async function preloadLogSheet() {
 function useLogForm(draft, steps) {
   const navigation = useNavigation();
   const { save } = useWorkoutLogs();
-  const plannedLoadOf = usePlannedLoad();
+  const prescribedLoadOf = usePrescribedLoad();
 
   const [opened] = useState(draft.current);
   const [offered] = useState(() => {
-    const planned = countedMoves(steps).map((step) => ({
-      ...plannedLoadOf(step),
+    const prescribed = countedMoves(steps).map((step) => ({
+      ...prescribedLoadOf(step),
       startSec: step.startSec,
     }));
     return {
@@ -37,7 +37,7 @@ function useLogForm(draft, steps) {
       note: '',
       minutes: minutesToLog(opened),
       ...opened.answers,
-      loads: loadsToLog(opened, planned),
+      loads: loadsToLog(opened, prescribed),
     };
   });
 

@@ -8,7 +8,7 @@ import { Card } from '@/shared/components/layout/Card';
 import { OPTION_LABELS } from '@/shared/copy/training';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, spacing, text } from '@/shared/theme';
-import { dotted, formatLoad } from '@/shared/utils/format';
+import { joinFacts, formatLoad } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
 
 /** Her load for this move, what comes next, and the other ways to do it. */
@@ -18,7 +18,7 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
   const noted = notedLoads[step.move.id];
   const next =
     nextStep &&
-    `${isResting ? 'Then' : 'Next'}: ${dotted(adaptStep(nextStep, profile).name, SIDES[nextStep.side])}`;
+    `${isResting ? 'Then' : 'Next'}: ${joinFacts(adaptStep(nextStep, profile).name, SIDES[nextStep.side])}`;
   return (
     <>
       {step.reps && (
@@ -40,7 +40,7 @@ export function MoveGuide({ playback, steps, large, notedLoads, onNoteLoad }) {
         <View style={styles.options}>
           {adaptStep(step, profile).options.map(({ kind, name, cue }) => (
             <Text key={kind} style={large ? text.secondary : text.caption}>
-              {dotted(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
+              {joinFacts(`${OPTION_LABELS[kind]}: ${name}`, (large || !step.reps) && cue)}
             </Text>
           ))}
         </View>

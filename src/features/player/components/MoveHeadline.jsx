@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useAmountOf } from '@/features/workouts/hooks/useAmountOf';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, sizes, text } from '@/shared/theme';
-import { dotted, formatSeconds } from '@/shared/utils/format';
+import { joinFacts, formatSeconds } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
 import { usePlaybackValue } from '../hooks/usePlayback';
 
@@ -41,7 +41,7 @@ export function MoveHeadline({ playback, steps, color, large }) {
   const { name, cue, swapNote } = adaptStep(step, profile);
   const amountOf = useAmountOf();
   const rounds = roundsOf(steps.filter(({ section }) => section === step.section));
-  const place = dotted(
+  const place = joinFacts(
     step.section,
     rounds > 1 && step.round && `Round ${step.round} of ${rounds}`,
   );
@@ -55,7 +55,7 @@ export function MoveHeadline({ playback, steps, color, large }) {
           <Text role="heading" aria-level={2} style={large ? text.display : text.figure}>
             {name}
           </Text>
-          <Text style={text.heading}>{dotted(amountOf(step), SIDES[step.side])}</Text>
+          <Text style={text.heading}>{joinFacts(amountOf(step), SIDES[step.side])}</Text>
         </View>
         <Countdown
           playback={playback}

@@ -7,7 +7,7 @@ import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useProfile } from '@/shared/state/useProfile';
 import { highlight, text } from '@/shared/theme';
-import { dotted, formatSeconds } from '@/shared/utils/format';
+import { joinFacts, formatSeconds } from '@/shared/utils/format';
 import { useCurrentStep } from '../hooks/useCurrentStep';
 
 export function MoveListSheet({ playback, steps, sections, color, onClose }) {
@@ -28,7 +28,11 @@ export function MoveListSheet({ playback, steps, sections, color, onClose }) {
             <Row
               key={step.startSec}
               title={adaptStep(step, profile).name}
-              detail={dotted(step.round && `Round ${step.round}`, amountOf(step), SIDES[step.side])}
+              detail={joinFacts(
+                step.round && `Round ${step.round}`,
+                amountOf(step),
+                SIDES[step.side],
+              )}
               trailing={<Text style={text.figureSmall}>{formatSeconds(step.startSec)}</Text>}
               style={step === current && highlight(color)}
               onPress={() => jumpTo(step)}

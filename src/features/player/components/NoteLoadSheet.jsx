@@ -9,19 +9,19 @@ import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
-import { dotted, formatDay, formatLoad } from '@/shared/utils/format';
-import { usePlannedLoad } from '../hooks/usePlannedLoad';
+import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
+import { usePrescribedLoad } from '../hooks/usePrescribedLoad';
 
 const RECENT_ENTRIES = 4;
 
 export function NoteLoadSheet({ draft, step, onClose }) {
   const { move } = step;
   const { units } = useProfile().profile;
-  const plannedLoadOf = usePlannedLoad();
+  const prescribedLoadOf = usePrescribedLoad();
   const recent = useExerciseHistories().get(move.id)?.slice(-RECENT_ENTRIES).reverse();
   const form = useSchemaForm({
     schema: loadSchema,
-    defaultValues: draft.current().loads[move.id] ?? plannedLoadOf(step),
+    defaultValues: draft.current().loads[move.id] ?? prescribedLoadOf(step),
     onSubmit(load) {
       draft.change({ loads: { ...draft.current().loads, [move.id]: load } });
       onClose();
@@ -45,7 +45,7 @@ export function NoteLoadSheet({ draft, step, onClose }) {
           <Text style={text.secondary}>
             {recent
               .map((entry) =>
-                dotted(formatDay(entry.day), formatLoad(entry, units), `RPE ${entry.rpe}`),
+                joinFacts(formatDay(entry.day), formatLoad(entry, units), `RPE ${entry.rpe}`),
               )
               .join('\n')}
           </Text>

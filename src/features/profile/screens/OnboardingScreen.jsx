@@ -20,7 +20,7 @@ import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useServices } from '@/shared/state/useServices';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { useOnboarding } from '../hooks/useOnboarding';
 import { QUESTIONS } from '../questions';
 
@@ -33,7 +33,7 @@ function WeekPreview({ form }) {
       <ClinicianNote goEasyOn={answers.goEasyOn} />
       {minutes > 0 && <Text style={text.eyebrow}>{minutes} minutes in all</Text>}
       {week.map(({ weekday, title, lesson, isOptional }, index) => {
-        const detail = dotted(
+        const detail = joinFacts(
           WEEKDAYS[weekday],
           lesson && `${lesson.durationMin} min`,
           isOptional ? 'Optional' : lesson && describeEquipment(lesson.equipment),

@@ -41,7 +41,7 @@ export function TrainingProfileScreen() {
       back
       eyebrow="Only you see this"
       title="Training profile"
-      intro="Your plan, reps, swaps and suggestions follow these answers."
+      intro="Your workouts, reps, swaps and suggestions follow these answers."
     >
       {QUESTIONS.map((question) => (
         <Row

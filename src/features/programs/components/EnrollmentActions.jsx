@@ -6,9 +6,9 @@ import { Columns } from '@/shared/components/layout/Columns';
 import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { nameOf } from '../utils/programWords';
 
-export function EnrollmentActions({ enrollment, days, plan }) {
+export function EnrollmentActions({ enrollment, days, agenda }) {
   const [isLeaving, setIsLeaving] = useState(false);
-  const weekAhead = days.filter(({ isDone, date }) => !isDone && date < addDays(plan.today, 7));
+  const weekAhead = days.filter(({ isDone, date }) => !isDone && date < addDays(agenda.today, 7));
   const classIds = [
     ...new Set(weekAhead.flatMap(({ lessons }) => lessons.map(({ lesson }) => lesson.id))),
   ];
@@ -28,7 +28,7 @@ export function EnrollmentActions({ enrollment, days, plan }) {
           title={`Leave ${nameOf(enrollment.program)}?`}
           message="Your workouts and loads stay in your history. If you come back, you’ll start from day 1."
           confirmLabel="Leave"
-          onConfirm={() => plan.leave(enrollment)}
+          onConfirm={() => agenda.leave(enrollment)}
           onClose={() => setIsLeaving(false)}
         />
       )}

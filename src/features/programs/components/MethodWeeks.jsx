@@ -4,19 +4,19 @@ import { Columns } from '@/shared/components/layout/Columns';
 import { Section } from '@/shared/components/layout/Section';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { colors } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { describeWhen, methodWeekOf, workoutNumberOf } from '../utils/programWords';
 
 function MethodWeek({ title, week, days, today, onOpen }) {
   const itsDays = days.filter((day) => methodWeekOf(day) === week);
   return (
-    <Section title={dotted(title, `${sumOf(itsDays, ({ minutes }) => minutes)} min`)}>
+    <Section title={joinFacts(title, `${sumOf(itsDays, ({ minutes }) => minutes)} min`)}>
       {itsDays.map((day) => (
         <TrainingDayRow
           key={day.dayIndex}
           number={workoutNumberOf(day)}
           title={day.title}
-          detail={dotted(
+          detail={joinFacts(
             day.date && describeWhen(day.date, today),
             `${day.minutes} min`,
             day.isDone && 'Done',

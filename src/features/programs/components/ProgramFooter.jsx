@@ -13,15 +13,15 @@ import { usePrograms } from '@/shared/state/usePrograms';
 import { nameOf, numberOfDay, programDayOf } from '../utils/programWords';
 
 /** Starts or resumes a program: past the Paywall if it is locked, and after asking if that pauses another. */
-function JoinButton({ program, plan, onJoined, ...button }) {
+function JoinButton({ program, agenda, onJoined, ...button }) {
   const navigation = useNavigation();
   const { isLocked } = useClassViewer();
   const { classesById } = useClasses();
   const [programToPause, setProgramToPause] = useState(null);
 
   async function join() {
-    const enrollment = plan.enrollmentIn(program);
-    await (enrollment?.state === 'paused' ? plan.resume(enrollment) : plan.enroll(program));
+    const enrollment = agenda.enrollmentIn(program);
+    await (enrollment?.state === 'paused' ? agenda.resume(enrollment) : agenda.enroll(program));
     onJoined?.();
   }
 
@@ -30,7 +30,7 @@ function JoinButton({ program, plan, onJoined, ...button }) {
       classIds.flatMap((id) => classesById.get(id) ?? []),
     );
     if (lessons.some(isLocked)) navigation.navigate('Paywall');
-    else if (plan.enrollment?.state === 'active') setProgramToPause(plan.enrollment.program);
+    else if (agenda.enrollment?.state === 'active') setProgramToPause(agenda.enrollment.program);
     else await join();
   });
 
@@ -52,7 +52,7 @@ function JoinButton({ program, plan, onJoined, ...button }) {
 }
 
 /** The one next thing to do with a program. */
-export function ProgramFooter({ program, enrollment, nextDay, plan }) {
+export function ProgramFooter({ program, enrollment, nextDay, agenda }) {
   const navigation = useNavigation();
   const play = usePlayClass();
   const { blocks } = usePrograms();
@@ -61,13 +61,13 @@ export function ProgramFooter({ program, enrollment, nextDay, plan }) {
     return (
       <JoinButton
         program={program}
-        plan={plan}
+        agenda={agenda}
         label={program.blockNumber ? 'Start this block' : 'Start this program'}
       />
     );
   }
   if (enrollment.state === 'paused') {
-    return <JoinButton program={program} plan={plan} label="Resume" />;
+    return <JoinButton program={program} agenda={agenda} label="Resume" />;
   }
   if (enrollment.state === 'active') {
     return (
@@ -81,20 +81,20 @@ export function ProgramFooter({ program, enrollment, nextDay, plan }) {
     );
   }
 
-  const nextBlock = program.blockNumber && blockAfter(program, blocks, plan.enrollments);
+  const nextBlock = program.blockNumber && blockAfter(program, blocks, agenda.enrollments);
   return (
     <>
       {nextBlock?.released && (
         <JoinButton
           program={nextBlock}
-          plan={plan}
+          agenda={agenda}
           label={`Start block ${nextBlock.blockNumber}`}
           onJoined={() => navigation.setParams({ programId: nextBlock.id })}
         />
       )}
       <JoinButton
         program={program}
-        plan={plan}
+        agenda={agenda}
         label="Start again"
         variant={nextBlock?.released ? 'quiet' : 'main'}
       />

@@ -2,7 +2,7 @@ import { sumOf } from '@fourte/rules/basics/numbers';
 import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Section } from '@/shared/components/layout/Section';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { describeWhen, workoutsOf } from '../utils/programWords';
 
 const DAYS_AHEAD = 3;
@@ -29,7 +29,7 @@ export function ProgramSummary({ days, today, onOpen }) {
               key={day.dayIndex}
               number={day.dayIndex}
               title={day.title ?? day.nextLesson?.title}
-              detail={dotted(day.date && describeWhen(day.date, today), `${day.minutes} min`)}
+              detail={joinFacts(day.date && describeWhen(day.date, today), `${day.minutes} min`)}
               onPress={() => onOpen(day)}
             />
           ))}

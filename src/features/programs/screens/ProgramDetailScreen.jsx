@@ -10,7 +10,7 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { trainingCopy } from '@/shared/copy/training';
 import { usePrograms } from '@/shared/state/usePrograms';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { BlockList } from '../components/BlockList';
 import { ComingBlockRow } from '../components/ComingBlockRow';
 import { DayGrid } from '../components/DayGrid';
@@ -20,7 +20,7 @@ import { MethodWeeks } from '../components/MethodWeeks';
 import { ProgramDaySheet } from '../components/ProgramDaySheet';
 import { ProgramFooter } from '../components/ProgramFooter';
 import { ProgramSummary } from '../components/ProgramSummary';
-import { usePlan } from '../hooks/usePlan';
+import { useAgenda } from '../hooks/useAgenda';
 import { METHOD_NAME, nameOf, STATE_LABELS } from '../utils/programWords';
 
 function statusOf(day, nextDay) {
@@ -30,29 +30,29 @@ function statusOf(day, nextDay) {
 }
 
 /** A program's days with her classes, their minutes, a status and, where there is one, a date. */
-function daysToShow(program, enrollment, plan) {
+function daysToShow(program, enrollment, agenda) {
   const days = enrollment?.days ?? untouchedDays(program);
   const nextDay = days.find(({ isDone, restDay }) => !isDone && !restDay);
   return days.map((day) => {
-    const lessons = plan.lessonsOf(enrollment, day).filter(({ lesson }) => lesson);
+    const lessons = agenda.lessonsOf(enrollment, day).filter(({ lesson }) => lesson);
     return {
       ...day,
       lessons,
       nextLesson: lessons.find(({ isDone }) => !isDone)?.lesson,
       minutes: sumOf(lessons, ({ lesson }) => lesson.durationMin),
       status: statusOf(day, nextDay),
-      date: day.doneOn ?? plan.schedule.find((entry) => entry.day === day)?.date,
+      date: day.doneOn ?? agenda.schedule.find((entry) => entry.day === day)?.date,
     };
   });
 }
 
 function ProgramPage({ program }) {
   const navigation = useNavigation();
-  const plan = usePlan();
+  const agenda = useAgenda();
   const { blocks } = usePrograms();
   const [openIndex, setOpenIndex] = useState(null);
-  const enrollment = plan.enrollmentIn(program);
-  const days = daysToShow(program, enrollment, plan);
+  const enrollment = agenda.enrollmentIn(program);
+  const days = daysToShow(program, enrollment, agenda);
   const nextDay = days.find(({ status }) => status === 'next');
   const open = ({ dayIndex }) => setOpenIndex(dayIndex);
   const isBlock = program.blockNumber !== null;
@@ -61,7 +61,7 @@ function ProgramPage({ program }) {
     <Page
       back
       width="page"
-      eyebrow={dotted(
+      eyebrow={joinFacts(
         isBlock ? nameOf(program) : describeLevel(program),
         STATE_LABELS[enrollment?.state],
       )}
@@ -71,28 +71,33 @@ function ProgramPage({ program }) {
         isBlock && <Chip label="How it works" onPress={() => navigation.navigate('Method')} />
       }
       footer={
-        <ProgramFooter program={program} enrollment={enrollment} nextDay={nextDay} plan={plan} />
+        <ProgramFooter
+          program={program}
+          enrollment={enrollment}
+          nextDay={nextDay}
+          agenda={agenda}
+        />
       }
     >
       {enrollment?.state === 'completed' && <EnrollmentRecap enrollment={enrollment} />}
       {isBlock ? (
         <>
-          <MethodWeeks days={days} today={plan.today} onOpen={open} />
+          <MethodWeeks days={days} today={agenda.today} onOpen={open} />
           <BlockList
             blocks={blocks
               .filter(({ blockNumber }) => blockNumber > program.blockNumber)
               .slice(0, 1)}
-            plan={plan}
+            agenda={agenda}
           />
         </>
       ) : (
         <Columns
           first={<DayGrid days={days} onOpen={open} />}
-          second={<ProgramSummary days={days} today={plan.today} onOpen={open} />}
+          second={<ProgramSummary days={days} today={agenda.today} onOpen={open} />}
         />
       )}
       {enrollment && enrollment.state !== 'completed' && (
-        <EnrollmentActions enrollment={enrollment} days={days} plan={plan} />
+        <EnrollmentActions enrollment={enrollment} days={days} agenda={agenda} />
       )}
       {openIndex !== null && (
         <ProgramDaySheet

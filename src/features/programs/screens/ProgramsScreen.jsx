@@ -18,9 +18,9 @@ import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { BlockList } from '../components/BlockList';
-import { usePlan } from '../hooks/usePlan';
+import { useAgenda } from '../hooks/useAgenda';
 import { describeStanding, METHOD_NAME, nameOf, workoutsOf } from '../utils/programWords';
 
 // What she is already in comes before anything that only suits her.
@@ -40,7 +40,7 @@ function ProgramCard({ program, fit, enrollment, place }) {
         {enrollment && <Text style={styles.state}>{describeStanding(enrollment)}</Text>}
         <Text style={text.heading}>{program.blockNumber ? METHOD_NAME : program.title}</Text>
         <Text style={text.secondary}>
-          {dotted(
+          {joinFacts(
             length,
             countOf(workoutsOf(program.days).length, 'workout'),
             describeLevel(program),
@@ -56,10 +56,10 @@ export function ProgramsScreen({ navigation }) {
   const { query, programs, blocks, latestBlock } = usePrograms();
   const { classesById } = useClasses();
   const { profile } = useProfile();
-  const plan = usePlan();
+  const agenda = useAgenda();
 
   const herBlock =
-    plan.enrollments.find(({ program, state }) => program.blockNumber && state in STATE_RANKS)
+    agenda.enrollments.find(({ program, state }) => program.blockNumber && state in STATE_RANKS)
       ?.program ?? latestBlock;
   const otherBlocks = blocks.filter((block) => block !== herBlock).reverse();
   const rankOf = ({ enrollment, fit }) => STATE_RANKS[enrollment?.state] ?? fit?.rank ?? 0;
@@ -67,7 +67,7 @@ export function ProgramsScreen({ navigation }) {
     .filter((program) => !program.blockNumber || program === herBlock)
     .map((program) => ({
       program,
-      enrollment: plan.enrollmentIn(program),
+      enrollment: agenda.enrollmentIn(program),
       fit: judgeProgramFit(program, profile, classesById),
     }))
     .reverse()
@@ -90,7 +90,7 @@ export function ProgramsScreen({ navigation }) {
           title="More of the method"
           action={<Chip label="How it works" onPress={() => navigation.navigate('Method')} />}
         >
-          <BlockList blocks={otherBlocks} plan={plan} />
+          <BlockList blocks={otherBlocks} agenda={agenda} />
         </Section>
       )}
     </Page>

@@ -1,6 +1,6 @@
 import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
-import { dotted, formatDay } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 
 export const METHOD_NAME = 'Four-day method';
 
@@ -30,7 +30,7 @@ export function describeProgress({ days }) {
 }
 
 export const describeStanding = (enrollment) =>
-  dotted(STATE_LABELS[enrollment.state], describeProgress(enrollment));
+  joinFacts(STATE_LABELS[enrollment.state], describeProgress(enrollment));
 
 /** "Today", "Tomorrow", a weekday within a week either way, or a date. */
 export function describeWhen(date, today) {

@@ -10,7 +10,7 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { progressCopy } from '@/shared/copy/progress';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { colors } from '@/shared/theme';
-import { dotted, formatDay, formatLoad } from '@/shared/utils/format';
+import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
 
 const FIRST_SHOWN = 6;
 
@@ -29,7 +29,7 @@ export function PersonalBests({ logs, units }) {
       icon={Trophy}
       iconColor={colors.warm}
       title={nameOf(best.exercise)}
-      detail={dotted(formatLoad(best, units), formatDay(best.day, 'year'))}
+      detail={joinFacts(formatLoad(best, units), formatDay(best.day, 'year'))}
       onPress={() => navigation.navigate('ExerciseProgress', { moveId: best.exercise })}
     />
   );

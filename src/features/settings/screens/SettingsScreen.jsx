@@ -15,7 +15,7 @@ import { Loaded } from '@/shared/components/status/Loaded';
 import { useApiQuery } from '@/shared/state/useApiQuery';
 import { ENTITLEMENT_PATH } from '@/shared/state/useEntitlement';
 import { useProfile } from '@/shared/state/useProfile';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { AccountButtons } from '../components/AccountButtons';
 import { PlanRows } from '../components/PlanRows';
 
@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }) {
         <Row
           icon={Dumbbell}
           title="Training profile"
-          detail={dotted(GOALS[goal], LEVELS[level])}
+          detail={joinFacts(GOALS[goal], LEVELS[level])}
           onPress={opens('TrainingProfile')}
         />
       </Section>

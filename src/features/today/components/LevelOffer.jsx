@@ -9,7 +9,7 @@ import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors } from '@/shared/theme';
-import { PlanCard } from './PlanCard';
+import { TodayCard } from './TodayCard';
 
 const STEP_UP = {
   title: 'Ready for a step up?',
@@ -31,12 +31,12 @@ export function LevelOffer() {
   const choose = useAction((level) => changeProfile({ level }));
   if (!advice) return null;
   return (
-    <PlanCard color={colors.lilac} eyebrow="Your level" {...(advice.isUp ? STEP_UP : STEP_DOWN)}>
+    <TodayCard color={colors.lilac} eyebrow="Your level" {...(advice.isUp ? STEP_UP : STEP_DOWN)}>
       <FieldError message={choose.failure} />
       <View style={arrange.wrap}>
         <Chip label={`Move to ${LEVELS[advice.level]}`} onPress={() => choose.run(advice.level)} />
         <Chip label="Not now" onPress={() => choose.run(profile.level)} />
       </View>
-    </PlanCard>
+    </TodayCard>
   );
 }

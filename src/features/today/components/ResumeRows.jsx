@@ -5,7 +5,7 @@ import { Disc } from '@/shared/components/display/Disc';
 import { useWorkoutDrafts } from '@/shared/state/useWorkoutDrafts';
 import { colorOfWorkout, highlight } from '@/shared/theme';
 import { formatSeconds } from '@/shared/utils/format';
-import { todaysLessonOf } from '../utils/plannedLessons';
+import { todaysLessonOf } from '../utils/scheduledLessons';
 
 function describeDraft({ liveSessionId, title, hasEnded, positionSec, durationMin }) {
   if (liveSessionId) return { title: `Log ${title}`, detail: 'A live class that you joined' };
@@ -17,9 +17,9 @@ function describeDraft({ liveSessionId, title, hasEnded, positionSec, durationMi
 }
 
 /** Her unfinished workouts. Today's own is resumed from its card. */
-export function ResumeRows({ plan }) {
+export function ResumeRows({ agenda }) {
   const navigation = useNavigation();
-  const todaysId = todaysLessonOf(plan)?.id;
+  const todaysId = todaysLessonOf(agenda)?.id;
   const open = ({ classId, liveSessionId }) =>
     classId
       ? navigation.navigate('Player', { classId })

@@ -14,7 +14,7 @@ import { Card } from '@/shared/components/layout/Card';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors, radius, spacing, text } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 
 /** Filled in its workout's color once she has trained, and outlined where a workout is planned. */
 function WeekdayMark({ date, logs, planned, isToday }) {
@@ -26,7 +26,11 @@ function WeekdayMark({ date, logs, planned, isToday }) {
     <View
       accessible
       role="img"
-      aria-label={dotted(name, minutes > 0 && `${minutes} minutes`, planned && 'workout planned')}
+      aria-label={joinFacts(
+        name,
+        minutes > 0 && `${minutes} minutes`,
+        planned && 'workout planned',
+      )}
       style={styles.weekday}
     >
       <View
@@ -44,7 +48,7 @@ function WeekdayMark({ date, logs, planned, isToday }) {
   );
 }
 
-export function WeekCard({ plan: { schedule, extra, today } }) {
+export function WeekCard({ agenda: { schedule, extra, today } }) {
   const { logs } = useWorkoutLogs();
   const { daysPerWeek } = useProfile().profile;
   const weekLogs = useMemo(() => logsOfWeek(logs, today), [logs, today]);

@@ -7,7 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { NextLiveRow } from '@/features/live/components/NextLiveRow';
-import { usePlan } from '@/features/programs/hooks/usePlan';
+import { useAgenda } from '@/features/programs/hooks/useAgenda';
 import { describeWhen, numberOfDay } from '@/features/programs/utils/programWords';
 import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
@@ -21,11 +21,11 @@ import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange } from '@/shared/theme';
-import { dotted, formatDay } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 import { LevelOffer } from '../components/LevelOffer';
 import { PickedClasses } from '../components/PickedClasses';
 import { ResumeRows } from '../components/ResumeRows';
-import { TodaysPlan } from '../components/TodaysPlan';
+import { TodaysProgram } from '../components/TodaysProgram';
 import { WeekCard } from '../components/WeekCard';
 
 // Wider screens have these in the side rail.
@@ -59,7 +59,7 @@ function AccessNotices({ hasProgram }) {
 
 const WORKOUTS_SHOWN = 3;
 
-function ComingUp({ plan: { enrollment, schedule, today } }) {
+function ComingUp({ agenda: { enrollment, schedule, today } }) {
   const navigation = useNavigation();
   const later = schedule.filter(({ date }) => date > today).slice(0, WORKOUTS_SHOWN);
   if (later.length === 0) return null;
@@ -71,7 +71,7 @@ function ComingUp({ plan: { enrollment, schedule, today } }) {
           compact
           number={numberOfDay(enrollment.program, day)}
           title={day.title ?? `Day ${day.dayIndex}`}
-          detail={dotted(describeWhen(date, today), `${minutes} min`)}
+          detail={joinFacts(describeWhen(date, today), `${minutes} min`)}
           onPress={() => navigation.navigate('ProgramDetail', { programId: enrollment.programId })}
         />
       ))}
@@ -81,9 +81,9 @@ function ComingUp({ plan: { enrollment, schedule, today } }) {
 
 export function TodayScreen({ navigation }) {
   const { isPhone } = useFormFactor();
-  const plan = usePlan();
+  const agenda = useAgenda();
   // The picks judge the whole catalog, so they wait until her workout is on the screen.
-  const hasDrawnPlan = useDeferredValue(true, false);
+  const hasDrawnWorkout = useDeferredValue(true, false);
   const linksAs = (Link, icons) =>
     Object.entries(icons).map(([name, icon]) => (
       <Link key={name} icon={icon} label={name} onPress={() => navigation.navigate(name)} />
@@ -92,33 +92,33 @@ export function TodayScreen({ navigation }) {
   return (
     <Page
       width="page"
-      eyebrow={formatDay(plan.today, 'weekday')}
+      eyebrow={formatDay(agenda.today, 'weekday')}
       title="Today"
       actions={isPhone && linksAs(RoundButton, CORNER_LINKS)}
     >
-      <AccessNotices hasProgram={Boolean(plan.enrollment)} />
+      <AccessNotices hasProgram={Boolean(agenda.enrollment)} />
       <SyncProblems />
       <Columns
         first={
           <>
-            <ResumeRows plan={plan} />
-            <TodaysPlan plan={plan} />
+            <ResumeRows agenda={agenda} />
+            <TodaysProgram agenda={agenda} />
             <LevelOffer />
           </>
         }
         second={
           <>
-            <WeekCard plan={plan} />
+            <WeekCard agenda={agenda} />
             <NextLiveRow />
             {isPhone ? (
               <View style={arrange.wrap}>{linksAs(Chip, CHIP_LINKS)}</View>
             ) : (
-              <ComingUp plan={plan} />
+              <ComingUp agenda={agenda} />
             )}
           </>
         }
       />
-      {hasDrawnPlan && <PickedClasses />}
+      {hasDrawnWorkout && <PickedClasses />}
     </Page>
   );
 }

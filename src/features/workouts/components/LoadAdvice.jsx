@@ -1,6 +1,6 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
-import { planLoad, usesDumbbells } from '@fourte/rules/loads/overload';
+import { prescribeLoad, usesDumbbells } from '@fourte/rules/loads/overload';
 import { StyleSheet, Text, View } from 'react-native';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
@@ -14,7 +14,7 @@ import { formatLoad } from '@/shared/utils/format';
  */
 export function LoadAdvice({ step, large, onlyWithHistory }) {
   const { profile } = useProfile();
-  const { last, suggestion, practical, targetReps } = planLoad(
+  const { last, suggestion, practical, targetReps } = prescribeLoad(
     step,
     useExerciseHistories(),
     profile,

@@ -1,5 +1,5 @@
 import { countOf } from '@fourte/rules/basics/text';
-import { planLoad } from '@fourte/rules/loads/overload';
+import { prescribeLoad } from '@fourte/rules/loads/overload';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 
@@ -9,6 +9,6 @@ export function useAmountOf() {
   const histories = useExerciseHistories();
   return (step) =>
     step.reps
-      ? countOf(planLoad(step, histories, profile).practical.reps, 'rep')
+      ? countOf(prescribeLoad(step, histories, profile).practical.reps, 'rep')
       : `${step.lengthSec} sec`;
 }

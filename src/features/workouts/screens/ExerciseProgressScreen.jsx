@@ -11,7 +11,7 @@ import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
-import { dotted, formatDay, formatLoad } from '@/shared/utils/format';
+import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
 import { LoadAdvice } from '../components/LoadAdvice';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 
@@ -53,7 +53,7 @@ export function ExerciseProgressScreen({ route }) {
       renderItem={(entry) => (
         <Row
           title={formatLoad(entry, units)}
-          detail={dotted(formatDay(entry.day, 'year'), `RPE ${entry.rpe}`)}
+          detail={joinFacts(formatDay(entry.day, 'year'), `RPE ${entry.rpe}`)}
         />
       )}
       empty={<EmptyCard icon={Dumbbell} {...trainingCopy.noExerciseHistory} />}

@@ -15,13 +15,13 @@ import { trainingCopy } from '@/shared/copy/training';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
-import { dotted, formatDay } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 import { LogFields } from '../components/LogFields';
 import { useLogTitle } from '../hooks/useLogTitle';
 
 function describeLog(log) {
   const { day, minutes, rpe, avgHr, myzoneEffortPts } = log;
-  return dotted(
+  return joinFacts(
     formatDay(day, 'year'),
     `${minutes} min`,
     `RPE ${rpe}`,

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, sizes, spacing, text } from '../../theme';
-import { dotted } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import { Picture } from '../display/Picture';
 import { Card } from '../layout/Card';
 import { FitNote } from './FitNote';
@@ -40,7 +40,7 @@ export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
       <View style={tile ? styles.wordsBelow : styles.wordsBeside}>
         <Text style={text.subheading}>{lesson.title}</Text>
         <Text style={text.caption}>
-          {dotted(`${lesson.durationMin} min`, describeLevel(lesson))}
+          {joinFacts(`${lesson.durationMin} min`, describeLevel(lesson))}
         </Text>
         <Text style={text.caption}>{describeEquipment(lesson.equipment)}</Text>
         <FitNote brief fit={judgeFit(lesson, viewer.profile)} />

@@ -4,7 +4,7 @@ import { Picture } from '@/shared/components/display/Picture';
 import { arrange, colors, spacing, surfaces, text } from '@/shared/theme';
 
 /** Today's main card. Its picture and words open `onOpen`; its children are its buttons. */
-export function PlanCard({
+export function TodayCard({
   picture,
   eyebrow,
   color = colors.accent,

@@ -20,9 +20,9 @@ import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors } from '@/shared/theme';
-import { dotted } from '@/shared/utils/format';
-import { nextLessonOf } from '../utils/plannedLessons';
-import { PlanCard } from './PlanCard';
+import { joinFacts } from '@/shared/utils/format';
+import { nextLessonOf } from '../utils/scheduledLessons';
+import { TodayCard } from './TodayCard';
 
 /** A class that one tap starts. */
 function WorkoutCard({ lesson, programDay, children, ...card }) {
@@ -33,11 +33,11 @@ function WorkoutCard({ lesson, programDay, children, ...card }) {
   // Fetching its moves here also means that Start has the video's address at hand.
   const rises = countRises(useClassQuery(lesson.id).data?.moves ?? [], histories, profile);
   return (
-    <PlanCard
+    <TodayCard
       {...card}
       picture={lesson.thumbUrl}
       title={lesson.title}
-      detail={dotted(
+      detail={joinFacts(
         `${lesson.durationMin} min`,
         describeEquipment(lesson.equipment),
         rises > 0 && countOf(rises, 'move goes up', 'moves go up'),
@@ -47,37 +47,37 @@ function WorkoutCard({ lesson, programDay, children, ...card }) {
     >
       <PlayButton lesson={lesson} label="Start workout" onPress={() => play(lesson, programDay)} />
       {children}
-    </PlanCard>
+    </TodayCard>
   );
 }
 
 /** What her active program holds for today: its next workout, the optional class, or rest. */
-export function ActivePlan({ plan, onOpenProgram }) {
-  const { enrollment, schedule, extra, today } = plan;
+export function ActiveProgram({ agenda, onOpenProgram }) {
+  const { enrollment, schedule, extra, today } = agenda;
   const { logs } = useWorkoutLogs();
   const play = usePlayClass();
   const { query } = useClasses();
   const { program } = enrollment;
   const [{ day, date }] = schedule;
-  const lesson = nextLessonOf(plan);
+  const lesson = nextLessonOf(agenda);
   if (!lesson) return <Loaded query={query} />;
 
   const programDay = programDayOf(enrollment, day);
-  const planChip = <Chip label="See plan" onPress={onOpenProgram} />;
+  const programChip = <Chip label="See program" onPress={onOpenProgram} />;
   if (date === today) {
     return (
       <WorkoutCard
         lesson={lesson}
         programDay={programDay}
         color={colorOfWorkout(day.dayIndex)}
-        eyebrow={dotted(
+        eyebrow={joinFacts(
           program.blockNumber ? `Block ${program.blockNumber}` : program.title,
           describeDay(program, day),
         )}
       >
         <View style={arrange.wrap}>
           <ShortOnTimeChip enrollment={enrollment} day={day} lesson={lesson} />
-          {planChip}
+          {programChip}
         </View>
       </WorkoutCard>
     );
@@ -85,14 +85,14 @@ export function ActivePlan({ plan, onOpenProgram }) {
   if (extra?.date === today) {
     return (
       <WorkoutCard lesson={extra.lesson} eyebrow="Your optional fifth day">
-        <View style={arrange.wrap}>{planChip}</View>
+        <View style={arrange.wrap}>{programChip}</View>
       </WorkoutCard>
     );
   }
 
   const hasTrained = logs.some((log) => log.day === today);
   return (
-    <PlanCard
+    <TodayCard
       color={colors.success}
       eyebrow={nameOf(program)}
       title={hasTrained ? 'Done for today' : 'Rest day'}
@@ -100,8 +100,8 @@ export function ActivePlan({ plan, onOpenProgram }) {
     >
       <View style={arrange.wrap}>
         <Chip label="Train anyway" onPress={() => play(lesson, programDay)} />
-        {planChip}
+        {programChip}
       </View>
-    </PlanCard>
+    </TodayCard>
   );
 }

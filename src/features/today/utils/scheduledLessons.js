@@ -3,7 +3,7 @@ export const nextLessonOf = ({ enrollment, schedule: [{ day }], lessonsOf }) =>
   lessonsOf(enrollment, day).find(({ isDone }) => !isDone).lesson;
 
 /** The class on Today's main card, if it has one. */
-export function todaysLessonOf(plan) {
-  if (plan.schedule[0]?.date === plan.today) return nextLessonOf(plan);
-  return plan.extra?.date === plan.today ? plan.extra.lesson : undefined;
+export function todaysLessonOf(agenda) {
+  if (agenda.schedule[0]?.date === agenda.today) return nextLessonOf(agenda);
+  return agenda.extra?.date === agenda.today ? agenda.extra.lesson : undefined;
 }

@@ -7,35 +7,36 @@ import { useAction } from '@/shared/hooks/useAction';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useRecords } from '@/shared/state/useRecords';
 import { colors } from '@/shared/theme';
-import { ActivePlan } from './ActivePlan';
-import { PlanCard } from './PlanCard';
+import { ActiveProgram } from './ActiveProgram';
+import { TodayCard } from './TodayCard';
 
-export function TodaysPlan({ plan }) {
+export function TodaysProgram({ agenda }) {
   const navigation = useNavigation();
   const { query } = usePrograms();
   const hasEnrolled = useRecords('enrollment').items.length > 0;
-  const { enrollment } = plan;
-  const resume = useAction(() => plan.resume(enrollment));
+  const { enrollment } = agenda;
+  const resume = useAction(() => agenda.resume(enrollment));
 
   if (hasEnrolled && !query.data) return <Loaded query={query} />;
   if (!enrollment) {
     return (
-      <PlanCard
-        eyebrow="Your plan"
+      <TodayCard
+        eyebrow="Your program"
         title="Know what to do each day"
         detail="Follow the four-day method or a challenge, and your next workout will be waiting here."
       >
         <Button label="Choose a program" onPress={() => navigation.navigate('Programs')} />
-      </PlanCard>
+      </TodayCard>
     );
   }
 
   const openProgram = () =>
     navigation.navigate('ProgramDetail', { programId: enrollment.programId });
-  if (enrollment.state === 'active') return <ActivePlan plan={plan} onOpenProgram={openProgram} />;
+  if (enrollment.state === 'active')
+    return <ActiveProgram agenda={agenda} onOpenProgram={openProgram} />;
   if (enrollment.state === 'paused') {
     return (
-      <PlanCard
+      <TodayCard
         color={colors.warm}
         eyebrow="Paused"
         title={nameOf(enrollment.program)}
@@ -44,17 +45,17 @@ export function TodaysPlan({ plan }) {
       >
         <FieldError message={resume.failure} />
         <Button label="Resume" onPress={resume.run} />
-      </PlanCard>
+      </TodayCard>
     );
   }
   return (
-    <PlanCard
+    <TodayCard
       color={colors.success}
       eyebrow="Finished"
       title={nameOf(enrollment.program)}
       detail={`${describeProgress(enrollment)}. Well done.`}
     >
       <Button label="See your recap and what’s next" onPress={openProgram} />
-    </PlanCard>
+    </TodayCard>
   );
 }

@@ -1,4 +1,4 @@
-import { lessonsOfDay, planAhead } from '@fourte/rules/programs/agenda';
+import { lessonsOfDay, agendaOf } from '@fourte/rules/programs/agenda';
 import { followEnrollments, startedEnrollment } from '@fourte/rules/programs/enrollments';
 import { useMemo } from 'react';
 import { newId } from '@/lib/newId';
@@ -34,8 +34,8 @@ function useEnrollments() {
   };
 }
 
-/** Her enrollments and their verbs, with what `planAhead` makes of them and `lessonsOf(enrollment, day)`. */
-export function usePlan() {
+/** Her enrollments and their verbs, with what `agendaOf` makes of them and `lessonsOf(enrollment, day)`. */
+export function useAgenda() {
   const { enrollments, ...verbs } = useEnrollments();
   const { profile } = useProfile();
   const { classesById } = useClasses();
@@ -43,7 +43,7 @@ export function usePlan() {
   const { chosenIdOf } = useDayChoices();
   const today = useToday();
   const ahead = useMemo(
-    () => planAhead(enrollments, { profile, classesById, logs, today, chosenIdOf }),
+    () => agendaOf(enrollments, { profile, classesById, logs, today, chosenIdOf }),
     [enrollments, profile, classesById, logs, today, chosenIdOf],
   );
   return {
