@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -59,6 +59,11 @@ const IMPORT_DIRECTIONS = [
     message: 'A feature imports only those before it in FEATURE_ORDER.',
   })),
 ];
+
+const LATER_SCREENS = readFileSync(
+  new URL('src/shell/secondLoad.js', import.meta.url),
+  'utf8',
+).match(/(?<=\s)\w+Screen\b/g);
 
 const NOT_IN_HERMES = [
   { property: 'toSorted' },
@@ -135,6 +140,19 @@ export default [
       'import/no-default-export': 'error',
       'no-restricted-globals': ['error', 'Temporal'],
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+    },
+  },
+  {
+    files: ['src/shell/routes.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'screens',
+          allowProperties: LATER_SCREENS,
+          message: 'Export it from secondLoad.js.',
+        },
+      ],
     },
   },
   {

@@ -25,6 +25,9 @@ export class ErrorBoundary extends Component {
   }
 }
 
+/** A navigator's `screenLayout`, so that a screen that crashes leaves the others standing. */
+export const withinBoundary = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+
 const styles = StyleSheet.create({
   screen: { ...arrange.center, flex: 1, padding: spacing.lg, backgroundColor: colors.background },
 });

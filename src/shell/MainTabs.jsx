@@ -4,16 +4,16 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, spacing } from '@/shared/theme';
 import { TAB_ICONS } from './destinations';
+import { ErrorBoundary } from './ErrorBoundary';
 import { NavItem } from './NavItem';
 import { TAB_ROUTES } from './routes';
-import { RouteScreen } from './RouteScreen';
 
 const Tabs = createBottomTabNavigator();
 
-function TabScreen(props) {
+function TabFrame({ children }) {
   return (
     <View style={[arrange.fill, !useIsFocused() && styles.behind]}>
-      <RouteScreen {...props} />
+      <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   );
 }
@@ -44,10 +44,11 @@ export function MainTabs() {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       tabBar={(tabs) => <TabBar {...tabs} />}
     >
-      {Object.entries(TAB_ROUTES).map(([name, { title }]) => (
-        <Tabs.Screen key={name} name={name} component={TabScreen} options={{ title }} />
+      {Object.entries(TAB_ROUTES).map(([name, { title, component }]) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
       ))}
     </Tabs.Navigator>
   );

@@ -7,11 +7,11 @@ import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement'
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useProfile } from '@/shared/state/useProfile';
 import { colors } from '@/shared/theme';
+import { useSecondLoad } from './later';
 import { stackAt } from './linking';
 import { MainTabs } from './MainTabs';
 import { Navigation } from './Navigation';
 import { MEMBER_ROUTES, ONBOARDING_ROUTES, TAB_ROUTES } from './routes';
-import { useSecondLoad } from './useSecondLoad';
 
 const ROUTES = { Tabs: { component: MainTabs, tabs: TAB_ROUTES }, ...MEMBER_ROUTES };
 

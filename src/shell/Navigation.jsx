@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors } from '@/shared/theme';
+import { withinBoundary } from './ErrorBoundary';
 import { linkingFor } from './linking';
-import { RouteScreen } from './RouteScreen';
 import { SideRail } from './SideRail';
 
 const Stack = createNativeStackNavigator();
@@ -52,9 +52,10 @@ export const Navigation = memo(function Navigation({ routes, initialState, onOth
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={withinBoundary}
         layout={(stack) => <AppFrame routes={routes} {...stack} />}
       >
-        {Object.entries(routes).map(([name, { component = RouteScreen, title, options }]) => (
+        {Object.entries(routes).map(([name, { component, title, options }]) => (
           <Stack.Screen
             key={name}
             name={name}

@@ -1,23 +1,59 @@
-// Every screen, with its address under /app/ on the web. Its component is `${name}Screen`.
-// A `fullScreen` one covers the side rail too.
+import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
+import { TodayScreen } from '@/features/today/screens/TodayScreen';
+import { later } from './later';
+
+// Every screen, with its address under /app/ on the web. A `fullScreen` one covers the side rail too.
 
 export const GUEST_ROUTES = {
-  Welcome: { path: '', title: 'Welcome' },
-  SignUp: { path: 'sign-up', title: 'Create your account' },
-  SignIn: { path: 'sign-in', title: 'Sign in' },
-  EmailCode: { path: 'email-code', title: 'Sign in with a code' },
-  Legal: { path: 'legal/:page', title: 'Terms and privacy' },
+  Welcome: { path: '', title: 'Welcome', component: WelcomeScreen },
+  SignUp: {
+    path: 'sign-up',
+    title: 'Create your account',
+    component: later((screens) => screens.SignUpScreen),
+  },
+  SignIn: {
+    path: 'sign-in',
+    title: 'Sign in',
+    component: later((screens) => screens.SignInScreen),
+  },
+  EmailCode: {
+    path: 'email-code',
+    title: 'Sign in with a code',
+    component: later((screens) => screens.EmailCodeScreen),
+  },
+  Legal: {
+    path: 'legal/:page',
+    title: 'Terms and privacy',
+    component: later((screens) => screens.LegalScreen),
+  },
 };
 
 export const ONBOARDING_ROUTES = {
-  Onboarding: { path: 'onboarding', title: 'About you', fullScreen: true },
+  Onboarding: {
+    path: 'onboarding',
+    title: 'About you',
+    component: later((screens) => screens.OnboardingScreen),
+    fullScreen: true,
+  },
 };
 
 export const TAB_ROUTES = {
-  Today: { path: '', title: 'Today' },
-  Library: { path: 'library', title: 'Library' },
-  Nutrition: { path: 'nutrition', title: 'Nutrition' },
-  Community: { path: 'community', title: 'Community' },
+  Today: { path: '', title: 'Today', component: TodayScreen },
+  Library: {
+    path: 'library',
+    title: 'Library',
+    component: later((screens) => screens.LibraryScreen),
+  },
+  Nutrition: {
+    path: 'nutrition',
+    title: 'Nutrition',
+    component: later((screens) => screens.NutritionScreen),
+  },
+  Community: {
+    path: 'community',
+    title: 'Community',
+    component: later((screens) => screens.CommunityScreen),
+  },
 };
 
 // A card that rises like a modal. On iOS, a true modal can't open while a sheet is closing.
@@ -27,33 +63,141 @@ const overTabs = {
 };
 
 export const MEMBER_ROUTES = {
-  Paywall: { path: 'plans', title: 'Plans', ...overTabs },
+  Paywall: {
+    path: 'plans',
+    title: 'Plans',
+    component: later((screens) => screens.PaywallScreen),
+    ...overTabs,
+  },
   Legal: GUEST_ROUTES.Legal,
-  ClassDetail: { path: 'classes/:classId', title: 'Class' },
-  Player: { path: 'classes/:classId/play', title: 'Class in progress', ...overTabs },
-  WorkoutRecap: { path: 'workouts/:logId/recap', title: 'Workout saved', ...overTabs },
-  Programs: { path: 'programs', title: 'Programs' },
-  ProgramDetail: { path: 'programs/:programId', title: 'Program' },
-  Method: { path: 'method', title: 'The four-day method' },
-  Live: { path: 'live', title: 'Live' },
-  LiveClass: { path: 'live/:liveSessionId', title: 'Live class', ...overTabs },
-  LiveLog: { path: 'live/:liveSessionId/log', title: 'Log a live class' },
-  Progress: { path: 'progress', title: 'Progress' },
-  Measurements: { path: 'progress/measurements', title: 'Measurements' },
-  WorkoutHistory: { path: 'workouts', title: 'Your workouts' },
-  ExerciseProgress: { path: 'exercises/:moveId', title: 'Exercise history' },
-  Downloads: { path: 'downloads', title: 'Downloads' },
-  Recipe: { path: 'recipes/:recipeId', title: 'Recipe' },
-  Guide: { path: 'guides/:guideId', title: 'Guide' },
-  ShoppingList: { path: 'shopping-list', title: 'Shopping list' },
-  Post: { path: 'posts/:postId', title: 'Post' },
-  Member: { path: 'members/:memberId', title: 'Member' },
-  Messages: { path: 'messages', title: 'Messages' },
-  Thread: { path: 'messages/:conversationId', title: 'Conversation' },
-  Settings: { path: 'settings', title: 'Settings' },
-  EditProfile: { path: 'settings/profile', title: 'Profile' },
-  TrainingProfile: { path: 'settings/training', title: 'Training profile' },
-  Monitors: { path: 'settings/monitors', title: 'Heart rate monitors' },
-  Reminders: { path: 'settings/notifications', title: 'Notifications' },
-  BlockedMembers: { path: 'settings/blocked', title: 'Blocked members' },
+  ClassDetail: {
+    path: 'classes/:classId',
+    title: 'Class',
+    component: later((screens) => screens.ClassDetailScreen),
+  },
+  Player: {
+    path: 'classes/:classId/play',
+    title: 'Class in progress',
+    component: later((screens) => screens.PlayerScreen),
+    ...overTabs,
+  },
+  WorkoutRecap: {
+    path: 'workouts/:logId/recap',
+    title: 'Workout saved',
+    component: later((screens) => screens.WorkoutRecapScreen),
+    ...overTabs,
+  },
+  Programs: {
+    path: 'programs',
+    title: 'Programs',
+    component: later((screens) => screens.ProgramsScreen),
+  },
+  ProgramDetail: {
+    path: 'programs/:programId',
+    title: 'Program',
+    component: later((screens) => screens.ProgramDetailScreen),
+  },
+  Method: {
+    path: 'method',
+    title: 'The four-day method',
+    component: later((screens) => screens.MethodScreen),
+  },
+  Live: { path: 'live', title: 'Live', component: later((screens) => screens.LiveScreen) },
+  LiveClass: {
+    path: 'live/:liveSessionId',
+    title: 'Live class',
+    component: later((screens) => screens.LiveClassScreen),
+    ...overTabs,
+  },
+  LiveLog: {
+    path: 'live/:liveSessionId/log',
+    title: 'Log a live class',
+    component: later((screens) => screens.LiveLogScreen),
+  },
+  Progress: {
+    path: 'progress',
+    title: 'Progress',
+    component: later((screens) => screens.ProgressScreen),
+  },
+  Measurements: {
+    path: 'progress/measurements',
+    title: 'Measurements',
+    component: later((screens) => screens.MeasurementsScreen),
+  },
+  WorkoutHistory: {
+    path: 'workouts',
+    title: 'Your workouts',
+    component: later((screens) => screens.WorkoutHistoryScreen),
+  },
+  ExerciseProgress: {
+    path: 'exercises/:moveId',
+    title: 'Exercise history',
+    component: later((screens) => screens.ExerciseProgressScreen),
+  },
+  Downloads: {
+    path: 'downloads',
+    title: 'Downloads',
+    component: later((screens) => screens.DownloadsScreen),
+  },
+  Recipe: {
+    path: 'recipes/:recipeId',
+    title: 'Recipe',
+    component: later((screens) => screens.RecipeScreen),
+  },
+  Guide: {
+    path: 'guides/:guideId',
+    title: 'Guide',
+    component: later((screens) => screens.GuideScreen),
+  },
+  ShoppingList: {
+    path: 'shopping-list',
+    title: 'Shopping list',
+    component: later((screens) => screens.ShoppingListScreen),
+  },
+  Post: { path: 'posts/:postId', title: 'Post', component: later((screens) => screens.PostScreen) },
+  Member: {
+    path: 'members/:memberId',
+    title: 'Member',
+    component: later((screens) => screens.MemberScreen),
+  },
+  Messages: {
+    path: 'messages',
+    title: 'Messages',
+    component: later((screens) => screens.MessagesScreen),
+  },
+  Thread: {
+    path: 'messages/:conversationId',
+    title: 'Conversation',
+    component: later((screens) => screens.MessagesScreen),
+  },
+  Settings: {
+    path: 'settings',
+    title: 'Settings',
+    component: later((screens) => screens.SettingsScreen),
+  },
+  EditProfile: {
+    path: 'settings/profile',
+    title: 'Profile',
+    component: later((screens) => screens.EditProfileScreen),
+  },
+  TrainingProfile: {
+    path: 'settings/training',
+    title: 'Training profile',
+    component: later((screens) => screens.TrainingProfileScreen),
+  },
+  Monitors: {
+    path: 'settings/monitors',
+    title: 'Heart rate monitors',
+    component: later((screens) => screens.MonitorsScreen),
+  },
+  Reminders: {
+    path: 'settings/notifications',
+    title: 'Notifications',
+    component: later((screens) => screens.RemindersScreen),
+  },
+  BlockedMembers: {
+    path: 'settings/blocked',
+    title: 'Blocked members',
+    component: later((screens) => screens.BlockedMembersScreen),
+  },
 };

@@ -12,10 +12,7 @@ export { LibraryScreen } from '@/features/library/screens/LibraryScreen';
 export { LiveClassScreen } from '@/features/live/screens/LiveClassScreen';
 export { LiveScreen } from '@/features/live/screens/LiveScreen';
 export { BlockedMembersScreen } from '@/features/messages/screens/BlockedMembersScreen';
-export {
-  MessagesScreen,
-  MessagesScreen as ThreadScreen,
-} from '@/features/messages/screens/MessagesScreen';
+export { MessagesScreen } from '@/features/messages/screens/MessagesScreen';
 export { GuideScreen } from '@/features/nutrition/screens/GuideScreen';
 export { NutritionScreen } from '@/features/nutrition/screens/NutritionScreen';
 export { RecipeScreen } from '@/features/nutrition/screens/RecipeScreen';

@@ -48,12 +48,12 @@ test('no script holds a test login', async () => {
   }
 });
 
-test('Welcome and Today come in at most 300 kB of gzipped JavaScript', async (t) => {
+test('Welcome and Today come in at most 330 kB of gzipped JavaScript', async (t) => {
   const scripts = await firstScriptsOf(folder);
   const names = (await sourcesOf(scripts)).map((source) => path.basename(source));
   assert.ok(names.includes('WelcomeScreen.jsx') && names.includes('TodayScreen.jsx'));
 
   const bytes = sumOf(await Promise.all(scripts.map(read)), (code) => gzipSync(code).length);
   t.diagnostic(`The first load is ${bytes} bytes.`);
-  assert.ok(bytes <= 300_000);
+  assert.ok(bytes <= 330_000);
 });

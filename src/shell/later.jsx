@@ -1,6 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { createListeners } from '@/lib/listeners';
 import { ReadableError } from '@/lib/ReadableError';
+import { Page } from '@/shared/components/layout/Page';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { failures } from '@/shared/copy/failures';
 import { useOnline } from '@/shared/hooks/useOnline';
 
@@ -33,3 +35,16 @@ export function useSecondLoad() {
   useEffect(startLoading, [online]);
   return useSyncExternalStore(listeners.subscribe, () => state);
 }
+
+/** A route's component for a screen that comes with the second load. */
+export const later = (pickScreen) =>
+  function LaterScreen(props) {
+    const secondLoad = useSecondLoad();
+    const Screen = secondLoad.data && pickScreen(secondLoad.data);
+    if (Screen) return <Screen {...props} />;
+    return (
+      <Page>
+        <Loaded query={secondLoad} />
+      </Page>
+    );
+  };
