@@ -3,7 +3,9 @@ const PUBLISHED_UNCOMPILED = [
   '@?expo',
   '@react-navigation',
   'lucide-react-native',
+  'p-limit',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 function projectFor(platform) {

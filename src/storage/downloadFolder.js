@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { createTurns } from '@/lib/turns';
+import pLimit from 'p-limit';
 
 const CANCEL_PATIENCE_MS = 300;
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 function deleteIfThere(entry) {
   if (entry.exists) entry.delete();

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import pLimit from 'p-limit';
 import { createListeners } from '@/lib/listeners';
-import { createTurns } from '@/lib/turns';
 import { collectionsAddedSince, STORE_VERSIONS } from './storeSchema';
 
 async function migrate(db) {
@@ -36,7 +36,7 @@ export async function openRecordStore(name) {
   const listeners = createListeners();
 
   // A transaction takes in any query that runs meanwhile, so all work goes in single file.
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
 
   async function rewrite(collection, ids, change) {
     const chosen = `FROM "${collection}" WHERE id IN (SELECT value FROM json_each(?))`;

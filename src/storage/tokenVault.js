@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
-import { createTurns } from '@/lib/turns';
+import pLimit from 'p-limit';
 
 const TOKENS_KEY = 'fourte.tokens';
 const PROFILE_KEY = 'fourte.profile';
@@ -30,7 +30,7 @@ export const tokenVault = {
     await Storage.setItemAsync(PROFILE_KEY, JSON.stringify(profile));
   },
 
-  inTurn: createTurns(),
+  inTurn: pLimit(1),
 
   // A phone runs one copy of the app, so there is no other to hear from.
   watch() {},

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import { importPhoneCode } from './appCode.js';
 
 export const appCode = await importPhoneCode(
   ...['api', 'auth', 'httpClient', 'serverClock'].map((name) => `src/services/server/${name}`),
-  ...['ReadableError', 'turns'].map((name) => `src/lib/${name}`),
+  'src/lib/ReadableError',
   'src/storage/recordStore',
   ...['keepSyncing', 'openRecords', 'queryCache'].map((name) => `src/sync/${name}`),
 );
@@ -50,7 +51,7 @@ export async function startDevice(url, { member, now = Date.now } = {}) {
         async write(session) {
           device.keychain = session;
         },
-        inTurn: appCode.createTurns(),
+        inTurn: pLimit(1),
         watch() {},
       });
       device.api = appCode.createApi(send, device.auth);

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
-import { createTurns } from '@/lib/turns';
 
 const CHANNEL_ID = 'reminders';
 
@@ -18,7 +18,7 @@ Notifications.setNotificationHandler({
 });
 
 // A change takes several calls to the system, so changes wait their turn.
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 async function ensureChannel() {
   if (Platform.OS !== 'android') return;

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { createListeners } from '@/lib/listeners';
 import { ReadableError } from '@/lib/ReadableError';
-import { createTurns } from '@/lib/turns';
 import { reportProblem } from '../reportProblem';
 
 const signedOutError = () =>
@@ -13,7 +13,7 @@ const signedOutError = () =>
  */
 export function createAuth(send, vault) {
   const listeners = createListeners();
-  const inWritingTurn = createTurns();
+  const inWritingTurn = pLimit(1);
   let member;
   let tokens = {};
   let refreshing;
