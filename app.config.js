@@ -44,6 +44,10 @@ export default {
   },
   web: { favicon: './assets/favicon.png', themeColor: BACKGROUND, output: 'single' },
   plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-calendar', { calendarPermission: WHY_WE_ASK.calendar, remindersPermission: false }],
     [
       'expo-image-picker',

@@ -59,6 +59,7 @@ test('Android holds only the permissions that the app uses', () => {
     'BLUETOOTH_CONNECT',
     'BLUETOOTH_SCAN',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',

@@ -38,7 +38,7 @@ const assertSheOwns = (profile, lesson) =>
     [],
   );
 
-function checkPlan({ enrollment, schedule, extra }, her) {
+function checkAgenda({ enrollment, schedule, extra }, member) {
   assert.deepEqual(
     schedule.map(({ day }) => day.dayIndex),
     enrollment.days.filter(({ isDone }) => !isDone).map(({ dayIndex }) => dayIndex),
@@ -109,7 +109,7 @@ function simulate(firstProfile, seed) {
       });
     }
     const agenda = agendaOf(followed(), member);
-    checkPlan(agenda, member);
+    checkAgenda(agenda, member);
 
     const [{ day, date }] = agenda.schedule;
     const [{ lesson }] = lessonsOfDay(day, member);
