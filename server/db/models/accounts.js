@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { TEXT_LIST, textKey, uuidKey } from '../columns.js';
 
-const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
+const { ARRAY, BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
 
 export function define(sequelize) {
   sequelize.define('Member', {
@@ -18,6 +18,16 @@ export function define(sequelize) {
     daysPerWeek: INTEGER,
     weekdays: ARRAY(INTEGER),
     goEasyOn: TEXT_LIST,
+    usualMinutes: INTEGER,
+    dueDate: DATEONLY,
+    birthDate: DATEONLY,
+    hadCesarean: BOOLEAN,
+    hadPostnatalCheck: BOOLEAN,
+    resumedImpact: BOOLEAN,
+    inMenopause: BOOLEAN,
+    answeredLifeStage: BOOLEAN,
+    diet: TEXT,
+    cooksFor: INTEGER,
     units: TEXT,
     birthYear: INTEGER,
     createdAt: DATE,
