@@ -36,19 +36,37 @@ export const SIDES = { left: 'Left side', right: 'Right side' };
 
 export const DEMANDS = {
   jumping: 'jumping',
-  deep_knee_bend: 'a deep knee bend',
+  deep_knee_bend: 'deep knee bends',
   weight_on_wrists: 'weight on your wrists',
   lying_on_back: 'lying on your back',
   lying_on_front: 'lying on your front',
   abdominal_pressure: 'strong abdominal pressure',
+  kneeling: 'kneeling',
+  floor: 'getting down to the floor',
+  loaded_bending: 'bending or twisting under load',
+  swings: 'swings',
+  overhead: 'overhead work',
+  dips: 'dips',
 };
 
 export const GO_EASY_CHOICES = {
   no_jumping: 'No jumping',
   knees: 'Knees',
   wrists: 'Wrists',
+  back: 'Back',
+  shoulders: 'Shoulders',
+  floor: 'Getting down to the floor',
   pregnancy: 'Pregnancy',
-  postpartum: 'Postpartum or pelvic floor',
+  postpartum: 'Pelvic floor',
+};
+
+/** The collections that the instructor can put a class in. */
+export const TAGS = {
+  pregnancy: 'Pregnancy',
+  postnatal: 'After a birth',
+  menopause: 'Menopause',
+  recovery: 'Recovery',
+  travel: 'Travel',
 };
 
 /** The four-day method's workouts, in order. */

@@ -1,14 +1,9 @@
 import { countOf, listOf } from '../basics/text.js';
-import { DEMANDS, LEVELS } from '../vocabulary.js';
-
-/** The demands that each go-easy choice steers her around. */
-export const DEMANDS_TO_AVOID = {
-  no_jumping: ['jumping'],
-  knees: ['jumping', 'deep_knee_bend'],
-  wrists: ['weight_on_wrists'],
-  pregnancy: ['jumping', 'lying_on_back', 'lying_on_front', 'abdominal_pressure'],
-  postpartum: ['jumping', 'abdominal_pressure'],
-};
+import { goalOf, lifeStageOf } from '../profile/lifeStage.js';
+import { LEVELS } from '../vocabulary.js';
+import { isLowDay } from '../workouts/logAnswers.js';
+import { avoidedDemands, describeDemands, NEWER_DEMANDS } from './demands.js';
+import { personalMove } from './personalMove.js';
 
 /** The categories that serve each goal best. */
 const GOAL_CATEGORIES = {
@@ -17,10 +12,24 @@ const GOAL_CATEGORIES = {
   strength: ['strength', 'band', 'sculpt'],
 };
 
-const OPTIONS_BY_LEVEL = {
-  beginner: ['easier'],
-  intermediate: ['easier', 'harder'],
-  advanced: ['harder'],
+const STAGE_NOTES = {
+  pregnancy: 'Made for pregnancy',
+  postnatal: 'Made for after a birth',
+  menopause: 'Made for menopause',
+};
+
+/** What each thing adds to a class's rank. Recommendations start from the lowest. */
+const COSTS = {
+  missingEquipment: 10_000,
+  levelUp: 1000,
+  obstacle: 1000,
+  unchecked: 500,
+  otherStage: 200,
+  notHerStage: 100,
+  swap: 10,
+  tiring: 5,
+  offGoal: 3,
+  levelDown: 1,
 };
 
 export const LEVEL_ORDER = Object.keys(LEVELS);
@@ -28,16 +37,8 @@ export const LEVEL_ORDER = Object.keys(LEVELS);
 export const needsClinicianNote = ({ goEasyOn }) =>
   goEasyOn.includes('pregnancy') || goEasyOn.includes('postpartum');
 
-export const describeDemands = (demands) =>
-  listOf(
-    demands.map((demand) => DEMANDS[demand]),
-    'or',
-  );
-
-const avoidedOf = (demands, { goEasyOn }) =>
-  demands.filter((demand) => goEasyOn.some((choice) => DEMANDS_TO_AVOID[choice].includes(demand)));
-
-export const isSwapped = (move, profile) => avoidedOf(move.demands, profile).length > 0;
+export const isSwapped = (move, profile) =>
+  move.demands.some((demand) => avoidedDemands(profile).includes(demand));
 
 export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level === level;
 
@@ -45,33 +46,121 @@ export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level ===
 export const stepsUpFrom = (level, lesson) =>
   lesson.allLevels ? 0 : LEVEL_ORDER.indexOf(lesson.level) - LEVEL_ORDER.indexOf(level);
 
+/** A class that was downloaded with the first release has only its `moveDemands`. */
+const withDemandSummary = (lesson) =>
+  lesson.moveSwaps
+    ? lesson
+    : {
+        tags: [],
+        ...lesson,
+        isTimed: true,
+        demands: [...new Set(lesson.moveDemands.flat())],
+        unknownDemands: NEWER_DEMANDS,
+        moveSwaps: lesson.moveDemands.map(() => [{ isUnchecked: true }]),
+      };
+
+/** Whether a class, as filmed, is known never to make a demand. */
+export function isFreeOf(lesson, demand) {
+  const { demands, unknownDemands } = withDemandSummary(lesson);
+  return !demands.includes(demand) && !unknownDemands.includes(demand);
+}
+
+/** What a class does with the demands that she avoids. It picks swaps as `personalMove` does. */
+function meetDemands(lesson, profile) {
+  const avoided = avoidedDemands(profile);
+  const isAvoided = (demand) => avoided.includes(demand);
+  const suitsHer = ({ demands = [], equipment = [] }) =>
+    !demands.some(isAvoided) && equipment.every((item) => profile.equipment.includes(item));
+  const swaps = lesson.moveSwaps
+    .filter((_, index) => lesson.moveDemands[index].some(isAvoided))
+    .map((options) => options.find(suitsHer));
+  const isUnchecked = (demand) =>
+    lesson.unknownDemands.includes(demand) ||
+    (NEWER_DEMANDS.includes(demand) && swaps.some((swap) => swap?.isUnchecked));
+  return {
+    met: lesson.demands.filter(isAvoided),
+    unchecked: avoided.filter(isUnchecked),
+    swapCount: swaps.filter(Boolean).length,
+    restCount: swaps.filter((swap) => !swap).length,
+  };
+}
+
+function obstacleOfDemands({ isTimed, moveIds }, { met, swapCount, restCount }) {
+  if (met.length === 0) return null;
+  if (!isTimed) return `Includes ${describeDemands(met, 'and')}`;
+  if (restCount > 0) return `No swap for ${countOf(restCount, 'move')} that you avoid`;
+  return swapCount > 1 && swapCount > moveIds.length / 2 ? 'You avoid most of its moves' : null;
+}
+
+function obstacleAfterBirth(lesson, phase) {
+  if (phase === 'recovery') {
+    const isGentle = lesson.tags.includes('recovery') && !lesson.equipment.includes('dumbbells');
+    return isGentle ? null : 'For later in your recovery';
+  }
+  if (phase !== 'rebuilding') return null;
+  const isLowImpact = lesson.category !== 'hiit' && !lesson.demands.includes('jumping');
+  return isLowImpact && isAtLevel(lesson, 'beginner') ? null : 'For later in your return';
+}
+
+function verdictOn(obstacles, { met, unchecked, swapCount }, stageNote) {
+  const doubts = unchecked.length > 0 ? [`May include ${describeDemands(unchecked)}`] : [];
+  const swapped =
+    swapCount > 0
+      ? [`${countOf(swapCount, 'move')} changed to avoid ${describeDemands(met, 'and')}`]
+      : [];
+  if (obstacles.length > 0) return ['misfit', [...obstacles, ...doubts, ...swapped]];
+  if (doubts.length > 0) return ['unknown', [...doubts, ...swapped]];
+  if (swapped.length > 0) return ['adapted', ['Adapted for you', ...swapped]];
+  return ['fits', [stageNote ?? 'Fits you']];
+}
+
 /**
- * How a class fits her. `rank` orders recommendations, lowest first: what she can't do at all weighs most,
- * then a level above hers, then swaps, then a category off her goal, then a level below hers.
+ * How a class fits her, from its preview alone.
+ *
+ * @returns The `verdict`: 'fits' as filmed, 'adapted' with swaps, 'unknown' or 'misfit'. `fits` is
+ *   true for the first two. `reasons` are for her to read, the weightiest first. `avoided` are the
+ *   demands in the video that she avoids, and `rank` orders recommendations, lowest first.
  */
-export function judgeFit(lesson, profile) {
+export function judgeFit(preview, profile) {
+  const lesson = withDemandSummary(preview);
+  const stage = lifeStageOf(profile);
   const missing = lesson.equipment.filter((item) => !profile.equipment.includes(item));
   const stepsUp = stepsUpFrom(profile.level, lesson);
-  const swaps = lesson.moveDemands
-    .map((demands) => avoidedOf(demands, profile))
-    .filter((demands) => demands.length > 0);
-  const isOffGoal = !GOAL_CATEGORIES[profile.goal]?.includes(lesson.category);
+  const demands = meetDemands(lesson, profile);
+  const bodyObstacles = [
+    obstacleAfterBirth(lesson, stage.phase),
+    obstacleOfDemands(lesson, demands),
+  ].filter(Boolean);
+  const obstacles = [
+    ...bodyObstacles,
+    missing.length > 0 && `Needs ${listOf(missing)}`,
+    stepsUp > 0 && `${stepsUp === 1 ? 'A step' : 'Two steps'} up from your level`,
+  ].filter(Boolean);
 
-  const reasons = [];
-  if (missing.length > 0) reasons.push(`Needs ${listOf(missing)}`);
-  if (stepsUp > 0) reasons.push(`${stepsUp === 1 ? 'A step' : 'Two steps'} up from your level`);
-  if (swaps.length > 0) {
-    reasons.push(
-      `${countOf(swaps.length, 'move')} with ${describeDemands([...new Set(swaps.flat())])}, swaps shown`,
-    );
-  }
-
-  const levelRank = stepsUp > 0 ? 1000 * stepsUp : -stepsUp;
+  const isForHerStage = lesson.tags.includes(stage.tag);
+  const isForOtherStage = !isForHerStage && lesson.tags.some((tag) => tag in STAGE_NOTES);
+  const [verdict, reasons] = verdictOn(
+    obstacles,
+    demands,
+    isForHerStage ? STAGE_NOTES[stage.tag] : null,
+  );
+  const goal = stage.kind === 'menopause' ? 'strength' : goalOf(profile);
   return {
-    fits: reasons.length === 0,
+    verdict,
+    fits: verdict === 'fits' || verdict === 'adapted',
     hasEquipment: missing.length === 0,
-    reasons: reasons.length > 0 ? reasons : ['Fits you'],
-    rank: 10_000 * missing.length + levelRank + 10 * swaps.length + 3 * Number(isOffGoal),
+    avoided: demands.met,
+    reasons,
+    rank:
+      COSTS.missingEquipment * missing.length +
+      (stepsUp > 0 ? COSTS.levelUp * stepsUp : COSTS.levelDown * -stepsUp) +
+      COSTS.obstacle * bodyObstacles.length +
+      COSTS.unchecked * (demands.unchecked.length > 0) +
+      COSTS.otherStage * isForOtherStage +
+      COSTS.notHerStage * (stage.tag !== null && !isForHerStage) +
+      COSTS.swap * demands.swapCount +
+      COSTS.tiring * (isLowDay(profile) && !lesson.tags.includes('recovery')) +
+      COSTS.offGoal * !GOAL_CATEGORIES[goal]?.includes(lesson.category),
   };
 }
 
@@ -83,19 +172,15 @@ export function byBestFit(classes, profile) {
     .map(({ lesson }) => lesson);
 }
 
-/**
- * One step of a class as she does it: the swap in front where the move meets
- * a go-easy choice. `options` are the other ways to do it.
- */
-export function adaptStep({ move }, profile) {
-  const [avoided] = avoidedOf(move.demands, profile);
-  const { name, cue } = avoided ? move.easier : move;
+/** One step of a class as she does it, in the words that a screen shows. */
+export function adaptStep(step, profile) {
+  const { move, note, change, options } = personalMove(step.move, profile);
   return {
-    name,
-    cue,
-    swapNote: avoided ? `In place of ${move.name}, which has ${DEMANDS[avoided]}` : null,
-    options: avoided
-      ? []
-      : OPTIONS_BY_LEVEL[profile.level].map((kind) => ({ kind, ...move[kind] })),
+    name: move.name,
+    cue: move.cue,
+    swapNote: note,
+    options: options
+      .filter(({ kind }) => !change && (kind === 'easier' || kind === 'harder'))
+      .map((option) => ({ kind: option.kind, ...option.move })),
   };
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BODY_PARTS, CATEGORIES, DEMANDS, EQUIPMENT, LEVELS, SIDES } from '../vocabulary.js';
+import { BODY_PARTS, CATEGORIES, DEMANDS, EQUIPMENT, LEVELS, SIDES, TAGS } from '../vocabulary.js';
 import {
   flag,
   instant,
@@ -12,10 +12,16 @@ import {
   wholeBetween,
 } from './fields.js';
 
+const MAX_CLASS_MIN = 45;
+const MAX_REPLAY_MIN = 120;
+// `durationMin` is a label, and a "30 minute" video may run to 31:11.
+const MAX_OVERRUN_MIN = 5;
+
 const name = text(80, 'Give a name.');
 const cue = text(200, 'Give a cue.');
 const bodyParts = setUpTo(8, oneOf(BODY_PARTS), 'Name a body part.');
 const equipment = optional(setUpTo(2, oneOf(EQUIPMENT)), []);
+const demands = setUpTo(20, oneOf(DEMANDS));
 const reps = wholeBetween(1, 100);
 
 export const title = text(120, 'Give a title.');
@@ -31,17 +37,36 @@ export const recordRules = (findProblems) =>
     }
   });
 
-export const moveSchema = v.strictObject({
-  id: slug,
-  name,
-  cue,
-  bodyParts,
-  equipment,
-  demands: optional(setUpTo(6, oneOf(DEMANDS)), []),
-  // The easier option is also the swap, so it must make none of the move's demands.
-  easier: v.strictObject({ name, cue }),
-  harder: v.strictObject({ name, cue }),
-});
+const shortOption = v.strictObject({ name, cue });
+
+/** Another move's id, or `{name, cue}` for short. */
+const option = v.lazy((given) => (typeof given === 'string' ? slug : shortOption));
+
+function* optionProblems({ id, easier, harder, swaps }) {
+  const message = 'A move can’t be its own option.';
+  if (easier === id) yield [['easier'], message];
+  if (harder === id) yield [['harder'], message];
+  if (swaps.includes(id)) yield [['swaps', swaps.indexOf(id)], message];
+}
+
+export const moveSchema = v.pipe(
+  v.strictObject({
+    id: slug,
+    name,
+    cue,
+    bodyParts,
+    equipment,
+    demands: optional(demands, []),
+    // Says of a move stored by the first release that `demands` now covers the newer demands too.
+    demandsChecked: flag(false),
+    easier: optional(option),
+    harder: optional(option),
+    swaps: optional(setUpTo(8, slug), []),
+    clip: optional(mediaFile),
+    howTo: optional(listUpTo(8, text(200, 'Write the point.')), []),
+  }),
+  recordRules(optionProblems),
+);
 
 /** One stretch of the video. Time that no step covers is rest. A step without reps is done for time. */
 const stepSchema = v.strictObject({
@@ -49,8 +74,8 @@ const stepSchema = v.strictObject({
   round: optional(wholeBetween(1, 20)),
   moveId: slug,
   side: optional(oneOf(SIDES)),
-  startSec: wholeBetween(0, 2700),
-  lengthSec: wholeBetween(1, 2700),
+  startSec: wholeBetween(0, MAX_REPLAY_MIN * 60),
+  lengthSec: wholeBetween(1, MAX_REPLAY_MIN * 60),
   reps: optional(v.strictObject({ beginner: reps, intermediate: reps, advanced: reps })),
 });
 
@@ -61,29 +86,59 @@ function* timelineProblems({ moves, durationMin }) {
       yield [['moves', index, 'startSec'], 'This starts before the move before it ends.'];
     }
     previousEnd = startSec + lengthSec;
-    if (previousEnd > durationMin * 60) {
+    if (previousEnd > (durationMin + MAX_OVERRUN_MIN) * 60) {
       yield [['moves', index, 'lengthSec'], 'This ends after the class does.'];
     }
   }
 }
 
-export const classSchema = v.pipe(
-  v.strictObject({
-    id: slug,
-    title,
-    description,
-    category: oneOf(CATEGORIES),
-    level: oneOf(LEVELS),
-    // Its reps and options scale to any level, as in the method’s workouts.
-    allLevels: flag(false),
-    durationMin: wholeBetween(5, 45),
-    bodyParts,
-    equipment,
-    premium: flag(true),
-    publishedAt: instant,
-    video: mediaFile,
-    thumbnail: mediaFile,
-    moves: listUpTo(300, stepSchema, 'List the moves.'),
-  }),
-  recordRules(timelineProblems),
+function* classProblems(lesson) {
+  if (lesson.moves.length > 0) {
+    const message = 'This is for a class without timed moves. Here the moves say it.';
+    if (lesson.demands) yield [['demands'], message];
+    if (lesson.exercises.length > 0) yield [['exercises'], message];
+  }
+  yield* timelineProblems(lesson);
+}
+
+const classLasting = (durationMin) =>
+  v.pipe(
+    v.strictObject({
+      id: slug,
+      title,
+      description,
+      category: oneOf(CATEGORIES),
+      level: oneOf(LEVELS),
+      // Its reps and options scale to any level, as in the method’s workouts.
+      allLevels: flag(false),
+      durationMin,
+      replay: flag(false),
+      bodyParts,
+      equipment,
+      tags: optional(setUpTo(10, oneOf(TAGS)), []),
+      premium: flag(true),
+      publishedAt: instant,
+      video: mediaFile,
+      thumbnail: optional(mediaFile),
+      moves: optional(listUpTo(300, stepSchema), []),
+      // A class without timed moves may give these two. Demands that are left out are unknown.
+      demands: optional(demands),
+      exercises: optional(setUpTo(60, slug), []),
+    }),
+    recordRules(classProblems),
+  );
+
+const onDemandClass = classLasting(
+  wholeBetween(
+    5,
+    MAX_CLASS_MIN,
+    `Enter a whole number from 5 to ${MAX_CLASS_MIN}. With "replay": true, it may be ${MAX_REPLAY_MIN}.`,
+  ),
 );
+const replayClass = classLasting(wholeBetween(5, MAX_REPLAY_MIN));
+
+// `checkFully` reads the names of a record's fields from `entries`.
+export const classSchema = {
+  ...v.lazy((record) => (record?.replay === true ? replayClass : onDemandClass)),
+  entries: onDemandClass.entries,
+};

@@ -2,12 +2,15 @@ import * as v from 'valibot';
 import { SYNC_BATCH_SIZE } from '../sync.js';
 import { deviceSchema } from './device.js';
 import { enrollmentSchema } from './enrollment.js';
-import { flag, instant, listUpTo, optional, slug, uuid } from './fields.js';
+import { day, flag, instant, listUpTo, optional, slug, uuid } from './fields.js';
 import { measurementSchema } from './measurement.js';
 import { shoppingItemSchema } from './shoppingItem.js';
 import { workoutLogSchema } from './workoutLog.js';
 
 const savedClassSchema = v.object({ classId: slug });
+
+/** The option that she does in place of a filmed move, and the day on which she chose it. */
+const moveChoiceSchema = v.object({ moveId: slug, optionId: slug, day });
 
 const RECORD_SCHEMAS = {
   workoutLog: workoutLogSchema,
@@ -15,6 +18,7 @@ const RECORD_SCHEMAS = {
   shoppingItem: shoppingItemSchema,
   enrollment: enrollmentSchema,
   savedClass: savedClassSchema,
+  moveChoice: moveChoiceSchema,
   device: deviceSchema,
 };
 

@@ -42,7 +42,7 @@ test('buttons, keys, the scrub bar and the move list all move the video, and the
   await button(page, new RegExp(`^${squatStep.move.easier.name} Round 1 · 12 reps`)).click();
   await videoHas(page, 'currentTime', squatStep.startSec);
   await see(byRole(page, 'heading', squatStep.move.easier.name));
-  await see(page, /^In place of Goblet squat/);
+  await see(page, /^Instead of Goblet squat/);
   await button(page, 'Forward 10 seconds').click();
   await see(page.getByRole('timer'), `0:${squatStep.lengthSec - 10}`);
   await button(page, 'Next move').click();

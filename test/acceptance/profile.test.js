@@ -80,8 +80,8 @@ test('an edited answer changes her fit, reps and swaps at once', async () => {
   }
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await see(page, /Needs dumbbells\s+\d moves? with a deep knee bend, swaps shown/);
-  await see(button(page, /15 reps.*In place of Goblet squat/));
+  await see(page, /Needs dumbbells[^]*\d moves? changed to avoid deep knee bends/);
+  await see(button(page, /15 reps.*Instead of Goblet squat/));
 });
 
 test('a bad profile gets a message at each field, and nothing stored changes', async () => {

@@ -6,17 +6,14 @@ import { expressSwapFor } from '@fourte/rules/classes/recommend';
 import { BODY_PARTS, CATEGORIES, GO_EASY_CHOICES, LEVELS } from '@fourte/rules/vocabulary';
 import fc from 'fast-check';
 import { sampleCatalog } from '../../dev/samples/catalog.js';
+import { viewOfSamples } from '../support/catalogView.js';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 const KITS = [[], ['bands'], ['dumbbells'], ['bands', 'dumbbells']];
 
 const { moves, programs, classes: records } = sampleCatalog(NOW);
-const movesOf = (lesson) =>
-  moves.filter(({ id }) => lesson.moves.some(({ moveId }) => moveId === id));
-const classes = records.map((lesson) => ({
-  ...lesson,
-  moveDemands: movesOf(lesson).map(({ demands }) => demands),
-}));
+const { classes } = viewOfSamples(NOW);
+const movesOf = (lesson) => lesson.moves.map(({ move }) => move);
 const released = classes.filter(({ publishedAt }) => Date.parse(publishedAt) <= NOW);
 const classById = (id) => classes.find((lesson) => lesson.id === id);
 const valuesOf = (list, field) => new Set(list.flatMap((lesson) => lesson[field]));

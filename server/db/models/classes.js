@@ -11,8 +11,13 @@ export function define(sequelize) {
     bodyParts: TEXT_LIST,
     equipment: TEXT_LIST,
     demands: TEXT_LIST,
+    fromFirstRelease: { type: BOOLEAN, defaultValue: false },
+    demandsChecked: BOOLEAN,
     easier: JSONB,
     harder: JSONB,
+    swaps: TEXT_LIST,
+    clip: TEXT,
+    howTo: TEXT_LIST,
   });
   sequelize.define('Class', {
     id: textKey(),
@@ -24,11 +29,16 @@ export function define(sequelize) {
     durationMin: INTEGER,
     bodyParts: TEXT_LIST,
     equipment: TEXT_LIST,
+    tags: TEXT_LIST,
+    replay: BOOLEAN,
     premium: BOOLEAN,
     publishedAt: DATE,
     video: TEXT,
     thumbnail: TEXT,
     moveIds: TEXT_LIST,
     moves: DataTypes.JSON,
+    demands: TEXT_LIST,
+    shorterMin: JSONB,
+    exercises: TEXT_LIST,
   });
 }

@@ -1,41 +1,45 @@
 import { stat } from 'node:fs/promises';
 import { isExpress } from '@fourte/rules/classes/filters';
+import {
+  linkMoves,
+  listMoves,
+  movesOfClass,
+  summarizeDemands,
+} from '@fourte/rules/classes/linkedMoves';
+import { shorterMinutesOf } from '@fourte/rules/classes/shorterVersion';
 import { LRUCache } from 'lru-cache';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { notFound } from '../../services/refusal.js';
 
 const KEPT_CLASSES = 500;
+// The list needs a class's steps only where the first release stored it, without its shorter lengths.
+const MOVES_IF_NEEDED = [literal('CASE WHEN shorter_min IS NULL THEN moves END'), 'moves'];
 
 /** The classes whose `publishedAt` has come, by the server's clock. The others don't exist for members. */
 export function createCatalog({ db, contentCache, entitlements, media, mediaLinks, now }) {
   // Moves are read after the classes that name them, so an import between the two can't leave one out.
-  async function readMoves(where) {
-    const moves = await db.Move.findAll({ where, order: ['name'], raw: true });
-    return new Map(moves.map((move) => [move.id, move]));
+  async function readMoves() {
+    const rows = await db.Move.findAll({ order: ['name'], raw: true });
+    return linkMoves(rows, mediaLinks.urlOf);
   }
 
-  function toPreview({ video, thumbnail, moves, ...fields }, movesById) {
+  function toPreview({ video, thumbnail, moves, exercises, ...fields }, movesById) {
     return {
       ...fields,
+      ...summarizeDemands({ ...fields, exercises }, movesById),
+      shorterMin: fields.shorterMin ?? shorterMinutesOf({ ...fields, moves }),
       isExpress: isExpress(fields),
-      thumbUrl: mediaLinks.urlOf(thumbnail),
+      thumbUrl: thumbnail && mediaLinks.urlOf(thumbnail),
       videoUrl: null,
-      // One list for each move that makes demands: enough to judge a class's fit without its moves.
-      moveDemands: fields.moveIds
-        .map((id) => movesById.get(id).demands)
-        .filter((demands) => demands.length > 0),
     };
   }
 
   async function loadClass(id) {
     const row = await db.Class.findByPk(id, { raw: true });
     if (!row) throw notFound('class');
-    const movesById = await readMoves({ id: row.moveIds });
-    const moves = row.moves.map(({ moveId, ...step }) => ({
-      ...step,
-      move: movesById.get(moveId),
-    }));
-    return { video: row.video, lesson: { ...toPreview(row, movesById), moves } };
+    const movesById = await readMoves();
+    const lesson = { ...toPreview(row, movesById), ...movesOfClass(row, movesById) };
+    return { video: row.video, lesson };
   }
 
   const readOpened = contentCache.keep(async () => ({
@@ -51,12 +55,12 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
   }
 
   return {
-    listMoves: async () => [...(await readMoves()).values()],
+    listMoves: async () => listMoves(await readMoves()),
 
     async listClasses() {
       const time = new Date(now());
       const rows = await db.Class.findAll({
-        attributes: { exclude: ['moves'] },
+        attributes: { exclude: ['moves'], include: [MOVES_IF_NEEDED] },
         where: { publishedAt: { [Op.lte]: time } },
         order: [['publishedAt', 'DESC'], 'id'],
         raw: true,

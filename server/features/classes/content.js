@@ -1,20 +1,31 @@
+import { moveIdsOf } from '@fourte/rules/classes/linkedMoves';
+import { shorterMinutesOf } from '@fourte/rules/classes/shorterVersion';
 import { classSchema, moveSchema } from '@fourte/rules/schemas/catalog';
 
+const moveAt = (field, id) => ({ field, kind: 'moves', id });
+
 export const classContent = {
-  moves: { model: 'Move', schema: moveSchema },
+  moves: {
+    model: 'Move',
+    schema: moveSchema,
+    references: ({ easier, harder, swaps }) => [
+      moveAt('easier', easier),
+      moveAt('harder', harder),
+      ...swaps.map((id, index) => moveAt(`swaps.${index}`, id)),
+    ],
+  },
   classes: {
     model: 'Class',
     schema: classSchema,
     mediaFields: { video: 'videos', thumbnail: 'thumbnails' },
-    references: ({ moves }) =>
-      moves.map(({ moveId }, index) => ({
-        field: `moves.${index}.moveId`,
-        kind: 'moves',
-        id: moveId,
-      })),
+    references: ({ moves, exercises }) => [
+      ...moves.map(({ moveId }, index) => moveAt(`moves.${index}.moveId`, moveId)),
+      ...exercises.map((id, index) => moveAt(`exercises.${index}`, id)),
+    ],
     toRow: (record) => ({
       ...record,
-      moveIds: [...new Set(record.moves.map((step) => step.moveId))],
+      moveIds: moveIdsOf(record),
+      shorterMin: shorterMinutesOf(record),
     }),
   },
 };

@@ -12,6 +12,7 @@ export async function checkContent(context, entries) {
     const stored = await context.db[model].findAll({ attributes: ['id'], raw: true });
     knownIds[kind] = new Set(stored.map(({ id }) => id));
     const sourceById = new Map();
+    const targets = [];
 
     for (const entry of entries.filter((candidate) => candidate.kind === kind)) {
       const report = (field, message) => problems.push({ source: entry.source, field, message });
@@ -23,10 +24,13 @@ export async function checkContent(context, entries) {
       knownIds[kind].add(record.id);
       if (sourceById.has(record.id)) report('id', `${sourceById.get(record.id)} has this id too.`);
       sourceById.set(record.id, entry.source);
-      for (const target of references?.(record) ?? []) {
-        if (typeof target.id === 'string' && !knownIds[target.kind].has(target.id)) {
-          report(target.field, `"${target.id}" isn’t among the ${target.kind}.`);
-        }
+      for (const target of references?.(record) ?? []) targets.push({ ...target, report });
+    }
+
+    // These wait for the whole kind, because a move may name one that comes after it.
+    for (const target of targets) {
+      if (typeof target.id === 'string' && !knownIds[target.kind].has(target.id)) {
+        target.report(target.field, `"${target.id}" isn’t among the ${target.kind}.`);
       }
     }
   }

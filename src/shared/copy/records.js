@@ -5,5 +5,6 @@ export const RECORD_NAMES = {
   shoppingItem: ['shopping item'],
   enrollment: ['program'],
   savedClass: ['saved class', 'saved classes'],
+  moveChoice: ['changed move'],
   device: ['monitor'],
 };

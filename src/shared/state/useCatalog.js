@@ -1,7 +1,5 @@
-import { adaptStep } from '@fourte/rules/classes/fit';
 import { oncePer } from '@/lib/oncePer';
 import { useApiQuery } from './useApiQuery';
-import { useProfile } from './useProfile';
 
 const NONE = [];
 
@@ -21,17 +19,10 @@ export function useMoves() {
   return { query, moves, movesById: indexById(moves) };
 }
 
-/**
- * Returns `nameOf(moveId)`: the name that the Player shows her, so its swap's where she goes easy on it.
- * It makes do with the id until the moves are on the device.
- */
+/** Returns `nameOf(moveId)`, which makes do with the id until the moves are on the device. */
 export function useMoveName() {
   const { movesById } = useMoves();
-  const { profile } = useProfile();
-  return (moveId) => {
-    const move = movesById.get(moveId);
-    return move ? adaptStep({ move }, profile).name : moveId.replaceAll('-', ' ');
-  };
+  return (moveId) => movesById.get(moveId)?.name ?? moveId.replace(/-+/g, ' ');
 }
 
 export const classPath = (classId) => `/classes/${encodeURIComponent(classId)}`;

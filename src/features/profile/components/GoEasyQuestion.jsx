@@ -1,4 +1,4 @@
-import { DEMANDS_TO_AVOID, describeDemands } from '@fourte/rules/classes/fit';
+import { DEMANDS_TO_AVOID, describeDemands } from '@fourte/rules/classes/demands';
 import { GO_EASY_CHOICES } from '@fourte/rules/vocabulary';
 import { useWatch } from 'react-hook-form';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';

@@ -1,0 +1,70 @@
+import { personalMove } from './personalMove.js';
+import { secondsOf, shorterLengthsOf, shorterVersion } from './shorterVersion.js';
+import { lengthSecOf, sectionsOf } from './timeline.js';
+
+/** The second of the video that plays at `clockSec` on her clock. */
+export function toVideoSec({ parts }, clockSec) {
+  let leftSec = Math.max(0, clockSec);
+  for (const { startSec, endSec } of parts) {
+    if (leftSec < endSec - startSec) return startSec + leftSec;
+    leftSec -= endSec - startSec;
+  }
+  return parts.at(-1).endSec;
+}
+
+/** Her clock at a second of the video. Through a skipped stretch, it stands at the start of what follows. */
+export const toClockSec = ({ parts }, videoSec) =>
+  parts.reduce(
+    (total, { startSec, endSec }) => total + Math.max(0, Math.min(videoSec, endSec) - startSec),
+    0,
+  );
+
+function personalSteps(steps, parts, profile) {
+  const isKept = (step) =>
+    parts.some(({ startSec, endSec }) => step.startSec >= startSec && step.startSec < endSec);
+  const byFilmedId = new Map();
+  return steps.filter(isKept).map((step) => {
+    const personal = byFilmedId.get(step.move.id) ?? personalMove(step.move, profile);
+    byFilmedId.set(step.move.id, personal);
+    return { ...step, ...personal, ...(personal.change === 'rest' && { reps: null, side: null }) };
+  });
+}
+
+function sectionsOnHerClock(lesson, parts) {
+  return sectionsOf(lesson).map((section) => {
+    const startSec = toClockSec({ parts }, section.startSec);
+    const endSec = toClockSec({ parts }, section.startSec + section.lengthSec);
+    return { ...section, startSec, lengthSec: endSec - startSec };
+  });
+}
+
+/**
+ * A class as she does it. `moves` are her steps, each with the fields of `personalMove`, and `parts`
+ * the stretches that she plays; both are in the video's seconds. `sections`, `lengthSec` and
+ * `durationMin` go by her clock, which leaves out what is skipped.
+ *
+ * @param limit - In minutes; null for the whole class. Where the class has no version that short,
+ *   she gets the next longer one. The result's `minutes` is the limit that held, or null.
+ */
+export function personalClass(lesson, profile, limit = profile.minutes) {
+  const videoLengthSec = lengthSecOf(lesson);
+  const minutes = (limit && shorterLengthsOf(lesson).find((length) => length >= limit)) || null;
+  const parts = minutes
+    ? shorterVersion(lesson, minutes)
+    : [{ startSec: 0, endSec: videoLengthSec }];
+  const moves = personalSteps(lesson.moves, parts, profile);
+  const exercises = (lesson.exercises ?? [])
+    .map((move) => personalMove(move, profile))
+    .flatMap(({ move, change }) => (change === 'rest' ? [] : [[move.id, move]]));
+  return {
+    ...lesson,
+    moves,
+    exercises: [...new Map(exercises).values()],
+    parts,
+    sections: sectionsOnHerClock({ ...lesson, moves }, parts),
+    minutes,
+    durationMin: minutes ? Math.round(secondsOf(parts) / 60) : lesson.durationMin,
+    lengthSec: secondsOf(parts),
+    videoLengthSec,
+  };
+}
