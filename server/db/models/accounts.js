@@ -7,6 +7,7 @@ export function define(sequelize) {
   sequelize.define('Member', {
     id: uuidKey(),
     email: TEXT,
+    emailConfirmed: BOOLEAN,
     passwordHash: TEXT,
     displayName: TEXT,
     avatar: TEXT,
@@ -35,7 +36,8 @@ export function define(sequelize) {
   sequelize.define('Session', { id: uuidKey(), memberId: UUID, expiresAt: DATE });
   sequelize.define('RefreshToken', { hash: textKey(), sessionId: UUID, generation: INTEGER });
   sequelize.define('SignInCode', {
-    memberId: uuidKey(),
+    id: uuidKey(),
+    memberId: UUID,
     hash: TEXT,
     tries: INTEGER,
     expiresAt: DATE,
@@ -47,6 +49,10 @@ export function define(sequelize) {
     source: TEXT,
     expiresAt: DATE,
     trialEndsAt: DATE,
+    willRenew: BOOLEAN,
     revoked: BOOLEAN,
+    receipt: TEXT,
+    checkAt: DATE,
   });
+  sequelize.define('Tombstone', { hash: textKey() });
 }

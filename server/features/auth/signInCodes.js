@@ -17,7 +17,7 @@ export async function mailSignInCode(context, email) {
   const member = await findByEmail(context, email);
   if (!member) return;
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
-  await db.SignInCode.upsert({
+  await db.SignInCode.create({
     memberId: member.id,
     hash: hashCode(settings, email, code),
     tries: 0,
