@@ -14,8 +14,8 @@ import {
 
 const MAX_CLASS_MIN = 45;
 const MAX_REPLAY_MIN = 120;
-// `durationMin` is a label, and a "30 minute" video may run to 31:11.
-const MAX_OVERRUN_MIN = 5;
+// `durationMin` is only a label, so the import checks steps against the video's real length.
+const MAX_VIDEO_SEC = (MAX_REPLAY_MIN + 5) * 60;
 
 const name = text(80, 'Give a name.');
 const cue = text(200, 'Give a cue.');
@@ -74,21 +74,18 @@ const stepSchema = v.strictObject({
   round: optional(wholeBetween(1, 20)),
   moveId: slug,
   side: optional(oneOf(SIDES)),
-  startSec: wholeBetween(0, MAX_REPLAY_MIN * 60),
-  lengthSec: wholeBetween(1, MAX_REPLAY_MIN * 60),
+  startSec: wholeBetween(0, MAX_VIDEO_SEC),
+  lengthSec: wholeBetween(1, MAX_VIDEO_SEC),
   reps: optional(v.strictObject({ beginner: reps, intermediate: reps, advanced: reps })),
 });
 
-function* timelineProblems({ moves, durationMin }) {
+function* timelineProblems({ moves }) {
   let previousEnd = 0;
   for (const [index, { startSec, lengthSec }] of moves.entries()) {
     if (startSec < previousEnd) {
       yield [['moves', index, 'startSec'], 'This starts before the move before it ends.'];
     }
     previousEnd = startSec + lengthSec;
-    if (previousEnd > (durationMin + MAX_OVERRUN_MIN) * 60) {
-      yield [['moves', index, 'lengthSec'], 'This ends after the class does.'];
-    }
   }
 }
 
@@ -112,7 +109,7 @@ const classLasting = (durationMin) =>
       // Its reps and options scale to any level, as in the method’s workouts.
       allLevels: flag(false),
       durationMin,
-      replay: flag(false),
+      isReplay: flag(false),
       bodyParts,
       equipment,
       tags: optional(setUpTo(10, oneOf(TAGS)), []),
@@ -120,6 +117,7 @@ const classLasting = (durationMin) =>
       publishedAt: instant,
       video: mediaFile,
       thumbnail: optional(mediaFile),
+      captions: optional(mediaFile),
       moves: optional(listUpTo(300, stepSchema), []),
       // A class without timed moves may give these two. Demands that are left out are unknown.
       demands: optional(demands),
@@ -132,13 +130,13 @@ const onDemandClass = classLasting(
   wholeBetween(
     5,
     MAX_CLASS_MIN,
-    `Enter a whole number from 5 to ${MAX_CLASS_MIN}. With "replay": true, it may be ${MAX_REPLAY_MIN}.`,
+    `Enter a whole number from 5 to ${MAX_CLASS_MIN}. With "isReplay": true, it may be ${MAX_REPLAY_MIN}.`,
   ),
 );
 const replayClass = classLasting(wholeBetween(5, MAX_REPLAY_MIN));
 
 // `checkFully` reads the names of a record's fields from `entries`.
 export const classSchema = {
-  ...v.lazy((record) => (record?.replay === true ? replayClass : onDemandClass)),
+  ...v.lazy((record) => (record?.isReplay === true ? replayClass : onDemandClass)),
   entries: onDemandClass.entries,
 };

@@ -12,10 +12,11 @@ export const sql = `
   ALTER TABLE classes
     ALTER thumbnail DROP NOT NULL,
     ADD tags text[] NOT NULL DEFAULT '{}',
-    ADD replay boolean NOT NULL DEFAULT false,
+    ADD is_replay boolean NOT NULL DEFAULT false,
+    ADD captions text,
     ADD shorter_min jsonb,
     ADD demands text[],
     ADD exercises text[] NOT NULL DEFAULT '{}',
     DROP CONSTRAINT classes_duration_min_check,
-    ADD CHECK (duration_min BETWEEN 5 AND CASE WHEN replay THEN 120 ELSE 45 END);
+    ADD CHECK (duration_min BETWEEN 5 AND CASE WHEN is_replay THEN 120 ELSE 45 END);
 `;
