@@ -34,7 +34,9 @@ async function migrate(sequelize, transaction) {
 export async function openDatabase(databaseUrl) {
   const sequelize = await connect(databaseUrl);
   await sequelize.transaction((transaction) => migrate(sequelize, transaction));
-  for (const { define } of await importModulesIn('models')) define(sequelize);
+  const modelFiles = await importModulesIn('models');
+  for (const { define } of modelFiles) define(sequelize);
+  for (const { associate } of modelFiles) associate?.(sequelize.models);
   return {
     ...sequelize.models,
     sequelize,

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
 import express from 'express';
 import { accountRoutes } from '../features/account/routes.js';
 import { authRoutes } from '../features/auth/routes.js';
@@ -14,7 +16,6 @@ import { programRoutes } from '../features/programs/routes.js';
 import { purchaseRoutes } from '../features/purchases/routes.js';
 import { syncRoutes } from '../features/sync/routes.js';
 import { notFound, signedOut } from '../services/refusal.js';
-import { sendCompressedJson } from './compressedJson.js';
 import { sendErrors } from './errors.js';
 import { securityHeaders } from './securityHeaders.js';
 
@@ -33,6 +34,13 @@ export const MEMBER_FEATURES = [
   communityRoutes,
   messageRoutes,
 ];
+
+// These replies are made for one request, and the quickest levels already give most of the gain.
+const compressReply = compression({
+  threshold: '2kb',
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+});
 
 const BEARER = 'Bearer ';
 
@@ -54,7 +62,6 @@ function requireMember({ sessions, rateLimits }) {
 export function createHttpApp(context, webApp) {
   const app = express();
   app.disable('x-powered-by').disable('etag').set('trust proxy', context.settings.proxyHops);
-  app.response.json = sendCompressedJson;
   app.use(securityHeaders(context.settings));
 
   function mount(features, ...guards) {
@@ -65,7 +72,7 @@ export function createHttpApp(context, webApp) {
       app[method.toLowerCase()](path, ...guards, handlers);
     }
   }
-  mount(MEMBER_FEATURES, requireMember(context));
+  mount(MEMBER_FEATURES, requireMember(context), compressReply);
   mount(OPEN_FEATURES);
 
   app.get('/', (request, response) => response.redirect('/app/'));

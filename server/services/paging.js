@@ -1,24 +1,25 @@
+import { Op } from 'sequelize';
 import { invalid } from './refusal.js';
 
-const PAST_THE_NEWEST = String(Number.MAX_SAFE_INTEGER);
-
 /**
- * One page of a list, newest first, as `{items, nextCursor}`.
+ * One page of a model whose `position` grows over time, newest first, as `{rows, nextCursor}`.
  *
- * @param list.sql - A SELECT with a `position` column that grows over time.
- * @param [list.cursor] - The `nextCursor` of the page before.
- * @param [list.present] - Turns a row into an item.
+ * @param [page.cursor] - The `nextCursor` of the page before.
  */
-export async function readPage(db, { sql, bind, cursor, size, present = (row) => row }) {
-  const before = cursor || PAST_THE_NEWEST;
-  if (!/^\d{1,16}$/.test(before)) throw invalid({ cursor: 'We couldn’t find that page.' });
-  const rows = await db.query(
-    `SELECT * FROM (${sql}) list WHERE position < $${bind.length + 1}::bigint
-     ORDER BY position DESC LIMIT ${size + 1}`,
-    [...bind, before],
-  );
+export async function readPage(model, { where, include, cursor, size }) {
+  if (cursor && !/^\d{1,16}$/.test(cursor)) {
+    throw invalid({ cursor: 'We couldn’t find that page.' });
+  }
+  const rows = await model.findAll({
+    where: cursor ? { ...where, position: { [Op.lt]: Number(cursor) } } : where,
+    include,
+    order: [['position', 'DESC']],
+    limit: size + 1,
+    raw: true,
+    nest: true,
+  });
   return {
-    items: rows.slice(0, size).map(present),
+    rows: rows.slice(0, size),
     nextCursor: rows.length > size ? String(rows[size - 1].position) : null,
   };
 }

@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { textKey, uuidKey } from '../columns.js';
 
-const { BOOLEAN, DATE, REAL, TEXT, UUID } = DataTypes;
+const { BIGINT, BOOLEAN, DATE, REAL, TEXT, UUID } = DataTypes;
 
 export function define(sequelize) {
   sequelize.define('Photo', {
@@ -13,6 +13,7 @@ export function define(sequelize) {
   });
   sequelize.define('Post', {
     id: uuidKey(),
+    position: BIGINT,
     authorId: UUID,
     text: TEXT,
     photo: TEXT,
@@ -21,6 +22,7 @@ export function define(sequelize) {
   });
   sequelize.define('Comment', {
     id: uuidKey(),
+    position: BIGINT,
     postId: UUID,
     authorId: UUID,
     text: TEXT,
@@ -36,4 +38,15 @@ export function define(sequelize) {
     reason: TEXT,
     createdAt: DATE,
   });
+}
+
+export function associate({ Block, Comment, Like, Member, Photo, Post, Report }) {
+  Post.belongsTo(Member, { as: 'author' });
+  Post.belongsTo(Photo, { as: 'upload', foreignKey: 'photo' });
+  Post.hasOne(Like, { as: 'readersLike', foreignKey: 'postId' });
+  Comment.belongsTo(Member, { as: 'author' });
+  Block.belongsTo(Member, { as: 'blocked' });
+  Report.belongsTo(Member, { as: 'reporter' });
+  Report.belongsTo(Member, { as: 'member' });
+  Report.belongsTo(Post, { as: 'post' });
 }

@@ -1,30 +1,35 @@
+import { Op } from 'sequelize';
 import { invalid, notFound } from '../../services/refusal.js';
 
-/** SQL for the ids of everyone whom a member blocked or was blocked by. */
-export const blockedEitherWay = (member) => `(
-  SELECT blocked_id FROM blocks WHERE blocker_id = ${member}
-  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${member})`;
+/** All that one member may know of another. */
+const PUBLIC_FIELDS = ['id', 'displayName', 'avatar'];
 
-/** SQL for all that one member may know of another, from a joined `members` row. */
-export const PUBLIC_MEMBER = 'ARRAY[members.id::text, members.display_name, members.avatar]';
+/** The `include` for an association to a member, as others may see her. */
+export const publicMember = (association) => ({ association, attributes: PUBLIC_FIELDS });
 
-/** SQL for whether the reader, bound as $1, blocked the joined member. */
-export const IS_BLOCKED =
-  'EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = members.id) AS "isBlocked"';
-
-export const presentMember = ({ mediaLinks }, [id, displayName, avatar]) => ({
+export const presentMember = ({ mediaLinks }, { id, displayName, avatar }) => ({
   id,
   displayName,
   avatarUrl: avatar && mediaLinks.urlOf(avatar),
 });
 
+/** The ids of everyone whom a member blocked or was blocked by. */
+export async function blockedEitherWay({ db }, memberId) {
+  const blocks = await db.Block.findAll({
+    where: { [Op.or]: { blockerId: memberId, blockedId: memberId } },
+    raw: true,
+  });
+  return blocks.map(({ blockerId, blockedId }) => (blockerId === memberId ? blockedId : blockerId));
+}
+
 export async function readMember(context, readerId, memberId) {
-  const [row] = await context.db.query(
-    `SELECT ${PUBLIC_MEMBER} AS member, ${IS_BLOCKED} FROM members WHERE id = $2`,
-    [readerId, memberId],
-  );
-  if (!row) throw notFound('member');
-  return { ...presentMember(context, row.member), isBlocked: row.isBlocked };
+  const { Block, Member } = context.db;
+  const [member, blocks] = await Promise.all([
+    Member.findByPk(memberId, { attributes: PUBLIC_FIELDS, raw: true }),
+    Block.count({ where: { blockerId: readerId, blockedId: memberId } }),
+  ]);
+  if (!member) throw notFound('member');
+  return { ...presentMember(context, member), isBlocked: blocks > 0 };
 }
 
 export async function requireOtherMember(context, memberId, otherId) {

@@ -14,18 +14,22 @@ export async function fileReport(context, report) {
 
 /** Every report, newest first. The post's fields are null in a report about a member. */
 export async function listReports({ db, mediaLinks }) {
-  const rows = await db.query(
-    `SELECT reports.id, reason, reports.created_at AS "createdAt", reporter.email AS "reporterEmail",
-       member_id AS "memberId", reported.email AS "memberEmail", reported.display_name AS "memberName",
-       post_id AS "postId", text, photo, hidden
-     FROM reports
-     JOIN members reporter ON reporter.id = reporter_id
-     JOIN members reported ON reported.id = member_id
-     LEFT JOIN posts ON posts.id = post_id
-     ORDER BY reports.created_at DESC`,
-  );
-  return rows.map(({ photo, ...report }) => ({
+  const reports = await db.Report.findAll({
+    include: [
+      { association: 'reporter', attributes: ['email'] },
+      { association: 'member', attributes: ['email', 'displayName'] },
+      { association: 'post', attributes: ['text', 'photo', 'hidden'] },
+    ],
+    order: [['createdAt', 'DESC']],
+    raw: true,
+    nest: true,
+  });
+  return reports.map(({ reporterId, reporter, member, post: { photo, ...post }, ...report }) => ({
     ...report,
+    ...post,
+    reporterEmail: reporter.email,
+    memberEmail: member.email,
+    memberName: member.displayName,
     photoUrl: photo && mediaLinks.urlOf(photo),
   }));
 }

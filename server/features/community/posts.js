@@ -1,73 +1,101 @@
 import { randomUUID } from 'node:crypto';
+import { Op, UniqueConstraintError } from 'sequelize';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
 import { claimPhoto, discardPhoto } from '../photos/photos.js';
-import { blockedEitherWay, presentMember, PUBLIC_MEMBER } from './members.js';
+import { blockedEitherWay, presentMember, publicMember } from './members.js';
 
-// The posts that the reader, bound as $1, may see. Counting afresh keeps the counts right when an account goes.
-const VISIBLE_POSTS = `
-  SELECT posts.id, position, author_id AS "authorId", ${PUBLIC_MEMBER} AS author, text, photo,
-    (SELECT ratio FROM photos WHERE key = photo) AS "photoRatio",
-    hidden, posts.created_at AS "createdAt",
-    (SELECT count(*)::int FROM likes WHERE post_id = posts.id) AS "likeCount",
-    EXISTS (SELECT FROM likes WHERE post_id = posts.id AND member_id = $1) AS "isLiked",
-    (SELECT count(*)::int FROM comments
-     WHERE post_id = posts.id AND comments.author_id NOT IN ${blockedEitherWay('$1')}) AS "commentCount"
-  FROM posts JOIN members ON members.id = author_id
-  WHERE (NOT hidden OR author_id = $1) AND author_id NOT IN ${blockedEitherWay('$1')}`;
-
-const presentPost = (context, { position, author, photo, ...post }) => ({
-  ...post,
-  author: presentMember(context, author),
-  photoUrl: photo && context.mediaLinks.urlOf(photo),
-});
-
-export const listPosts = (context, readerId, cursor) =>
-  readPage(context.db, {
-    sql: VISIBLE_POSTS,
-    bind: [readerId],
-    cursor,
-    size: 20,
-    present: (row) => presentPost(context, row),
-  });
-
-export async function readPost(context, readerId, postId) {
-  const [row] = await context.db.query(`${VISIBLE_POSTS} AND posts.id = $2`, [readerId, postId]);
-  if (!row) throw notFound('post');
-  return presentPost(context, row);
+/** The conditions under which a member sees `posts` and `comments`. */
+export async function visibleTo(context, readerId) {
+  const comments = { authorId: { [Op.notIn]: await blockedEitherWay(context, readerId) } };
+  return { comments, posts: { ...comments, [Op.or]: { hidden: false, authorId: readerId } } };
 }
 
+export async function requireVisiblePost({ db }, visible, id) {
+  const post = await db.Post.findOne({ where: { ...visible.posts, id }, raw: true });
+  if (!post) throw notFound('post');
+  return post;
+}
+
+async function countByPost(model, where) {
+  const counts = await model.count({ where, attributes: ['postId'], group: ['postId'] });
+  return new Map(counts.map(({ postId, count }) => [postId, count]));
+}
+
+async function readPosts(context, readerId, { where, cursor, size }) {
+  const { db, mediaLinks } = context;
+  const visible = await visibleTo(context, readerId);
+  const { rows, nextCursor } = await readPage(db.Post, {
+    where: { ...visible.posts, ...where },
+    include: [
+      publicMember('author'),
+      { association: 'upload', attributes: ['ratio'] },
+      { association: 'readersLike', where: { memberId: readerId }, required: false },
+    ],
+    cursor,
+    size,
+  });
+  // Counting afresh keeps the counts right when an account goes.
+  const postId = rows.map(({ id }) => id);
+  const [likeCounts, commentCounts] = await Promise.all([
+    countByPost(db.Like, { postId }),
+    countByPost(db.Comment, { ...visible.comments, postId }),
+  ]);
+  const items = rows.map(({ position, author, photo, upload, readersLike, ...post }) => ({
+    ...post,
+    author: presentMember(context, author),
+    photoUrl: photo && mediaLinks.urlOf(photo),
+    photoRatio: upload.ratio,
+    isLiked: readersLike.memberId === readerId,
+    likeCount: likeCounts.get(post.id) ?? 0,
+    commentCount: commentCounts.get(post.id) ?? 0,
+  }));
+  return { items, nextCursor };
+}
+
+export const listPosts = (context, readerId, cursor) =>
+  readPosts(context, readerId, { cursor, size: 20 });
+
+export async function readPost(context, readerId, id) {
+  const { items } = await readPosts(context, readerId, { where: { id }, size: 1 });
+  if (items.length === 0) throw notFound('post');
+  return items[0];
+}
+
+/** Stores a post once, however often its `id` is sent. */
 export async function createPost(context, authorId, { id, text, photoUrl }) {
   const { db, now } = context;
-  const postId = id ?? randomUUID();
-  await db.transaction(async (transaction) => {
-    const [isNew] = await db.query(
-      `INSERT INTO posts (id, author_id, text, created_at) VALUES ($1, $2, $3, $4)
-       ON CONFLICT (id) DO NOTHING RETURNING id`,
-      [postId, authorId, text, new Date(now())],
-      transaction,
-    );
-    if (!isNew || !photoUrl) return;
-    const photo = await claimPhoto(context, authorId, photoUrl, transaction);
-    await db.Post.update({ photo }, { where: { id: postId }, transaction });
-  });
-  const post = await readPost(context, authorId, postId);
+  const fields = { id: id ?? randomUUID(), authorId, text, createdAt: new Date(now()) };
+  try {
+    await db.transaction(async (transaction) => {
+      const created = await db.Post.create(fields, { transaction });
+      if (!photoUrl) return;
+      const photo = await claimPhoto(context, authorId, photoUrl, transaction);
+      await created.update({ photo }, { transaction });
+    });
+  } catch (error) {
+    if (!(error instanceof UniqueConstraintError)) throw error;
+  }
+  const post = await readPost(context, authorId, fields.id);
   if (post.authorId !== authorId) throw notFound('post');
   return post;
 }
 
-export async function deletePost(context, authorId, postId) {
-  const [post] = await context.db.query(
-    'DELETE FROM posts WHERE id = $1 AND author_id = $2 RETURNING photo',
-    [postId, authorId],
-  );
-  if (!post) throw notFound('post');
-  if (post.photo) await discardPhoto(context, post.photo);
+export async function deletePost(context, authorId, id) {
+  const { db } = context;
+  const photo = await db.transaction(async (transaction) => {
+    // Locked, since hiding a post moves its photo.
+    const post = await db.Post.findOne({ where: { id, authorId }, lock: true, transaction });
+    if (!post) throw notFound('post');
+    await post.destroy({ transaction });
+    return post.photo;
+  });
+  if (photo) await discardPhoto(context, photo);
 }
 
 export async function setLiked(context, memberId, postId, isLiked) {
   const { Like } = context.db;
-  await readPost(context, memberId, postId);
+  await requireVisiblePost(context, await visibleTo(context, memberId), postId);
   if (isLiked) await Like.bulkCreate([{ postId, memberId }], { ignoreDuplicates: true });
   else await Like.destroy({ where: { postId, memberId } });
   return readPost(context, memberId, postId);

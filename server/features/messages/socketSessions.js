@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { Op } from 'sequelize';
 import { toRefusal } from '../../http/errors.js';
 import { signedOut } from '../../services/refusal.js';
 
@@ -36,10 +37,14 @@ export function guardSockets(io, { db, sessions, signals, now, log }) {
   async function closeEnded() {
     const sockets = [...io.sockets.sockets.values()];
     if (sockets.length === 0) return;
-    const rows = await db.query('SELECT id FROM sessions WHERE id = ANY($1) AND expires_at > $2', [
-      sockets.map(({ data }) => data.sessionId),
-      new Date(now()),
-    ]);
+    const rows = await db.Session.findAll({
+      where: {
+        id: sockets.map(({ data }) => data.sessionId),
+        expiresAt: { [Op.gt]: new Date(now()) },
+      },
+      attributes: ['id'],
+      raw: true,
+    });
     const living = new Set(rows.map(({ id }) => id));
     for (const socket of sockets) if (!living.has(socket.data.sessionId)) socket.disconnect(true);
   }

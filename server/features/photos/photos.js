@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { DAY_MS } from '@fourte/rules/basics/days';
+import { Op } from 'sequelize';
 import { invalid } from '../../services/refusal.js';
 
 const KEY_IN_URL = /photos\/[\da-f-]{36}\.jpg/;
@@ -37,9 +38,13 @@ export async function discardPhoto({ db, media }, key) {
 
 /** Removes the uploads that nobody used within a day. */
 export async function discardAbandonedPhotos(context) {
-  const abandoned = await context.db.query(
-    'UPDATE photos SET in_use = true WHERE NOT in_use AND created_at < $1 RETURNING key',
-    [new Date(context.now() - DAY_MS)],
+  // Claimed first, so that no post can take one while its file goes.
+  const [, abandoned] = await context.db.Photo.update(
+    { inUse: true },
+    {
+      where: { inUse: false, createdAt: { [Op.lt]: new Date(context.now() - DAY_MS) } },
+      returning: true,
+    },
   );
   for (const { key } of abandoned) await discardPhoto(context, key);
 }

@@ -1,6 +1,7 @@
 import { check } from '@fourte/rules/schemas/check';
 import { changeSchema } from '@fourte/rules/schemas/sync';
 import { SYNC_BATCH_SIZE } from '@fourte/rules/sync';
+import { Op } from 'sequelize';
 
 // A time in the future counts as now, on both sides, so that no fast clock can lock a record.
 const newerOf = (column) =>
@@ -48,21 +49,20 @@ export async function pushChanges({ db, now }, memberId, changes) {
   return rejected;
 }
 
-const PAGE = `
-  WITH page AS (
-    SELECT coalesce(max(revision), $2) AS cursor, json_agg(change ORDER BY revision)::text AS changes
-    FROM (SELECT * FROM records WHERE member_id = $1 AND revision > $2 ORDER BY revision LIMIT ${SYNC_BATCH_SIZE}) record,
-      LATERAL (
-        SELECT kind, id, deleted, data,
-          to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
-      ) change
-  )
-  SELECT cursor, coalesce(changes, '[]') AS "changesJson",
-    (cursor < (SELECT max(revision) FROM records WHERE member_id = $1)) IS TRUE AS "hasMore"
-  FROM page`;
-
-/** A page of what changed after `cursor`. Its changes are JSON text, which the server has no need to parse. */
+/** A page of what changed after `cursor`. */
 export async function pullChanges({ db }, memberId, cursor) {
-  const [page] = await db.query(PAGE, [memberId, cursor ?? 0]);
-  return page;
+  const after = cursor ?? '0';
+  const rows = await db.Record.findAll({
+    where: { memberId, revision: { [Op.gt]: after } },
+    attributes: { exclude: ['memberId'] },
+    order: ['revision'],
+    limit: SYNC_BATCH_SIZE + 1,
+    raw: true,
+  });
+  const page = rows.slice(0, SYNC_BATCH_SIZE);
+  return {
+    changes: page.map(({ revision, ...change }) => change),
+    cursor: page.at(-1)?.revision ?? after,
+    hasMore: rows.length > page.length,
+  };
 }

@@ -1,0 +1,20 @@
+import { DataTypes } from 'sequelize';
+import { uuidKey } from '../columns.js';
+
+const { BIGINT, BOOLEAN, DATE, TEXT } = DataTypes;
+
+export function define(sequelize) {
+  sequelize.define('Record', {
+    memberId: uuidKey(),
+    id: uuidKey(),
+    kind: TEXT,
+    revision: BIGINT,
+    updatedAt: DATE,
+    deleted: BOOLEAN,
+    data: DataTypes.JSON,
+  });
+}
+
+export function associate({ Member, Record }) {
+  Member.hasMany(Record, { as: 'records', foreignKey: 'memberId' });
+}
