@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { awaitsUpload } from '@fourte/rules/sync';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { retryDelayMs } from '@/lib/retry';
 import { reportProblem } from '@/services/reportProblem';
-
-const FIRST_RETRY_MS = 1000;
 
 /** Syncs now, after each edit, on coming back online or to the app, and every minute. Returns `stop`. */
 export function keepSyncing(sync, records) {
@@ -22,8 +21,7 @@ export function keepSyncing(sync, records) {
       failures += 1;
     }
     clearTimeout(timer);
-    const wait =
-      failures > 0 ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), MINUTE_MS) : MINUTE_MS;
+    const wait = failures > 0 ? retryDelayMs(failures) : MINUTE_MS;
     if (!stopped) timer = setTimeout(attempt, wait);
   }
 

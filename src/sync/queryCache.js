@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { QueryClient } from '@tanstack/react-query';
+import { retryDelayMs } from '@/lib/retry';
 import { reportProblem } from '@/services/reportProblem';
 
 const COLLECTION = 'cache';
@@ -18,6 +19,7 @@ export async function openQueryCache(store) {
         staleTime: MINUTE_MS,
         gcTime: Infinity,
         retry: (failures, error) => failures < 1 && !isRefusal(error),
+        retryDelay: (earlierFailures) => retryDelayMs(earlierFailures + 1),
       },
     },
   });

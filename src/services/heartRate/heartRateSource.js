@@ -12,22 +12,28 @@
  * @typedef {{id: string, name: string | null}} Monitor
  */
 
+import { retryDelayMs } from '@/lib/retry';
 import { waitUntil } from '@/lib/waitUntil';
 import { reportProblem } from '../reportProblem';
-
-const RETRY_MS = 2000;
 
 export const OUT_OF_REACH = 'We couldn’t reach your monitor. Please try again.';
 
 /** Listens to one monitor of a HeartRateSource until `signal` aborts, connecting again after each drop. */
 export async function keepListening(source, id, { signal, onReading, onNeedsHer }) {
+  let failures = 0;
+  function hear(reading) {
+    failures = 0;
+    onReading(reading);
+  }
+
   while (!signal.aborted) {
     try {
-      await source.listen(id, { signal, onReading });
+      await source.listen(id, { signal, onReading: hear });
     } catch (error) {
       reportProblem(error);
       if (!signal.aborted && ['denied', 'forgotten'].includes(error.code)) onNeedsHer();
     }
-    await waitUntil({ signal, timeoutMs: RETRY_MS });
+    failures += 1;
+    await waitUntil({ signal, timeoutMs: retryDelayMs(failures) });
   }
 }

@@ -1,5 +1,6 @@
 import { createListeners } from '@/lib/listeners';
 import { ReadableError } from '@/lib/ReadableError';
+import { retryDelayMs } from '@/lib/retry';
 import { reportProblem } from '../reportProblem';
 
 const SOCKET_OPTIONS = {
@@ -10,9 +11,6 @@ const SOCKET_OPTIONS = {
   forceNew: true,
   ackTimeout: 5000,
 };
-
-// Spread out, so that a restarted server doesn't meet every device at once.
-const retryDelayMs = (failures) => Math.min(500 * 2 ** failures, 4000) * (1 + Math.random());
 
 /**
  * @typedef {object} Chat
@@ -74,8 +72,8 @@ export function createChat(url, auth) {
       if (isStopped) return;
       setStatus('offline');
       clearTimeout(timer);
-      timer = setTimeout(attempt, retryDelayMs(failures));
       failures += 1;
+      timer = setTimeout(attempt, retryDelayMs(failures));
     }
 
     setStatus('connecting');
