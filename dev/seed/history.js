@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, daysBetween, weekdayOf } from '@fourte/rules/basics/days';
 import { roundTo } from '@fourte/rules/basics/numbers';
 import { countedMoves } from '@fourte/rules/classes/timeline';
-import { historiesByExercise, prescribeLoad } from '@fourte/rules/loads/overload';
+import { historiesByExercise, loadToLog, prescribeLoad } from '@fourte/rules/loads/overload';
 
 const EFFORTS = [6, 7, 8, 6, 7, 7, 6, 8, 7];
 
@@ -10,24 +10,16 @@ const morningOf = (day) => new Date(`${day}T07:30`).toISOString();
 
 const changeOf = (kind, day, data) => ({ kind, id: randomUUID(), updatedAt: morningOf(day), data });
 
-/** She lifts what the app suggests, having started her leg moves with a middling weight. */
+/** She lifts what the app asks for. */
 function loadsFor(lesson, { moves }, earlierLogs, profile) {
   const histories = historiesByExercise(earlierLogs);
   const steps = lesson.moves.map((step) => ({
     ...step,
     move: { equipment: [], ...moves.find(({ id }) => id === step.moveId) },
   }));
-  return countedMoves(steps).map((step) => {
-    const { last, practical, targetReps } = prescribeLoad(step, histories, profile);
-    const startsHeavier =
-      !last &&
-      practical.kg > 0 &&
-      step.move.bodyParts.some((part) => ['legs', 'glutes'].includes(part));
-    const kg = startsHeavier
-      ? profile.dumbbellsKg[Math.floor(profile.dumbbellsKg.length / 3)]
-      : practical.kg;
-    return { exercise: step.move.id, kg, reps: practical.reps, targetReps };
-  });
+  return countedMoves(steps).map((step) =>
+    loadToLog(step, prescribeLoad(step, histories, profile)),
+  );
 }
 
 function methodHistory(catalog, profile, dates) {
@@ -56,7 +48,7 @@ function methodHistory(catalog, profile, dates) {
         startedAt: morningOf(day),
         minutes: lesson.durationMin,
         rpe: EFFORTS[logs.length % EFFORTS.length],
-        loads: loadsFor(lesson, catalog, logs, profile),
+        loads: loadsFor(lesson, catalog, logs, { units: 'metric', ...profile, today: day }),
       });
     });
   }

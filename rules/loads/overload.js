@@ -1,171 +1,187 @@
-import { clamp } from '../basics/numbers.js';
-import { WEIGHT_UNITS } from '../basics/units.js';
-import { isSwapped } from '../classes/fit.js';
 import { countedMoves } from '../classes/timeline.js';
-import { beats } from '../workouts/activity.js';
+import { isPregnant, lifeStageOf } from '../profile/lifeStage.js';
+import { isHeavier, isListed, isSameWeight, worksBigMuscles } from './dumbbells.js';
+import { beats, entriesToBuildOn, sinceBirth, wasDuringBreak, wasEasy } from './history.js';
+import { reasonToHold } from './holds.js';
+import { liftOf, stepDown, stepUp, withInstruction } from './steps.js';
+import { easeBackIn, timeOffSince } from './timeOff.js';
 
-const EASY_RPE = 7;
-const REPS_STEP = 2;
-const MAX_EXTRA_REPS = 4;
-const BIG_MUSCLES = ['legs', 'glutes', 'back', 'chest'];
-const RACK_SHARE_BY_LEVEL = { beginner: 0, intermediate: 0.25, advanced: 0.5 };
-const WEIGHT_STEPS = { metric: 0.5, imperial: 1 };
+export { usesDumbbells } from './dumbbells.js';
+export { historiesByExercise } from './history.js';
 
-// Less than any two dumbbells differ by, and more than a change of units shifts one.
-const SAME_KG = 0.06;
+// How far up her dumbbells a first try for the big muscles starts, and the most that it may weigh.
+const FIRST_WEIGHTS = {
+  beginner: { share: 0, mostKg: 0 },
+  intermediate: { share: 0.25, mostKg: 8 },
+  advanced: { share: 0.5, mostKg: 12 },
+};
 
-// The nudge keeps an exact half, such as 5.25, from falling just short in binary.
-const toHalfKg = (kg) => Math.round(kg * 2 + 1e-9) / 2;
+const AFTER_PAIN = 'This hurt last time. Change the move, and stop if it goes on.';
 
-/** Each exercise's `{kg, reps, targetReps, rpe, day}` entries, one a log, from logs that are oldest first. */
-export function historiesByExercise(logs) {
-  const histories = new Map();
-  const latestLogs = new Map();
-  for (const log of logs) {
-    for (const { exercise, kg, reps, targetReps } of log.loads) {
-      if (!histories.has(exercise)) histories.set(exercise, []);
-      const history = histories.get(exercise);
-      if (latestLogs.get(exercise) === log) history.pop();
-      latestLogs.set(exercise, log);
-      history.push({ kg, reps, targetReps, rpe: log.rpe, day: log.day });
-    }
-  }
-  return histories;
+function firstWeight({ move, ownedKg }, isSwap, profile) {
+  const startsLightest = isSwap || profile.birthDate || isPregnant(profile);
+  if (startsLightest || !worksBigMuscles(move)) return ownedKg[0];
+  const { share, mostKg } = FIRST_WEIGHTS[profile.level];
+  const lighterPart = ownedKg.slice(0, Math.floor((ownedKg.length - 1) * share) + 1);
+  return lighterPart.filter((kg) => kg <= mostKg).at(-1) ?? ownedKg[0];
 }
 
-function verdictOn(history) {
-  const { rpe, reps, targetReps } = history.at(-1);
-  if (rpe === 10 && history.at(-2)?.rpe === 10) return 'tooHard';
-  if (reps < targetReps) return 'unfinished';
-  return rpe <= EASY_RPE ? 'easy' : 'hard';
+function firstLoad(lift, { isSwap, isRestart }, profile) {
+  const opening = isRestart ? 'A fresh start after the birth' : 'First time';
+  const kg = firstWeight(lift, isSwap, profile) ?? 0;
+  const advice =
+    lift.takesDumbbells && kg === 0
+      ? 'pick a light weight that leaves a few reps to spare'
+      : 'stop with a few reps to spare';
+  return { kg, reps: lift.targetReps, reason: `${opening}: ${advice}.` };
 }
 
-const extraRepsOf = ({ reps, targetReps }, usualTarget) => reps - (targetReps ?? usualTarget);
-
-const repsAfterEasy = (last, targetReps) =>
-  targetReps + Math.min(extraRepsOf(last, targetReps) + REPS_STEP, MAX_EXTRA_REPS);
-
-/**
- * The next load for one exercise, from its entries, oldest first; null with none.
- *
- * @param [nextTargetReps] - The target in the class ahead, where it isn't the same as last time.
- * @param [nextChallenge] - What a band or bodyweight move leads to once more reps are no challenge.
- */
-export function suggestLoad(history, nextTargetReps, nextChallenge = 'the harder option') {
-  const last = history.at(-1);
-  if (!last) return null;
-  const verdict = verdictOn(history);
-  const stay = (reason) => ({ kg: last.kg, reason });
-
-  if (verdict === 'unfinished') {
-    return stay(
-      `You did ${last.reps} of ${last.targetReps} reps, so stay here until you have them all.`,
-    );
-  }
-  if (verdict === 'hard') return stay('That was hard work, so stay here.');
-  if (verdict === 'tooHard') {
-    const kg = toHalfKg(last.kg * 0.9);
-    const because = 'The last two took all you had, so';
-    return kg < last.kg
-      ? { kg, reason: `${because} go 10% lighter.` }
-      : stay(`${because} ease off a little.`);
-  }
-
-  const kg = toHalfKg(last.kg * 1.05);
-  if (kg > last.kg) return { kg, reason: 'You had reps to spare, so go up 5%.' };
-  const targetReps = nextTargetReps ?? last.targetReps ?? last.reps;
-  return extraRepsOf(last, targetReps) >= MAX_EXTRA_REPS
-    ? stay(
-        `Even ${last.reps} reps felt easy, so you’re ready for ${last.kg > 0 ? 'a heavier weight' : nextChallenge}.`,
-      )
-    : stay(`That felt easy, so try ${repsAfterEasy(last, targetReps)} reps.`);
-}
-
-/**
- * The `{kg, reps}` that she can really lift next, since nobody owns a 10.5 kg dumbbell.
- *
- * @param ownedKg - Her dumbbells, lightest first. None for a band or bodyweight move.
- */
-export function practicalLoad(history, targetReps, ownedKg) {
-  const last = history.at(-1);
-  const suggestedKg = suggestLoad(history).kg;
-  // Without a list of her weights, the one that she last lifted is all that she is known to own.
-  const weights = ownedKg.length > 0 ? ownedKg : [last.kg];
-  const heaviestUpTo = (kg) => weights.filter((weight) => weight <= kg + SAME_KG).at(-1);
-  const currentKg = heaviestUpTo(last.kg) ?? (last.kg && weights[0]);
-  const extraReps = extraRepsOf(last, targetReps);
-  const verdict = verdictOn(history);
-
-  if (verdict === 'tooHard') {
-    const lighter = weights.filter((weight) => weight < last.kg - SAME_KG);
-    if (lighter.length === 0) {
-      return { kg: currentKg, reps: Math.max(1, Math.min(last.reps, targetReps) - REPS_STEP) };
-    }
-    return {
-      kg: Math.min(lighter.at(-1), heaviestUpTo(suggestedKg) ?? lighter[0]),
-      reps: targetReps,
-    };
-  }
-  if (verdict !== 'easy') {
-    return { kg: currentKg, reps: targetReps + clamp(extraReps, 0, MAX_EXTRA_REPS) };
-  }
-
-  const heavier = weights.find((weight) => weight > last.kg + SAME_KG);
-  if (heavier <= suggestedKg + SAME_KG) return { kg: heaviestUpTo(suggestedKg), reps: targetReps };
-  if (heavier && extraReps >= MAX_EXTRA_REPS) return { kg: heavier, reps: targetReps };
-  return { kg: currentKg, reps: repsAfterEasy(last, targetReps) };
-}
-
-export const usesDumbbells = (move) => move.equipment.includes('dumbbells');
-
-/** A first try takes her lightest dumbbell, or for the big muscles one further up her rack, by her level. */
-function firstWeight(move, ownedKg, profile) {
-  const isHeavy = BIG_MUSCLES.includes(move.bodyParts[0]) && !isSwapped(move, profile);
-  const share = isHeavy ? RACK_SHARE_BY_LEVEL[profile.level] : 0;
-  return ownedKg[Math.floor((ownedKg.length - 1) * share)] ?? 0;
-}
-
-/** All that she is told about a step's load: her `targetReps`, `last` entry, `suggestion` and `practical` load. */
-export function prescribeLoad({ move, reps }, histories, profile) {
-  const targetReps = reps[profile.level];
-  const history = histories.get(move.id) ?? [];
-  const ownedKg = usesDumbbells(move) && usesDumbbells(profile) ? profile.dumbbellsKg : [];
-  // The harder option is never the way on from a move that she goes easy on.
-  const nextChallenge = isSwapped(move, profile)
-    ? 'a slower pace'
-    : move.harder && `the harder option: ${move.harder.name}`;
+/** She last lifted a weight that she has declined, or has since taken off her list. */
+function withHerOwnDumbbells(last, { ownedKg, targetReps, mostReps, format }) {
+  if (ownedKg.length === 0 || last.kg === 0 || isListed(last.kg, ownedKg)) return null;
+  const lighterKg = ownedKg.filter((kg) => kg < last.kg).at(-1);
+  const kg = lighterKg ?? ownedKg[0];
   return {
-    targetReps,
-    last: history.at(-1),
-    suggestion: suggestLoad(history, targetReps, nextChallenge),
-    practical:
-      history.length > 0
-        ? practicalLoad(history, targetReps, ownedKg)
-        : { kg: firstWeight(move, ownedKg, profile), reps: targetReps },
+    kg,
+    reps: Math.min(last.reps, lighterKg ? mostReps : Math.ceil(targetReps / 2)),
+    reason: `Your last weight isn’t among your dumbbells, so take ${format(kg)}.`,
   };
 }
 
-/** How many of a class's moves ask more of her than last time. */
-export function countRises(steps, histories, profile) {
-  const loads = countedMoves(steps).map((step) => prescribeLoad(step, histories, profile));
-  return loads.filter(({ last, practical }) => last && beats(practical, last)).length;
+/** The lightest of the loads that the reasons to go lower call for, if there is any such reason. */
+function lowerLoad(entries, lift, timeOff) {
+  const last = entries.at(-1);
+  const tookAllTwice = last.effort === 10 && entries.at(-2)?.effort === 10;
+  const replacement = withHerOwnDumbbells(last, lift);
+  return [
+    timeOff?.share < 1 && easeBackIn(last, lift, timeOff),
+    tookAllTwice && stepDown(last, lift, 'The last two took all you had'),
+    replacement,
+  ]
+    .filter((load) => load && (!replacement || isListed(load.kg, lift.ownedKg)))
+    .sort((a, b) => a.kg - b.kg || a.reps - b.reps)[0];
 }
+
+function followEffort(last, lift) {
+  if (last.reps < last.askedReps) {
+    const reps = Math.min(last.askedReps, lift.targetReps);
+    const reason = `You did ${last.reps} of ${last.askedReps} reps, so aim for ${reps}.`;
+    return { kg: last.kg, reps, reason };
+  }
+  if (wasEasy(last)) return stepUp(last, lift);
+  const reps = Math.min(last.reps, lift.mostReps);
+  return { kg: last.kg, reps, reason: 'That was hard work, so nothing goes up yet.' };
+}
+
+function nextLoad(entries, lift, { hold, timeOff }) {
+  const last = entries.at(-1);
+  const lower = lowerLoad(entries, lift, timeOff);
+  const steady = { kg: last.kg, reps: Math.min(last.reps, lift.mostReps) };
+  const withNoMoreReps = lower && { ...lower, reps: Math.min(lower.reps, last.reps) };
+
+  if (last.felt === 'hurt') {
+    const { kg, reps } = withNoMoreReps ?? steady;
+    return { kg, reps, offer: 'swap', reason: AFTER_PAIN };
+  }
+  if (hold) return withNoMoreReps ?? { ...steady, reason: hold };
+  if (lower) return lower;
+  if (timeOff) return { ...steady, reason: `${timeOff.because}, keep it steady this time.` };
+  return followEffort(last, lift);
+}
+
+// The 5% or 10% figure opens the reason, unless she is to lift less than it.
+function withSuggestion({ suggestedKg, ...advice }, last, { format }) {
+  const isRaise = isHeavier(suggestedKg, last.kg);
+  const isTakenDrop = isHeavier(last.kg, suggestedKg) && isSameWeight(advice.kg, suggestedKg);
+  if (!isRaise && !isTakenDrop) return advice;
+  return { ...advice, suggestedKg, reason: `Suggested ${format(suggestedKg)}. ${advice.reason}` };
+}
+
+function holdFor(step, last, profile) {
+  const hold = reasonToHold(profile);
+  if (hold) return hold;
+  if (step.isLighter) return 'This is a lighter week, so keep it steady.';
+  const isJustBack =
+    wasDuringBreak(last, profile) && !wasDuringBreak({ day: profile.today }, profile);
+  return isJustBack ? 'You’re just back from a break, so keep it steady this time.' : null;
+}
+
+function advise(step, lift, histories, profile) {
+  if (lift.lacksDumbbells) {
+    const load = { kg: 0, reps: lift.targetReps, eased: true };
+    return lifeStageOf(profile).phase === 'recovery'
+      ? { ...load, reason: 'No dumbbells while you recover. Do what feels gentle.' }
+      : { ...load, isSlower: true, reason: 'No dumbbells today, so take three counts to lower.' };
+  }
+
+  const wholeHistory = histories.get(step.move.id) ?? [];
+  const recent = sinceBirth(wholeHistory, profile);
+  // Sets that she was told to do empty-handed say nothing about which dumbbell to take.
+  const history = recent.filter(
+    ({ kg, eased, felt }) => !(lift.takesDumbbells && kg === 0 && eased && felt !== 'hurt'),
+  );
+  const entries = entriesToBuildOn(history, profile);
+  const last = entries.at(-1);
+  if (!last) {
+    const isRestart = recent.length < wholeHistory.length;
+    return firstLoad(lift, { isSwap: step.change === 'swap', isRestart }, profile);
+  }
+
+  const load = nextLoad(entries, step.isLighter ? { ...lift, mostReps: lift.targetReps } : lift, {
+    hold: holdFor(step, history.at(-1), profile),
+    timeOff: timeOffSince(last, histories, profile),
+  });
+  return { ...withSuggestion(load, last, lift), last, eased: Boolean(step.isLighter) };
+}
+
+function changeFrom(last, load) {
+  if (!last) return 'first';
+  if (beats(load, last)) return 'up';
+  return beats(last, load) ? 'down' : 'same';
+}
+
+/**
+ * What she is asked to lift for a step of a class.
+ *
+ * @returns `kg` and `reps`, worded as one `instruction`, and its `reason`. `last` is the entry that it builds
+ *   on, and `change` how it compares: 'first', 'up', 'same' or 'down'. `suggestedKg` is the 5% or 10% figure,
+ *   where one is shown. `offer` is the other move to offer her: 'harder', 'easier', 'swap' or null.
+ */
+export function prescribeLoad(step, histories, profile) {
+  const lift = liftOf(step, profile);
+  const advice = withInstruction(advise(step, lift, histories, profile), lift);
+  return {
+    suggestedKg: null,
+    eased: false,
+    ...advice,
+    targetReps: lift.targetReps,
+    change: changeFrom(advice.last, advice),
+  };
+}
+
+/** The load to log for a step if she does as she is asked. */
+export const loadToLog = ({ move }, { kg, reps, targetReps, eased }) => ({
+  exercise: move.id,
+  name: move.name,
+  kg,
+  reps,
+  targetReps,
+  askedReps: reps,
+  felt: null,
+  eased,
+});
+
+const loadsOf = (steps, histories, profile) =>
+  countedMoves(steps).map((step) => prescribeLoad(step, histories, profile));
+
+/** How many of a class's moves ask more of her than they did last time. */
+export const countRises = (steps, histories, profile) =>
+  loadsOf(steps, histories, profile).filter(
+    ({ change, last }) => change === 'up' && last.reps >= last.askedReps,
+  ).length;
 
 /** The dumbbells that a class's moves call for, lightest first. */
 export function dumbbellsToSetOut(steps, histories, profile) {
-  const weights = countedMoves(steps).map(
-    (step) => prescribeLoad(step, histories, profile).practical.kg,
-  );
+  const weights = loadsOf(steps, histories, profile).map(({ kg }) => kg);
   return [...new Set(weights)].filter((kg) => kg > 0).sort((a, b) => a - b);
-}
-
-/** One tap up or down from a weight: to the next dumbbell that she owns, or past them by a round step in her unit. */
-export function nextWeight(kg, direction, { dumbbellsKg, units }) {
-  const beyond = dumbbellsKg.filter((owned) => (owned - kg) * direction > SAME_KG);
-  if (beyond.length > 0) return direction > 0 ? beyond[0] : beyond.at(-1);
-  const { show, store } = WEIGHT_UNITS[units];
-  const steps = show(kg) / WEIGHT_STEPS[units];
-  return store(
-    Math.max(0, direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1) * WEIGHT_STEPS[units],
-  );
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ACTIVITIES, ENERGY_LEVELS, FEELINGS } from '../workouts/logAnswers.js';
 import {
   day,
+  flag,
   instant,
   listUpTo,
   numberBetween,
@@ -15,6 +16,7 @@ import {
 } from './fields.js';
 
 const dayIndex = wholeBetween(1, 366);
+const dayId = wholeBetween(1, 1_000_000);
 
 /** `kg` is per dumbbell, and 0 for a band or bodyweight move. */
 export const loadSchema = v.object({
@@ -27,6 +29,8 @@ export const loadSchema = v.object({
   targetReps: optional(wholeBetween(1, 200)),
   askedReps: optional(wholeBetween(1, 200)),
   felt: optional(oneOf(FEELINGS)),
+  // She was asked for less on that day only, so it doesn't lower her next load.
+  eased: flag(false),
 });
 
 const NO_EFFORT = 'Choose how it felt, from 1 to 10.';
@@ -50,6 +54,7 @@ export const workoutLogSchema = v.pipe(
     // Set when she started from a program day, so that a swapped class still completes that day.
     enrollmentId: optional(uuid),
     dayIndex: optional(dayIndex),
+    dayId: optional(dayId),
   }),
   ruleAt(
     'classId',
@@ -63,4 +68,5 @@ export const workoutLogSchema = v.pipe(
 export const programDayLinkSchema = v.object({
   enrollmentId: uuid,
   dayIndex: v.pipe(v.unknown(), v.transform(Number), dayIndex),
+  dayId: optional(v.pipe(v.unknown(), v.transform(Number), dayId)),
 });

@@ -50,11 +50,11 @@ test('checks 1, 2, 3 and 6: she signs up, buys a plan, plays a class and logs it
   );
 
   await finishAndLog(page, { rpe: 6, fields: { 'Goblet squat weight': '10' } });
-  await see(page, 'Suggested: 10.5 kg');
+  await see(page, /Suggested 10\.5 kg/);
   await button(page, 'Done').click();
   await see(page, '20 / 180 min');
   await page.goto('/app/classes/squat-school');
-  await see(button(page, /Goblet squat/), 'Suggested: 10.5 kg');
+  await see(button(page, /Goblet squat/), /Suggested 10\.5 kg/);
 
   const member = await app.signIn({ email: 'zoe@fourte.test', password: 'four days a week' });
   await eventually(async () => {

@@ -132,7 +132,7 @@ test('the usual log is two taps, filled with her practical load, and she can cor
     }),
   ]);
   const page = await app.open({ member, path: '/classes/squat-school' });
-  await see(page, 'With your weights: 10 kg, 14 reps');
+  await see(page, '10 kg × 14');
   await playClass(page);
   await seekVideo(page, squatStep.startSec);
   await see(page, /^10\.5 kg$/);

@@ -5,7 +5,7 @@ import { sumOf } from '@fourte/rules/basics/numbers';
 import { LEVEL_ORDER } from '@fourte/rules/classes/fit';
 import { expressSwapFor } from '@fourte/rules/classes/recommend';
 import { countedMoves } from '@fourte/rules/classes/timeline';
-import { historiesByExercise, prescribeLoad } from '@fourte/rules/loads/overload';
+import { historiesByExercise, loadToLog, prescribeLoad } from '@fourte/rules/loads/overload';
 import { blockAfter, lessonsOfDay, agendaOf } from '@fourte/rules/programs/agenda';
 import { followEnrollments, startedEnrollment } from '@fourte/rules/programs/enrollments';
 import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
@@ -25,6 +25,7 @@ const { classes, classesById, programs, blocks } = viewOfSamples(Date.parse(FIRS
 const profileOf = (level, equipment, daysPerWeek) => ({
   goal: 'tone',
   goEasyOn: [],
+  units: 'metric',
   dumbbellsKg: [2, 3, 4],
   level,
   equipment,
@@ -61,10 +62,9 @@ function checkAgenda({ enrollment, schedule, extra }, member) {
 function train({ logs, profile, today }, lesson, programDay) {
   assertSheOwns(profile, lesson);
   const histories = historiesByExercise(logs);
-  const loads = countedMoves(lesson.moves).map((step) => {
-    const { practical, targetReps } = prescribeLoad(step, histories, profile);
-    return { exercise: step.move.id, ...practical, targetReps };
-  });
+  const loads = countedMoves(lesson.moves).map((step) =>
+    loadToLog(step, prescribeLoad(step, histories, { ...profile, today })),
+  );
   logs.push(
     logOf({ classId: lesson.id, day: today, minutes: lesson.durationMin, loads, ...programDay }),
   );

@@ -1,4 +1,4 @@
-import { historiesByExercise } from '@fourte/rules/loads/overload';
+import { historiesByExercise } from '@fourte/rules/loads/history';
 import { byWhenDone } from '@fourte/rules/workouts/activity';
 import { oncePer } from '@/lib/oncePer';
 import { useRecords } from './useRecords';

@@ -8,7 +8,7 @@ import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Card } from '@/shared/components/layout/Card';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { FitNote } from '@/shared/components/training/FitNote';
-import { useProfile } from '@/shared/state/useProfile';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
@@ -26,7 +26,7 @@ function describeSetUp(lesson, histories, profile) {
 }
 
 export function ClassOverview({ lesson }) {
-  const { profile } = useProfile();
+  const profile = useTrainingProfile();
   const histories = useExerciseHistories();
   const lastLog = useWorkoutLogs()
     .logs.filter(({ classId }) => classId === lesson.id)

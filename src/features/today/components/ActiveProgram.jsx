@@ -17,7 +17,7 @@ import { FitNote } from '@/shared/components/training/FitNote';
 import { PlayButton } from '@/shared/components/training/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
-import { useProfile } from '@/shared/state/useProfile';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
@@ -28,7 +28,7 @@ import { TodayCard } from './TodayCard';
 function WorkoutCard({ lesson, programDay, children, ...card }) {
   const navigation = useNavigation();
   const play = usePlayClass();
-  const { profile } = useProfile();
+  const profile = useTrainingProfile();
   const histories = useExerciseHistories();
   // Fetching its moves here also means that Start has the video's address at hand.
   const rises = countRises(useClassQuery(lesson.id).data?.moves ?? [], histories, profile);

@@ -1,5 +1,5 @@
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
-import { nextWeight, usesDumbbells } from '@fourte/rules/loads/overload';
+import { nextWeight, usesDumbbells } from '@fourte/rules/loads/dumbbells';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

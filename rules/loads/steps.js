@@ -1,0 +1,154 @@
+// One step up or down from a load. A `lift` is a move as she meets it today; see `liftOf`.
+import { countOf } from '../basics/text.js';
+import { WEIGHT_UNITS } from '../basics/units.js';
+import { lifeStageOf } from '../profile/lifeStage.js';
+import {
+  isHeavier,
+  isSameWeight,
+  nextSizeAfter,
+  roundWeight,
+  sizeOfStep,
+  usesDumbbells,
+} from './dumbbells.js';
+
+export const REPS_STEP = 2;
+const MOST_REPS_OVER_TARGET = 4;
+const REPS_UNDER_TARGET_AFTER_A_STEP = 4;
+const FEWEST_REPS_AFTER_A_STEP = 6;
+
+/** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
+export function formatLoad({ kg, reps }, units) {
+  return kg > 0 ? `${WEIGHT_UNITS[units].format(kg)} × ${reps}` : countOf(reps, 'rep');
+}
+
+// A member who never said that she has dumbbells may still log a weight, and is taken at her word.
+function goesWithoutDumbbells(profile) {
+  if (lifeStageOf(profile).phase === 'recovery') return true;
+  const hadThem = profile.dumbbellsKg.length > 0 || profile.usualEquipment?.includes('dumbbells');
+  return Boolean(hadThem) && !usesDumbbells(profile);
+}
+
+/** What the load rules need to know of a class's step and of her. */
+export function liftOf({ move, reps, harder }, profile) {
+  const lacksDumbbells = usesDumbbells(move) && goesWithoutDumbbells(profile);
+  const takesDumbbells = usesDumbbells(move) && !lacksDumbbells;
+  return {
+    move,
+    harder,
+    lacksDumbbells,
+    takesDumbbells,
+    targetReps: reps[profile.level],
+    mostReps: reps[profile.level] + MOST_REPS_OVER_TARGET,
+    ownedKg: takesDumbbells ? profile.dumbbellsKg : [],
+    units: profile.units,
+    format: WEIGHT_UNITS[profile.units].format,
+  };
+}
+
+/** Completes `{kg, reps, reason}` with the one `instruction` that she reads. */
+export function withInstruction(advice, { units }) {
+  const instruction = formatLoad(advice, units) + (advice.isSlower ? ', slower' : '');
+  return { isSlower: false, offer: null, ...advice, instruction };
+}
+
+// Without a list she is taken to have whatever weight is asked for.
+const herDumbbellAt = (kg, { ownedKg }) =>
+  ownedKg.length > 0 ? ownedKg.find((owned) => isSameWeight(owned, kg)) : kg;
+
+function nextDumbbellAfter(kg, { ownedKg, units }) {
+  if (ownedKg.length > 0) return ownedKg.find((owned) => isHeavier(owned, kg));
+  return kg > 0 ? nextSizeAfter(kg, units) : undefined;
+}
+
+function withoutMoreWeight({ kg }, nextKg, { harder, mostReps, units, format }) {
+  const way = harder ? `try the harder option, ${harder.name}` : 'take three counts to lower';
+  const pairKg = kg > 0 && nextSizeAfter(kg, units);
+  const sentences = [
+    nextKg
+      ? `Your ${format(nextKg)} is too big a jump, so ${way}.`
+      : `That’s enough reps, so ${way}.`,
+    pairKg &&
+      (!nextKg || isHeavier(nextKg, pairKg)) &&
+      `A pair of ${format(pairKg)} would be your next step.`,
+  ];
+  return {
+    kg,
+    reps: mostReps,
+    isSlower: !harder,
+    offer: harder ? 'harder' : null,
+    reason: sentences.filter(Boolean).join(' '),
+  };
+}
+
+/** What follows a set that was easy: the suggested 5% if she owns it, more reps, her next dumbbell, or a harder way. */
+export function stepUp(last, lift) {
+  const { targetReps, mostReps, format } = lift;
+  const raisedKg = roundWeight(last.kg * 1.05, lift.units);
+  const isRaised = isHeavier(raisedKg, last.kg);
+  const suggestedKg = isRaised ? raisedKg : last.kg;
+  const suggest = (advice) => ({ suggestedKg, ...advice });
+  const ownedKg = isRaised && herDumbbellAt(raisedKg, lift);
+  if (ownedKg) {
+    const reps = Math.min(targetReps, last.reps);
+    return suggest({ kg: ownedKg, reps, reason: 'You had reps to spare, so go a little heavier.' });
+  }
+
+  const nextKg = nextDumbbellAfter(last.kg, lift);
+  const size = nextKg && sizeOfStep(last.kg, nextKg, lift.move);
+  const wasTooEasy = last.felt === 'too_easy';
+  const isAtMostReps = last.reps >= mostReps;
+  if (size === 'near' && (wasTooEasy || isAtMostReps)) {
+    const fewerReps = Math.min(targetReps - REPS_UNDER_TARGET_AFTER_A_STEP, last.reps);
+    return suggest({
+      kg: nextKg,
+      reps: Math.max(FEWEST_REPS_AFTER_A_STEP, fewerReps),
+      reason: `${wasTooEasy ? 'That was too easy' : `You reached ${last.reps} reps`}, so move up to ${format(nextKg)}.`,
+    });
+  }
+  if (!isAtMostReps) {
+    const reps = Math.min(last.reps + REPS_STEP, mostReps);
+    const more = reps - last.reps === 1 ? 'one rep' : 'two reps';
+    const because = isRaised ? 'You don’t own that' : 'You had reps to spare';
+    return suggest({ kg: last.kg, reps, reason: `${because}, so add ${more}.` });
+  }
+  if (size !== 'far') return suggest(withoutMoreWeight(last, nextKg, lift));
+  return suggest(
+    wasTooEasy
+      ? {
+          kg: nextKg,
+          reps: FEWEST_REPS_AFTER_A_STEP,
+          reason: `That was too easy, so move up to ${format(nextKg)} for a short set.`,
+        }
+      : {
+          kg: last.kg,
+          reps: mostReps,
+          isSlower: true,
+          reason: `${format(nextKg)} is a big jump, so take three counts to lower. Tap Too easy when you’re ready.`,
+        },
+  );
+}
+
+/** What follows sets that were too hard: about 10% less, or fewer reps. `because` opens its reason. */
+export function stepDown(last, lift, because) {
+  const { ownedKg, targetReps, units } = lift;
+  const loweredKg = roundWeight(last.kg * 0.9, units);
+  const suggestedKg = isHeavier(last.kg, loweredKg) ? loweredKg : last.kg;
+  const lighter = (ownedKg.length > 0 ? ownedKg : [suggestedKg]).filter((kg) =>
+    isHeavier(last.kg, kg),
+  );
+  if (lighter.length > 0) {
+    return {
+      suggestedKg,
+      kg: lighter.filter((kg) => !isHeavier(kg, suggestedKg)).at(-1) ?? lighter[0],
+      reps: Math.min(targetReps, last.askedReps),
+      reason: `${because}, so go lighter.`,
+    };
+  }
+  const reps = Math.max(1, Math.min(last.reps, targetReps) - REPS_STEP);
+  return {
+    kg: last.kg,
+    reps,
+    offer: 'easier',
+    reason: `${because}, so ${reps < last.reps ? 'do fewer reps, or ' : ''}try an easier option.`,
+  };
+}
