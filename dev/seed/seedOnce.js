@@ -23,6 +23,16 @@ export async function seedOnce(context) {
   }
   const catalog = sampleCatalog(context.now());
   await publish(context, { ...catalog, ...sampleNutrition(context.now()) });
+  // A sample's video is made only when it is played, so it can't be measured ahead.
+  await context.db.Video.bulkCreate(
+    catalog.classes.map(({ video, durationMin }) => ({
+      key: video,
+      lengthSec: durationMin * 60,
+      hasSound: false,
+      chapters: [],
+    })),
+    { ignoreDuplicates: true },
+  );
   const memberIds = await seedTestLogins(context, catalog);
   await seedCommunity(context, memberIds);
 }

@@ -1,5 +1,6 @@
 import { ForeignKeyConstraintError } from 'sequelize';
 import { isDatabaseOutage } from '../db/connection.js';
+import { withoutSignature } from '../services/mediaLinks.js';
 import { notFound, Refusal } from '../services/refusal.js';
 
 /** The refusal that a member gets for any error. What wasn't expected is logged and not shown. */
@@ -22,8 +23,8 @@ export function toRefusal(error, log) {
 export const sendErrors = (log) => (error, request, response, next) => {
   if (response.headersSent) return next(error);
   const refusal = toRefusal(error, log);
-  // The path alone: a query can hold a signature.
-  log.info({ method: request.method, path: request.path, status: refusal.status }, refusal.code);
+  const path = withoutSignature(request.path);
+  log.info({ method: request.method, path, status: refusal.status }, refusal.code);
   if (refusal.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
   response
     .status(refusal.status)

@@ -10,20 +10,23 @@ import { shorterMinutesOf } from '@fourte/rules/classes/shorterVersion';
 import { LRUCache } from 'lru-cache';
 import { literal, Op } from 'sequelize';
 import { notFound } from '../../services/refusal.js';
+import { describeVideo, linksTo, NO_LINKS } from './classVideo.js';
 
 const KEPT_CLASSES = 500;
 // The list needs a class's steps only where the first release stored it, without its shorter lengths.
 const MOVES_IF_NEEDED = [literal('CASE WHEN shorter_min IS NULL THEN moves END'), 'moves'];
 
 /** The classes whose `publishedAt` has come, by the server's clock. The others don't exist for members. */
-export function createCatalog({ db, contentCache, entitlements, media, mediaLinks, now }) {
+export function createCatalog(context) {
+  const { db, contentCache, entitlements, media, mediaLinks, now } = context;
+
   // Moves are read after the classes that name them, so an import between the two can't leave one out.
   async function readMoves() {
     const rows = await db.Move.findAll({ order: ['name'], raw: true });
     return linkMoves(rows, mediaLinks.urlOf);
   }
 
-  function toPreview({ video, thumbnail, moves, exercises, ...fields }, movesById) {
+  function toPreview({ video, captions, thumbnail, moves, exercises, ...fields }, movesById) {
     return {
       ...fields,
       ...summarizeDemands({ ...fields, exercises }, movesById),
@@ -38,8 +41,12 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
     const row = await db.Class.findByPk(id, { raw: true });
     if (!row) throw notFound('class');
     const movesById = await readMoves();
-    const lesson = { ...toPreview(row, movesById), ...movesOfClass(row, movesById) };
-    return { video: row.video, lesson };
+    const lesson = {
+      ...toPreview(row, movesById),
+      ...movesOfClass(row, movesById),
+      ...(await describeVideo(context, row)),
+    };
+    return { video: row.video, captions: row.captions, lesson };
   }
 
   const readOpened = contentCache.keep(async () => ({
@@ -73,9 +80,9 @@ export function createCatalog({ db, contentCache, entitlements, media, mediaLink
     },
 
     async readClass(memberId, id) {
-      const { lesson, video } = await findPublished(id);
+      const { lesson, ...files } = await findPublished(id);
       const mayPlay = await entitlements.mayOpen(memberId, lesson);
-      return { ...lesson, videoUrl: mayPlay ? mediaLinks.urlOf(video) : null };
+      return { ...lesson, ...(mayPlay ? linksTo(context, files) : NO_LINKS) };
     },
 
     async readDownload(memberId, id) {

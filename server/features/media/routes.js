@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import { isPublicMedia } from '../../services/mediaLinks.js';
 import { Refusal } from '../../services/refusal.js';
@@ -8,27 +9,36 @@ const fromAnyOrigin = cors({
   exposedHeaders: ['Accept-Ranges', 'Content-Range', 'Content-Length'],
 });
 
-export const mediaRoutes = ({ media, mediaLinks }) => ({
-  'OPTIONS /media/*key': fromAnyOrigin,
+// A range counts the file's own bytes, so only whole files are compressed.
+const compress = compression({ filter: (request, response) => response.statusCode === 200 });
 
-  'GET /media/*key': [
-    fromAnyOrigin,
-    async ({ params, query }, response) => {
-      const key = params.key.join('/');
-      const isPublic = isPublicMedia(key);
-      if (!isPublic && !mediaLinks.isSigned(key, query)) {
-        throw new Refusal(403, 'link_expired', 'This link has expired.');
-      }
-      response.sendFile(await media.locate(key), {
-        // The media folder itself may sit under a hidden one.
-        dotfiles: 'allow',
-        headers: {
-          'Cache-Control': isPublic
-            ? 'public, max-age=31536000, immutable'
-            : 'private, max-age=3600',
-          'Cross-Origin-Resource-Policy': 'cross-origin',
-        },
-      });
-    },
-  ],
-});
+const compressText = (request, response, next) =>
+  /\.(m3u8|vtt)$/.test(request.path) ? compress(request, response, next) : next();
+
+export function mediaRoutes({ media, mediaLinks, now }) {
+  function open(path) {
+    if (isPublicMedia(path)) return { key: path, caching: 'public, max-age=31536000, immutable' };
+    const { key, expires } = mediaLinks.verify(path) ?? {};
+    if (!key) throw new Refusal(403, 'link_expired', 'This link has expired.');
+    // A member can delete her photo, so no shared cache may keep one.
+    if (key.startsWith('photos/')) return { key, caching: 'private, max-age=3600' };
+    return { key, caching: `public, max-age=${Math.floor((expires - now()) / 1000)}, immutable` };
+  }
+
+  return {
+    'OPTIONS /media/*key': fromAnyOrigin,
+
+    'GET /media/*key': [
+      fromAnyOrigin,
+      compressText,
+      async ({ params }, response) => {
+        const { key, caching } = open(params.key.join('/'));
+        response.sendFile(await media.locate(key), {
+          // The media folder itself may sit under a hidden one.
+          dotfiles: 'allow',
+          headers: { 'Cache-Control': caching, 'Cross-Origin-Resource-Policy': 'cross-origin' },
+        });
+      },
+    ],
+  };
+}

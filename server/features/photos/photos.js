@@ -4,7 +4,7 @@ import { DAY_MS } from '@fourte/rules/basics/days';
 import { Op } from 'sequelize';
 import { invalid } from '../../services/refusal.js';
 
-const KEY_IN_URL = /photos\/[\da-f-]{36}\.jpg/;
+const NAME_IN_URL = /[\da-f-]{36}\.jpg/;
 
 /** Stores what `encodePhoto` made as an upload of hers that nothing uses yet, and returns its key. */
 export async function storePhoto({ db, media, now }, memberId, { data, ratio }) {
@@ -21,7 +21,8 @@ export async function storePhoto({ db, media, now }, memberId, { data, ratio }) 
 
 /** Marks her upload as used, by its link or its key, and returns the key. An upload has one use. */
 export async function claimPhoto({ db }, memberId, link, transaction) {
-  const [key = ''] = KEY_IN_URL.exec(link) ?? [];
+  const [name = ''] = NAME_IN_URL.exec(link) ?? [];
+  const key = `photos/${name}`;
   const [claimed] = await db.Photo.update(
     { inUse: true },
     { where: { key, memberId, inUse: false }, transaction },
