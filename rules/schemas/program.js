@@ -1,7 +1,20 @@
 import * as v from 'valibot';
 import { GOALS, LEVELS, METHOD_WORKOUTS } from '../vocabulary.js';
 import { description, recordRules, title } from './catalog.js';
-import { flag, instant, listUpTo, oneOf, optional, setUpTo, slug, wholeBetween } from './fields.js';
+import {
+  flag,
+  instant,
+  listUpTo,
+  oneOf,
+  optional,
+  setUpTo,
+  slug,
+  text,
+  wholeBetween,
+} from './fields.js';
+
+/** The life stages that a program can be made for. Each is the `tag` that `lifeStageOf` gives. */
+const PROGRAM_STAGES = { pregnancy: true, postnatal: true, menopause: true };
 
 const programDaySchema = v.strictObject({
   dayIndex: wholeBetween(1, 366),
@@ -39,6 +52,9 @@ export const programSchema = v.pipe(
     description,
     // Set on the blocks of the four-day method, and on nothing else.
     blockNumber: optional(wholeBetween(1, 10_000)),
+    // One line on what sets a block apart from the one before it.
+    whatsNew: optional(text(300, 'Say what is new, or leave this out.')),
+    lifeStage: optional(oneOf(PROGRAM_STAGES)),
     level: optional(oneOf(LEVELS)),
     goals: optional(setUpTo(3, oneOf(GOALS)), []),
     publishedAt: instant,

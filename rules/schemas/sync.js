@@ -4,6 +4,7 @@ import { deviceSchema } from './device.js';
 import { enrollmentSchema } from './enrollment.js';
 import { day, flag, instant, listUpTo, optional, slug, uuid } from './fields.js';
 import { measurementSchema } from './measurement.js';
+import { adjustmentSchema, breakSchema, movedWorkoutSchema } from './schedule.js';
 import { shoppingItemSchema } from './shoppingItem.js';
 import { workoutLogSchema } from './workoutLog.js';
 
@@ -17,6 +18,9 @@ const RECORD_SCHEMAS = {
   measurement: measurementSchema,
   shoppingItem: shoppingItemSchema,
   enrollment: enrollmentSchema,
+  movedWorkout: movedWorkoutSchema,
+  break: breakSchema,
+  adjustment: adjustmentSchema,
   savedClass: savedClassSchema,
   moveChoice: moveChoiceSchema,
   device: deviceSchema,

@@ -9,9 +9,12 @@ export function define(sequelize) {
     title: TEXT,
     description: TEXT,
     blockNumber: INTEGER,
+    whatsNew: TEXT,
+    lifeStage: TEXT,
     level: TEXT,
     goals: TEXT_LIST,
     publishedAt: DATE,
     days: JSONB,
+    lastDayId: INTEGER,
   });
 }

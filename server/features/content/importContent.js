@@ -31,8 +31,10 @@ export async function importContent(context, entries, { problems = [], prepare }
   const ready = prepare ? await prepare(checked.valid) : checked.valid;
 
   await db.transaction(async (transaction) => {
-    for (const [kind, { model, toRow = (record) => record }] of Object.entries(CONTENT_KINDS)) {
-      const rows = ready.filter((entry) => entry.kind === kind).map(({ record }) => toRow(record));
+    for (const [kind, definition] of Object.entries(CONTENT_KINDS)) {
+      const { model, toRow = (record) => record, mergeWithStored } = definition;
+      const given = ready.filter((entry) => entry.kind === kind).map(({ record }) => toRow(record));
+      const rows = (await mergeWithStored?.(given, context, transaction)) ?? given;
       for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
         const options = { updateOnDuplicate: Object.keys(rows[0]), returning: false, transaction };
         await db[model].bulkCreate(rows.slice(start, start + ROWS_PER_INSERT), options);

@@ -9,6 +9,7 @@ import { programContent } from '../programs/content.js';
  * - `references(record)`, optional: the `{field, kind, id}` of everything that must exist;
  * - `mediaFields`, optional: the fields that name a file, and the media folder that each goes to;
  * - `toRow(record)`, optional: the row to store. Columns that it leaves out keep their values.
+ * - `mergeWithStored(rows, context, transaction)`, optional: the rows, with what they take over from those that they replace.
  */
 export const CONTENT_KINDS = {
   ...classContent,

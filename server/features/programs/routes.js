@@ -7,7 +7,11 @@ const withClasses = (day) => (day.versions ? { ...day, classIds: [day.versions.n
 
 /** Every released program, and the next method block as an announcement without its classes. */
 async function listPrograms({ db, now }) {
-  const rows = await db.Program.findAll({ order: ['publishedAt', 'id'], raw: true });
+  const rows = await db.Program.findAll({
+    attributes: { exclude: ['lastDayId'] },
+    order: ['publishedAt', 'id'],
+    raw: true,
+  });
   const time = now();
   const coming = rows.filter(({ publishedAt }) => publishedAt > time);
   const nextBlock = coming.find(({ blockNumber }) => blockNumber);
