@@ -1,6 +1,7 @@
 import { sumOf } from '../basics/numbers.js';
 
 // A download is `{classId, localPath, bytes, downloadedAt, licenseExpiresAt, state}`.
+// Once stored, it may also have `clips` (their file names) and `hasCaptions`.
 // Its state is pending, stored or failed. A failed one has no file: it is only there to be retried.
 
 export const MAX_DOWNLOADS = 20;
@@ -44,4 +45,14 @@ export function licenseEndOf(download, entitlement) {
 export function lockOf(download, entitlement, now) {
   if (entitlement?.active === false) return 'lapsed';
   return now < licenseEndOf(download, entitlement) ? null : 'expired';
+}
+
+/**
+ * The clock that licenses run by, after a look at the device's own at `now`. Setting the device
+ * back wins no time: whatever it loses is added on, until the next online check renews the license.
+ */
+export function readLicenseClock(last, entitlement, now) {
+  const license = entitlement?.licenseExpiresAt ?? null;
+  const lostMs = last?.license === license ? Math.max(last.lostMs, last.time - now) : 0;
+  return { license, lostMs, time: now + lostMs };
 }

@@ -14,7 +14,7 @@ function deleteIfThere(entry) {
  * The browser's twin has the same interface:
  * - `save(name, url, {signal, onProgress})` resolves to the file's size. A failure can leave part of it.
  * - `open(name)` resolves to `{uri, release()}`.
- * - `list()`, `remove(name)`, `erase()` and `freeBytes()`.
+ * - `readText(name)`, `list()`, `remove(name)`, `erase()` and `freeBytes()`.
  * - `inTurn(work)` runs work that must not overlap.
  */
 export function downloadFolder(folderName) {
@@ -38,6 +38,7 @@ export function downloadFolder(folderName) {
     },
 
     open: async (name) => ({ uri: new File(folder, name).uri, release() {} }),
+    readText: (name) => new File(folder, name).text(),
     list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
     remove: async (name) => deleteIfThere(new File(folder, name)),
     erase: async () => deleteIfThere(folder),

@@ -35,6 +35,7 @@ async function streamInto(handle, url, { signal: cancelled, onProgress }) {
 export function downloadFolder(folderName) {
   const openRoot = () => navigator.storage.getDirectory();
   const openFolder = async (options) => (await openRoot()).getDirectoryHandle(folderName, options);
+  const readFile = async (name) => (await (await openFolder()).getFileHandle(name)).getFile();
 
   return {
     async save(name, url, options) {
@@ -47,10 +48,11 @@ export function downloadFolder(folderName) {
     },
 
     async open(name) {
-      const handle = await (await openFolder()).getFileHandle(name);
-      const uri = URL.createObjectURL(await handle.getFile());
+      const uri = URL.createObjectURL(await readFile(name));
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
+
+    readText: async (name) => (await readFile(name)).text(),
 
     async list() {
       const folder = await openFolder().catch(unlessMissing);

@@ -1,5 +1,8 @@
+import { AppState } from 'react-native';
 import {
   CastContext,
+  MediaHlsSegmentFormat,
+  MediaHlsVideoSegmentFormat,
   MediaPlayerIdleReason,
   MediaPlayerState,
   MediaStreamType,
@@ -8,17 +11,34 @@ import { createListeners } from '@/lib/listeners';
 import { reportProblem } from '../reportProblem';
 
 const PROGRESS_EVERY_SEC = 0.5;
+// A TV that is playing reports far more often than this, unless the app was asleep or out of reach.
+const SILENCE_MS = 4000;
+const CAPTIONS_TRACK = {
+  id: 1,
+  type: 'text',
+  subtype: 'captions',
+  contentType: 'text/vtt',
+  name: 'Captions',
+  language: 'en-US',
+};
 
 // The native side reads every key that is present, so a missing value must have no key.
-function loadRequest({ url, title, thumbUrl, isLive }, startSec) {
+function loadRequest({ streamUrl, videoUrl, captionsUrl, title, thumbUrl, isLive }, startSec) {
   return {
     autoplay: true,
     ...(!isLive && { startTime: startSec }),
     mediaInfo: {
-      contentUrl: url,
-      contentType: isLive ? 'application/x-mpegURL' : 'video/mp4',
+      contentUrl: streamUrl ?? videoUrl,
+      contentType: streamUrl ? 'application/x-mpegURL' : 'video/mp4',
       streamType: isLive ? MediaStreamType.LIVE : MediaStreamType.BUFFERED,
       metadata: { type: 'generic', title, images: thumbUrl ? [{ url: thumbUrl }] : [] },
+      // A receiver assumes transport streams unless it is told otherwise.
+      ...(streamUrl &&
+        !isLive && {
+          hlsSegmentFormat: MediaHlsSegmentFormat.FMP4,
+          hlsVideoSegmentFormat: MediaHlsVideoSegmentFormat.FMP4,
+        }),
+      ...(captionsUrl && { mediaTracks: [{ ...CAPTIONS_TRACK, contentId: captionsUrl }] }),
     },
   };
 }
@@ -34,30 +54,70 @@ function playbackOf({ playerState, idleReason, streamPosition }) {
   };
 }
 
-/** Plays `media` through a cast session's client. Returns its `controls`, and `release()`. */
-export function playOnTv(client, { media, startSec, onFailure }) {
+/**
+ * Plays through a cast session's client. Returns its `controls`, `showCaptions(isOn)` and `release()`.
+ *
+ * @param findMedia - Resolves to `{streamUrl, videoUrl, captionsUrl, title, thumbUrl, isLive}`.
+ */
+export function playOnTv(client, { findMedia, startSec, onFailure }) {
   const listeners = createListeners();
-  let positionSec = startSec;
-  // At the end, or when stopped from its own remote, a TV unloads the video and takes no more commands.
-  let isUnloaded = false;
+  let heard = { positionSec: startSec, isPlaying: false, at: Date.now() };
+  // 'loading', 'loaded', or 'unloaded': at the end, or when stopped from its own remote.
+  let phase;
+  let media;
+  let showsCaptions = false;
+  let wakeTimer;
 
-  function load() {
-    isUnloaded = false;
-    client.loadMedia(loadRequest(media, positionSec)).catch(onFailure);
+  const whileLoaded = (command) => phase === 'loaded' && command().catch(reportProblem);
+  // Android's side of the library drops the active tracks of a load request, so they follow it.
+  const sendCaptions = () =>
+    media?.captionsUrl &&
+    whileLoaded(() => client.setActiveTrackIds(showsCaptions ? [CAPTIONS_TRACK.id] : []));
+
+  async function load(find = findMedia) {
+    phase = 'loading';
+    media = undefined;
+    try {
+      media = await find();
+      await client.loadMedia(loadRequest(media, heard.positionSec));
+      phase = 'loaded';
+      sendCaptions();
+    } catch (error) {
+      fail(error);
+    }
+  }
+
+  /** A TV that can't play the stream gets the plain MP4 before she is told. */
+  function fail(error) {
+    const plain = media?.streamUrl && media.videoUrl && { ...media, streamUrl: null };
+    if (plain) load(async () => plain);
+    else onFailure(error);
   }
 
   function report(playback) {
-    positionSec = playback.positionSec ?? positionSec;
+    heard = { ...heard, ...playback, at: Date.now() };
     listeners.notify(playback);
   }
 
+  /** iOS suspends a locked app. A TV that no longer has the class by then has played on meanwhile. */
+  function catchUp() {
+    const silentMs = Date.now() - heard.at;
+    if (!heard.isPlaying || heard.isBuffering || silentMs < SILENCE_MS) return;
+    report({ positionSec: heard.positionSec + silentMs / 1000 });
+  }
+
   function onStatus(status) {
-    if (!status) return;
-    isUnloaded = status.playerState === MediaPlayerState.IDLE && Boolean(status.idleReason);
-    if (isUnloaded && status.idleReason === MediaPlayerIdleReason.ERROR) {
-      onFailure(new Error('The TV could not play the video.'));
+    const isGone = !status || (status.playerState === MediaPlayerState.IDLE && status.idleReason);
+    // While loading, that is news of the video before this one, and a failure rejects the load itself.
+    if (isGone && phase === 'loading') return;
+    if (isGone) {
+      phase = 'unloaded';
+      catchUp();
+    } else if (phase === 'unloaded') phase = 'loaded';
+    report(playbackOf(status ?? {}));
+    if (isGone && status?.idleReason === MediaPlayerIdleReason.ERROR) {
+      fail(new Error('The TV could not play the video.'));
     }
-    report(playbackOf(status));
   }
 
   // iOS starts its progress timer at the next status, so these come before the load.
@@ -66,22 +126,36 @@ export function playOnTv(client, { media, startSec, onFailure }) {
     client.onMediaProgressUpdated((progress) => {
       if (progress > 0) report({ positionSec: progress });
     }, PROGRESS_EVERY_SEC),
+    AppState.addEventListener('change', (state) => {
+      clearTimeout(wakeTimer);
+      if (state === 'active') wakeTimer = setTimeout(catchUp, SILENCE_MS);
+    }),
   ];
   load();
 
-  const whileLoaded = (command) => !isUnloaded && command().catch(reportProblem);
   return {
     controls: {
-      play: () => (isUnloaded ? load() : client.play().catch(reportProblem)),
+      play: () => (phase === 'unloaded' ? load() : whileLoaded(() => client.play())),
       pause: () => whileLoaded(() => client.pause()),
+      reload: () => load(),
       seekTo(position) {
-        positionSec = position;
+        heard = { ...heard, positionSec: position, at: Date.now() };
         whileLoaded(() => client.seek({ position }));
       },
       setMuted: (isMuted) => whileLoaded(() => client.setStreamMuted(isMuted)),
       watch: listeners.subscribe,
     },
-    release: () => subscriptions.forEach((subscription) => subscription.remove()),
+
+    showCaptions(isOn) {
+      showsCaptions = isOn;
+      sendCaptions();
+    },
+
+    release() {
+      catchUp();
+      clearTimeout(wakeTimer);
+      for (const subscription of subscriptions) subscription.remove();
+    },
   };
 }
 

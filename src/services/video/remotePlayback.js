@@ -1,18 +1,29 @@
 import { ReadableError } from '@/lib/ReadableError';
 import { reportProblem } from '../reportProblem';
 
+/** A download, and a stream that hls.js plays, have an address that only this page can read. */
+export const hasPrivateAddress = (video) => video.src.startsWith('blob:');
+
 /** Reports `{isAvailable}` and `{isCasting}` for a browser's video element, and returns how to stop. */
-export function watchRemotePlayback({ remote }, onChange) {
+export function watchRemotePlayback(video, onChange) {
+  const { remote } = video;
   const watching = new AbortController();
   const onState = () => onChange({ isCasting: remote.state !== 'disconnected' });
   for (const event of ['connecting', 'connect', 'disconnect']) {
-    remote.addEventListener(event, onState, { signal: watching.signal });
+    remote.addEventListener(event, onState, watching);
   }
 
+  let seesTv = false;
+  // A browser finds no TV for a private address, so then she may always look for one.
+  function reportAvailability(isSeen = seesTv) {
+    seesTv = isSeen;
+    onChange({ isAvailable: seesTv || hasPrivateAddress(video) });
+  }
+  video.addEventListener('loadstart', () => reportAvailability(), watching);
   const watchId = remote
-    .watchAvailability((isAvailable) => onChange({ isAvailable }))
+    .watchAvailability(reportAvailability)
     // NotSupportedError means that the browser looks for TVs only once she asks.
-    .catch((error) => onChange({ isAvailable: error.name === 'NotSupportedError' }));
+    .catch((error) => reportAvailability(error.name === 'NotSupportedError'));
 
   return () => {
     watching.abort();
@@ -20,12 +31,16 @@ export function watchRemotePlayback({ remote }, onChange) {
   };
 }
 
-/** Opens the browser's list of TVs, where she can also disconnect. It must follow a tap. */
+/**
+ * Opens the browser's list of TVs, where she can also disconnect. It must follow a tap.
+ * Resolves to whether she chose anything.
+ */
 export async function chooseTv({ remote }) {
   try {
     await remote.prompt();
+    return true;
   } catch (cause) {
-    const wasDismissed = cause.name === 'NotAllowedError';
-    if (!wasDismissed) throw new ReadableError('We couldn’t find a TV.', { cause });
+    if (cause.name === 'NotAllowedError') return false;
+    throw new ReadableError('We couldn’t find a TV.', { cause });
   }
 }

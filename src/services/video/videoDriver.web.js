@@ -1,27 +1,63 @@
-const HLS_TYPE = 'application/vnd.apple.mpegurl';
+import { createListeners } from '@/lib/listeners';
+import { openStream, playsHlsItself } from './hlsStream';
+import { takeOpenedStream } from './opening.web';
 
 /**
- * Works on the element inside the view at `hostRef`, because on the web expo-video
- * has no HLS library and leaves a refused `play()` uncaught.
+ * Works on the element inside the view at `hostRef`, because on the web expo-video has no HLS
+ * library, leaves a refused `play()` uncaught, and waits for a `canplay` that WebKit may never fire.
  */
 export function createVideoDriver(player, hostRef) {
   const video = hostRef.current.querySelector('video');
+  const listeners = createListeners();
+  const watching = new AbortController();
   let hls;
-  let isReleased = false;
+  let latestLoad;
+  // A stream's failure is held back for as long as there is something left to play.
+  let streamError;
+
+  function reportStatus() {
+    if (video.readyState >= video.HAVE_FUTURE_DATA && !video.seeking) {
+      listeners.notify({ status: 'readyToPlay' });
+    } else listeners.notify({ status: streamError ? 'error' : 'loading', error: streamError });
+  }
+
+  const on = (event, listener) => video.addEventListener(event, listener, watching);
+  for (const event of ['canplay', 'playing', 'seeked', 'waiting']) on(event, reportStatus);
+  on('error', () => listeners.notify({ status: 'error', error: video.error }));
+
+  function attach(stream) {
+    const { Events } = stream.constructor;
+    hls = stream;
+    hls.on(Events.FRAG_LOADED, () => (streamError = undefined));
+    hls.on(Events.ERROR, (event, { fatal, response, error }) => {
+      if (!fatal && !(response?.code >= 400)) return;
+      streamError = Object.assign(error, { status: response?.code });
+      reportStatus();
+    });
+    hls.attachMedia(video);
+  }
+
+  function detach() {
+    hls?.destroy();
+    hls = undefined;
+    streamError = undefined;
+  }
 
   return {
-    async load(uri, { startSec, isLive }) {
-      const Hls = isLive && !video.canPlayType(HLS_TYPE) && (await import('hls.js')).default;
-      if (isReleased) return;
-      hls?.destroy();
-      if (Hls) {
-        hls = new Hls();
-        hls.loadSource(uri);
-        hls.attachMedia(video);
-      } else {
+    watch: listeners.subscribe,
+
+    async load({ uri, isStream }, startSec) {
+      const thisLoad = Symbol();
+      latestLoad = thisLoad;
+      detach();
+      if (!isStream || playsHlsItself()) {
         video.src = uri;
-        if (!isLive) video.currentTime = startSec;
+        if (startSec !== undefined) video.currentTime = startSec;
+        return;
       }
+      const stream = takeOpenedStream(uri, startSec) ?? (await openStream(uri, startSec));
+      if (latestLoad === thisLoad) attach(stream);
+      else stream.destroy();
     },
 
     // Its other rejections mean that a pause or a new source came first, or that the error event has fired.
@@ -31,9 +67,17 @@ export function createVideoDriver(player, hostRef) {
         (error) => error.name !== 'NotAllowedError',
       ),
 
+    /** Puts the segment that hls.js will ask for in the browser's cache. */
+    async prepareJumpTo(seconds) {
+      const segment = hls?.levels[0]?.details?.fragments.find(({ end }) => end > seconds + 0.25);
+      // If this fails, so will the jump, and that says why.
+      if (segment) await Promise.allSettled([fetch(segment.url).then((reply) => reply.blob())]);
+    },
+
     release() {
-      isReleased = true;
-      hls?.destroy();
+      latestLoad = undefined;
+      watching.abort();
+      detach();
       // expo-video would keep its timer running, and the element its download.
       player.timeUpdateEventInterval = 0;
       video.removeAttribute('src');

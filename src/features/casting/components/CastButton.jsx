@@ -11,6 +11,8 @@ import {
 } from 'react-native-google-cast';
 import { reportProblem } from '@/services/reportProblem';
 import { playOnTv, stopCasting } from '@/services/video/chromecast';
+import { useOnline } from '@/shared/hooks/useOnline';
+import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
 import { arrange, colors, highlight, sizes, surfaces } from '@/shared/theme';
 import { CastFailedSheet } from './CastFailedSheet';
 
@@ -52,58 +54,56 @@ function ChromecastButton({ isCasting }) {
 const THROUGH_LOCKS = { ignoreSessionUpdatesInBackground: true };
 
 /** Moves the class to the Chromecast that she picks, for as long as the session and the class last. */
-function useChromecast({ player, media, readPosition, onRemoteChange }) {
+function useChromecast({ playback, source, showsCaptions }) {
   const client = useRemoteMediaClient(THROUGH_LOCKS);
   const deviceName = useCastDevice(THROUGH_LOCKS)?.friendlyName;
+  const [tv, setTv] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const isCasting = Boolean(client && deviceName && media.url);
 
-  const announce = useEffectEvent(onRemoteChange);
-  const leave = useEffectEvent(() => client && stopCasting());
-  const start = useEffectEvent(() => {
-    player.pause();
-    return playOnTv(client, {
-      media,
-      startSec: readPosition(),
+  useEffect(() => {
+    if (!client || !deviceName) return undefined;
+    const started = playOnTv(client, {
+      findMedia: source.findForTv,
+      startSec: playback.current().positionSec,
       onFailure(error) {
         reportProblem(error);
         setHasFailed(true);
         stopCasting();
       },
     });
-  });
+    playback.setRemote({ deviceName, ...started.controls });
+    setTv(started);
+    return () => {
+      started.release();
+      playback.setRemote(null);
+      setTv(null);
+    };
+  }, [client, deviceName, playback, source]);
 
   useEffect(() => {
-    if (!isCasting) return undefined;
-    const { controls, release } = start();
-    announce({ deviceName, ...controls });
-    return () => {
-      release();
-      announce(null);
-    };
-  }, [isCasting, client, deviceName]);
+    tv?.showCaptions(showsCaptions);
+  }, [tv, showsCaptions]);
 
+  const leave = useEffectEvent(() => client && stopCasting());
   useEffect(() => () => leave(), []);
 
-  return { isCasting, hasFailed, dismissFailure: () => setHasFailed(false) };
+  return { isCasting: Boolean(tv), hasFailed, dismissFailure: () => setHasFailed(false) };
 }
 
 /**
- * AirPlay and Chromecast, each only where it can work. Casting ends when this unmounts.
+ * AirPlay and Chromecast for what `usePlayback` returns, each only where it can work.
+ * Casting ends when this unmounts.
  *
- * @param props.player - The expo-video player.
- * @param props.videoHost - A ref to the view around the video, which the browser's twin needs.
- * @param {{url: ?string, title: string, thumbUrl: ?string, isLive: boolean}} props.media - What a TV can fetch.
- * @param {() => number} props.readPosition - Her place in seconds, which `player` lacks until it has loaded.
- * @param props.onRemoteChange - Gets `{deviceName, play, pause, seekTo, setMuted, watch}` while a
- *   Chromecast plays in place of `player`, and null afterward.
+ * @param {boolean} [props.hideCaptions] - Holds the TV's captions back for now, whatever her switch says.
  */
-export function CastButton({ player, media, readPosition, onRemoteChange }) {
-  const tv = useChromecast({ player, media, readPosition, onRemoteChange });
+export function CastButton({ player, playback, source, hideCaptions }) {
+  const online = useOnline();
+  const [wantsCaptions] = useCaptionsSwitch();
+  const tv = useChromecast({ playback, source, showsCaptions: wantsCaptions && !hideCaptions });
   return (
     <View style={arrange.row}>
       {Platform.OS === 'ios' && <AirPlayButton player={player} />}
-      {Boolean(media.url) && <ChromecastButton isCasting={tv.isCasting} />}
+      {(online || tv.isCasting) && <ChromecastButton isCasting={tv.isCasting} />}
       {tv.hasFailed && <CastFailedSheet onClose={tv.dismissFailure} />}
     </View>
   );

@@ -1,42 +1,51 @@
 import Cast from 'lucide-react-native/icons/cast';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
-import { chooseTv, watchRemotePlayback } from '@/services/video/remotePlayback';
+import { chooseTv, hasPrivateAddress, watchRemotePlayback } from '@/services/video/remotePlayback';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { useOnline } from '@/shared/hooks/useOnline';
 import { CastFailedSheet } from './CastFailedSheet';
 
-/** The browser's own casting of the video in `videoHost`. The element goes on steering the TV. */
-function useRemotePlayback({ videoHost, media }) {
+const giveTvAnAddress = (video, playback) => hasPrivateAddress(video) && playback.shareWithTv(true);
+
+/** The browser's own casting of the class's video. The element goes on steering the TV. */
+function useRemotePlayback({ hostRef, playback }) {
   const [state, setState] = useState({ isAvailable: false, isCasting: false });
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    const video = videoHost.current?.querySelector('video');
-    if (!video?.remote || !media.url) return undefined;
-    return watchRemotePlayback(video, (change) => setState((now) => ({ ...now, ...change })));
-  }, [videoHost, media.url]);
+    const video = hostRef.current?.querySelector('video');
+    if (!video?.remote) return undefined;
+    return watchRemotePlayback(video, (change) => {
+      setState((now) => ({ ...now, ...change }));
+      // She can also start casting from the browser's own menu.
+      if (change.isCasting) giveTvAnAddress(video, playback);
+      else if (change.isCasting === false) playback.shareWithTv(false);
+    });
+  }, [hostRef, playback]);
 
-  function choose() {
-    chooseTv(videoHost.current.querySelector('video')).catch((error) => {
+  async function choose() {
+    const video = hostRef.current.querySelector('video');
+    try {
+      await giveTvAnAddress(video, playback);
+      if (!(await chooseTv(video)) && !state.isCasting) playback.shareWithTv(false);
+    } catch (error) {
       reportProblem(error);
       setHasFailed(true);
-    });
+      // If changing the address outlasted her tap, the address stays, so that her next tap works at once.
+      if (error.cause?.name !== 'InvalidAccessError') playback.shareWithTv(false);
+    }
   }
 
-  return {
-    canCast: Boolean(media.url) && (state.isAvailable || state.isCasting),
-    isCasting: state.isCasting,
-    choose,
-    hasFailed,
-    dismissFailure: () => setHasFailed(false),
-  };
+  return { ...state, choose, hasFailed, dismissFailure: () => setHasFailed(false) };
 }
 
-export function CastButton({ videoHost, media }) {
-  const tv = useRemotePlayback({ videoHost, media });
+export function CastButton({ hostRef, playback }) {
+  const online = useOnline();
+  const tv = useRemotePlayback({ hostRef, playback });
   return (
     <>
-      {tv.canCast && (
+      {((online && tv.isAvailable) || tv.isCasting) && (
         <RoundButton
           icon={Cast}
           label={tv.isCasting ? 'Stop casting' : 'Cast to a TV'}

@@ -15,7 +15,7 @@ import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { arrange, colors, radius, sizes, text } from '@/shared/theme';
 import { joinFacts, formatBytes } from '@/shared/utils/format';
 import { useClassPicture } from '../hooks/useClassPicture';
-import { useDownloadLock } from '../hooks/useDownloadedClass';
+import { useDownloadLock } from '../hooks/useDownloadLicense';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
 import { useStartDownloads } from '../hooks/useStartDownloads';
 import { lessonKey } from '../utils/downloadShelf';

@@ -4,6 +4,7 @@ import { useServices } from '@/shared/state/useServices';
 import { createDownloadShelf } from '../utils/downloadShelf';
 import { keepDownloading } from '../utils/keepDownloading';
 import { useDownloadFolder } from './useDownloadFolder';
+import { useLicenseUpkeep } from './useDownloadLicense';
 
 function useParts() {
   const { api, clock } = useServices();
@@ -20,8 +21,9 @@ export function useDownloadShelf() {
   return useMemo(() => createDownloadShelf(parts), [parts]);
 }
 
-/** Fetches what is pending for as long as she is signed in. */
+/** Fetches what is pending, and keeps the licenses' clock, for as long as she is signed in. */
 export function useDownloadUpkeep() {
+  useLicenseUpkeep();
   const parts = useParts();
   useEffect(() => keepDownloading(parts), [parts]);
 }

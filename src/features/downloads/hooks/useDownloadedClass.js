@@ -1,33 +1,28 @@
-import { MINUTE_MS } from '@fourte/rules/basics/days';
-import { isStored, lockOf } from '@fourte/rules/plans/downloads';
-import { useCallback, useMemo } from 'react';
-import { useServerNow } from '@/shared/hooks/useServerNow';
+import { isStored } from '@fourte/rules/plans/downloads';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
-import { useEntitlement } from '@/shared/state/useEntitlement';
-import { lessonKey } from '../utils/downloadShelf';
+import { captionsPathOf, lessonKey } from '../utils/downloadShelf';
 import { useDownloadFolder } from './useDownloadFolder';
+import { useDownloadLock, useLicenseTime } from './useDownloadLicense';
 import { useDownload } from './useDownloads';
-
-/** Why a stored download won't play, or null; see `lockOf`. */
-export function useDownloadLock(download) {
-  const { entitlement } = useEntitlement();
-  const now = useServerNow(MINUTE_MS);
-  return isStored(download) ? lockOf(download, entitlement, now) : null;
-}
 
 /**
  * Null unless the class is whole on this device. Then `lesson` is the class as it was downloaded,
- * and `openVideo()` resolves to `{uri, release()}`.
+ * `lock` says why it won't play at `licenseTime`, `openVideo()` resolves to `{uri, release()}`,
+ * and `readCaptions()`, if it came with any, to their text.
  */
 export function useDownloadedClass(classId) {
   const folder = useDownloadFolder();
   const download = useDownload(classId);
   const [lesson] = useDeviceValue(lessonKey(classId));
-  const isLocked = useDownloadLock(download) !== null;
-  const localPath = isStored(download) ? download.localPath : null;
-  const openVideo = useCallback(() => folder.open(localPath), [folder, localPath]);
-  return useMemo(
-    () => localPath && { lesson, isLocked, openVideo },
-    [localPath, lesson, isLocked, openVideo],
-  );
+  const lock = useDownloadLock(download);
+  const licenseTime = useLicenseTime();
+  if (!isStored(download)) return null;
+  const { localPath, hasCaptions } = download;
+  return {
+    lesson,
+    lock,
+    licenseTime,
+    openVideo: () => folder.open(localPath),
+    readCaptions: hasCaptions ? () => folder.readText(captionsPathOf(localPath)) : null,
+  };
 }

@@ -26,7 +26,7 @@ import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange, text } from '@/shared/theme';
 import { formatBytes, formatDay } from '@/shared/utils/format';
 import { DownloadCard } from '../components/DownloadCard';
-import { useDownloadLock } from '../hooks/useDownloadedClass';
+import { useDownloadLock } from '../hooks/useDownloadLicense';
 import { useDownloads } from '../hooks/useDownloads';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
 

@@ -11,7 +11,21 @@ export const lessonKey = (classId) => `downloadedClass:${classId}`;
 
 export const downloadPath = (classId) => `${classPath(classId)}/download`;
 export const picturePathOf = (localPath) => `${localPath}.picture`;
-export const filesOf = ({ localPath }) => [localPath, picturePathOf(localPath)];
+export const captionsPathOf = (localPath) => `${localPath}.vtt`;
+export const clipPathOf = (localPath, clipName) => `${localPath}.${clipName}`;
+export const clipNameOf = (clipUrl) => new URL(clipUrl).pathname.split('/').at(-1);
+
+export const filesOf = ({ localPath, hasCaptions, clips = [] }) => [
+  localPath,
+  picturePathOf(localPath),
+  ...(hasCaptions ? [captionsPathOf(localPath)] : []),
+  ...clips.map((clipName) => clipPathOf(localPath, clipName)),
+];
+
+/** A class as a download keeps it: its links would expire. */
+export function withoutLinks({ streamUrl, lightStreamUrl, captionsUrl, ...lesson }) {
+  return { ...lesson, videoUrl: null };
+}
 
 /** Adds to her list of downloads and removes from it. `keepDownloading` fetches what is pending there. */
 export function createDownloadShelf({ api, values, folder }) {
@@ -25,7 +39,7 @@ export function createDownloadShelf({ api, values, folder }) {
     const localPath = `${newId()}.mp4`;
     const wanted = { classId, localPath, bytes, licenseExpiresAt, thumbUrl: lesson.thumbUrl };
     await values.update([LIST_KEY, lessonKey(classId)], (stored = [], key) => {
-      if (key !== LIST_KEY) return { ...lesson, videoUrl: null };
+      if (key !== LIST_KEY) return withoutLinks(lesson);
       const { downloads, shortage } = admitDownload(stored, wanted, freeBytes);
       if (shortage) throw new ReadableError(downloadsCopy.shortage[shortage]);
       return downloads;

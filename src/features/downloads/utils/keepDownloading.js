@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { reportProblem } from '@/services/reportProblem';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { describeFailure } from '@/shared/copy/failures';
-import { filesOf, LIST_KEY, PROGRESS_KEY } from './downloadShelf';
+import { filesOf, lessonKey, LIST_KEY, PROGRESS_KEY, withoutLinks } from './downloadShelf';
 import { fetchClassFiles } from './fetchClassFiles';
 
 /**
@@ -41,8 +41,14 @@ export function keepDownloading({ api, clock, values, folder }) {
     const onPercent = (percent) =>
       values.update([PROGRESS_KEY], () => ({ localPath, percent })).catch(reportProblem);
     try {
-      await fetchClassFiles({ api, folder }, download, { signal, onPercent });
-      await amend(download, { state: 'stored', downloadedAt: new Date(clock.now()).toISOString() });
+      const { lesson, ...saved } = await fetchClassFiles({ api, folder }, download, {
+        signal,
+        onPercent,
+      });
+      // Nothing is kept for a download that she removed in its last moment.
+      await values.update([lessonKey(lesson.id)], (kept) => kept && withoutLinks(lesson));
+      const downloadedAt = new Date(clock.now()).toISOString();
+      await amend(download, { ...saved, state: 'stored', downloadedAt });
     } catch (error) {
       if (signal.aborted) return;
       reportProblem(error);

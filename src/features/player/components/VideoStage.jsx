@@ -1,66 +1,112 @@
 import { useNavigation } from '@react-navigation/native';
 import { VideoView } from 'expo-video';
 import Play from 'lucide-react-native/icons/play';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Disc } from '@/shared/components/display/Disc';
-import { describeFailure } from '@/shared/copy/failures';
+import { videoCopy } from '@/shared/copy/video';
 import { useOnline } from '@/shared/hooks/useOnline';
+import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { usePlaybackValue } from '../hooks/usePlayback';
+import { Captions } from './Captions';
 
-function StageNews({ playback }) {
+// Most starts and seeks are over sooner, and a sign that only flashes is a distraction.
+const BUFFERING_SIGN_MS = 400;
+
+function Sign({ message, isWaiting, action }) {
+  return (
+    <View role="status" style={styles.sign}>
+      {isWaiting && <ActivityIndicator aria-hidden color={colors.text} />}
+      <Text style={styles.message}>{message}</Text>
+      {action && <Chip {...action} />}
+    </View>
+  );
+}
+
+function BufferingSign() {
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setIsDue, BUFFERING_SIGN_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue && <Sign message="Buffering" isWaiting />;
+}
+
+function FailureSign({ failure: { code, message }, isLive, onRetry }) {
   const navigation = useNavigation();
   const online = useOnline();
+  if (!online && code !== 'download_locked') {
+    return <Sign message={videoCopy.failure[isLive ? 'liveOffline' : 'offline']} isWaiting />;
+  }
+  const action =
+    code === 'plan_needed'
+      ? { label: 'See plans', onPress: () => navigation.navigate('Paywall') }
+      : { label: 'Retry', onPress: onRetry };
+  return <Sign message={message} action={online && action} />;
+}
+
+function StageSign({ playback, source }) {
   const failure = usePlaybackValue(playback, (state) => state.failure);
   const castingTo = usePlaybackValue(playback, (state) => state.castingTo);
   const isBuffering = usePlaybackValue(playback, (state) => state.isBuffering);
   const isPlaying = usePlaybackValue(playback, (state) => state.isPlaying);
 
-  const news = (message, sign) => (
-    <View role="status" style={styles.news}>
-      {sign}
-      <Text style={styles.message}>{message}</Text>
-    </View>
-  );
-  const spinner = <ActivityIndicator aria-hidden color={colors.text} />;
-
-  if (castingTo) return news(`Playing on ${castingTo}`);
-  if (failure?.code === 'plan_needed') {
-    return news(
-      failure.message,
-      <Chip label="See plans" onPress={() => navigation.navigate('Paywall')} />,
-    );
-  }
-  if (failure && !online) {
-    return news('Offline. We’ll pick up right here when you’re back.', spinner);
-  }
+  if (castingTo) return <Sign message={`Playing on ${castingTo}`} />;
   if (failure) {
-    return news(
-      failure.code === 'unreachable'
-        ? 'Reconnecting. Your place is kept.'
-        : describeFailure(failure),
-      spinner,
-    );
+    return <FailureSign failure={failure} isLive={source.isLive} onRetry={playback.retry} />;
   }
   if (!isPlaying) return <Disc icon={Play} color={colors.text} size={64} />;
-  return isBuffering && news('Buffering', spinner);
+  return isBuffering && <BufferingSign />;
 }
 
-/** The video, with what is happening to it. A tap plays or pauses. `children` lie over it. */
-export function VideoStage({ player, hostRef, playback, style, children }) {
+/**
+ * The video that `usePlayback` plays, with its captions and what is happening to it. A tap plays or pauses.
+ *
+ * @param [props.overlay] - Covers the picture, under the captions and signs. `children` lie over everything.
+ * @param {boolean} [props.large] - Sizes the captions for a big screen.
+ * @param {number} [props.captionInset] - How far the captions sit above the bottom edge.
+ */
+export function VideoStage({
+  player,
+  hostRef,
+  playback,
+  source,
+  contentFit = 'contain',
+  overlay,
+  hideCaptions,
+  large,
+  captionInset,
+  style,
+  children,
+}) {
+  const [wantsCaptions] = useCaptionsSwitch();
   return (
     <View ref={hostRef} style={[styles.stage, style]}>
       <VideoView
         player={player}
         nativeControls={false}
         playsInline
-        contentFit="contain"
+        contentFit={contentFit}
+        // On Android, only this kind of surface can be cropped or overlap another video.
+        surfaceType="textureView"
         allowsVideoFrameAnalysis={false}
-        style={styles.video}
+        style={styles.layer}
       />
-      <Pressable accessible={false} tabIndex={-1} style={styles.cover} onPress={playback.toggle}>
-        <StageNews playback={playback} />
+      {overlay}
+      {wantsCaptions && source.hasCaptions && (
+        <View style={[styles.layer, styles.untouchable, hideCaptions && styles.hidden]}>
+          <Captions playback={playback} source={source} large={large} inset={captionInset} />
+        </View>
+      )}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={[styles.layer, styles.cover]}
+        onPress={playback.toggle}
+      >
+        <StageSign playback={playback} source={source} />
       </Pressable>
       {children}
     </View>
@@ -69,18 +115,14 @@ export function VideoStage({ player, hostRef, playback, style, children }) {
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden', backgroundColor: colors.surface },
-  video: { position: 'absolute', width: '100%', height: '100%' },
-  cover: {
-    ...arrange.center,
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    padding: spacing.md,
-  },
-  news: {
+  layer: { position: 'absolute', width: '100%', height: '100%' },
+  untouchable: { pointerEvents: 'none' },
+  hidden: { display: 'none' },
+  cover: { ...arrange.center, padding: spacing.md },
+  sign: {
     ...arrange.center,
     gap: spacing.sm,
-    maxWidth: 260,
+    maxWidth: 300,
     padding: spacing.md,
     borderRadius: radius.lg,
     backgroundColor: colors.background,

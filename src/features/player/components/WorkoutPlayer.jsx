@@ -19,14 +19,13 @@ import { VideoStage } from './VideoStage';
  * The Player, for both kinds of class.
  *
  * @param [props.timeline] - An on-demand class's `{steps, sections}`. A live class has a `liveGuide` instead.
- * @param props.castMedia - What a TV would play; see CastButton.
  */
-export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }) {
+export function WorkoutPlayer({ draft, source, timeline, liveGuide }) {
   const { video, transport, sheet, setSheet, isFilled, toggleFilled, finish, askToLeave } =
-    useWorkoutPlayer(draft, findUri, timeline?.steps);
+    useWorkoutPlayer(draft, source, timeline?.steps);
   const { width, height } = useWindowDimensions();
   const { playback } = video;
-  const { title, durationMin, dayIndex, loads } = draft.current();
+  const { title, dayIndex, loads } = draft.current();
   const color = colorOfWorkout(dayIndex);
   const large = Math.min(width, height) >= breakpoints.tablet;
   const following = { playback, color, ...timeline };
@@ -40,13 +39,7 @@ export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }
           <Text role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <CastButton
-            player={video.player}
-            videoHost={video.hostRef}
-            media={castMedia}
-            readPosition={() => playback.current().positionSec}
-            onRemoteChange={playback.setRemote}
-          />
+          <CastButton {...video} />
           {timeline && (
             <RoundButton
               icon={List}
@@ -67,7 +60,7 @@ export function WorkoutPlayer({ draft, findUri, timeline, liveGuide, castMedia }
         </VideoStage>
       }
       caption={timeline && <MoveHeadline {...following} />}
-      scrubBar={timeline && <ScrubBar {...following} lengthSec={durationMin * 60} />}
+      scrubBar={timeline && <ScrubBar {...following} lengthSec={Math.round(source.lengthSec)} />}
       guide={
         liveGuide ?? (
           <>

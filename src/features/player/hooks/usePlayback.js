@@ -1,25 +1,20 @@
-import { useVideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { usePlayerFor } from '@/services/video/opening';
 import { createVideoDriver } from '@/services/video/videoDriver';
 import { createPlayback } from '../utils/playback';
 
-/** Plays a draft's video from where she left it. `hostRef` goes on the view around the VideoView. */
-export function usePlayback(draft, findUri) {
-  const player = useVideoPlayer(null);
+/**
+ * Plays a source. `hostRef` goes on the view around the VideoView.
+ *
+ * @param {{startSec: number, hasEnded: boolean}} place - Where she left it. A live class has no such place.
+ */
+export function usePlayback(source, place) {
+  const player = usePlayerFor(source.lesson?.id);
   const hostRef = useRef(null);
-  const [playback] = useState(() => {
-    const { positionSec, durationMin, liveSessionId, hasEnded } = draft.current();
-    return createPlayback({
-      findUri,
-      startSec: positionSec,
-      lengthSec: durationMin * 60,
-      hasEnded: hasEnded && !liveSessionId,
-      isLive: Boolean(liveSessionId),
-    });
-  });
+  const [playback] = useState(() => createPlayback(source, source.isLive ? {} : place));
   useEffect(() => playback.attach(player, createVideoDriver(player, hostRef)), [playback, player]);
-  useEffect(() => draft.follow(playback), [draft, playback]);
-  return { player, hostRef, playback };
+  useEffect(() => source.onMoved?.(playback.retry), [source, playback]);
+  return { player, hostRef, playback, source };
 }
 
 /** One plain value of the playback's state. The component redraws only when that value changes. */

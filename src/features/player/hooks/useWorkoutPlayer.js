@@ -24,9 +24,11 @@ function useScreenAwake() {
 }
 
 /** The Player's state: its video, the open sheet and full screen, with the keys and the Back button that work them. */
-export function useWorkoutPlayer(draft, findUri, steps) {
-  const video = usePlayback(draft, findUri);
+export function useWorkoutPlayer(draft, source, steps) {
+  const kept = draft.current();
+  const video = usePlayback(source, { startSec: kept.positionSec, hasEnded: kept.hasEnded });
   const { playback } = video;
+  useEffect(() => draft.follow(playback), [draft, playback]);
   const [sheet, setSheet] = useState(null);
   const [isFilled, toggleFilled] = useFullScreen();
   const transport = steps && transportFor(playback, steps);

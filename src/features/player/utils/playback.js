@@ -1,150 +1,205 @@
 import { clamp } from '@fourte/rules/basics/numbers';
+import { toClockSec, toVideoSec } from '@fourte/rules/classes/personalClass';
 import { createListeners } from '@/lib/listeners';
-import { reportProblem } from '@/services/reportProblem';
-import { createRecovery } from './recovery';
+import { startLocalVideo } from './localVideo';
 
-const TIME_UPDATE_SEC = 0.25;
+// The video's time may differ this much from the clock's between two reports without having jumped.
+const SLACK_SEC = 1;
+const SEEK_PATIENCE_MS = 5000;
+const PREPARE_JUMP_SEC = 15;
+
+/** `seconds` if it lies in one of the parts, or else the start of the next part, or the end of the last. */
+function snapInto(parts, seconds) {
+  const { startSec, endSec } = parts.find((part) => seconds < part.endSec) ?? parts.at(-1);
+  return clamp(seconds, startSec, endSec);
+}
 
 /**
- * The video's state and controls, outside React, so that a time update redraws only what subscribes to the time.
+ * The class's state and controls, on this screen or on a TV. It lives outside React, so that a time
+ * update redraws only what subscribes to the time. All times are the video's own, in seconds.
  *
- * @param findUri - `({isRetry})` to the address to play. A retry asks for a fresh one.
+ * `positionSec` changes a few times a second, and right as it crosses each whole second.
+ * `seekCount` goes up whenever the position jumps, except across a part that her length leaves out.
+ *
+ * @param source - See `useClassSource`.
  */
-export function createPlayback({ findUri, startSec, lengthSec, hasEnded, isLive }) {
+export function createPlayback(source, { startSec = 0, hasEnded = false }) {
   const listeners = createListeners();
+  const playedListeners = createListeners();
   let state = {
     positionSec: startSec,
+    lengthSec: source.lengthSec,
     isPlaying: !hasEnded,
     isBuffering: true,
     isMuted: false,
     hasEnded,
     failure: null,
     castingTo: null,
+    seekCount: 0,
   };
-  // The local `{player, driver}` while the view is mounted, and the TV while one has taken over.
   let local;
   let remote;
   let stopWatchingRemote;
-  // From a new source until it is ready, the player's own time and pauses aren't hers.
-  let isLoading = true;
+  let keptParts = null;
+  let preparedPart;
+  let movedAt = Date.now();
+  let lastSeek = null;
+  let tickTimer;
 
-  const recovery = createRecovery(() => load({ isRetry: true }));
+  const output = () => remote ?? local;
+  const parts = () => keptParts ?? [{ startSec: 0, endSec: state.lengthSec }];
+  const endSec = () => Math.min(parts().at(-1).endSec, state.lengthSec);
 
   function update(changes) {
     state = { ...state, ...changes };
+    if (!state.isPlaying || state.isBuffering) clearTimeout(tickTimer);
     listeners.notify(state);
   }
 
-  async function startLocal() {
-    if (!(await local.driver.play())) update({ isPlaying: false });
+  function end() {
+    output()?.pause();
+    update({ isPlaying: false, isBuffering: false, hasEnded: true });
   }
 
-  async function load({ isRetry = false } = {}) {
-    isLoading = true;
-    recovery.stalled();
-    try {
-      const uri = await findUri({ isRetry });
-      await local?.driver.load(uri, { startSec: state.positionSec, isLive });
-      if (local && state.isPlaying && !remote) await startLocal();
-    } catch (error) {
-      if (!local) return;
-      reportProblem(error);
-      update({ failure: error });
-      recovery.failed();
-    }
+  function jumpTo(positionSec, changes) {
+    clearTimeout(tickTimer);
+    movedAt = Date.now();
+    lastSeek = { fromSec: state.positionSec, toSec: positionSec, at: movedAt };
+    output()?.seekTo(positionSec);
+    update({ positionSec, ...changes });
   }
-
-  function followStatus({ status }) {
-    if (status === 'readyToPlay') {
-      isLoading = false;
-      recovery.recovered();
-    } else if (status === 'error') {
-      isLoading = true;
-      recovery.failed();
-    } else if (status === 'loading') {
-      recovery.stalled();
-    }
-    if (!remote && status !== 'idle') {
-      update(
-        status === 'readyToPlay' ? { isBuffering: false, failure: null } : { isBuffering: true },
-      );
-    }
-  }
-
-  const isLocalSteady = () => !remote && !isLoading && !state.isBuffering;
 
   function seekTo(seconds) {
-    const positionSec = clamp(seconds, 0, lengthSec);
-    update({ positionSec, hasEnded: false });
-    if (remote) remote.seekTo(positionSec);
-    else local.player.currentTime = positionSec;
+    const positionSec = snapInto(parts(), seconds);
+    jumpTo(positionSec, { hasEnded: false, seekCount: state.seekCount + 1 });
+    if (positionSec >= endSec()) end();
+  }
+
+  /** A report that was already on its way when she sought still has the old time. */
+  const isFromBeforeSeek = (seconds) =>
+    lastSeek &&
+    Date.now() < lastSeek.at + SEEK_PATIENCE_MS &&
+    Math.abs(seconds - lastSeek.fromSec) < Math.abs(seconds - lastSeek.toSec);
+
+  /** Counts what has played up to `seconds`, and then goes on, skips what is left out, or ends. */
+  function advanceTo(seconds) {
+    const fromSec = state.positionSec;
+    const toSec = Math.min(seconds, endSec());
+    const step = toSec - fromSec;
+    const hasPlayed = step > 0 && step <= (Date.now() - movedAt) / 1000 + SLACK_SEC;
+    const seekCount = state.seekCount + (Math.abs(step) > 2 * SLACK_SEC ? 1 : 0);
+    movedAt = Date.now();
+    if (hasPlayed && state.isPlaying) playedListeners.notify({ fromSec, toSec });
+
+    const keptSec = snapInto(parts(), toSec);
+    if (keptSec > toSec) jumpTo(keptSec, { seekCount });
+    else update({ positionSec: toSec, seekCount });
+    if (toSec === endSec() && !state.hasEnded) end();
+  }
+
+  function lookAhead(seconds) {
+    clearTimeout(tickTimer);
+    const wholeSec = Math.floor(state.positionSec) + 1;
+    if (wholeSec - seconds < SLACK_SEC) {
+      tickTimer = setTimeout(advanceTo, (wholeSec - seconds) * 1000, wholeSec);
+    }
+
+    const [part, nextPart] = parts().filter((other) => other.endSec > seconds);
+    if (remote || !nextPart || nextPart === preparedPart) return;
+    if (part.endSec - seconds > PREPARE_JUMP_SEC) return;
+    preparedPart = nextPart;
+    local.prepareJumpTo(nextPart.startSec);
+  }
+
+  function followPosition(seconds) {
+    if (isFromBeforeSeek(seconds)) return;
+    lastSeek = null;
+    // It stands still, or is just behind a whole second that has already been announced.
+    if (seconds <= state.positionSec && seconds > state.positionSec - SLACK_SEC) {
+      movedAt = Date.now();
+      return;
+    }
+    advanceTo(seconds);
+    if (state.isPlaying && !state.isBuffering) lookAhead(seconds);
+  }
+
+  /** Takes in what the video or the TV says of itself. */
+  function follow({ positionSec, hasEnded: isOver, ...changes }) {
+    if (positionSec !== undefined) followPosition(positionSec);
+    if (isOver) end();
+    else if (Object.keys(changes).length > 0) update(changes);
   }
 
   function setPlaying(isPlaying) {
-    if (isPlaying && state.hasEnded && !isLive) seekTo(0);
-    update({ isPlaying });
-    if (remote) return isPlaying ? remote.play() : remote.pause();
-    if (!isPlaying) return local.player.pause();
-    // A live class has moved on meanwhile.
-    return isLive ? load() : startLocal();
+    if (isPlaying && state.hasEnded && !source.isLive) seekTo(0);
+    movedAt = Date.now();
+    update({ isPlaying, hasEnded: state.hasEnded && !isPlaying });
+    if (isPlaying) output()?.play();
+    else output()?.pause();
   }
 
   return {
     current: () => state,
     subscribe: listeners.subscribe,
-    seekTo,
-    seekBy: (seconds) => seekTo(state.positionSec + seconds),
+    /** Hears `{fromSec, toSec}` for each stretch that really played. Returns what stops it. */
+    onPlayed: playedListeners.subscribe,
+    play: () => setPlaying(true),
     pause: () => setPlaying(false),
     toggle: () => setPlaying(!state.isPlaying),
+    seekTo,
+
+    seekBy(seconds) {
+      const version = { parts: parts() };
+      seekTo(toVideoSec(version, toClockSec(version, state.positionSec) + seconds));
+    },
+
+    /** Loads the source again, at its newest address. */
+    retry: () => output()?.reload(),
+    /** Plays from an address that a TV can fetch, or with false as usual. Resolves once it has loaded. */
+    shareWithTv: (isShared) => local?.shareWithTv(isShared),
 
     toggleMuted() {
       update({ isMuted: !state.isMuted });
-      local.player.muted = state.isMuted;
+      local.setMuted(state.isMuted);
       remote?.setMuted(state.isMuted);
+    },
+
+    /** Plays only these parts, each `{startSec, endSec}` and in order, or with null the whole video. */
+    setParts(next) {
+      keptParts = next;
+      const isLeftOut = snapInto(parts(), state.positionSec) !== state.positionSec;
+      if (isLeftOut && !state.hasEnded) seekTo(state.positionSec);
     },
 
     /** Starts playing on an expo-video player. Returns what stops it. */
     attach(player, driver) {
-      local = { player, driver };
-      const subscriptions = [
-        player.addListener('statusChange', followStatus),
-        player.addListener(
-          'timeUpdate',
-          () => isLocalSteady() && update({ positionSec: player.currentTime }),
-        ),
-        player.addListener(
-          'playingChange',
-          ({ isPlaying }) =>
-            isLocalSteady() && player.status === 'readyToPlay' && update({ isPlaying }),
-        ),
-        player.addListener(
-          'playToEnd',
-          () => !isLoading && update({ isPlaying: false, isBuffering: false, hasEnded: true }),
-        ),
-      ];
-      player.timeUpdateEventInterval = TIME_UPDATE_SEC;
-      const stopRecovering = recovery.start();
-      load();
+      local = startLocalVideo({
+        player,
+        driver,
+        source,
+        wanted: () => ({ positionSec: state.positionSec, isPlaying: state.isPlaying && !remote }),
+        report: (news) => !remote && follow(news),
+      });
       return () => {
+        clearTimeout(tickTimer);
+        local.stop();
         local = undefined;
-        stopRecovering();
-        for (const subscription of subscriptions) subscription.remove();
-        driver.release();
       };
     },
 
     /** Hands the controls to a TV, or with null takes them back, paused where the TV was. */
     setRemote(next) {
-      if (!next && !remote) return;
       stopWatchingRemote?.();
       remote = next;
-      stopWatchingRemote = remote?.watch(update);
+      stopWatchingRemote = remote?.watch(follow);
       update({
         castingTo: remote?.deviceName ?? null,
         isPlaying: Boolean(remote),
         isBuffering: false,
+        failure: null,
       });
-      if (!remote && local && !isLive) seekTo(state.positionSec);
+      if (remote) local?.pause();
+      else if (!source.isLive) local?.reload();
     },
   };
 }

@@ -2,6 +2,7 @@ import { isLocked } from '@fourte/rules/plans/entitlement';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import { useEntitlement } from '../../state/useEntitlement';
+import { useOfferClass } from '../../state/useOfferedClass';
 import { useWorkoutDrafts } from '../../state/useWorkoutDrafts';
 import { formatSeconds } from '../../utils/format';
 import { Button } from '../controls/Button';
@@ -10,6 +11,7 @@ import { Button } from '../controls/Button';
 export function PlayButton({ lesson, label, ...button }) {
   const { entitled } = useEntitlement();
   const draft = useWorkoutDrafts().find(({ classId }) => classId === lesson.id);
+  useOfferClass(lesson.id, draft?.positionSec ?? 0);
   if (draft?.hasEnded) return <Button label="Log this workout" {...button} />;
   if (draft) {
     return (

@@ -1,0 +1,20 @@
+import { isLocked } from '@fourte/rules/plans/entitlement';
+import { useState } from 'react';
+import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClass';
+import { useClassQuery } from '@/shared/state/useCatalog';
+import { useEntitlement } from '@/shared/state/useEntitlement';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { isUnderWay } from '@/shared/state/useWorkoutDrafts';
+
+/** A class with her download of it, and whether she may play it. Once she is let in, a lapse doesn't cut it off. */
+export function useAdmission(classId) {
+  const { values } = useMemberData();
+  const { entitled } = useEntitlement();
+  const query = useClassQuery(classId);
+  const download = useDownloadedClass(classId);
+  const lesson = query.data ?? download?.lesson;
+  const [admittedId, setAdmittedId] = useState(null);
+  const mayEnter = lesson && (!isLocked(lesson, entitled) || isUnderWay(values, classId));
+  if (mayEnter && admittedId !== classId) setAdmittedId(classId);
+  return { lesson, download, query, isAdmitted: Boolean(lesson) && admittedId === classId };
+}

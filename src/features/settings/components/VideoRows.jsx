@@ -1,0 +1,29 @@
+import Captions from 'lucide-react-native/icons/captions';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { OptionRow } from '@/shared/components/controls/OptionRow';
+import { useCaptionsSwitch, useDataSaver } from '@/shared/state/useVideoSettings';
+
+export function VideoRows() {
+  const [showsCaptions, toggleCaptions] = useCaptionsSwitch();
+  const [savesData, toggleDataSaver] = useDataSaver();
+  return (
+    <>
+      <OptionRow
+        role="switch"
+        icon={Captions}
+        title="Captions"
+        detail="In every class that has them"
+        selected={showsCaptions}
+        onPress={toggleCaptions}
+      />
+      <OptionRow
+        role="switch"
+        icon={Gauge}
+        title="Data saver"
+        detail="Streams a softer picture, and loads no video until you tap Play"
+        selected={savesData}
+        onPress={toggleDataSaver}
+      />
+    </>
+  );
+}
