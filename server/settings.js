@@ -1,4 +1,5 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
+import path from 'node:path';
 import dotenv from 'dotenv';
 
 const MIN_SECRET_LENGTH = 32;
@@ -58,6 +59,7 @@ export function readSettings(environment, required = SERVER_VARIABLES) {
     publicUrl: PUBLIC_URL && new URL(PUBLIC_URL).origin,
     port: Number(PORT),
     proxyHops: Number(PROXY_HOPS),
+    ffmpegPath: environment.FFMPEG_PATH && path.resolve(environment.FFMPEG_PATH),
   };
 }
 

@@ -1,14 +1,16 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
+import { countOf } from '@fourte/rules/basics/text';
 import { InvalidArgumentError } from 'commander';
-import { describeProblem } from '../features/content/importContent.js';
+import { convertStoredVideos } from '../features/content/convertStored.js';
 import { importFolder } from '../features/content/importFolder.js';
 import { CONTENT_KINDS } from '../features/content/kinds.js';
-import { onStopSignal } from '../lifecycle.js';
+import { describeProblem } from '../features/content/problems.js';
 import { SetupError } from '../settings.js';
 import { withContext } from './commandParts.js';
+import { watchProgress } from './progress.js';
 
-const PROGRESS_EVERY_MS = 2000;
+const RESUME_ADVICE = 'Run it again to go on: finished videos aren’t converted twice.';
 
 function parseFolder(argument) {
   // npm runs scripts at the project's root, and keeps the folder that she was in as INIT_CWD.
@@ -17,15 +19,6 @@ function parseFolder(argument) {
     throw new InvalidArgumentError('This isn’t a folder.');
   }
   return folder;
-}
-
-function createProgressPrinter() {
-  let printedAt = Date.now();
-  return ({ step, done, total }) => {
-    if (done < total && Date.now() - printedAt < PROGRESS_EVERY_MS) return;
-    printedAt = Date.now();
-    console.error(`${step} files: ${done} of ${total}`);
-  };
 }
 
 function describeImport({ entries, newFiles }) {
@@ -37,14 +30,22 @@ function describeImport({ entries, newFiles }) {
 }
 
 async function runImport(context, folder) {
-  const stop = new AbortController();
-  onStopSignal(() => stop.abort(new SetupError('Stopped. Nothing was imported.')));
   const result = await importFolder(context, folder, {
-    onProgress: createProgressPrinter(),
-    signal: stop.signal,
+    ...watchProgress(`Stopped. Nothing was imported. ${RESUME_ADVICE}`),
+    onNotes: (notes) => notes.forEach((note) => console.log(note)),
   });
   for (const warning of result.warnings) console.error(`Warning: ${describeProblem(warning)}`);
   return describeImport(result);
+}
+
+async function convert(context) {
+  const { converted, broken } = await convertStoredVideos(
+    context,
+    watchProgress(`Stopped. ${RESUME_ADVICE}`),
+  );
+  const outcome = `Converted ${countOf(converted, 'video')}.`;
+  if (broken.length > 0) throw new SetupError([...broken, outcome].join('\n'));
+  return converted > 0 ? outcome : 'No video needs converting.';
 }
 
 export function addImportCommand(program) {
@@ -53,4 +54,8 @@ export function addImportCommand(program) {
     .description('add or update everything in a content folder, or nothing if any of it is wrong')
     .argument('<folder>', 'JSON files, videos and thumbnails: see docs/publishing.md', parseFolder)
     .action(withContext(runImport, ['MEDIA_DIR']));
+  program
+    .command('convert')
+    .description('make streams of the heavy videos that version 1.0 stored; they play meanwhile')
+    .action(withContext(convert, ['MEDIA_DIR']));
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+
+const WHOLLY = { recursive: true, force: true };
 
 /** Media files on disk. A key is a relative path such as `videos/lower-body.mp4`. */
 export function createMediaFolder(folder) {
@@ -11,19 +13,21 @@ export function createMediaFolder(folder) {
   return {
     locate: async (key) => pathOf(key),
 
-    /** `write(file)` fills a temporary file, so that nobody is served half of one. */
+    /** `write(file)` makes a temporary file or folder, so that nobody is served half of one. */
     async save(key, write) {
       const file = pathOf(key);
       const draft = `${file}.${randomUUID()}.part`;
       await mkdir(path.dirname(file), { recursive: true });
       try {
         await write(draft);
+        // A folder can't take the place of one that has lost some of its files.
+        if ((await stat(draft)).isDirectory()) await rm(file, WHOLLY);
         await rename(draft, file);
       } finally {
-        await rm(draft, { force: true });
+        await rm(draft, WHOLLY);
       }
     },
 
-    remove: (key) => rm(pathOf(key), { force: true }),
+    remove: (key) => rm(pathOf(key), WHOLLY),
   };
 }

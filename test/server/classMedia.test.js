@@ -21,7 +21,11 @@ describe('the catalog', () => {
   test('lists previews, and gives one class with its moves', async () => {
     const [preview] = await member.ask('GET /classes');
     assert.deepEqual([preview.videoUrl, preview.isExpress, preview.moves], [null, true, undefined]);
-    assert.deepEqual((await member.ask('GET /classes/Squat-School')).moves[0].move, moveOf());
+    const { move } = (await member.ask('GET /classes/Squat-School')).moves[0];
+    assert.deepEqual(
+      [move.name, move.cue, move.easier.name],
+      ['Goblet squat', moveOf().cue, 'Chair squat'],
+    );
   });
 
   test('goes out compressed if she can take it, and not at all if she has it', async () => {

@@ -55,16 +55,36 @@ test('one run names the file and field of every fault, and imports nothing', asy
     'moves.json, record 2 demand',
     'moves.json, record 2 equipmnt',
     'moves.json, record 3',
-    'spare.mp4',
   ]);
   assert.equal(await context.db.Move.count(), 0);
 });
 
-test('a misnamed or unreadable file is never passed over', async (t) => {
+test('stray files are listed and passed over', async (t) => {
+  const strays = {
+    'clases/new.json': filmedClassOf({ id: 'new' }),
+    'notes.txt': '',
+    'take 2.mov': '',
+  };
+  const notes = [];
+  await importFolder(context, await folderOf(t, { ...ONE_CLASS, ...strays }), {
+    onNotes: (lines) => notes.push(...lines),
+  });
+  assert.deepEqual(
+    notes.map((note) => note.match(/^Passed over (.*?):/)[1]).sort(),
+    Object.keys(strays),
+  );
+  assert.match(notes.join(), /new\.json: Records go in .* classes/);
+  assert.equal(await context.db.Class.count(), 1);
+});
+
+test('one trailing comma is one fault, however many classes use those moves', async (t) => {
+  const moves = JSON.stringify([moveOf()]).replace(/]$/, ',]');
+  const importing = importFolder(context, await folderOf(t, { ...ONE_CLASS, 'moves.json': moves }));
+  assert.deepEqual(await placesOf(importing), ['moves.json']);
+});
+
+test('an unreadable file of records is never passed over', async (t) => {
   for (const [name, content, message] of [
-    ['clases/new.json', filmedClassOf(), /Records go in .* classes/],
-    ['new.json', filmedClassOf(), /Records go in/],
-    ['classes/new.json.txt', filmedClassOf(), /No record names this file/],
     ['classes/new.json', '{\n"id": "new"\n"title": "New"}', /on line 3/],
     ['classes/new.json', '', /can’t be read as JSON/],
     ['classes/new.json', Buffer.from('{"title": "Plié"}', 'latin1'), /utf-8/],

@@ -8,6 +8,7 @@ export const classContent = {
   moves: {
     model: 'Move',
     schema: moveSchema,
+    mediaFields: { clip: 'clips' },
     references: ({ easier, harder, swaps }) => [
       moveAt('easier', easier),
       moveAt('harder', harder),
@@ -17,15 +18,15 @@ export const classContent = {
   classes: {
     model: 'Class',
     schema: classSchema,
-    mediaFields: { video: 'videos', thumbnail: 'thumbnails' },
+    mediaFields: { video: 'videos', thumbnail: 'thumbnails', captions: 'captions' },
     references: ({ moves, exercises }) => [
       ...moves.map(({ moveId }, index) => moveAt(`moves.${index}.moveId`, moveId)),
       ...exercises.map((id, index) => moveAt(`exercises.${index}`, id)),
     ],
-    toRow: (record) => ({
+    toRow: (record, lengthSec) => ({
       ...record,
       moveIds: moveIdsOf(record),
-      shorterMin: shorterMinutesOf(record),
+      shorterMin: shorterMinutesOf({ ...record, lengthSec }),
     }),
   },
 };

@@ -1,45 +1,38 @@
-import { SetupError } from '../../settings.js';
 import { checkContent } from './checkContent.js';
 import { CONTENT_KINDS } from './kinds.js';
+import { refuseIfAny } from './problems.js';
+import { keepWhileLinked } from './storedMedia.js';
 
 const ROWS_PER_INSERT = 200;
 
-class ContentError extends SetupError {
-  constructor(problems) {
-    const lines = problems
-      .toSorted((a, b) => a.source.localeCompare(b.source, 'en', { numeric: true }))
-      .map(describeProblem);
-    super([...lines, 'Nothing was imported.'].join('\n'));
-    this.problems = problems;
-  }
-}
+const replacedKeysOf = ({ kind, stored, record }) =>
+  Object.keys(CONTENT_KINDS[kind].mediaFields ?? {})
+    .filter((field) => stored?.[field] && stored[field] !== record[field])
+    .map((field) => stored[field]);
 
-export const describeProblem = ({ source, field, message }) =>
-  [source, field, message].filter(Boolean).join(': ');
-
-/**
- * Adds or replaces content by id, all of it or none. Each entry is `{kind, source, record}`.
- *
- * @param [options.problems] - Those found already, to be reported with the rest.
- * @param [options.prepare] - Runs once all is known to be right, and resolves to the entries to store.
- */
-export async function importContent(context, entries, { problems = [], prepare } = {}) {
+/** Writes checked entries, all of them or none. */
+export async function writeContent(context, entries) {
   const { db, signals } = context;
-  const checked = await checkContent(context, entries);
-  const allProblems = [...problems, ...checked.problems];
-  if (allProblems.length > 0) throw new ContentError(allProblems);
-  const ready = prepare ? await prepare(checked.valid) : checked.valid;
-
   await db.transaction(async (transaction) => {
     for (const [kind, definition] of Object.entries(CONTENT_KINDS)) {
       const { model, toRow = (record) => record, mergeWithStored } = definition;
-      const given = ready.filter((entry) => entry.kind === kind).map(({ record }) => toRow(record));
+      const given = entries
+        .filter((entry) => entry.kind === kind)
+        .map(({ record, lengthSec }) => toRow(record, lengthSec));
       const rows = (await mergeWithStored?.(given, context, transaction)) ?? given;
       for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
         const options = { updateOnDuplicate: Object.keys(rows[0]), returning: false, transaction };
         await db[model].bulkCreate(rows.slice(start, start + ROWS_PER_INSERT), options);
       }
     }
+    await keepWhileLinked(context, entries.flatMap(replacedKeysOf), transaction);
   });
   await signals.send('contentChanged');
+}
+
+/** Checks and writes whole records, each as `{kind, source, record}`, whose files are stored already. */
+export async function importContent(context, entries) {
+  const { valid, problems } = await checkContent(context, entries);
+  refuseIfAny(problems);
+  await writeContent(context, valid);
 }

@@ -1,105 +1,57 @@
 import path from 'node:path';
-import pLimit from 'p-limit';
 import { SetupError } from '../../settings.js';
-import { importContent } from './importContent.js';
-import { examineFile, readKnownFiles, removeUnusedFiles, storeFile } from './mediaFiles.js';
-import { findMediaUses } from './mediaUses.js';
-import { KINDS_ADVICE, readFolder } from './readFolder.js';
+import { findChanges } from './changes.js';
+import { checkContent } from './checkContent.js';
+import { writeContent } from './importContent.js';
+import { storeSources } from './mediaFiles.js';
+import { attachMedia } from './mediaUses.js';
+import { refuseIfAny } from './problems.js';
+import { describeStrays, KINDS_ADVICE, readFolder } from './readFolder.js';
+import { changeMedia } from './storedMedia.js';
+import { withStoredRecords } from './storedRecords.js';
+import { findLengthWarnings } from './videoChecks.js';
 
-const IMPORT_LOCK = 4_181;
-const FILES_AT_ONCE = 4;
+/** Works out all that an import would do, and writes nothing. */
+async function checkFolder(context, root, options) {
+  const folder = await readFolder(root, context.settings);
+  const completed = await withStoredRecords(context, folder.entries);
+  const { entries, sources, problems } = await attachMedia(context, completed, folder, options);
+  const checked = await checkContent(context, entries, folder.unreadKinds);
 
-/** Does `work` once for each file, however many records use it, and adds its result to each use. */
-async function forEachFile(uses, step, { onProgress, signal }, work) {
-  const idOf = ({ format, name }) => `${format} ${name}`;
-  const files = new Map(uses.map((use) => [idOf(use), use]));
-  const results = new Map();
-  let failure;
-  // A failure waits for the work under way, which would otherwise go on writing after the cleanup.
-  await pLimit(FILES_AT_ONCE).map(files, async ([id, use]) => {
-    if (failure || signal?.aborted) return;
-    try {
-      results.set(id, await work(use));
-      onProgress?.({ step, done: results.size, total: files.size });
-    } catch (error) {
-      failure ??= error;
-    }
-  });
-  signal?.throwIfAborted();
-  if (failure) throw failure;
-  return uses.map((use) => ({ ...use, ...results.get(idOf(use)) }));
-}
-
-const problemAt = ({ entry, field, name }, message) => ({
-  source: entry.source,
-  field,
-  message: `${name} ${message}`,
-});
-
-function lengthWarning(use) {
-  const { durationMin } = use.entry.record;
-  const minutes = use.seconds / 60;
-  return minutes && Math.abs(minutes - durationMin) > 1
-    ? problemAt(use, `runs ${minutes.toFixed(1)} minutes, but durationMin is ${durationMin}.`)
-    : [];
-}
-
-async function importWithFiles(context, root, options) {
-  const folder = await readFolder(root);
-  const { uses, problems: unpaired } = findMediaUses(folder);
-  const known = await readKnownFiles(context);
-  const examined = await forEachFile(uses, 'Checking', options, ({ name, format }) =>
-    examineFile(known, path.join(root, name), format),
-  );
-  const problems = [
-    ...folder.problems,
-    ...unpaired,
-    ...examined.filter(({ fault }) => fault).map((use) => problemAt(use, use.fault)),
-  ];
-  if (folder.entries.length + problems.length === 0) {
-    throw new SetupError(`${root} holds no records. ${KINDS_ADVICE}`);
-  }
-
-  const newKeys = new Set();
-  async function prepare(entries) {
-    const stored = await forEachFile(examined, 'Storing', options, (use) =>
-      storeFile(context, use, options.signal),
-    );
-    const records = new Map(entries.map(({ source, record }) => [source, record]));
-    for (const { entry, field, key, isNew } of stored) {
-      records.get(entry.source)[field] = key;
-      if (isNew) newKeys.add(key);
-    }
-    return entries;
-  }
-  await importContent(context, folder.entries, { problems, prepare });
+  options.onNotes?.([...folder.notes, ...describeStrays(folder, sources)]);
+  refuseIfAny([...folder.problems, ...problems, ...checked.problems]);
+  if (entries.length === 0) throw new SetupError(`${root} holds no records. ${KINDS_ADVICE}`);
   return {
-    entries: folder.entries,
-    newFiles: newKeys.size,
-    warnings: examined.flatMap(lengthWarning),
+    entries: checked.valid,
+    sources,
+    changes: findChanges(checked.valid),
+    newFiles: new Set(sources.filter(({ isStored }) => !isStored).map(({ key }) => key)).size,
+    warnings: findLengthWarnings(checked.valid, sources),
   };
 }
 
 /**
- * Imports a folder's records with the files that they name, all of it or none.
+ * Imports a folder's records with the files that they name, all of it or none. Resolves to its
+ * `{changes, newFiles, warnings}`.
  *
- * @param [options.onProgress] - Gets `{step, done, total}` after each file.
- * @param [options.signal] - Stops it, and leaves nothing behind.
+ * @param [options.dryRun] - Only works that out.
+ * @param [options.onNotes] - Gets the lines that are worth reading whether or not the import is refused.
+ * @param [options.onChecked] - Gets the result before the slow part, while she can still stop it.
+ * @param [options.onProgress] - Gets `{step, done, total}`, with `{name, share, secondsLeft}` while converting.
+ * @param [options.signal] - Stops it. Nothing is published, and finished conversions wait for the next run.
  */
 export function importFolder(context, folder, options = {}) {
-  const { db } = context;
-  // One import's cleanup would take the files that another has stored and not yet named.
-  return db.transaction(async (transaction) => {
-    const [{ isFree }] = await db.query(
-      'SELECT pg_try_advisory_xact_lock($1) AS "isFree"',
-      [IMPORT_LOCK],
-      transaction,
-    );
-    if (!isFree) throw new SetupError('Another import is running. Try again when it has ended.');
-    try {
-      return await importWithFiles(context, path.resolve(folder), options);
-    } finally {
-      await removeUnusedFiles(context);
-    }
+  async function check() {
+    const result = await checkFolder(context, path.resolve(folder), options);
+    await options.onChecked?.(result);
+    return result;
+  }
+  if (options.dryRun) return check();
+
+  return changeMedia(context, async () => {
+    const result = await check();
+    await storeSources(context, result.sources, options);
+    await writeContent(context, result.entries);
+    return result;
   });
 }

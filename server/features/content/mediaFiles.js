@@ -1,69 +1,161 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
-import { CONTENT_KINDS } from './kinds.js';
-import { MEDIA_FORMATS, readInChunks, writeConverted } from './mediaFormats.js';
+import { appendFile, readdir, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { DAY_MS } from '@fourte/rules/basics/days';
+import { sumOf } from '@fourte/rules/basics/numbers';
+import pLimit from 'p-limit';
+import { itemOf } from '../../services/mediaLinks.js';
+import { SetupError } from '../../settings.js';
+import { createFfmpeg, FfmpegError, NoFfmpegError } from '../media/ffmpeg.js';
+import { MEDIA_FORMATS, readInChunks } from './mediaFormats.js';
 
-// The media_files table lists every file that an import has begun to store, by its source's stamp.
-// So an unchanged source is never read twice, and nothing but this database's own files is removed.
+// A source is a file to take in: `{file, name, format}`. The media_files table lists every source
+// that an import has begun to store, by a stamp of its path, size and times. So an unchanged source is
+// never read twice, and nothing but this database's own files is ever removed.
 
-/** A source file's `seconds` and, if it was imported before, its `key`; or else its `fault`. */
-export async function examineFile(known, file, format) {
-  const { inspect, wanted } = MEDIA_FORMATS[format];
-  const { size, mtimeMs, ctimeMs } = await stat(file);
-  const stamp = [format, size, mtimeMs, ctimeMs, file].join(' ');
-  try {
-    const { key, seconds } = known.get(stamp) ?? (await inspect(file));
-    return { file, format, stamp, key, seconds };
-  } catch (error) {
-    return { fault: `isn’t ${wanted} (${error.message.split('\n')[0]}).` };
-  }
-}
+const FILES_AT_ONCE = 4;
+// How long the finished conversions of a stopped import wait for it to be run again.
+const RESUME_MS = 30 * DAY_MS;
 
-export async function readKnownFiles({ db }) {
-  const rows = await db.MediaFile.findAll({ raw: true });
-  return new Map(rows.map((row) => [row.stamp, row]));
+async function forEachSource(sources, step, { onProgress, signal }, work) {
+  let done = 0;
+  let failure;
+  // A failure waits for the work under way, which would otherwise go on writing after the cleanup.
+  const results = await pLimit(FILES_AT_ONCE).map(sources, async (source) => {
+    if (failure || signal?.aborted) return null;
+    try {
+      const result = await work(source);
+      done += 1;
+      onProgress?.({ step, done, total: sources.length });
+      return result;
+    } catch (error) {
+      failure ??= error;
+      return null;
+    }
+  });
+  signal?.throwIfAborted();
+  if (failure) throw failure;
+  return results;
 }
 
 // A key comes from the content, so that links can be cached for ever.
-async function register(db, { file, format, stamp, seconds }, signal) {
+async function hashOf(file, signal) {
   const hash = createHash('sha256');
   for await (const chunk of readInChunks(file, signal)) hash.update(chunk);
-  const key = `${format}/${hash.digest('hex').slice(0, 32)}.${MEDIA_FORMATS[format].extension}`;
-  await db.MediaFile.create({ stamp, key, seconds }, { returning: false });
-  return key;
+  return hash.digest('hex').slice(0, 32);
 }
 
-/** Puts an examined file in the media folder, unless it is there already. */
-export async function storeFile({ db, media }, examined, signal) {
-  const key = examined.key ?? (await register(db, examined, signal));
-  const isNew = !existsSync(await media.locate(key));
-  if (isNew) await media.save(key, (draft) => writeConverted(examined, draft, signal));
-  return { key, isNew };
-}
+/**
+ * Reads each source, and writes nothing. A sound one gains its `key`, its `facts` and `isStored`.
+ * Any other gains a `fault`, or `needsFfmpeg`.
+ */
+export async function examineSources({ db, media, settings }, sources, options) {
+  const ffmpeg = createFfmpeg(settings);
+  const known = new Map((await db.MediaFile.findAll({ raw: true })).map((row) => [row.stamp, row]));
+  const isStored = async (key) => existsSync(await media.locate(key));
+  // A video is also the source of its thumbnail.
+  const hashes = new Map();
 
-async function keysInUse(db) {
-  const keys = [];
-  for (const { model, mediaFields } of Object.values(CONTENT_KINDS)) {
-    if (!mediaFields) continue;
-    const rows = await db[model].findAll({ attributes: Object.keys(mediaFields), raw: true });
-    keys.push(rows.flatMap(Object.values));
-  }
-  return new Set(keys.flat());
-}
-
-/** Removes the imported files that no record names, and the drafts that a killed import left. */
-export async function removeUnusedFiles({ db, media }) {
-  const used = await keysInUse(db);
-  const rows = await db.MediaFile.findAll({ attributes: ['key'], raw: true });
-  const listed = new Set(rows.map(({ key }) => key));
-  for (const format of Object.keys(MEDIA_FORMATS)) {
-    const folder = await media.locate(format);
-    for (const name of existsSync(folder) ? await readdir(folder) : []) {
-      const key = `${format}/${name}`;
-      const isOurs = listed.has(key.replace(/\.[^.]+\.part$/, ''));
-      if (isOurs && !used.has(key)) await media.remove(key);
+  return forEachSource(sources, 'Checking', options, async (source) => {
+    const { file, format } = source;
+    const { size, mtimeMs, ctimeMs } = await stat(file);
+    const stamp = [format, size, mtimeMs, ctimeMs, file].join(' ');
+    const row = known.get(stamp);
+    if (row && (await isStored(row.key))) {
+      return { ...source, key: row.key, facts: { lengthSec: row.seconds }, isStored: true };
     }
+
+    const { inspect, keyOf, wanted } = MEDIA_FORMATS[format];
+    try {
+      const facts = await inspect(file, ffmpeg);
+      if (!hashes.has(file)) hashes.set(file, hashOf(file, options.signal));
+      const key = keyOf(await hashes.get(file), facts);
+      return { ...source, key, facts, isStored: await isStored(key), newStamp: stamp };
+    } catch (error) {
+      if (error instanceof NoFfmpegError) return { ...source, needsFfmpeg: true };
+      return { ...source, fault: `isn’t ${wanted} (${error.message.split('\n')[0]}).` };
+    }
+  });
+}
+
+async function register({ db, now }, { format, key, facts, newStamp }) {
+  const { lengthSec, hasSound, chapters, converts } = facts;
+  const keepUntil = converts ? new Date(now() + RESUME_MS) : null;
+  await db.MediaFile.upsert({ stamp: newStamp, key, seconds: lengthSec, keepUntil });
+  if (format === 'videos') await db.Video.upsert({ key, lengthSec, hasSound, chapters });
+}
+
+/** Puts a file, or all in a folder, on the disk, so that a power cut can't leave a class without its bytes. */
+async function flush(target) {
+  if ((await stat(target)).isDirectory()) {
+    const names = await readdir(target);
+    await pLimit(FILES_AT_ONCE).map(names, (name) => flush(path.join(target, name)));
+  } else {
+    await appendFile(target, '', { flush: true });
   }
-  await db.MediaFile.destroy({ where: { key: [...listed].filter((key) => !used.has(key)) } });
+}
+
+async function store(context, source, running) {
+  if (source.newStamp) await register(context, source);
+  // Two sources can have the same content.
+  if (existsSync(await context.media.locate(source.key))) return;
+  const tools = { ...running, ffmpeg: createFfmpeg(context.settings) };
+  try {
+    await context.media.save(itemOf(source.key), async (draft) => {
+      await MEDIA_FORMATS[source.format].write(source, draft, tools);
+      await flush(draft);
+    });
+  } catch (error) {
+    if (!(error instanceof FfmpegError)) throw error;
+    throw new SetupError(`${source.name} couldn’t be converted (${error.message}).`, {
+      cause: error,
+    });
+  }
+}
+
+/** Returns `(source) => onSeconds`, which reports progress through all of `sources` and the time left. */
+function trackConverting(sources, onProgress) {
+  const lengthOf = (some) => sumOf(some, ({ facts }) => facts.lengthSec);
+  const startedAt = performance.now();
+  return (source) => (seconds) => {
+    const done = sources.indexOf(source);
+    const share = Math.min(1, seconds / source.facts.lengthSec);
+    const converted = lengthOf(sources.slice(0, done)) + share * source.facts.lengthSec;
+    if (!converted) return;
+    const pace = (performance.now() - startedAt) / 1000 / converted;
+    const secondsLeft = pace * (lengthOf(sources) - converted);
+    onProgress?.({
+      step: 'Converting',
+      done,
+      total: sources.length,
+      name: source.name,
+      share,
+      secondsLeft,
+    });
+  };
+}
+
+/** Puts examined sources in the media folder. `options.onStored` hears of each. */
+export async function storeSources(context, sources, options) {
+  const { onProgress, onStored, signal } = options;
+  async function storeOne(source, onSeconds) {
+    await store(context, source, { signal, onSeconds });
+    await onStored?.(source);
+  }
+  const isSlow = ({ facts, isStored }) => facts.converts && !isStored;
+  await forEachSource(
+    sources.filter((source) => !isSlow(source)),
+    'Storing',
+    options,
+    storeOne,
+  );
+
+  // One at a time, since ffmpeg uses every core.
+  const slow = sources.filter(isSlow);
+  const progressOf = trackConverting(slow, onProgress);
+  for (const source of slow) {
+    await storeOne(source, progressOf(source));
+    signal?.throwIfAborted();
+  }
 }

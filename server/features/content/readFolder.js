@@ -1,7 +1,7 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import { CONTENT_KINDS } from './kinds.js';
+import { CONTENT_KINDS, kindNamed } from './kinds.js';
 
 const KINDS = Object.keys(CONTENT_KINDS);
 const MAX_JSON_MB = 100;
@@ -21,10 +21,7 @@ async function* walk(root, folder = '') {
   }
 }
 
-function kindOf(name) {
-  const [top] = name.toLowerCase().split('/');
-  return KINDS.find((kind) => kind.toLowerCase() === top.replace(/[-_ ]|\.json$/g, ''));
-}
+const kindOf = (name) => kindNamed(name.split('/')[0].replace(/\.json$/i, ''));
 
 async function readJson(file) {
   if ((await stat(file)).size > MAX_JSON_MB * 1e6) {
@@ -42,7 +39,6 @@ async function readJson(file) {
 /** One file's entries, or its problem. It holds a record or a list of them. */
 async function readRecordFile(root, source) {
   const kind = kindOf(source);
-  if (!kind) return { problem: { source, message: KINDS_ADVICE } };
   try {
     const json = await readJson(path.join(root, source));
     return {
@@ -51,7 +47,7 @@ async function readRecordFile(root, source) {
         : [{ kind, source, record: json }],
     };
   } catch (error) {
-    return { problem: { source, message: `This can’t be read as JSON (${error.message}).` } };
+    return { kind, problem: { source, message: `This can’t be read as JSON (${error.message}).` } };
   }
 }
 
@@ -65,14 +61,29 @@ export async function readFolder(root) {
   const links = [];
   for await (const { name, isFile } of walk(root)) {
     if (!isFile) links.push({ source: name, message: 'Put the file itself here, not a link.' });
-    else (/\.json$/i.test(name) ? recordFiles : otherFiles).push(name);
+    else (/\.json$/i.test(name) && kindOf(name) ? recordFiles : otherFiles).push(name);
   }
   const files = await pLimit(FILES_AT_ONCE).map(recordFiles, (name) => readRecordFile(root, name));
   const unread = files.flatMap(({ problem }) => problem ?? []);
   return {
     entries: files.flatMap(({ entries }) => entries ?? []),
-    otherFiles,
-    isWhole: unread.length === 0,
+    root,
+    fileNames: otherFiles,
+    notes: [],
+    unreadKinds: files.flatMap(({ kind }) => kind ?? []),
     problems: [...links, ...unread],
   };
+}
+
+/** A line for each file that the import has no use for. */
+export function describeStrays({ fileNames, unreadKinds }, sources) {
+  // A file that couldn't be read may be the one that names them.
+  if (unreadKinds.length > 0) return [];
+  const used = new Set(sources.map(({ name }) => name));
+  return fileNames
+    .filter((name) => !used.has(name))
+    .map(
+      (name) =>
+        `Passed over ${name}: ${/\.(json|csv|xlsx)/i.test(name) ? KINDS_ADVICE : 'No record names it.'}`,
+    );
 }

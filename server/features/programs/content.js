@@ -5,6 +5,7 @@ async function keepDayIds(programs, { db, now }, transaction) {
   const stored = await db.Program.findAll({
     where: { id: programs.map(({ id }) => id) },
     raw: true,
+    paranoid: false,
     lock: true,
     transaction,
   });
@@ -20,6 +21,7 @@ export const programContent = {
     model: 'Program',
     schema: programSchema,
     mergeWithStored: keepDayIds,
+    fromRow: (row) => ({ ...row, days: row.days.map(({ id, addedAt, ...day }) => day) }),
     references: ({ days }) =>
       days.flatMap((day, index) =>
         ['classIds', 'versions'].flatMap((list) =>
