@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { inputOf } from './ffmpeg.js';
 import { fitInto, frameRateFor, ladderFor, SOUND_KBPS } from './ladder.js';
@@ -127,13 +127,18 @@ export function convertClip(ffmpeg, video, target, running) {
 }
 
 /** Writes a PNG of the frame a third of the way in, which is past the titles and the warm-up. */
-export function takeStill(ffmpeg, video, target, running) {
-  return ffmpeg.run(
-    [
-      ...['-ss', (video.lengthSec / 3).toFixed(2), ...inputOf(video.file)],
-      ...pictureOptions(video, fitInto(STILL_HEIGHT, video), 'scale=in_color_matrix=bt709'),
-      ...['-frames:v', 1, '-c:v', 'png', '-f', 'image2pipe', `file:${target}`],
-    ],
-    running,
-  );
+export async function takeStill(ffmpeg, video, target, running) {
+  const takeAt = (seconds) =>
+    ffmpeg.run(
+      [
+        ...(seconds ? ['-ss', seconds.toFixed(2)] : []),
+        ...inputOf(video.file),
+        ...pictureOptions(video, fitInto(STILL_HEIGHT, video), 'scale=in_color_matrix=bt709'),
+        ...['-frames:v', 1, '-c:v', 'png', '-f', 'image2pipe', '-y', `file:${target}`],
+      ],
+      running,
+    );
+  await takeAt(video.lengthSec / 3);
+  // In a file without an index, ffmpeg finds no frame after the last key frame.
+  if ((await stat(target)).size === 0) await takeAt(0);
 }
