@@ -128,14 +128,12 @@ test('Add to calendar gives an .ics file at her local time, in which the classâ€
   });
   await page.goto(CLASS_PATH);
   await button(page, 'Add to calendar').click();
-  await button(page, /^Day:/).click();
-  await button(page, 'Next month').click();
-  await byRole(page, 'radio', / 15$/).click();
-  await fill(page, { Time: '6:30' });
+  await fill(page, { Day: '2020-06-15', Time: '' });
+  await see(page, /^Choose .* or later\.$/);
   await button(page, 'Add').click();
-  await see(page, 'Add AM or PM.');
+  await see(page, 'Choose a time.');
 
-  await fill(page, { Time: '6:30 pm' });
+  await fill(page, { Day: `${new Date().getFullYear() + 1}-06-15`, Time: '18:30' });
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Add').click(),

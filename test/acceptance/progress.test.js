@@ -56,10 +56,8 @@ test('in pounds and far from UTC, an edit leaves the other values exact; then sh
 
   await button(page, 'Edit Mar 10, 2024').click();
   assert.equal(await field(page, 'Weight (lb)').inputValue(), '141.5');
-  await button(page, 'Date: Mar 10, 2024').click();
-  await button(page, 'Previous month').click();
-  await byRole(page, 'radio', 'Thursday, Feb 29').click();
-  await fill(page, { 'Hips (in)': '40' });
+  assert.equal(await field(page, 'Date').inputValue(), '2024-03-10');
+  await fill(page, { Date: '2024-02-29', 'Hips (in)': '40' });
   await page.keyboard.press('Enter');
   await expectStored(member, [{ ...MARCH_10, date: '2024-02-29', hipCm: 101.6 }]);
 

@@ -4,14 +4,14 @@ import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'exp
 import { Platform } from 'react-native';
 import { AddToCalendarButton } from '@/features/calendar/components/AddToCalendarButton';
 import { classOf } from '../support/content';
-import { fill, tap } from './support/openApp';
+import { tap } from './support/openApp';
 import { phone } from './support/phone';
+import { pickMoment } from './support/pickMoment';
 
 jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),
 }));
-jest.mock('@/shared/hooks/useToday', () => ({ useToday: () => '2027-01-07' }));
 
 async function addClassToCalendar({ action }) {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 20) });
@@ -19,15 +19,14 @@ async function addClassToCalendar({ action }) {
   requestCalendarPermissionsAsync.mockReset().mockResolvedValue({ granted: false });
   await renderAsync(<AddToCalendarButton lesson={classOf()} />, { wrapper: NavigationContainer });
   await tap('Add to calendar');
-  await tap('Day: Today, Jan 7');
-  await tap('Friday, Jan 8', 'radio');
-  await fill({ Time: '6.30pm' });
+  await pickMoment('Day: Thursday, Jan 7', new Date(2027, 0, 8, 12));
+  await pickMoment(/^Time: 10:00\sAM/, new Date(2027, 0, 7, 18, 30));
   await tap('Add');
 }
 
 test('opens the phone’s new-event form at her day and time, asking for no permission', async () => {
   await addClassToCalendar({ action: Platform.select({ ios: 'saved', android: 'done' }) });
-  await waitFor(() => expect(screen.queryByLabelText('Time')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(/^Time/)).toBeNull());
   expect(createEventInCalendarAsync.mock.calls[0][0]).toEqual({
     title: 'Fourte: Squat School',
     notes: 'Learn the squat.\n\nfourte://app/classes/squat-school',
@@ -41,7 +40,7 @@ if (Platform.OS === 'ios') {
   test('canceling the phone’s form keeps what she chose', async () => {
     await addClassToCalendar({ action: 'canceled' });
     expect(createEventInCalendarAsync).toHaveBeenCalled();
-    expect(screen.getByLabelText('Time')).toHaveDisplayValue('6.30pm');
+    expect(screen.getByLabelText(/^Time: 6:30\sPM/)).toBeOnTheScreen();
   });
 
   test('before iOS 17 it asks first, and a refusal shows a hint', async () => {

@@ -35,8 +35,6 @@ export async function tour(app, visit) {
   await page.goto('/app/classes/squat-school');
   await button(page, 'Add to calendar').click();
   await visit(page, 'calendar');
-  await button(page, /^Day:/).click();
-  await visit(page, 'calendar-days');
   await button(page, 'Add').click();
   await see(page, 'Open the downloaded file');
   await visit(page, 'calendar-added');

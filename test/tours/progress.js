@@ -9,10 +9,6 @@ export async function tour(app, visit) {
 
   await page.context().setOffline(true);
   await button(page, 'Add measurement').click();
-  await button(page, /^Date/).click();
-  await see(button(page, 'Previous month'));
-  await visit(page, 'calendar');
-  await button(page, /^Date/).click();
   await fill(page, { 'Weight (kg)': '642', 'Waist (cm)': '7.4.5' });
   await button(page, 'Save measurement').click();
   await see(page, 'Enter just a number');

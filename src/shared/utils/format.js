@@ -3,11 +3,12 @@ import { roundTo } from '@fourte/rules/basics/numbers';
 import { countOf } from '@fourte/rules/basics/text';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
 /** A calendar day as "Jan 7" (short), "Thursday, Jan 7" (weekday) or "Jan 7, 2027" (year). */
 export function formatDay(day, style = 'short') {
-  // Not Intl: its first use loads locale data, which holds Today back by a tenth of a second on a slow phone.
-  const [, date, month, year] = new Date(day).toUTCString().split(' ');
-  const short = `${month} ${Number(date)}`;
+  const [year, month, date] = day.split('-').map(Number);
+  const short = `${MONTHS[month - 1]} ${date}`;
   return { short, weekday: `${WEEKDAYS[weekdayOf(day)]}, ${short}`, year: `${short}, ${year}` }[
     style
   ];

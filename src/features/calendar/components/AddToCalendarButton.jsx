@@ -1,15 +1,16 @@
 import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
-import { nextTrainingHour } from '@fourte/rules/basics/timeOfDay';
+import { localTime, nextTrainingHour } from '@fourte/rules/basics/timeOfDay';
 import { calendarEventSchema } from '@fourte/rules/schemas/calendarEvent';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { Text } from 'react-native';
 import { addToCalendar } from '@/services/device/calendar';
 import { Button } from '@/shared/components/controls/Button';
+import { PickerField } from '@/shared/components/forms/DayField';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { FormDayField } from '@/shared/components/forms/FormDayField';
-import { FormField } from '@/shared/components/forms/FormField';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { Notice } from '@/shared/components/status/Notice';
 import { PermissionHint } from '@/shared/components/status/PermissionHint';
@@ -17,19 +18,19 @@ import { calendarCopy } from '@/shared/copy/calendar';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { classPath } from '@/shared/state/useCatalog';
 import { text } from '@/shared/theme';
-import { joinFacts, formatTime } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 
 function DayAndTimeFields({ control }) {
+  const time = useController({ control, name: 'time' });
   return (
     <>
       <FormDayField control={control} name="day" label="Day" earliest={localDay(Date.now())} />
-      <FormField
-        control={control}
-        name="time"
+      <PickerField
+        mode="time"
         label="Time"
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        selectTextOnFocus
+        value={time.field.value}
+        onChange={time.field.onChange}
+        error={time.fieldState.error?.message}
       />
     </>
   );
@@ -43,7 +44,7 @@ function useCalendarEventForm(lesson, onDone) {
 
   const form = useSchemaForm({
     schema: calendarEventSchema(openedAt),
-    defaultValues: { day: localDay(proposed), time: formatTime(proposed) },
+    defaultValues: { day: localDay(proposed), time: localTime(proposed) },
     async onSubmit({ start }) {
       const answer = await addToCalendar({
         title: `Fourte: ${lesson.title}`,

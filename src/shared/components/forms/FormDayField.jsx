@@ -3,6 +3,13 @@ import { DayField } from './DayField';
 
 /** A DayField bound to one field of a react-hook-form form. */
 export function FormDayField({ control, name, ...rest }) {
-  const { field } = useController({ control, name });
-  return <DayField value={field.value} onChange={field.onChange} {...rest} />;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DayField
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
 }
