@@ -4,13 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/shared/components/display/BrandMark';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, sizes, spacing, text, tint } from '@/shared/theme';
-import { DESTINATION_ABOVE, RAIL_ICONS, TAB_ICONS } from './destinations';
+import { RAIL_ICONS, TAB_ICONS } from './destinations';
 import { NavItem } from './NavItem';
+import { MEMBER_ROUTES } from './routes';
+
+const destinationOf = (name) =>
+  !name || name in RAIL_ICONS ? name : destinationOf(MEMBER_ROUTES[name].parent);
 
 function currentDestination([tabs, ...above]) {
-  const opened = above
-    .map(({ name }) => DESTINATION_ABOVE[name] ?? name)
-    .filter((name) => name in RAIL_ICONS);
+  const opened = above.map(({ name }) => destinationOf(name)).filter(Boolean);
   return opened.at(-1) ?? getFocusedRouteNameFromRoute(tabs) ?? 'Today';
 }
 

@@ -21,22 +21,3 @@ export const RAIL_ICONS = {
   Messages: MessageCircle,
   Settings,
 };
-
-/** The destination that the rail marks for a screen, also when a link opened it. */
-export const DESTINATION_ABOVE = {
-  ClassDetail: 'Library',
-  ProgramDetail: 'Programs',
-  Method: 'Programs',
-  Recipe: 'Nutrition',
-  Guide: 'Nutrition',
-  ShoppingList: 'Nutrition',
-  Post: 'Community',
-  Thread: 'Messages',
-  Measurements: 'Progress',
-  WorkoutHistory: 'Progress',
-  EditProfile: 'Settings',
-  TrainingProfile: 'Settings',
-  Monitors: 'Settings',
-  Reminders: 'Settings',
-  BlockedMembers: 'Settings',
-};

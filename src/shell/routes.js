@@ -3,6 +3,7 @@ import { TodayScreen } from '@/features/today/screens/TodayScreen';
 import { later } from './later';
 
 // Every screen, with its address under /app/ on the web. A `fullScreen` one covers the side rail too.
+// When a link or a reload opens a screen, its `parent` is put beneath it, for Back to lead to.
 
 export const GUEST_ROUTES = {
   Welcome: { path: '', title: 'Welcome', component: WelcomeScreen },
@@ -19,6 +20,7 @@ export const GUEST_ROUTES = {
   EmailCode: {
     path: 'email-code',
     title: 'Sign in with a code',
+    parent: 'SignIn',
     component: later((screens) => screens.EmailCodeScreen),
   },
   Legal: {
@@ -69,15 +71,17 @@ export const MEMBER_ROUTES = {
     component: later((screens) => screens.PaywallScreen),
     ...overTabs,
   },
-  Legal: GUEST_ROUTES.Legal,
+  Legal: { ...GUEST_ROUTES.Legal, parent: 'Settings' },
   ClassDetail: {
     path: 'classes/:classId',
     title: 'Class',
+    parent: 'Library',
     component: later((screens) => screens.ClassDetailScreen),
   },
   Player: {
     path: 'classes/:classId/play',
     title: 'Class in progress',
+    parent: 'ClassDetail',
     component: later((screens) => screens.PlayerScreen),
     ...overTabs,
   },
@@ -95,23 +99,27 @@ export const MEMBER_ROUTES = {
   ProgramDetail: {
     path: 'programs/:programId',
     title: 'Program',
+    parent: 'Programs',
     component: later((screens) => screens.ProgramDetailScreen),
   },
   Method: {
     path: 'method',
     title: 'The four-day method',
+    parent: 'Programs',
     component: later((screens) => screens.MethodScreen),
   },
   Live: { path: 'live', title: 'Live', component: later((screens) => screens.LiveScreen) },
   LiveClass: {
     path: 'live/:liveSessionId',
     title: 'Live class',
+    parent: 'Live',
     component: later((screens) => screens.LiveClassScreen),
     ...overTabs,
   },
   LiveLog: {
     path: 'live/:liveSessionId/log',
     title: 'Log a live class',
+    parent: 'Live',
     component: later((screens) => screens.LiveLogScreen),
   },
   Progress: {
@@ -122,16 +130,19 @@ export const MEMBER_ROUTES = {
   Measurements: {
     path: 'progress/measurements',
     title: 'Measurements',
+    parent: 'Progress',
     component: later((screens) => screens.MeasurementsScreen),
   },
   WorkoutHistory: {
     path: 'workouts',
     title: 'Your workouts',
+    parent: 'Progress',
     component: later((screens) => screens.WorkoutHistoryScreen),
   },
   ExerciseProgress: {
     path: 'exercises/:moveId',
     title: 'Exercise history',
+    parent: 'Progress',
     component: later((screens) => screens.ExerciseProgressScreen),
   },
   Downloads: {
@@ -142,32 +153,43 @@ export const MEMBER_ROUTES = {
   Recipe: {
     path: 'recipes/:recipeId',
     title: 'Recipe',
+    parent: 'Nutrition',
     component: later((screens) => screens.RecipeScreen),
   },
   Guide: {
     path: 'guides/:guideId',
     title: 'Guide',
+    parent: 'Nutrition',
     component: later((screens) => screens.GuideScreen),
   },
   ShoppingList: {
     path: 'shopping-list',
     title: 'Shopping list',
+    parent: 'Nutrition',
     component: later((screens) => screens.ShoppingListScreen),
   },
-  Post: { path: 'posts/:postId', title: 'Post', component: later((screens) => screens.PostScreen) },
+  Post: {
+    path: 'posts/:postId',
+    title: 'Post',
+    parent: 'Community',
+    component: later((screens) => screens.PostScreen),
+  },
   Member: {
     path: 'members/:memberId',
     title: 'Member',
+    parent: 'Community',
     component: later((screens) => screens.MemberScreen),
   },
   Messages: {
     path: 'messages',
     title: 'Messages',
+    parent: 'Community',
     component: later((screens) => screens.MessagesScreen),
   },
   Thread: {
     path: 'messages/:conversationId',
     title: 'Conversation',
+    parent: 'Messages',
     component: later((screens) => screens.MessagesScreen),
   },
   Settings: {
@@ -178,26 +200,31 @@ export const MEMBER_ROUTES = {
   EditProfile: {
     path: 'settings/profile',
     title: 'Profile',
+    parent: 'Settings',
     component: later((screens) => screens.EditProfileScreen),
   },
   TrainingProfile: {
     path: 'settings/training',
     title: 'Training profile',
+    parent: 'Settings',
     component: later((screens) => screens.TrainingProfileScreen),
   },
   Monitors: {
     path: 'settings/monitors',
     title: 'Heart rate monitors',
+    parent: 'Settings',
     component: later((screens) => screens.MonitorsScreen),
   },
   Reminders: {
     path: 'settings/notifications',
     title: 'Notifications',
+    parent: 'Settings',
     component: later((screens) => screens.RemindersScreen),
   },
   BlockedMembers: {
     path: 'settings/blocked',
     title: 'Blocked members',
+    parent: 'Settings',
     component: later((screens) => screens.BlockedMembersScreen),
   },
 };

@@ -4,6 +4,7 @@ export {
   breakpoints,
   colorOfWorkout,
   colors,
+  DOUBLE_TAP,
   radius,
   sizes,
   spacing,

@@ -42,3 +42,6 @@ export const sizes = {
 
 /** Two widths, and the height under which a phone is on its side. */
 export const breakpoints = { tablet: 700, desktop: 1100, short: 500 };
+
+/** How soon after a tap, and how near it, another one is taken for a slip of the finger. */
+export const DOUBLE_TAP = { withinMs: 500, radius: 24 };

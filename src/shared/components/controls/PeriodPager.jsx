@@ -14,6 +14,7 @@ export function PeriodPager({ title, period, hasEarlier, hasLater, onStep }) {
   return (
     <View style={arrange.row}>
       <RoundButton
+        repeats
         icon={ChevronLeft}
         label={`Previous ${period}`}
         disabled={!hasEarlier}
@@ -23,6 +24,7 @@ export function PeriodPager({ title, period, hasEarlier, hasLater, onStep }) {
         {title}
       </Text>
       <RoundButton
+        repeats
         icon={ChevronRight}
         label={`Next ${period}`}
         disabled={!hasLater}

@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { Pressable, StyleSheet } from 'react-native';
 import { reportProblem } from '@/services/reportProblem';
+import { isSecondTap, shieldSpot } from './secondTap';
 
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
 
@@ -13,11 +14,23 @@ function tapFeedback() {
  *
  * @param {string} [props.label] - What a screen reader says, where the visible text isn't enough.
  * @param {boolean} [props.checked] - For the checkbox, radio and switch roles.
+ * @param {boolean} [props.repeats] - It is meant to be tapped quickly, so a double tap counts twice.
  */
-export function Tappable({ role = 'button', label, checked, disabled, onPress, style, ...rest }) {
+export function Tappable({
+  role = 'button',
+  label,
+  checked,
+  disabled,
+  repeats,
+  onPress,
+  style,
+  ...rest
+}) {
   const isCheckable = CHECKABLE_ROLES.includes(role);
 
-  function press() {
+  function press(event) {
+    if (isSecondTap(event)) return;
+    if (!repeats) shieldSpot(event);
     tapFeedback();
     onPress();
   }
@@ -26,7 +39,7 @@ export function Tappable({ role = 'button', label, checked, disabled, onPress, s
   function pressOnSpace(event) {
     if (event.key !== ' ') return;
     event.preventDefault();
-    press();
+    press(event);
   }
 
   return (

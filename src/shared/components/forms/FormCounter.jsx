@@ -46,7 +46,7 @@ function Counter({
   return (
     <View style={[styles.counter, { flexBasis: NARROWEST * fontScale }]}>
       <View style={[styles.field, error && styles.invalid]}>
-        <Tappable label={`${label}, less`} style={styles.step} onPress={() => stepBy(-1)}>
+        <Tappable repeats label={`${label}, less`} style={styles.step} onPress={() => stepBy(-1)}>
           <Minus size={sizes.icon} color={colors.text} />
         </Tappable>
         <TextInput
@@ -60,7 +60,7 @@ function Counter({
           style={styles.input}
         />
         <Text style={styles.symbol}>{symbol}</Text>
-        <Tappable label={`${label}, more`} style={styles.step} onPress={() => stepBy(1)}>
+        <Tappable repeats label={`${label}, more`} style={styles.step} onPress={() => stepBy(1)}>
           <Plus size={sizes.icon} color={colors.text} />
         </Tappable>
       </View>

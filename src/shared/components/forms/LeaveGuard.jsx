@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /** Asks before she leaves a screen, `when` it holds changes that aren't saved. */
@@ -7,6 +9,9 @@ export function LeaveGuard({ when }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(when, ({ data }) => setHeldAction(data.action));
+  // Also where a link opened this screen, and the browser's Back would leave the app.
+  const goBack = useGoBack();
+  useHardwareBack(when ? goBack : undefined);
   if (!heldAction) return null;
   return (
     <ConfirmSheet

@@ -1,13 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '../../hooks/useFormFactor';
-import { arrange, colors, sizes, spacing, surfaces, text } from '../../theme';
+import { arrange, colors, spacing, text } from '../../theme';
 import { RoundButton } from '../controls/RoundButton';
 import { KeyboardRoom } from '../layout/KeyboardRoom';
 import { KeyboardScroll } from '../layout/KeyboardScroll';
+import { SheetModal } from './SheetModal';
+import { SheetPanel } from './SheetPanel';
 import { SheetQuestion } from './SheetQuestion';
 
 const DISCARD = {
@@ -18,33 +19,12 @@ const DISCARD = {
 
 const ROOM_FOR_FOOTER = 140;
 
-/** A sheet leaves with its screen, unless it opened from behind, as LeaveGuard's question can. */
-function useIsShown() {
-  const isFocused = useIsFocused();
-  const [openedBehind] = useState(!isFocused);
-  return isFocused || openedBehind;
-}
-
-function StillPanel({ children }) {
-  return <View style={[styles.panel, useFormFactor().isPhone && styles.docked]}>{children}</View>;
-}
-
 /**
- * A panel over the screen for as long as it is mounted: at the foot of a phone, centered elsewhere.
+ * A panel over the screen for as long as it is mounted.
  *
  * @param {boolean} [props.hasChanges] - Makes it ask before closing.
- * @param [props.Panel] - Another frame for its content, which is given `onClose`.
  */
-export function Sheet({
-  eyebrow,
-  title,
-  hasChanges,
-  onClose,
-  footer,
-  Panel = StillPanel,
-  children,
-}) {
-  const isShown = useIsShown();
+export function Sheet({ eyebrow, title, hasChanges, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
   // Sideways with the keyboard up, a fixed head and foot would leave the fields no room.
   const { isShort } = useFormFactor();
@@ -68,17 +48,9 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      visible={isShown}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={close}
-    >
+    <SheetModal title={title} onClose={close}>
       <KeyboardRoom style={[styles.backdrop, { paddingTop: insets.top }]}>
-        <Panel onClose={close}>
+        <SheetPanel onClose={close}>
           {!isShort && head}
           <KeyboardScroll
             bottomOffset={isShort ? spacing.md : ROOM_FOR_FOOTER}
@@ -91,24 +63,14 @@ export function Sheet({
           <View style={[!isShort && foot && styles.footer, { marginBottom: insets.bottom }]}>
             {!isShort && foot}
           </View>
-        </Panel>
-        {/* Last, so that a browser's focus starts in the panel. */}
-        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={close} />
+        </SheetPanel>
       </KeyboardRoom>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { ...arrange.center, flex: 1, backgroundColor: colors.scrim },
-  outside: { position: 'absolute', inset: 0, zIndex: -1 },
-  panel: { ...surfaces.card, width: '100%', maxWidth: sizes.form, maxHeight: '94%' },
-  docked: {
-    marginTop: 'auto',
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    borderBottomWidth: 0,
-  },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   header: { ...arrange.row, padding: spacing.md, paddingBottom: spacing.xs },
   content: { ...arrange.stack, padding: spacing.md, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
