@@ -37,3 +37,28 @@ export function settledEntry(local, { sent, received, rejection }) {
   if (rejection && !local.deleted) return { ...local, rejection };
   return { ...(received ?? local), syncState: 'synced' };
 }
+
+const identityOf = (item) => item?.id ?? item?.exercise;
+
+function withStoredItemFields(items, storedItems) {
+  const storedById = new Map(
+    storedItems.filter(identityOf).map((item) => [identityOf(item), item]),
+  );
+  return items.map((item) =>
+    storedById.has(identityOf(item)) ? { ...storedById.get(identityOf(item)), ...item } : item,
+  );
+}
+
+/**
+ * An edit's data, with the fields that it leaves out taken from the stored version, also within a log's loads.
+ * An older app leaves out the fields that it doesn't know; to clear a field, an edit sets it to null.
+ */
+export function withStoredFields(data, stored) {
+  const merged = { ...stored, ...data };
+  for (const [field, storedValue] of Object.entries(stored)) {
+    if (Array.isArray(storedValue) && Array.isArray(data[field])) {
+      merged[field] = withStoredItemFields(data[field], storedValue);
+    }
+  }
+  return merged;
+}

@@ -34,6 +34,26 @@ test('a change comes back as it was sent, once', async () => {
   assert.deepEqual([next.changes, next.cursor], [[], cursor]);
 });
 
+test('an app that doesn’t know a field keeps it through an edit, and null clears it', async () => {
+  const squat = { exercise: 'goblet-squat', kg: 10, reps: 12 };
+  const loads = [
+    { ...squat, exercise: 'lunge', targetReps: 8 },
+    { ...squat, targetReps: 14 },
+  ];
+  const [id] = await storeRecords(member, 'workoutLog', [
+    logOf({ avgHr: 131, note: 'Good', loads }),
+  ]);
+  const { avgHr, ...known } = logOf({ note: null });
+  await sync([
+    changeOf('workoutLog', {}, { id, data: { ...known, loads: [{ ...squat, kg: 12 }] } }),
+  ]);
+  const [log] = await storedRecords(member, 'workoutLog');
+  assert.deepEqual(
+    [log.avgHr, log.note, log.loads.map(({ kg, targetReps }) => [kg, targetReps])],
+    [131, null, [[12, 14]]],
+  );
+});
+
 test('a deletion takes its record’s data off the server', async () => {
   const change = item('Oats');
   await sync([change]);

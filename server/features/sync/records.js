@@ -1,6 +1,7 @@
 import { check } from '@fourte/rules/schemas/check';
+import { uuid } from '@fourte/rules/schemas/fields';
 import { changeSchema } from '@fourte/rules/schemas/sync';
-import { SYNC_BATCH_SIZE } from '@fourte/rules/sync';
+import { SYNC_BATCH_SIZE, withStoredFields } from '@fourte/rules/sync';
 import { Op } from 'sequelize';
 
 // A time in the future counts as now, on both sides, so that no fast clock can lock a record.
@@ -25,11 +26,28 @@ const UPSERT = `
   ON CONFLICT (member_id, id) DO UPDATE
   SET revision = excluded.revision, ${['kind', 'updated_at', 'deleted', 'data'].map(newerOf).join(', ')}`;
 
+/** The changes, each completed from the stored version of its record; see `withStoredFields`. */
+async function completeChanges({ Record }, memberId, changes) {
+  const ids = changes.map((change) => check(uuid, change?.id).value);
+  const rows = await Record.findAll({
+    where: { memberId, id: ids.filter(Boolean), deleted: false },
+    attributes: ['id', 'kind', 'data'],
+    raw: true,
+  });
+  const storedById = new Map(rows.map((row) => [row.id, row]));
+  return changes.map((change, index) => {
+    const stored = storedById.get(ids[index]);
+    const isEdit = stored && stored.kind === change.kind && change.data?.constructor === Object;
+    return isEdit ? { ...change, data: withStoredFields(change.data, stored.data) } : change;
+  });
+}
+
 /** Stores the valid changes, the last write winning for each record, and returns the rejected ones. */
 export async function pushChanges({ db, now }, memberId, changes) {
+  if (changes.length === 0) return [];
   const latest = new Map();
   const rejected = [];
-  for (const change of changes) {
+  for (const change of await completeChanges(db, memberId, changes)) {
     const { value: valid, problems } = check(changeSchema, change);
     if (problems) {
       rejected.push({
