@@ -5,6 +5,7 @@ import { accountRoutes } from '../features/account/routes.js';
 import { authRoutes } from '../features/auth/routes.js';
 import { classRoutes } from '../features/classes/routes.js';
 import { communityRoutes } from '../features/community/routes.js';
+import { crashRoutes } from '../features/crashes/routes.js';
 import { healthRoutes } from '../features/health/routes.js';
 import { liveRoutes } from '../features/live/routes.js';
 import { mediaRoutes } from '../features/media/routes.js';
@@ -20,7 +21,7 @@ import { sendErrors } from './errors.js';
 import { securityHeaders } from './securityHeaders.js';
 
 // Each feature gives a table from "METHOD /path" to its handler, or to a list of handlers.
-export const OPEN_FEATURES = [mediaRoutes, authRoutes, healthRoutes];
+export const OPEN_FEATURES = [mediaRoutes, authRoutes, healthRoutes, crashRoutes];
 export const MEMBER_FEATURES = [
   classRoutes,
   syncRoutes,

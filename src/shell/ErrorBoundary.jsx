@@ -1,15 +1,31 @@
+import { onlineManager } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { reportProblem } from '@/services/reportProblem';
+import { reportCrash } from '@/services/server/reportCrash';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { failures } from '@/shared/copy/failures';
+import { MemberDataContext } from '@/shared/state/useMemberData';
 import { arrange, colors, spacing } from '@/shared/theme';
 
 export class ErrorBoundary extends Component {
+  static contextType = MemberDataContext;
+
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error, this.props.screen);
+  }
+
+  async startOver() {
+    // Offline, the stored replies are all that she has.
+    if (onlineManager.isOnline()) await this.context?.forgetReplies().catch(reportProblem);
+    await reloadAppAsync();
   }
 
   render() {
@@ -18,7 +34,7 @@ export class ErrorBoundary extends Component {
       <View role="alert" style={styles.screen}>
         <EmptyCard
           {...failures.crash}
-          action={{ label: 'Try again', onPress: () => reloadAppAsync() }}
+          action={{ label: 'Try again', onPress: () => this.startOver() }}
         />
       </View>
     );
@@ -26,7 +42,9 @@ export class ErrorBoundary extends Component {
 }
 
 /** A navigator's `screenLayout`, so that a screen that crashes leaves the others standing. */
-export const withinBoundary = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+export const withinBoundary = ({ route, children }) => (
+  <ErrorBoundary screen={route.name}>{children}</ErrorBoundary>
+);
 
 const styles = StyleSheet.create({
   screen: { ...arrange.center, flex: 1, padding: spacing.lg, backgroundColor: colors.background },

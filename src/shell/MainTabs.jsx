@@ -10,10 +10,10 @@ import { TAB_ROUTES } from './routes';
 
 const Tabs = createBottomTabNavigator();
 
-function TabFrame({ children }) {
+function TabFrame({ route, children }) {
   return (
     <View style={[arrange.fill, !useIsFocused() && styles.behind]}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary screen={route.name}>{children}</ErrorBoundary>
     </View>
   );
 }
@@ -44,7 +44,7 @@ export function MainTabs() {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      screenLayout={(screen) => <TabFrame {...screen} />}
       tabBar={(tabs) => <TabBar {...tabs} />}
     >
       {Object.entries(TAB_ROUTES).map(([name, { title, component }]) => (

@@ -25,6 +25,7 @@ export async function openMemberData({ memberId, profile }, { api, clock }) {
     values,
     sync,
     queryClient,
+    forgetReplies: cache.forgetReplies,
     /** Makes the coming sign-out delete her store instead of keeping it for her return. */
     eraseAtSignOut() {
       closeStore = store.erase;

@@ -41,3 +41,19 @@ test('the catalog is written again only when it has changed', async () => {
   await store.close();
   assert.deepEqual(written, [['squats'], ['squats', 'barre']]);
 });
+
+test('replies that another version stored are dropped, except her profile and entitlement', async () => {
+  const store = await openRecordStore('upgraded');
+  const paths = ['/profile', '/entitlement', '/classes', '/classes/squat-school'];
+  await store.update('cache', paths, (stored, path) => ({
+    queryKey: [path],
+    data: 'old',
+    savedAt: 1,
+  }));
+  const { queryClient } = await openQueryCache(store);
+  assert.deepEqual(
+    paths.map((path) => queryClient.getQueryData([path])),
+    ['old', 'old', undefined, undefined],
+  );
+  assert.deepEqual([...(await store.readAll('cache')).keys()].sort(), ['/entitlement', '/profile']);
+});

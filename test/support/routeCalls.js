@@ -31,6 +31,9 @@ async function mailedCode(world) {
 
 // What a route needs beyond its path: the `id` in it, a `body`, or a `caller` other than Ana.
 const NEEDS = {
+  'POST /crashes': () => ({
+    body: { screen: 'Today', platform: 'web', errorName: 'TypeError', frames: ['index.js:1:2'] },
+  }),
   'OPTIONS /media/*key': herVideo,
   'GET /media/*key': herVideo,
   'POST /auth/signup': () => ({
