@@ -19,6 +19,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Its own jest helpers take the place of Android's dialogs, but not of the modules behind them.
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`,
+    () => ({}),
+  );
+}
+
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

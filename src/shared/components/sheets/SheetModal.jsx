@@ -2,46 +2,42 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
   useSyncExternalStore,
 } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { createListeners } from '@/lib/listeners';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 
-// iOS never shows a Modal that opens beside another, only one that opens inside it. So sheets that
-// stand side by side take turns: the newest is shown, a frame after the one before it has gone.
 const openIds = [];
 const listeners = createListeners();
-let shownId;
-let isClearing = false;
 
-function showNewest() {
-  if (isClearing || shownId === openIds.at(-1)) return;
-  isClearing = Boolean(shownId);
-  shownId = isClearing ? undefined : openIds.at(-1);
-  listeners.notify();
-  if (!isClearing) return;
-  requestAnimationFrame(() => {
-    isClearing = false;
-    showNewest();
-  });
-}
-
+/**
+ * iOS never shows a Modal that opens beside another, only one that opens inside it. So sheets that stand
+ * side by side take turns: the newest is shown, and on iOS a frame after the one before it has gone.
+ */
 function useTurn(isWanted) {
   const id = useId();
   useLayoutEffect(() => {
     if (!isWanted) return undefined;
     openIds.push(id);
-    showNewest();
+    listeners.notify();
     return () => {
       openIds.splice(openIds.indexOf(id), 1);
-      showNewest();
+      listeners.notify();
     };
   }, [id, isWanted]);
-  return useSyncExternalStore(listeners.subscribe, () => shownId === id);
+  const isNewest = useSyncExternalStore(listeners.subscribe, () => openIds.at(-1) === id);
+
+  const [wasNewest, setWasNewest] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setWasNewest(isNewest));
+    return () => cancelAnimationFrame(frame);
+  }, [isNewest]);
+  return isNewest && (wasNewest || Platform.OS !== 'ios');
 }
 
 const InsideSheet = createContext(false);
