@@ -1,4 +1,5 @@
 import interUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+import { watchBrowserBack } from '@/services/device/browserBack';
 import { colors } from '@/shared/theme';
 
 const PAGE_CSS = `
@@ -8,6 +9,8 @@ const PAGE_CSS = `
   svg { flex-shrink: 0; }
   :focus-visible { outline: 2px solid ${colors.text}; outline-offset: -2px; }
 `;
+
+watchBrowserBack();
 
 export function DeviceRoot({ children }) {
   return (

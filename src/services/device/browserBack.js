@@ -2,6 +2,7 @@
 
 const takers = [];
 let stepsBack = 1;
+let isUndoing = false;
 
 const isAt = (path) => location.pathname.replace(/\/$/, '') === path.replace(/\/$/, '');
 
@@ -17,22 +18,28 @@ function keepBackInApp() {
 function onPopState(event) {
   const taker = takers.at(-1);
   const isCopy = event.state?.isCopy;
-  // Arriving at the taker's own address is the undoing, or the address catching up with the app.
-  if (taker && (isCopy || !isAt(taker.path))) {
+  // Arriving at the taker's own address is only the address catching up with the app.
+  const isTaken = taker && (isCopy || !isAt(taker.path));
+  if (isUndoing) {
     event.stopImmediatePropagation();
-    const onUndone = (undoing) => {
-      undoing.stopImmediatePropagation();
-      taker.onBack();
-    };
-    window.addEventListener('popstate', onUndone, { capture: true, once: true });
+    isUndoing = false;
+    taker?.onBack();
+  } else if (isTaken) {
+    event.stopImmediatePropagation();
+    isUndoing = true;
     history.go(stepsBack);
   } else if (isCopy && stepsBack > 0) history.back();
 }
 
-window.addEventListener('popstate', onPopState, { capture: true });
-window.navigation?.addEventListener('currententrychange', ({ from, navigationType }) => {
-  if (navigationType === 'traverse') stepsBack = from.index - window.navigation.currentEntry.index;
-});
+/** Call this before React Navigation starts, since the listener that was added first hears first. */
+export function watchBrowserBack() {
+  window.addEventListener('popstate', onPopState);
+  window.navigation?.addEventListener('currententrychange', ({ from, navigationType }) => {
+    if (navigationType === 'traverse') {
+      stepsBack = from.index - window.navigation.currentEntry.index;
+    }
+  });
+}
 
 /** Has Back call `onBack` and stay at `path`, until the returned function is called. The latest taker is first. */
 export function takeBrowserBack(path, onBack) {
