@@ -8,6 +8,7 @@ import { arrange, colors } from '@/shared/theme';
 import { withinBoundary } from './ErrorBoundary';
 import { linkingFor } from './linking';
 import { SideRail } from './SideRail';
+import { useAlertTaps } from './useAlertTaps';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,6 +30,7 @@ const DOCUMENT_TITLE = {
 function AppFrame({ routes, state, navigation, children }) {
   const { isPhone } = useFormFactor();
   const insets = useSafeAreaInsets();
+  useAlertTaps(routes, navigation);
   const hasRail =
     !isPhone && 'Tabs' in routes && !routes[state.routes[state.index].name].fullScreen;
   return (

@@ -38,6 +38,10 @@ export function downloadFolder(folderName) {
   const readFile = async (name) => (await (await openFolder()).getFileHandle(name)).getFile();
 
   return {
+    // Safari can write such files only from version 26.
+    canSave: Boolean(window.FileSystemFileHandle?.prototype.createWritable),
+    mayPurge: false,
+
     async save(name, url, options) {
       // Asks the browser not to evict the files when the disk runs low. It may say no.
       navigator.storage.persist().catch(reportProblem);

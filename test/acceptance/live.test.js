@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
-import { attachReplay, goLive } from '@fourte/server/features/live/liveSessions';
+import {
+  attachReplay,
+  cancelLive,
+  extendLive,
+  goLive,
+} from '@fourte/server/features/live/liveSessions';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { liveSessionOf } from '../support/live.js';
-import { button, byRole, see } from '../support/page.js';
-import { storedRecords } from '../support/records.js';
+import { button, byRole, see, seeNo } from '../support/page.js';
+import { logOf, storedRecords, storeRecords } from '../support/records.js';
 import { finishAndLog, videoPasses, videoTime } from '../support/training.js';
 
 const app = await startApp();
@@ -58,15 +63,44 @@ test('without a plan she meets the Paywall, and buying takes her into the class'
   await videoPasses(page, (await videoTime(page)) + 0.5);
 });
 
-test('a browser that can’t play HLS itself gets the stream through hls.js', async () => {
+test('those who are watching hear of trouble, get the new address, and are told of a cancellation', async () => {
   await schedule(liveSessionOf('Barre', -1));
-  await startStream();
+  await goLive(app.context, 'barre', `${app.url}/sample-live/gone.m3u8`);
+  const classmate = await app.signUp({ subscribed: true });
   const page = await app.open({ member: await app.signUp({ subscribed: true }) });
-  await page.addInitScript(() => (HTMLMediaElement.prototype.canPlayType = () => ''));
+  await classmate.ask('PUT /live/barre/presence');
   await page.goto('/app/live/barre');
+  await see(page, '1 other member is training with you');
+  await see(page, 'We’ve lost the instructor’s stream.');
+  await startStream();
   await videoPasses(page, 0);
-  await videoPasses(page, (await videoTime(page)) + 0.5);
-  assert.match(await page.locator('video').getAttribute('src'), /^blob:/);
+  await seeNo(page, 'We’ve lost the instructor’s stream.');
+  assert.match(await page.locator('video').getAttribute('src'), /^blob:/, 'Chrome needs hls.js.');
+
+  const secondAddress = `${app.url}/sample-live/stream.m3u8?second`;
+  await Promise.all([
+    page.waitForRequest(secondAddress),
+    goLive(app.context, 'barre', secondAddress),
+  ]);
+  await videoPasses(page, 0);
+  await extendLive(app.context, 'barre', 10);
+  await see(page, 'Live class · 40 min');
+  await cancelLive(app.context, 'barre');
+  await see(page, 'This class was canceled');
+});
+
+test('Today passes over a class that she has logged or that is canceled, as soon as it is', async () => {
+  await schedule(liveSessionOf('Barre', -20), liveSessionOf('Core', 60), liveSessionOf('Yoga', 90));
+  const member = await app.signUp({ subscribed: true });
+  await storeRecords(member, 'workoutLog', [logOf({ classId: null, liveSessionId: 'barre' })]);
+  const page = await app.open({ member });
+  await see(button(page, /Live: Core/));
+  // Her socket may still be connecting.
+  await eventually(async () => {
+    await cancelLive(app.context, 'core');
+    await button(page, /Live: Yoga/).click({ timeout: 3000 });
+  });
+  await see(page, /^Canceled · /);
 });
 
 test('the schedule follows the server’s clock and her time zone, and offers the replay', async () => {
@@ -87,7 +121,7 @@ test('the schedule follows the server’s clock and her time zone, and offers th
   await see(byRole(page, 'heading', 'Squat School'));
 });
 
-test('Remind me alerts an open browser tab before the class', async () => {
+test('Remind me alerts an open browser tab before the class, and a click opens it', async () => {
   await schedule(liveSessionOf('Barre', 60));
   const page = await app.open({ member: await app.signUp(), permissions: ['notifications'] });
   await page.clock.install();
@@ -97,6 +131,7 @@ test('Remind me alerts an open browser tab before the class', async () => {
       constructor(...details) {
         super(...details);
         titles.push(this.title);
+        window.lastAlert = this;
       }
     };
     return titles;
@@ -110,6 +145,8 @@ test('Remind me alerts an open browser tab before the class', async () => {
   await page.clock.fastForward(5 * MINUTE_MS);
   await page.clock.fastForward(MINUTE_MS);
   assert.deepEqual(await shown.jsonValue(), ['Live: Barre']);
+  await page.evaluate(() => window.lastAlert.onclick());
+  await see(page, 'Live classes come with every Fourte plan.');
 });
 
 test('a live class that doesn’t exist says so, and offers no Retry', async () => {

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { connectChat, say, startPair } from '../support/chat.js';
 import { eventually } from '../support/eventually.js';
+import { liveSessionOf } from '../support/live.js';
 import { uploadPhoto } from '../support/photos.js';
 import { logOf, storeRecords } from '../support/records.js';
 import { startServer } from '../support/server.js';
@@ -58,6 +59,8 @@ test('deleting an account leaves no row or file of hers, and keeps other members
   await ana.ask('PUT /profile/avatar', { photoUrl: await uploadPhoto(ana) });
   await storeRecords(ana, 'workoutLog', [logOf()]);
   await server.ask('POST /auth/code', { email: ana.email });
+  await server.publish({ liveSessions: [liveSessionOf('Barre', 0)] });
+  for (const part of ['presence', 'reminder']) await ana.ask(`PUT /live/barre/${part}`, {});
   await respondTo(beasPost, ana);
   await respondTo(anasPost, bea);
   await say(server.url, ana, conversationId, 'Hello');

@@ -1,15 +1,27 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { after, beforeEach, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
-import { attachReplay, goLive } from '@fourte/server/features/live/liveSessions';
+import {
+  attachReplay,
+  cancelLive,
+  extendLive,
+  goLive,
+  moveLive,
+} from '@fourte/server/features/live/liveSessions';
+import { startLiveMail } from '@fourte/server/features/live/reminders';
 import { keepLiveScheduleCurrent } from '../../dev/seed/live.js';
+import { runAdmin } from '../support/commands.js';
 import { classOf, moveOf } from '../support/content.js';
 import { eventually } from '../support/eventually.js';
 import { liveSessionOf } from '../support/live.js';
 import { startServer } from '../support/server.js';
 
 const unreleased = classOf({ id: 'unreleased', publishedAt: '2999-01-01T00:00:00Z' });
+const mails = [];
 const server = await startServer({
+  mailer: { send: async (mail) => mails.push(mail) },
   content: { moves: [moveOf()], classes: [classOf(), unreleased] },
 });
 const { context } = server;
@@ -75,6 +87,120 @@ test('going live and attaching a replay refuse what members couldn’t play', as
   await assert.rejects(attachReplay(context, 'barre', 'unreleased'), /isn’t published yet/);
   server.shiftClock(DAY_MS);
   await assert.rejects(goLive(context, 'barre', STREAM), /already ended/);
+});
+
+async function admin(...command) {
+  const { DATABASE_URL, PUBLIC_URL } = server.environment;
+  return (await runAdmin({ DATABASE_URL, PUBLIC_URL }, ...command)).all;
+}
+
+test('go-live takes only an address that a browser could play as a stream', async (t) => {
+  const open = { 'Access-Control-Allow-Origin': '*' };
+  const replies = {
+    '/good.m3u8': [200, open, '\uFEFF#EXTM3U\n'],
+    '/watch': [200, open, '<!doctype html>'],
+    '/empty.m3u8': [200, open, ''],
+    '/later.m3u8': [404, open, 'Not found'],
+    '/closed.m3u8': [200, {}, '#EXTM3U\n'],
+  };
+  const host = createServer(({ url }, response) => {
+    const [status, headers, body] = replies[url];
+    response.writeHead(status, headers).end(body);
+  });
+  await once(host.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => host.close());
+  const publicUrl = `http://127.0.0.1:${host.address().port}`;
+  const tryPath = (path) =>
+    goLive({ ...context, settings: { publicUrl } }, 'barre', publicUrl + path, { check: true });
+
+  await tryPath('/good.m3u8');
+  await assert.rejects(tryPath('/watch'), /isn’t an HLS stream/);
+  await assert.rejects(tryPath('/empty.m3u8'), /isn’t an HLS stream/);
+  await assert.rejects(tryPath('/later.m3u8'), /answered 404.*--unchecked/);
+  await assert.rejects(tryPath('/closed.m3u8'), /CORS/);
+  host.close().closeAllConnections();
+  await assert.rejects(tryPath('/watch'), /didn’t answer/);
+  assert.match((await context.db.LiveSession.findByPk('barre')).streamUrl, /good\.m3u8$/);
+});
+
+test('the commands move, extend and cancel a class, and importing the same file undoes none', async () => {
+  const imported = liveSessionOf('Core', 60);
+  await server.publish({ liveSessions: [imported] });
+  assert.deepEqual(
+    await Promise.all([
+      admin('move-live', 'core', '2999-01-04T18:30-05:00'),
+      admin('extend-live', 'core', '15'),
+    ]),
+    ['"Core" now starts at 2999-01-04T23:30:00.000Z.', '"Core" now lasts 45 minutes.'],
+  );
+  assert.equal(await admin('cancel-live', 'core'), '"Core" is canceled.');
+
+  await server.publish({ liveSessions: [imported] });
+  const { startsAt, durationMin, state } = await subscriber.ask('GET /live/core');
+  assert.deepEqual([startsAt, durationMin, state], ['2999-01-04T23:30:00.000Z', 45, 'canceled']);
+
+  const edited = liveSessionOf('Core', 90);
+  await server.publish({ liveSessions: [edited] });
+  assert.equal((await subscriber.ask('GET /live/core')).startsAt, edited.startsAt);
+});
+
+test('a canceled class gives no stream until it is moved, and an extended one stays open longer', async () => {
+  const streamAfter = async (minutes) =>
+    (await (await subscriberAfter(minutes)).ask('GET /live/barre')).streamUrl;
+  await goLive(context, 'barre', STREAM);
+  await cancelLive(context, 'barre');
+  assert.equal(await streamAfter(6), null);
+  await assert.rejects(goLive(context, 'barre', STREAM), /is canceled/);
+  await assert.rejects(moveLive(context, 'barre', '2020-01-01T09:00:00Z'), /has passed/);
+  await moveLive(context, 'barre', new Date().toISOString());
+  assert.equal(await streamAfter(6), STREAM);
+
+  assert.equal(await streamAfter(50), null);
+  await extendLive(context, 'barre', 20);
+  assert.equal(await streamAfter(50), STREAM);
+  await assert.rejects(extendLive(context, 'barre', 71), /can last 120 minutes/);
+  server.shiftClock(DAY_MS);
+  await assert.rejects(extendLive(context, 'barre', 5), /already ended/);
+  await assert.rejects(cancelLive(context, 'barre'), /already ended/);
+});
+
+test('whoever has a reminder is mailed each change once, in her time zone', async (t) => {
+  const closeSecondProcess = startLiveMail(context);
+  t.after(closeSecondProcess);
+  const [ana, bea, unproven] = await Promise.all([1, 2, 3].map(() => server.signUp()));
+  for (const member of [ana, bea, unproven]) {
+    const emailConfirmed = member !== unproven;
+    await context.db.Member.update({ emailConfirmed }, { where: { id: member.id } });
+    await member.ask('PUT /live/barre/reminder', { timeZone: 'America/New_York' });
+  }
+  await bea.ask('DELETE /live/barre/reminder');
+  const sent = () => mails.filter(({ subject }) => subject.startsWith('Barre'));
+
+  await goLive(context, 'barre', STREAM);
+  await moveLive(context, 'barre', '2999-01-04T23:30:00Z');
+  await eventually(() => assert.match(sent()[0].text, /Friday, Jan 4.*6:30\sPM EST/));
+  await cancelLive(context, 'barre');
+  await closeSecondProcess();
+  await eventually(() =>
+    assert.deepEqual(
+      sent().map(({ to, subject }) => [to, subject]),
+      [
+        [ana.email, 'Barre has a new time'],
+        [ana.email, 'Barre is canceled'],
+      ],
+    ),
+  );
+});
+
+test('she is told how many others are in the class: each once, and none who has gone', async () => {
+  const [bea, cleo] = await Promise.all([1, 2].map(() => server.signUp({ subscribed: true })));
+  const othersFor = async (member) => (await member.ask('PUT /live/barre/presence')).otherCount;
+  assert.equal(await othersFor(subscriber), 0);
+  for (const member of [bea, bea, cleo]) await othersFor(member);
+  assert.equal(await othersFor(subscriber), 2);
+  await bea.ask('DELETE /live/barre/presence');
+  assert.equal(await othersFor(subscriber), 1);
+  assert.equal(await othersFor(await subscriberAfter(1)), 0);
 });
 
 test('the schedule holds the last 20 and next 50 classes, and the rest open by id', async () => {

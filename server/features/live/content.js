@@ -1,3 +1,11 @@
 import { liveSessionSchema } from '@fourte/rules/schemas/liveSession';
 
-export const liveContent = { liveSessions: { model: 'LiveSession', schema: liveSessionSchema } };
+const toRow = ({ startsAt, durationMin, ...session }) => ({
+  ...session,
+  importedStartsAt: startsAt,
+  importedMin: durationMin,
+});
+
+export const liveContent = {
+  liveSessions: { model: 'LiveSession', schema: liveSessionSchema, toRow },
+};

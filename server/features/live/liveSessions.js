@@ -1,6 +1,12 @@
-import { liveStateAt } from '@fourte/rules/live/live';
+import { liveStateAt, MAX_LIVE_MIN } from '@fourte/rules/live/live';
 import { slug } from '@fourte/rules/schemas/fields';
 import { invalid, notFound, Refusal, validateId } from '../../services/refusal.js';
+import { checkStream, playableUrl } from './streamAddress.js';
+
+const CLOSED = {
+  ended: 'This live class has already ended.',
+  canceled: 'This live class is canceled. Move it to bring it back.',
+};
 
 export async function findLiveSession({ db }, id) {
   const row = await db.LiveSession.findByPk(validateId(slug, id, 'live class'), { raw: true });
@@ -8,28 +14,58 @@ export async function findLiveSession({ db }, id) {
   return row;
 }
 
-async function change({ db, signals }, session, fields) {
-  await db.LiveSession.update(fields, { where: { id: session.id } });
-  await signals.send('contentChanged');
-  return { ...session, ...fields };
+function refuseIf(states, session, now) {
+  const state = liveStateAt(session, now);
+  if (states.includes(state)) throw new Refusal(409, `live_${state}`, CLOSED[state]);
 }
 
-// Phones, and the web app's content security policy, refuse plain http from any other host.
-function playableUrl({ publicUrl }, address) {
-  const url = URL.canParse(address) && new URL(address);
-  if (url && (url.protocol === 'https:' || url.origin === publicUrl)) {
-    return url.href;
-  }
-  throw invalid({ streamUrl: 'Give the stream’s https address, like https://example.com/a.m3u8.' });
+async function change(context, { id }, fields) {
+  await context.db.LiveSession.update(fields, { where: { id } });
+  await context.signals.send('contentChanged');
+  await context.signals.send('liveChanged');
+  return findLiveSession(context, id);
 }
 
-/** Names a class's HLS stream. It can be done early, since members get the stream only while the class is live. */
-export async function goLive(context, id, streamUrl) {
+/**
+ * Names a class's HLS stream. It can be done early, since members get the stream only while the
+ * class is live. With `check`, the stream must be there already.
+ */
+export async function goLive(context, id, address, { check = false } = {}) {
   const session = await findLiveSession(context, id);
-  if (liveStateAt(session, context.now()) === 'ended') {
-    throw new Refusal(409, 'live_ended', 'This live class has already ended.');
+  refuseIf(['ended', 'canceled'], session, context.now());
+  const streamUrl = playableUrl(context.settings, address);
+  if (check) await checkStream(context.settings, streamUrl);
+  return change(context, session, { streamUrl });
+}
+
+export async function cancelLive(context, id) {
+  const session = await findLiveSession(context, id);
+  refuseIf(['ended'], session, context.now());
+  return change(context, session, { isCanceled: true });
+}
+
+/** Gives a class a new start, which also brings back a canceled one. */
+export async function moveLive(context, id, startsAt) {
+  const session = await findLiveSession(context, id);
+  refuseIf(['ended'], session, context.now());
+  if (liveStateAt({ startsAt, durationMin: session.durationMin }, context.now()) === 'ended') {
+    throw invalid({ startsAt: 'That time has passed.' });
   }
-  return change(context, session, { streamUrl: playableUrl(context.settings, streamUrl) });
+  const movedFrom = session.importedStartsAt;
+  return change(context, session, { movedFrom, movedTo: startsAt, isCanceled: false });
+}
+
+/** Adds minutes to a class. That can reopen one that has only just closed. */
+export async function extendLive(context, id, minutes) {
+  const session = await findLiveSession(context, id);
+  const durationMin = session.durationMin + minutes;
+  refuseIf(['ended', 'canceled'], { ...session, durationMin }, context.now());
+  if (durationMin > MAX_LIVE_MIN) {
+    throw invalid({
+      minutes: `A live class can last ${MAX_LIVE_MIN} minutes, and this one has ${session.durationMin} already.`,
+    });
+  }
+  return change(context, session, { extraMin: session.extraMin + minutes });
 }
 
 export async function attachReplay(context, id, classId) {

@@ -61,6 +61,8 @@ export async function startChat(httpServer, context) {
   signals.on('conversationBlocked', ({ conversationId, memberIds }) => {
     io.local.to(memberIds).emit('conversation:blocked', { conversationId });
   });
+  // Reminders follow a class that has moved, and those who are watching follow its stream.
+  signals.on('liveChanged', () => io.local.emit('live:changed'));
 
   return {
     async close() {

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
+const ANDROID_14 = 34;
 
 export const canAlert = true;
 export const canAlertWhenClosed = true;
@@ -43,8 +44,27 @@ export async function askToAlert() {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
+/** From Android 14, an app may set exact alarms only once she has allowed it in the system's settings. */
+export const alertsMayBeLate = () => Platform.OS === 'android' && Platform.Version >= ANDROID_14;
+
+export const askForExactAlerts = () =>
+  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+
+/** Hears the `path` of each alert that she taps, also of one that launched the app. Returns what stops it. */
+export function watchAlertTaps(onTap) {
+  function answer(response) {
+    const path = response?.notification.request.content.data?.path;
+    if (!path) return;
+    Notifications.clearLastNotificationResponse();
+    onTap(path);
+  }
+  answer(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(answer);
+  return () => subscription.remove();
+}
+
 /**
- * Makes `alerts` the only ones set in `group`. Each is `{id, title, body}`, with either `at`
+ * Makes `alerts` the only ones set in `group`. Each is `{id, title, body, path}`, with either `at`
  * (milliseconds on the device's clock) or a `weekday` and `hour` on which it repeats.
  */
 export const replaceAlerts = (group, alerts) =>
@@ -57,10 +77,10 @@ export const replaceAlerts = (group, alerts) =>
       }
     }
     if (wanted.size > 0) await ensureChannel();
-    for (const [identifier, { title, body, ...when }] of wanted) {
+    for (const [identifier, { title, body, path, ...when }] of wanted) {
       await Notifications.scheduleNotificationAsync({
         identifier,
-        content: { title, body, sound: true },
+        content: { title, body, sound: true, data: { path } },
         trigger: { ...triggerOf(when), channelId: CHANNEL_ID },
       });
     }

@@ -1,3 +1,5 @@
+import { createListeners } from '@/lib/listeners';
+
 const CHECK_EVERY_MS = 10_000;
 
 // A page can't leave an alert with the system, so it must still be running. Mobile browsers suspend it.
@@ -5,11 +7,20 @@ export const canAlert = 'Notification' in window && !/Android|Mobile/.test(navig
 export const canAlertWhenClosed = false;
 
 const timers = new Map();
+const tapListeners = createListeners();
 
-function show({ id, title, body }) {
+function show({ id, title, body, path }) {
   // The tag makes one alert of several tabs' copies.
-  new Notification(title, { body, tag: id }).onclick = () => window.focus();
+  new Notification(title, { body, tag: id }).onclick = () => {
+    window.focus();
+    tapListeners.notify(path);
+  };
 }
+
+export const watchAlertTaps = tapListeners.subscribe;
+
+export const alertsMayBeLate = () => false;
+export async function askForExactAlerts() {}
 
 export const areAlertsAllowed = async () => canAlert && Notification.permission === 'granted';
 

@@ -14,7 +14,7 @@ const SOCKET_OPTIONS = {
 
 /**
  * @typedef {object} Chat
- * @property {(memberId, {onMessage, onGap}) => () => void} connect - Stays connected until the function
+ * @property {(memberId, {onLiveChange, onMessage, onGap}) => () => void} connect - Stays connected until the function
  *   that it returns is called. `onGap` means that what the device holds may be out of date.
  * @property {({id, conversationId, text}) => Promise<object>} send - Resolves to the stored message.
  * @property {() => 'connecting'|'online'|'offline'} status
@@ -32,7 +32,7 @@ export function createChat(url, auth) {
     listeners.notify();
   }
 
-  function connect(memberId, { onMessage, onGap }) {
+  function connect(memberId, { onLiveChange, onMessage, onGap }) {
     let failures = 0;
     let refused;
     let timer;
@@ -56,6 +56,7 @@ export function createChat(url, auth) {
           retry();
         })
         .on('disconnect', retry)
+        .on('live:changed', onLiveChange)
         .on('message:new', onMessage)
         .on('conversation:blocked', onGap)
         .on('chat:gap', onGap);

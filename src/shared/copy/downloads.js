@@ -15,6 +15,7 @@ export const downloadsCopy = {
   },
   offline: 'Offline. Workouts you log now will sync when you’re back.',
   needsConnection: 'You’re offline. Connect to download.',
+  cannotSave: 'This browser can’t keep classes. Update it, or download in the Fourte app.',
   interrupted: 'The download stopped. Check your connection and try again.',
   lost: 'This class is no longer on this device.',
   shortage: {

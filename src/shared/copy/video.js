@@ -9,6 +9,7 @@ export const videoCopy = {
     unplayable: 'This video couldn’t be played on this device.',
     damaged: 'This download can’t be played. Remove it and download it again.',
     plan_needed: 'This class needs an active plan.',
+    liveOver: 'This class is over. Tap Finish to log what you did.',
     liveOffline: 'Offline. You’ll rejoin the class as soon as you’re back.',
     liveStalled:
       'The stream has stalled, at the studio or on your connection. Keep moving: we’re still trying.',

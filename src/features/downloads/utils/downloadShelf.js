@@ -30,10 +30,11 @@ export function withoutLinks({ streamUrl, lightStreamUrl, captionsUrl, ...lesson
 /** Adds to her list of downloads and removes from it. `keepDownloading` fetches what is pending there. */
 export function createDownloadShelf({ api, values, folder }) {
   async function add(classId) {
+    if (!folder.canSave) throw new ReadableError(downloadsCopy.cannotSave);
     const [lesson, { bytes, licenseExpiresAt }, freeBytes] = await Promise.all([
       api.get(classPath(classId)),
       api.get(downloadPath(classId)),
-      folder.freeBytes(),
+      folder.mayPurge ? Infinity : folder.freeBytes(),
     ]);
     // Each attempt has its own name, so that clearing up after one never touches the next.
     const localPath = `${newId()}.mp4`;

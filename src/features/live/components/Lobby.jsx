@@ -9,6 +9,7 @@ import { Button } from '@/shared/components/controls/Button';
 import { Disc } from '@/shared/components/display/Disc';
 import { Card } from '@/shared/components/layout/Card';
 import { PageTitle } from '@/shared/components/layout/PageTitle';
+import { liveCopy } from '@/shared/copy/live';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange, colors, spacing, text } from '@/shared/theme';
@@ -16,7 +17,7 @@ import { joinFacts, formatSeconds } from '@/shared/utils/format';
 import { formatStart } from '../utils/describeStart';
 import { RemindMe } from './RemindMe';
 
-const HEADLINES = { live: 'Starting any moment', ended: 'This class has ended' };
+const HEADLINES = { live: 'Starting any moment', ...liveCopy.closed };
 
 function Countdown({ wait }) {
   return (
@@ -30,6 +31,7 @@ function Countdown({ wait }) {
 }
 
 function adviceFor(state, { replayClassId }, entitled) {
+  if (state === 'canceled') return 'We’re sorry. The schedule has what’s coming up next.';
   if (state === 'ended') {
     return replayClassId ? 'The replay is ready when you are.' : 'There’s no replay yet.';
   }
@@ -44,6 +46,7 @@ export function Lobby({ session }) {
   const { entitled } = useEntitlement();
   const now = useServerNow(1000);
   const state = liveStateAt(session, now);
+  const isClosed = state in liveCopy.closed;
   const { title, description, durationMin, replayClassId } = session;
   // A phone that locked itself while she warmed up would miss the start.
   useKeepAwake('lobby', { suppressDeactivateWarnings: true });
@@ -56,7 +59,7 @@ export function Lobby({ session }) {
         intro={joinFacts(`${durationMin} min`, description)}
       />
       <Card style={styles.stage}>
-        <Disc icon={Radio} color={state === 'ended' ? undefined : colors.accent} size={64} />
+        <Disc icon={Radio} color={isClosed ? undefined : colors.accent} size={64} />
         {state === 'scheduled' ? (
           <Countdown wait={startOf(session) - now} />
         ) : (
@@ -67,7 +70,10 @@ export function Lobby({ session }) {
         <Text style={[text.secondary, styles.centered]}>{adviceFor(state, session, entitled)}</Text>
         {state === 'scheduled' && <RemindMe session={session} />}
       </Card>
-      {state !== 'ended' && !entitled && (
+      {state === 'canceled' && (
+        <Button label="See the schedule" onPress={() => navigation.popTo('Live')} />
+      )}
+      {!isClosed && !entitled && (
         <Button label="See plans" onPress={() => navigation.navigate('Paywall')} />
       )}
       {state === 'ended' && replayClassId && (

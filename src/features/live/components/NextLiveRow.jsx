@@ -1,16 +1,18 @@
-import { liveStateAt } from '@fourte/rules/live/live';
+import { nextLiveSession } from '@fourte/rules/live/live';
 import { useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
 import { Row } from '@/shared/components/controls/Row';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { describeStart } from '../utils/describeStart';
 
 /** The class that is on now or next, and always the way to the schedule. */
 export function NextLiveRow() {
   const navigation = useNavigation();
   const now = useServerNow(1000);
-  const next = useLiveSchedule().data?.find((session) => liveStateAt(session, now) !== 'ended');
+  const { logs } = useWorkoutLogs();
+  const next = nextLiveSession(useLiveSchedule().data ?? [], logs, now);
   return (
     <Row
       icon={Radio}

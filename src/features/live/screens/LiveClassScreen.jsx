@@ -7,7 +7,7 @@ import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { liveCopy } from '@/shared/copy/live';
 import { useApiQuery } from '@/shared/state/useApiQuery';
-import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
+import { livePath, useLiveSchedule } from '@/shared/state/useLiveSchedule';
 import { useServices } from '@/shared/state/useServices';
 import { Lobby } from '../components/Lobby';
 
@@ -15,7 +15,9 @@ const EAGER_MS = 2000;
 const RELAXED_MS = 30_000;
 
 function pauseBeforeAsking(session, now) {
-  if (!session || session.streamUrl || liveStateAt(session, now) === 'ended') return RELAXED_MS;
+  if (!session || session.streamUrl || liveStateAt(session, now) in liveCopy.closed) {
+    return RELAXED_MS;
+  }
   return startOf(session) - now < 2 * RELAXED_MS ? EAGER_MS : RELAXED_MS;
 }
 
@@ -25,7 +27,7 @@ function pauseBeforeAsking(session, now) {
  */
 function useLiveClass(id) {
   const { clock } = useServices();
-  const query = useApiQuery(`/live/${encodeURIComponent(id)}`, {
+  const query = useApiQuery(livePath(id), {
     initialData: useLiveSchedule().data?.find((session) => session.id === id),
     refetchInterval: ({ state }) => pauseBeforeAsking(state.data, clock.now()),
     // A stream is of no use later.
@@ -33,13 +35,15 @@ function useLiveClass(id) {
     gcTime: 0,
     meta: { keep: false },
   });
-  const [joined, setJoined] = useState(null);
-  if (query.data?.streamUrl && query.data.streamUrl !== joined?.streamUrl) setJoined(query.data);
-  return { query, joined };
+  const [streamUrl, setStreamUrl] = useState(null);
+  if (query.data?.streamUrl && query.data.streamUrl !== streamUrl) {
+    setStreamUrl(query.data.streamUrl);
+  }
+  return { query, joined: streamUrl && { ...query.data, streamUrl } };
 }
 
-export function LiveClassScreen({ route }) {
-  const { query, joined } = useLiveClass(route.params.liveSessionId);
+function LiveClass({ id }) {
+  const { query, joined } = useLiveClass(id);
   if (joined) return <LivePlayer session={joined} />;
   return (
     <Page back width="form">
@@ -56,4 +60,9 @@ export function LiveClassScreen({ route }) {
       </Loaded>
     </Page>
   );
+}
+
+// An alert for the next class can be tapped while this screen still shows the last one.
+export function LiveClassScreen({ route: { params } }) {
+  return <LiveClass key={params.liveSessionId} id={params.liveSessionId} />;
 }

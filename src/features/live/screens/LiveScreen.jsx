@@ -1,6 +1,7 @@
 import { HOUR_MS, localDay } from '@fourte/rules/basics/days';
-import { liveStateAt, startOf } from '@fourte/rules/live/live';
+import { closeOf, liveStateAt, startOf } from '@fourte/rules/live/live';
 import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
@@ -57,6 +58,16 @@ const EndedRow = memo(function EndedRow({ session: { title, startsAt, replayClas
 const LiveCard = memo(function LiveCard({ session, isLive, isSoon, entitled }) {
   const navigation = useNavigation();
   const open = () => navigation.navigate('LiveClass', { liveSessionId: session.id });
+  if (session.isCanceled) {
+    return (
+      <Row
+        icon={CalendarX}
+        iconColor={colors.textSecondary}
+        title={session.title}
+        detail={joinFacts('Canceled', formatStart(session))}
+      />
+    );
+  }
   return (
     <Card role="group" aria-label={session.title} style={isLive && highlight(colors.accent)}>
       <View style={arrange.tight}>
@@ -86,9 +97,9 @@ const LiveCard = memo(function LiveCard({ session, isLive, isSoon, entitled }) {
 function Schedule({ sessions }) {
   const { entitled } = useEntitlement();
   const now = useServerNow(1000);
-  const hasEnded = (session) => liveStateAt(session, now) === 'ended';
-  const open = sessions.filter((session) => !hasEnded(session));
-  const ended = sessions.filter(hasEnded).reverse();
+  // A canceled class keeps its place until its time has passed, so that she doesn't look for it.
+  const open = sessions.filter((session) => now < closeOf(session));
+  const ended = sessions.filter((session) => liveStateAt(session, now) === 'ended').reverse();
 
   const coming = (
     <Section title="Now and next">

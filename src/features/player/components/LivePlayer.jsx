@@ -1,10 +1,9 @@
-import Radio from 'lucide-react-native/icons/radio';
-import { Row } from '@/shared/components/controls/Row';
-import { Section } from '@/shared/components/layout/Section';
+import { useEffect } from 'react';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { useProfile } from '@/shared/state/useProfile';
 import { useLiveSource } from '../hooks/useLiveSource';
 import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
+import { LiveGuide } from './LiveGuide';
 import { WorkoutPlayer } from './WorkoutPlayer';
 
 export function LivePlayer({ session }) {
@@ -12,20 +11,17 @@ export function LivePlayer({ session }) {
   const { goEasyOn } = useProfile().profile;
   const draft = useWorkoutDraft({ classId: null, liveSessionId: id, title, durationMin });
   const source = useLiveSource(session);
+  // The instructor may extend the class while she is in it.
+  useEffect(() => draft.change({ durationMin }), [draft, durationMin]);
 
   return (
     <WorkoutPlayer
       draft={draft}
       source={source}
       liveGuide={
-        <Section title={`${durationMin} min`}>
-          <Row
-            icon={Radio}
-            title="You’re training live"
-            detail="Go at your own pace, and rest whenever you need to. Tap Finish to log it."
-          />
+        <LiveGuide session={session}>
           <ClinicianNote goEasyOn={goEasyOn} />
-        </Section>
+        </LiveGuide>
       }
     />
   );

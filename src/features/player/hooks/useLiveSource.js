@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { createListeners } from '@/lib/listeners';
+import { liveCopy } from '@/shared/copy/live';
 
 function createLiveSource({ title, streamUrl: firstUrl }) {
   const listeners = createListeners();
   let streamUrl = firstUrl;
+  let isOver = false;
   return {
     isLive: true,
     lengthSec: Infinity,
@@ -12,9 +14,11 @@ function createLiveSource({ title, streamUrl: firstUrl }) {
     find: async ({ isForTv }) => ({ uri: streamUrl, isStream: !isForTv }),
     findForTv: async () => ({ streamUrl, title, isLive: true }),
     onMoved: listeners.subscribe,
-    moveTo(url) {
-      if (!url || url === streamUrl) return;
-      streamUrl = url;
+    isOver: () => isOver,
+    follow(session) {
+      isOver = session.state in liveCopy.closed;
+      if (session.streamUrl === streamUrl) return;
+      streamUrl = session.streamUrl;
       listeners.notify();
     },
   };
@@ -23,6 +27,6 @@ function createLiveSource({ title, streamUrl: firstUrl }) {
 /** A live class as a source for `usePlayback`. It follows the instructor to another stream. */
 export function useLiveSource(session) {
   const [source] = useState(() => createLiveSource(session));
-  useEffect(() => source.moveTo(session.streamUrl), [source, session.streamUrl]);
+  useEffect(() => source.follow(session), [source, session]);
   return source;
 }

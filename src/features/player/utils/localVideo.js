@@ -1,5 +1,5 @@
 import { createRecovery } from './recovery';
-import { explainFailure, videoFailure } from './videoFailure';
+import { explainFailure, explainStall } from './videoFailure';
 
 const TIME_UPDATE_SEC = 0.25;
 // Between two time updates, a step longer than this is a jump and no sign of playing.
@@ -25,7 +25,7 @@ export function startLocalVideo({ player, driver, source, wanted, report }) {
     onOverdue() {
       // An iPhone's browser loads nothing until she presses Play.
       if (isExplained || !wanted().isPlaying) return;
-      report({ failure: videoFailure(source.isLive ? 'liveStalled' : 'slow') });
+      report({ failure: explainStall(source) });
     },
   });
 
@@ -64,7 +64,7 @@ export function startLocalVideo({ player, driver, source, wanted, report }) {
     report({ isBuffering: true });
     recovery.failed();
     if (!recovery.hasRetried()) return;
-    const failure = await explainFailure(error, media, source.isLive);
+    const failure = await explainFailure(error, media, source);
     if (!attempt || phase === 'ready') return;
     isExplained = true;
     report({ failure });

@@ -18,10 +18,16 @@ function reasonFor(status) {
   return status >= 400 ? 'refused' : 'unplayable';
 }
 
+/** What to say when the video has stood still for long, with no error. */
+export function explainStall(source) {
+  if (!source.isLive) return videoFailure('slow');
+  return videoFailure(source.isOver() ? 'liveOver' : 'liveStalled');
+}
+
 /** Why `media` wouldn't play, as an error that she can read. */
-export async function explainFailure(error, media, isLive) {
+export async function explainFailure(error, media, source) {
   if (error instanceof ReadableError) return error;
-  if (isLive) return videoFailure('liveDown', error);
+  if (source.isLive) return videoFailure(source.isOver() ? 'liveOver' : 'liveDown', error);
   if (!media) return videoFailure('unplayable', error);
   if (media.isDownload) return videoFailure('damaged', error);
   return videoFailure(reasonFor(error?.status ?? (await statusOf(media.uri))), error);

@@ -16,7 +16,7 @@ export function useTrainingReminders() {
   useEffect(() => {
     if (isAllowed === undefined) return;
     const days = isOn && isAllowed ? weekdays : [];
-    const alerts = days.map((weekday) => ({ id: weekday, weekday, hour, ...WORDS }));
+    const alerts = days.map((weekday) => ({ id: weekday, weekday, hour, path: '/', ...WORDS }));
     replaceAlerts('training', alerts).catch(reportProblem);
   }, [isOn, isAllowed, weekdays, hour]);
 

@@ -1,5 +1,17 @@
+import { act } from '@testing-library/react-native';
+
+const tapListeners = new Set();
+
 /** The phone's side of expo-notifications: whether she will allow them, and what is scheduled, by id. */
-export const notificationCenter = {};
+export const notificationCenter = {
+  /** Taps the first scheduled alert, as if it had come, whether or not the app is running. */
+  tapFirst() {
+    const [request] = notificationCenter.scheduled.values();
+    const response = { notification: { request } };
+    notificationCenter.lastResponse = response;
+    return act(async () => tapListeners.forEach((hear) => hear(response)));
+  },
+};
 
 beforeEach(() => {
   Object.assign(notificationCenter, {
@@ -7,6 +19,7 @@ beforeEach(() => {
     status: 'undetermined',
     scheduled: new Map(),
     channels: new Map(),
+    lastResponse: null,
   });
 });
 
@@ -19,6 +32,12 @@ export const notifications = {
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date', WEEKLY: 'weekly' },
   setNotificationHandler() {},
+  getLastNotificationResponse: () => notificationCenter.lastResponse,
+  clearLastNotificationResponse: () => (notificationCenter.lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
+    tapListeners.add(listener);
+    return { remove: () => tapListeners.delete(listener) };
+  },
   getPermissionsAsync,
   async requestPermissionsAsync() {
     notificationCenter.status = notificationCenter.willAllow ? 'granted' : 'denied';

@@ -73,3 +73,5 @@ globalThis.expo.modules.ExpoVideo = { VideoPlayer };
 
 /** The player that the app made last. */
 export const videoPlayer = () => players.at(-1);
+
+jest.mock('react-native-blob-util', () => ({ ios: { async excludeFromBackupKey() {} } }));
