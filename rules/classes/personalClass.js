@@ -19,14 +19,19 @@ export const toClockSec = ({ parts }, videoSec) =>
     0,
   );
 
-function personalSteps(steps, parts, profile) {
+function personalSteps({ moves: steps, isLighter = false }, parts, profile) {
   const isKept = (step) =>
     parts.some(({ startSec, endSec }) => step.startSec >= startSec && step.startSec < endSec);
   const byFilmedId = new Map();
   return steps.filter(isKept).map((step) => {
     const personal = byFilmedId.get(step.move.id) ?? personalMove(step.move, profile);
     byFilmedId.set(step.move.id, personal);
-    return { ...step, ...personal, ...(personal.change === 'rest' && { reps: null, side: null }) };
+    return {
+      ...step,
+      ...personal,
+      isLighter,
+      ...(personal.change === 'rest' && { reps: null, side: null }),
+    };
   });
 }
 
@@ -52,7 +57,7 @@ export function personalClass(lesson, profile, limit = profile.minutes) {
   const parts = minutes
     ? shorterVersion(lesson, minutes)
     : [{ startSec: 0, endSec: videoLengthSec }];
-  const moves = personalSteps(lesson.moves, parts, profile);
+  const moves = personalSteps(lesson, parts, profile);
   const exercises = (lesson.exercises ?? [])
     .map((move) => personalMove(move, profile))
     .flatMap(({ move, change }) => (change === 'rest' ? [] : [[move.id, move]]));

@@ -77,6 +77,7 @@ const stepSchema = v.strictObject({
   startSec: wholeBetween(0, MAX_VIDEO_SEC),
   lengthSec: wholeBetween(1, MAX_VIDEO_SEC),
   reps: optional(v.strictObject({ beginner: reps, intermediate: reps, advanced: reps })),
+  tempo: optional(text(60)),
 });
 
 function* timelineProblems({ moves }) {
@@ -110,6 +111,8 @@ const classLasting = (durationMin) =>
       allLevels: flag(false),
       durationMin,
       isReplay: flag(false),
+      // Easy by design, as in a recovery block: her loads neither rise in it nor fall after it.
+      isLighter: flag(false),
       bodyParts,
       equipment,
       tags: optional(setUpTo(10, oneOf(TAGS)), []),

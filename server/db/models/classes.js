@@ -31,6 +31,7 @@ export function define(sequelize) {
     equipment: TEXT_LIST,
     tags: TEXT_LIST,
     isReplay: BOOLEAN,
+    isLighter: BOOLEAN,
     premium: BOOLEAN,
     publishedAt: DATE,
     video: TEXT,
