@@ -7,8 +7,8 @@ import { methodBlocks } from './programs/method.js';
 
 const DAYS_BETWEEN_CLASSES = 2;
 
-/** The sample moves, classes and programs. Only their dates depend on `now`. */
-export function sampleCatalog(now) {
+/** The samples as they were filmed: every class has its steps, also one that is published without them. */
+export function filmedSamples(now) {
   const daysAgo = (days) => new Date((Math.floor(now / DAY_MS) - days) * DAY_MS).toISOString();
   const library = libraryClasses().map((lesson, index, all) => ({
     ...lesson,
@@ -17,11 +17,20 @@ export function sampleCatalog(now) {
   }));
   const blocks = methodBlocks(now);
   return {
-    moves: moveRecords(),
     classes: withThumbnails([...library, ...blocks.flatMap(({ classes }) => classes)]),
     programs: [
       ...blocks.map(({ program }) => program),
       ...guidedPrograms(library.at(-1).publishedAt),
     ],
+  };
+}
+
+/** The sample moves, classes and programs, as records to import. Only their dates depend on `now`. */
+export function sampleCatalog(now) {
+  const { classes, programs } = filmedSamples(now);
+  return {
+    moves: moveRecords(),
+    classes: classes.map(({ published, ...lesson }) => ({ ...lesson, ...published })),
+    programs,
   };
 }

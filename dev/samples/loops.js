@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { endOf } from '@fourte/rules/classes/timeline';
 import {
   BufferSource,
   BufferTarget,
@@ -10,23 +11,30 @@ import {
   MP4,
   Output,
 } from 'mediabunny';
-import { LOOP_SEC } from './classes/timeline.js';
+import { LOOP_SEC, loopSecOf } from './classes/paces.js';
+import { MOVES } from './moves/index.js';
 
 export const FRAME_RATE = 20;
 
 /** Moves are drawn on the right side, and mirrored for the left. */
-export const loopName = ({ moveId, side }) => (side === 'left' ? `${moveId}.left` : moveId);
+const loopName = ({ moveId, side }) => (side === 'left' ? `${moveId}.left` : moveId);
 
 export const loopFile = (name) => fileURLToPath(new URL(`loops/${name}.mp4`, import.meta.url));
 
-/** The names of the loops that make up a class's video, in order. */
-export function loopsOf({ durationMin, moves }) {
-  const names = Array((durationMin * 60) / LOOP_SEC).fill('rest');
-  for (const { startSec, lengthSec, ...step } of moves) {
-    names.fill(loopName(step), startSec / LOOP_SEC, (startSec + lengthSec) / LOOP_SEC);
-  }
-  return names;
+const repeated = (name, lengthSec, totalSec) =>
+  Array(totalSec / lengthSec).fill({ name, lengthSec });
+
+/** The loops that make up a class's video, in order, as `{name, lengthSec}`. */
+export function loopsOf({ moves }) {
+  return moves.flatMap((step, index) => [
+    ...repeated('rest', LOOP_SEC, step.startSec - (index > 0 ? endOf(moves[index - 1]) : 0)),
+    ...repeated(loopName(step), loopSecOf(step), step.lengthSec),
+  ]);
 }
+
+/** Every loop that has to be drawn: each move's clip, and whatever else the classes show. */
+export const loopNamesIn = (classes) =>
+  new Set([...Object.keys(MOVES), ...classes.flatMap(loopsOf).map(({ name }) => name)]);
 
 async function readLoop(name) {
   const source = new BufferSource(await readFile(loopFile(name)));
@@ -37,18 +45,24 @@ async function readLoop(name) {
 }
 
 /** Loops end to end in one file of a mediabunny `format`. They share an encoding, so frames are copied. */
-export async function joinLoops(names, { format, initTarget, startSec = 0 }) {
+export async function joinLoops(loops, { format, initTarget, startSec = 0 }) {
   const output = new Output({ format, initTarget, target: new BufferTarget() });
   const video = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(video, { frameRate: FRAME_RATE });
   await output.start();
-  const loops = {};
-  for (const [index, name] of names.entries()) {
-    const { packets, decoderConfig } = (loops[name] ??= await readLoop(name));
+  const files = {};
+  let clock = startSec;
+  for (const { name, lengthSec } of loops) {
+    const { packets, decoderConfig } = (files[name] ??= await readLoop(name));
+    const stretch = lengthSec / LOOP_SEC;
     for (const packet of packets) {
-      const timestamp = startSec + index * LOOP_SEC + packet.timestamp;
-      await video.add(packet.clone({ timestamp }), { decoderConfig });
+      const timing = {
+        timestamp: clock + packet.timestamp * stretch,
+        duration: packet.duration * stretch,
+      };
+      await video.add(packet.clone(timing), { decoderConfig });
     }
+    clock += lengthSec;
     // A long class is 50,000 frames: let the server answer others meanwhile.
     await setImmediate();
   }

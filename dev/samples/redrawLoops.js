@@ -1,12 +1,13 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { ANIMATIONS } from './animations/index.js';
 import { skeletonAt } from './art/motion.js';
 import { drawPicture } from './art/picture.js';
-import { LOOP_SEC } from './classes/timeline.js';
-import { FRAME_RATE, loopFile, loopName } from './loops.js';
-import { MOVES } from './moves/index.js';
+import { filmedSamples } from './catalog.js';
+import { LOOP_SEC } from './classes/paces.js';
+import { FRAME_RATE, loopFile, loopNamesIn } from './loops.js';
 
 const [WIDTH, HEIGHT] = [960, 540];
 const KNEELING_HIP_HEIGHT = 56;
@@ -32,14 +33,14 @@ async function* frames(animation, isMirrored) {
   }
 }
 
-for (const moveId of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(ANIMATIONS)) {
-  for (const side of MOVES[moveId]?.isOneSided ? ['right', 'left'] : ['right']) {
-    const name = loopName({ moveId, side });
-    const encoding = promisify(execFile)('ffmpeg', [...FFMPEG_OPTIONS, loopFile(name)]);
-    await Promise.all([
-      encoding,
-      pipeline(frames(ANIMATIONS[moveId], side === 'left'), encoding.child.stdin),
-    ]);
-    console.log(`Drew ${name}`);
-  }
+const askedFor = process.argv.slice(2);
+for (const name of loopNamesIn(filmedSamples(Date.now()).classes)) {
+  const [moveId, side] = name.split('.');
+  if (existsSync(loopFile(name)) && !askedFor.includes(moveId)) continue;
+  const encoding = promisify(execFile)('ffmpeg', [...FFMPEG_OPTIONS, loopFile(name)]);
+  await Promise.all([
+    encoding,
+    pipeline(frames(ANIMATIONS[moveId], side === 'left'), encoding.child.stdin),
+  ]);
+  console.log(`Drew ${name}`);
 }

@@ -1,5 +1,6 @@
 import { importContent } from '@fourte/server/features/content/importContent';
 import { sampleCatalog } from '../samples/catalog.js';
+import { chaptersOf } from '../samples/classes/untimed.js';
 import { sampleNutrition } from '../samples/nutrition.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { seedCommunity } from './community.js';
@@ -25,11 +26,11 @@ export async function seedOnce(context) {
   await publish(context, { ...catalog, ...sampleNutrition(context.now()) });
   // A sample's video is made only when it is played, so it can't be measured ahead.
   await context.db.Video.bulkCreate(
-    catalog.classes.map(({ video, durationMin }) => ({
-      key: video,
-      lengthSec: durationMin * 60,
+    catalog.classes.map((lesson) => ({
+      key: lesson.video,
+      lengthSec: lesson.durationMin * 60,
       hasSound: false,
-      chapters: [],
+      chapters: chaptersOf(lesson),
     })),
     { ignoreDuplicates: true },
   );

@@ -1,6 +1,6 @@
 import { BufferTarget, CmafOutputFormat } from 'mediabunny';
 import { sampleCatalog } from '../samples/catalog.js';
-import { LOOP_SEC } from '../samples/classes/timeline.js';
+import { LOOP_SEC } from '../samples/classes/paces.js';
 import { joinLoops, loopsOf } from '../samples/loops.js';
 
 const CLASS_ON_AIR = 'classic-barre';

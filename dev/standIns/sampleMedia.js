@@ -1,11 +1,13 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { createMediaFolder } from '@fourte/server/services/mediaFolder';
 import { Mp4OutputFormat } from 'mediabunny';
 import { ANIMATIONS } from '../samples/animations/index.js';
 import { drawThumbnail } from '../samples/art/picture.js';
-import { sampleCatalog } from '../samples/catalog.js';
+import { captionsOf } from '../samples/captions.js';
+import { filmedSamples } from '../samples/catalog.js';
 import { readThumbnailKey } from '../samples/classes/thumbnails.js';
-import { joinLoops, loopsOf } from '../samples/loops.js';
+import { joinLoops, loopFile, loopsOf } from '../samples/loops.js';
+import { clipKey, MOVES } from '../samples/moves/index.js';
 
 const makeVideo = (lesson) =>
   joinLoops(loopsOf(lesson), { format: new Mp4OutputFormat({ fastStart: 'in-memory' }) });
@@ -18,16 +20,18 @@ function makeThumbnail({ thumbnail }) {
 }
 
 /**
- * A media folder that makes each sample class's video and thumbnail when it is first asked for.
+ * A media folder that makes each sample video, thumbnail, caption file and clip when it is first asked for.
  * It does so afresh in each run of the server, so that no file outlives a change to the samples.
  */
 export function createSampleMedia(folder) {
   const media = createMediaFolder(folder);
   const makers = new Map();
-  for (const lesson of sampleCatalog(Date.now()).classes) {
+  for (const lesson of filmedSamples(Date.now()).classes) {
     makers.set(lesson.video, () => makeVideo(lesson));
     makers.set(lesson.thumbnail, () => makeThumbnail(lesson));
+    makers.set(lesson.captions, () => captionsOf(lesson));
   }
+  for (const id of Object.keys(MOVES)) makers.set(clipKey(id), () => readFile(loopFile(id)));
   const made = new Map();
 
   async function make(key) {

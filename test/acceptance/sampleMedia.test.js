@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
-import { LOOP_SEC } from '../../dev/samples/classes/timeline.js';
+import { LOOP_SEC } from '../../dev/samples/classes/paces.js';
 import { launchChromium } from '../support/chromium.js';
 import { startServer } from '../support/server.js';
 

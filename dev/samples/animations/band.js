@@ -1,5 +1,15 @@
-import { foot, fromFront, fromSide, held, stance, swung } from './posing.js';
-import { AKIMBO, AT_SHOULDER, HAND_ON_HIP, HINGE, OVERHEAD, SEATED, SQUAT } from './positions.js';
+import { foot, fromFront, fromSide, held, pinned, stance, swung } from './posing.js';
+import {
+  AKIMBO,
+  AT_SHOULDER,
+  HAND_ON_HIP,
+  HINGE,
+  IN_CHAIR,
+  OVERHEAD,
+  SEATED,
+  SITTING,
+  SQUAT,
+} from './positions.js';
 
 const gripping = (band) => ({ band, hasFists: true });
 
@@ -53,4 +63,15 @@ export const BAND_ANIMATIONS = {
     { ...gripping('underFeet'), signature: 0 },
   ),
   'band-curl': fromSide([{ arms: swung(4, 22) }, { arms: swung(8, 130) }], gripping('underFeet')),
+  'chair-band-row': fromSide(
+    [
+      { ...SITTING, lean: 10, arms: swung(40, 44), legs: pinned(42, 9, { tip: 125 }) },
+      { lean: 0, arms: swung(-42, 62) },
+    ],
+    { ...gripping('underFeet'), ...IN_CHAIR },
+  ),
+  'band-front-raise': fromSide(
+    [{ arms: swung(12) }, { arms: swung(74, 82) }],
+    gripping('underFeet'),
+  ),
 };

@@ -1,11 +1,9 @@
-import { foot, fromFront, fromSide, pinned, pointed, stance, swung, tiptoe } from './posing.js';
-import { HAND_ON_HIP, SLOW } from './positions.js';
+import { foot, fromFront, fromSide, pointed, stance, swung, tiptoe } from './posing.js';
+import { AT_CHAIR, HAND_ON_HIP, ON_CHAIR, SLOW } from './positions.js';
 
 const ARM_LOW = swung(20, -28, -25);
 const ARM_WIDE = swung(74, 88, 8);
 const ARM_HIGH = swung(155, 208, 25);
-const ON_CHAIR = pinned(45, 98, { tip: 80 });
-const CHAIR = { chair: { at: [51, 0] } };
 
 export const BARRE_ANIMATIONS = {
   'wide-plie': fromFront([
@@ -17,14 +15,14 @@ export const BARRE_ANIMATIONS = {
       { arms: [ON_CHAIR, ARM_WIDE], legs: stance(5) },
       { hip: [0, 95], arms: [ON_CHAIR, ARM_HIGH], legs: tiptoe(7) },
     ],
-    CHAIR,
+    AT_CHAIR,
   ),
   'arabesque-lift': fromSide(
     [
       { lean: 18, curl: -20, arms: [ON_CHAIR, swung(105)], legs: [pointed(-36), foot(0)] },
       { lean: 34, curl: -40, nod: -8, arms: [ON_CHAIR, swung(116)], legs: [pointed(-78), foot(0)] },
     ],
-    CHAIR,
+    AT_CHAIR,
   ),
   'side-leg-sweep': fromFront(
     [
@@ -45,4 +43,8 @@ export const BARRE_ANIMATIONS = {
     [{ arms: ARM_LOW, legs: stance(5) }, { arms: ARM_HIGH }, { arms: ARM_WIDE }],
     SLOW,
   ),
+  'demi-plie': fromFront([
+    { hip: [0, 87], arms: ARM_LOW, legs: stance(29, 0.8) },
+    { hip: [0, 79], arms: swung(58, 72, 8) },
+  ]),
 };

@@ -1,5 +1,26 @@
-import { fromFront, fromSide, held, palm, plank, pointed, stance, swung } from './posing.js';
-import { AKIMBO, ALL_FOURS, KNEELING_LEG, ON_BACK, SLOW } from './positions.js';
+import {
+  foot,
+  fromFront,
+  fromSide,
+  held,
+  palm,
+  pinned,
+  plank,
+  pointed,
+  stance,
+  swung,
+} from './posing.js';
+import {
+  AKIMBO,
+  ALL_FOURS,
+  AT_CHAIR,
+  HAND_ON_HIP,
+  KNEELING_LEG,
+  KNEE_UP,
+  ON_BACK,
+  ON_CHAIR,
+  SLOW,
+} from './positions.js';
 
 const TABLETOP = swung(176, 90);
 
@@ -40,5 +61,43 @@ export const CORE_ANIMATIONS = {
       { hip: [-5, 89.5], lean: 14, curl: 28, legs: [swung(108, 0), stance(11)] },
     ],
     { hasArmsBehind: true },
+  ),
+  'wall-plank': fromSide(
+    [
+      { ...plank(20, foot(-30)), arms: swung(80, 178) },
+      { curl: 6, nod: -6 },
+    ],
+    { ...SLOW, wall: 46 },
+  ),
+  'wall-side-lean': fromFront(
+    [
+      {
+        hip: [1, 86],
+        lean: 14,
+        arms: [swung(80, 178), AKIMBO],
+        legs: [stance(-12, 0), stance(26, 0)],
+      },
+      { hip: [-1, 86], lean: 16, nod: -4 },
+    ],
+    { ...SLOW, wall: 58 },
+  ),
+  'standing-bird-dog': fromSide(
+    [
+      { lean: 12, arms: [ON_CHAIR, swung(10)], legs: [swung(-4, -14, 85), foot(0)] },
+      { lean: 32, nod: -10, arms: [ON_CHAIR, swung(88)], legs: [pointed(-40), foot(0)] },
+    ],
+    { ...SLOW, ...AT_CHAIR },
+  ),
+  'standing-knee-press': fromSide(
+    [
+      {},
+      {
+        lean: 4,
+        curl: 10,
+        arms: [HAND_ON_HIP, pinned(32, 98, { tip: 85 })],
+        legs: [KNEE_UP, foot(0)],
+      },
+    ],
+    { alternates: true },
   ),
 };

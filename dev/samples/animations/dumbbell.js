@@ -1,13 +1,17 @@
 import { foot, fromFront, fromSide, held, stance, swung } from './posing.js';
 import {
+  AT_CHAIR,
   AT_CHEST,
   AT_SHOULDER,
   BRIDGE,
   GOALPOST,
   HINGE,
+  IN_CHAIR,
   KNEE_UP,
   ON_BACK,
   OVERHEAD,
+  SHALLOW_SQUAT,
+  SITTING,
   SLOW,
   SQUAT,
 } from './positions.js';
@@ -69,4 +73,39 @@ export const DUMBBELL_ANIMATIONS = {
     alternates: true,
     repeats: 2,
   }),
+  'chair-squat': fromSide(
+    [{ arms: AT_CHEST }, { ...SHALLOW_SQUAT, hip: [-23, 73], lean: 27, arms: held(20, 0) }],
+    { ...UPRIGHT, chair: { at: [-66, 0] } },
+  ),
+  'short-deadlift': fromSide(
+    [{ arms: swung(8) }, { hip: [-16, 87], lean: 42, curl: -6, nod: -10, arms: swung(-6) }],
+    PAIR,
+  ),
+  'dip-and-press': fromSide(
+    [{ arms: [held(-4, 52), held(6, 52)] }, { hip: [-9, 80], lean: 8, arms: AT_SHOULDER }],
+    PAIR,
+  ),
+  'dip-and-curl': fromSide(
+    [{ arms: [swung(8, 132), swung(12, 122)] }, { hip: [-10, 79], lean: 10, arms: swung(0) }],
+    { ...PAIR, signature: 0 },
+  ),
+  'supported-row': fromSide(
+    [
+      {
+        hip: [-14, 85],
+        lean: 58,
+        nod: -10,
+        arms: [swung(0), swung(62, 90)],
+        legs: [foot(-32), foot(10)],
+      },
+      { arms: [swung(-88, -4), swung(62, 90)] },
+    ],
+    { ...AT_CHAIR, dumbbells: 'single' },
+  ),
+  'seated-press': fromSide(
+    [{ ...SITTING, arms: AT_SHOULDER }, { arms: [held(-4, 52), held(6, 52)] }],
+    { ...PAIR, ...IN_CHAIR },
+  ),
+  'front-raise': fromSide([{ arms: swung(10) }, { arms: [swung(72, 80), swung(76, 86)] }], PAIR),
+  'squeeze-press': fromSide([{ arms: held(19, -10) }, { arms: held(50, -8) }], UPRIGHT),
 };

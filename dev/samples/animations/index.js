@@ -4,10 +4,13 @@ import { BODYWEIGHT_ANIMATIONS } from './bodyweight.js';
 import { CARDIO_ANIMATIONS } from './cardio.js';
 import { CORE_ANIMATIONS } from './core.js';
 import { DUMBBELL_ANIMATIONS } from './dumbbell.js';
+import { LOW_IMPACT_ANIMATIONS } from './lowImpact.js';
+import { PELVIC_FLOOR_ANIMATIONS } from './pelvicFloor.js';
 import { PILATES_ANIMATIONS } from './pilates.js';
 import { fromFront, stance } from './posing.js';
 import { AKIMBO } from './positions.js';
 import { STRETCH_ANIMATIONS } from './stretch.js';
+import { SUPPORTED_ANIMATIONS } from './supported.js';
 import { WARM_UP_ANIMATIONS } from './warmUp.js';
 import { YOGA_ANIMATIONS } from './yoga.js';
 
@@ -17,8 +20,11 @@ export const ANIMATIONS = {
   ...DUMBBELL_ANIMATIONS,
   ...BAND_ANIMATIONS,
   ...BODYWEIGHT_ANIMATIONS,
+  ...SUPPORTED_ANIMATIONS,
   ...CORE_ANIMATIONS,
+  ...PELVIC_FLOOR_ANIMATIONS,
   ...CARDIO_ANIMATIONS,
+  ...LOW_IMPACT_ANIMATIONS,
   ...PILATES_ANIMATIONS,
   ...BARRE_ANIMATIONS,
   ...YOGA_ANIMATIONS,

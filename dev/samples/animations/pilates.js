@@ -1,5 +1,5 @@
-import { fromFront, fromSide, pinned, pointed, swung } from './posing.js';
-import { ON_BACK, ON_FRONT, SEATED, SLOW } from './positions.js';
+import { foot, fromFront, fromSide, pinned, pointed, swung } from './posing.js';
+import { HAND_ON_HIP, IN_CHAIR, ON_BACK, ON_FRONT, SEATED, SITTING, SLOW } from './positions.js';
 
 const CURLED_UP = { hip: [-6, 11], lean: -72, curl: 40, nod: 18 };
 const LYING_LONG = { hip: [0, 11], lean: -92, nod: 6, arms: swung(255), legs: pointed(87) };
@@ -59,5 +59,21 @@ export const PILATES_ANIMATIONS = {
       { lean: 32, curl: 55, nod: 10, arms: swung(82) },
     ],
     SLOW,
+  ),
+  'standing-hundred': fromSide([{ arms: swung(-12) }, { arms: swung(-32) }], { repeats: 8 }),
+  'standing-roll-down': fromSide(
+    [{}, { hip: [-10, 87], lean: 44, curl: 62, nod: 14, arms: swung(-6) }],
+    SLOW,
+  ),
+  'seated-march': fromSide(
+    [{ ...SITTING, arms: HAND_ON_HIP }, { legs: [swung(116, 8), foot(22)] }],
+    { ...IN_CHAIR, alternates: true },
+  ),
+  'seated-leg-reach': fromSide(
+    [
+      { ...SITTING, arms: swung(76) },
+      { lean: -6, legs: [pointed(92), foot(22)] },
+    ],
+    { ...IN_CHAIR, alternates: true },
   ),
 };

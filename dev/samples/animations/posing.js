@@ -35,9 +35,8 @@ export const tiptoe = (x, bend = 0.2) => pinned(x, 12, { tip: 50, bend });
 /** The hip and lean that put her shoulders at a point. */
 export const fromShoulders = (point, lean) => ({ hip: along(point, -lean, SPINE), lean });
 
-/** One straight line from tucked toes to her head. */
-export function plank(lean) {
-  const legs = foot(-98, 78);
+/** One straight line from her feet to her head. */
+export function plank(lean, legs = foot(-98, 78)) {
   return { hip: along(legs.at, 180 - lean, BONES.legs[0] + BONES.legs[1]), lean, legs };
 }
 
@@ -61,7 +60,7 @@ function otherSide({ arms, legs, ...trunk }, view) {
  */
 const seenFrom =
   (view, standing) =>
-  (changes, { alternates, ...options } = {}) => {
+  (changes, { alternates, repeats = alternates ? 1 : 2, ...options } = {}) => {
     const poses = changes.map((change) => {
       const pose = {
         hip: [0, 89.8],
@@ -75,7 +74,8 @@ const seenFrom =
       return { ...pose, arms: pairOf(pose.arms), legs: pairOf(pose.legs) };
     });
     if (alternates) poses.push(...poses.map((pose) => otherSide(pose, view)));
-    return { view, poses, repeats: alternates ? 1 : 2, signature: 1, ...options };
+    const repsPerLoop = alternates ? 2 * repeats : repeats;
+    return { view, poses, repeats, repsPerLoop, signature: 1, ...options };
   };
 
 export const fromSide = seenFrom('side', { arms: swung(-2, 8), legs: foot(0) });

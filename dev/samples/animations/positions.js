@@ -28,3 +28,14 @@ export const ALL_FOURS = { hip: [-20, 47.5], lean: 80, arms: palm(26), legs: KNE
 
 export const GOALPOST = swung(78, 176);
 export const OVERHEAD = swung(166, 180);
+export const HANDS_TOGETHER = held(-12, -12, { bend: 0.7, flex: -50 });
+
+export const SHALLOW_SQUAT = { hip: [-18, 78], lean: 22, curl: -4, nod: -12 };
+
+/** A chair's back ahead of her, and her hand on it. */
+export const AT_CHAIR = { chair: { at: [51, 0] } };
+export const ON_CHAIR = pinned(45, 98, { tip: 80 });
+
+/** A chair under her, and how she sits on it. */
+export const IN_CHAIR = { chair: { at: [-46, 0] } };
+export const SITTING = { hip: [-20, 55], arms: pinned(6, 62, { tip: 80 }), legs: foot(22) };

@@ -1,5 +1,5 @@
 import { foot, fromFront, fromSide, held, palm, pinned, pointed, swung } from './posing.js';
-import { SLOW } from './positions.js';
+import { HAND_ON_HIP, SLOW } from './positions.js';
 
 export const STRETCH_ANIMATIONS = {
   'hamstring-stretch': fromSide(
@@ -55,4 +55,19 @@ export const STRETCH_ANIMATIONS = {
     SLOW,
   ),
   'deep-breath': fromFront([{}, { arms: swung(142, 158) }], SLOW),
+  'standing-hip-stretch': fromSide(
+    [
+      { hip: [-2, 84], arms: HAND_ON_HIP, legs: [foot(-52, 45), foot(20)] },
+      { hip: [3, 81], lean: -4, curl: -8 },
+    ],
+    SLOW,
+  ),
+  'cross-body-stretch': fromFront(
+    [
+      { arms: [swung(-76, -86), swung(-6, 170)] },
+      { nod: 5, arms: [swung(-82, -90), swung(4, 174)] },
+    ],
+    SLOW,
+  ),
+  'neck-release': fromFront([{}, { curl: 3, nod: 26 }], { alternates: true }),
 };

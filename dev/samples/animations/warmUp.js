@@ -41,4 +41,24 @@ export const WARM_UP_ANIMATIONS = {
     [{}, { lean: -3, arms: pinned(28, 112, { flex: -10 }), legs: [swung(132, -8), foot(0)] }],
     { alternates: true },
   ),
+  'elbow-circles': fromSide(
+    [
+      { arms: swung(0, 110), isPassing: true },
+      { curl: 8, arms: swung(42, 135) },
+      { arms: held(14, -6, { bend: -0.5 }) },
+      { curl: -8, arms: swung(-52, 70) },
+    ],
+    { hasFists: true },
+  ),
+  'side-lean': fromFront(
+    [
+      { hip: [0, 88], arms: AKIMBO, legs: stance(25) },
+      { hip: [4, 87], lean: -13, curl: -24 },
+    ],
+    { alternates: true },
+  ),
+  'hip-sway': fromFront(
+    [{ hip: [12, 82], lean: -11, curl: 10, nod: 5, arms: AKIMBO, legs: stance(26) }],
+    { alternates: true, repeats: 2, signature: 0 },
+  ),
 };

@@ -1,5 +1,15 @@
-import { foot, fromFront, fromSide, palm, pinned, stance, swung } from './posing.js';
-import { ALL_FOURS, ON_FRONT, SLOW } from './positions.js';
+import { foot, fromFront, fromSide, held, palm, pinned, stance, swung } from './posing.js';
+import {
+  ALL_FOURS,
+  AT_CHAIR,
+  AT_CHEST,
+  HANDS_TOGETHER,
+  IN_CHAIR,
+  ON_FRONT,
+  SHALLOW_SQUAT,
+  SITTING,
+  SLOW,
+} from './positions.js';
 
 export const YOGA_ANIMATIONS = {
   'downward-dog': fromSide(
@@ -68,5 +78,37 @@ export const YOGA_ANIMATIONS = {
       { curl: 62, nod: 22 },
     ],
     SLOW,
+  ),
+  'chair-fold': fromSide(
+    [
+      { hip: [-22, 87], lean: 66, arms: swung(70, 90), legs: foot(-12) },
+      { hip: [-25, 86], lean: 72, curl: -8, nod: 6, arms: swung(81, 90) },
+    ],
+    { ...SLOW, ...AT_CHAIR },
+  ),
+  'kickstand-tree': fromFront(
+    [
+      { arms: HANDS_TOGETHER, legs: [pinned(7, 16, { tip: 30 }), stance(4)] },
+      { lean: 1.5, curl: 3 },
+    ],
+    SLOW,
+  ),
+  'high-chair-pose': fromSide(
+    [
+      { ...SHALLOW_SQUAT, arms: AT_CHEST },
+      { hip: [-20, 75], lean: 25 },
+    ],
+    SLOW,
+  ),
+  'standing-backbend': fromSide(
+    [{ arms: held(-9, -36) }, { hip: [4, 89.5], lean: -7, curl: -24, nod: -6 }],
+    SLOW,
+  ),
+  'seated-cat-and-cow': fromSide(
+    [
+      { ...SITTING, lean: 12, curl: -36, nod: -10, arms: pinned(14, 60, { tip: 70 }) },
+      { lean: 4, curl: 52, nod: 18 },
+    ],
+    { ...SLOW, ...IN_CHAIR },
   ),
 };

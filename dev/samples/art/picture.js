@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { ROOMS } from './colors.js';
 import { drawFigure } from './figure.js';
 import { plus } from './geometry.js';
-import { drawChair } from './props.js';
+import { drawChair, drawWall } from './props.js';
 import { placed } from './shapes.js';
 import { solveSkeleton } from './skeleton.js';
 import { drawFloor, drawStudio } from './studio.js';
@@ -19,6 +19,7 @@ export function drawPicture(animation, skeleton, options) {
   const room = ROOMS[backdrop];
   const subject = placed(
     { at: [-centerX, 0] },
+    animation.wall ? drawWall(animation.wall, room) : '',
     animation.chair ? drawChair(animation.chair) : '',
     drawFigure(skeleton, animation),
   );

@@ -5,12 +5,12 @@ import { onTorso } from './skeleton.js';
 
 const gripOf = ({ end, tip, outward }) => along(end, tip * outward, 4);
 
-/** `hold` is `pair` for one in each hand, or `upright` or `level` for one in both. */
+/** `hold` is `pair` for one in each hand, `single` for one in her first, or `upright` or `level` for one in both. */
 export function drawDumbbell({ arms }, hold, index, color) {
   if (!hold || (hold !== 'pair' && index === 1)) return '';
   const arm = arms[index];
   const place =
-    hold === 'pair'
+    hold === 'pair' || hold === 'single'
       ? { at: gripOf(arm), angle: arm.tip * arm.outward }
       : { at: between(...arms.map(gripOf), 0.5), angle: hold === 'upright' ? 90 : 0 };
   const plates = [-13, 6].map((x) => box([x, -6], [7, 12], 2.5, color));
@@ -56,3 +56,7 @@ export const drawChair = (place) =>
     line('M1,20 L39,20', WOOD, 2),
     box([1, 41], [41, 5], 2.5, WOOD),
   );
+
+/** A wall to her right, with its face at `x`. */
+export const drawWall = (x, room) =>
+  box([x, 0], [400, 300], 0, room.trim) + box([x, 0], [3, 300], 0, WOOD);

@@ -1,5 +1,7 @@
 import { EQUIPMENT } from '@fourte/rules/vocabulary';
 import { MOVES } from '../moves/index.js';
+import { slugOf } from '../slugOf.js';
+import { PACES } from './paces.js';
 import { rotate } from './rotate.js';
 import { buildTimeline } from './timeline.js';
 
@@ -7,14 +9,13 @@ const MOVES_PER_CIRCUIT = 3;
 const MINUTES_PER_CIRCUIT = 13;
 const LOWER_BODY = ['legs', 'glutes'];
 const UPPER_BODY = ['arms', 'shoulders', 'back', 'chest'];
+const PUSH_UPS = { beginner: 'incline-push-up', intermediate: 'knee-push-up', advanced: 'push-up' };
 const LEVEL_NOTES = {
   all: 'The reps and options follow your level.',
-  beginner: 'Every move has an easier option, so go at your own pace.',
+  beginner: 'Go at your own pace, and change any move that doesn’t suit you.',
   intermediate: 'Best once the basic moves feel familiar.',
   advanced: 'Take the harder options wherever your form holds.',
 };
-
-const slugOf = (title) => title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
 
 const midSentence = ({ name }) => name.replace(/^(?!Romanian)./, (first) => first.toLowerCase());
 
@@ -38,9 +39,20 @@ function stressedParts(moves) {
     .filter((part, rank) => rank < 2 || (rank === 2 && share(part) >= 0.15));
 }
 
-/** A class built from as many of `moveIds`, in order, as its length has room for. */
-export function composeClass({ about, moveIds, allLevels = false, ...lesson }) {
-  const { title, level, durationMin } = lesson;
+/**
+ * A class built from as many of `moveIds`, in order, as its length has room for.
+ * `pushUp` takes the place of "push-up" among them, and by default follows the class's level.
+ */
+export function composeClass({
+  about,
+  moveIds: listed,
+  pace,
+  pushUp,
+  allLevels = false,
+  ...lesson
+}) {
+  const { title, category, level, durationMin } = lesson;
+  const moveIds = listed.map((id) => (id === 'push-up' ? (pushUp ?? PUSH_UPS[level]) : id));
   const circuitCount = Math.ceil(
     Math.min(durationMin / MINUTES_PER_CIRCUIT, moveIds.length / MOVES_PER_CIRCUIT),
   );
@@ -59,7 +71,8 @@ export function composeClass({ about, moveIds, allLevels = false, ...lesson }) {
       workMoves.some(({ equipment }) => equipment.includes(item)),
     ),
     video: `videos/sample.${id}.mp4`,
-    moves: buildTimeline({ ...lesson, circuits }),
+    captions: `captions/sample.${id}.vtt`,
+    moves: buildTimeline({ durationMin, circuits, pace: pace ?? PACES[category] }),
     workMoves,
   };
 }

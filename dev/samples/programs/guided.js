@@ -1,9 +1,5 @@
-const day = (title, ...classIds) => ({ title, restDay: false, classIds, versions: null });
-const byEquipment = (title, none, bands, dumbbells) => ({
-  ...day(title),
-  versions: { none, bands, dumbbells },
-});
-const REST = { ...day('Rest'), restDay: true };
+import { byEquipment, day, REST } from './days.js';
+import { LIFE_STAGE_PROGRAMS } from './lifeStages.js';
 
 const PROGRAMS = [
   {
@@ -88,7 +84,7 @@ const PROGRAMS = [
 ];
 
 export const guidedPrograms = (publishedAt) =>
-  PROGRAMS.map(({ days, ...program }) => ({
+  [...PROGRAMS, ...LIFE_STAGE_PROGRAMS].map(({ days, ...program }) => ({
     ...program,
     blockNumber: null,
     publishedAt,

@@ -1,19 +1,13 @@
 import { addDays, HOUR_MS, mondayOf } from '@fourte/rules/basics/days';
 import { GOALS, METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
 import { composeClass } from '../classes/composeClass.js';
-import { rotate } from '../classes/rotate.js';
+import { PACES } from '../classes/paces.js';
 import { BACKDROPS } from '../classes/thumbnails.js';
+import { BLOCKS } from './methodBlocks.js';
 import { WORKOUT_OUTLINES } from './methodWorkouts.js';
 
-const BLOCKS = {
-  Foundations: 'Learn the main lifts and find the weights that suit you.',
-  Rhythm: 'Settle into four days a week, and let the lifts become familiar.',
-  Momentum: 'Keep the main lifts moving up, with new work around them.',
-  Control: 'Own every inch of each rep, above all on the way down.',
-  Drive: 'Bring intent to each lift, and see how far you have come.',
-  Summit: 'Put it all together for your strongest two weeks yet.',
-};
 const LATEST_RELEASED = 5;
+const LIGHTER_SHARE = 0.8;
 const VERSION_NAMES = { none: 'Bodyweight', bands: 'Band', dumbbells: 'Dumbbell' };
 // At this hour in UTC it is Monday from Hawaii to New Zealand.
 const RELEASE_HOUR = 10;
@@ -23,22 +17,32 @@ function releaseOf(blockNumber, now) {
   return `${addDays(latest, 14 * (blockNumber - LATEST_RELEASED))}T${RELEASE_HOUR}:00:00.000Z`;
 }
 
-function buildBlock([title, description], index, now) {
+function paceOf(category, { moreReps, moreRestSec, workSec, tempo }) {
+  const usual = PACES[category];
+  return { ...usual, moreReps, workSec, tempo, restSec: usual.restSec + moreRestSec };
+}
+
+function buildBlock(block, index, now) {
+  const { title, description, whatsNew, pushUp, isLighter = false } = block;
   const blockNumber = index + 1;
   const publishedAt = releaseOf(blockNumber, now);
   const classes = [];
   const week = METHOD_WORKOUTS.map((workout, day) => {
-    const { versions: outlines, ...shape } = WORKOUT_OUTLINES[day];
+    const { versions: outlines, category, durationMin } = WORKOUT_OUTLINES[day];
     const versions = {};
     for (const [version, { main, extras }] of Object.entries(outlines)) {
       const lesson = composeClass({
-        ...shape,
+        category,
+        durationMin: isLighter ? Math.round(durationMin * LIGHTER_SHARE) : durationMin,
+        isLighter,
+        pace: paceOf(category, block),
+        pushUp,
         title: `${VERSION_NAMES[version]} ${workout.title}: ${title}`,
         level: 'beginner',
         allLevels: true,
         premium: true,
         about: `${workout.focus}: day ${day + 1} of the four-day method, block ${blockNumber}.`,
-        moveIds: [...main, ...rotate(extras, index)],
+        moveIds: [...main, ...extras[index]],
       });
       classes.push({ ...lesson, publishedAt, backdrop: BACKDROPS[day] });
       versions[version] = lesson.id;
@@ -48,7 +52,8 @@ function buildBlock([title, description], index, now) {
   const program = {
     id: `method-block-${blockNumber}`,
     title,
-    description: `${description} Week two repeats week one, a little heavier.`,
+    description: `${description} Week two repeats week one.`,
+    whatsNew,
     blockNumber,
     level: null,
     goals: Object.keys(GOALS),
@@ -59,5 +64,4 @@ function buildBlock([title, description], index, now) {
 }
 
 /** Each block of the method as `{program, classes}`. The last is still to come at `now`. */
-export const methodBlocks = (now) =>
-  Object.entries(BLOCKS).map((block, index) => buildBlock(block, index, now));
+export const methodBlocks = (now) => BLOCKS.map((block, index) => buildBlock(block, index, now));

@@ -51,6 +51,7 @@ export const BAND_TEMPLATES = [
       intermediate: { 'One Band, Whole Body': 30, 'Carry-On Strength': 24 },
       advanced: { 'Total Tension': 45 },
     },
+    travel: ['Suitcase Workout', 'Carry-On Strength'],
   },
   {
     about: 'Band strength and easy cardio take turns.',

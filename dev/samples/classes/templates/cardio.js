@@ -20,6 +20,7 @@ export const CARDIO_TEMPLATES = [
       intermediate: { 'Low Impact, High Energy': 35 },
     },
     free: ['Five-Minute Wake-Up', 'Quiet Cardio'],
+    travel: ['Quiet Cardio', 'Neighbor-Friendly Sweat'],
   },
   {
     about: 'Punch and kick through simple combinations at a steady beat.',

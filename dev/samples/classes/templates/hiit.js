@@ -16,6 +16,7 @@ export const HIIT_TEMPLATES = [
       advanced: { 'Quiet Storm': 30 },
     },
     free: ['No-Jump HIIT'],
+    travel: ['No-Jump HIIT', 'Quiet Storm'],
   },
   {
     about: 'Jump, land softly, recover and go again.',

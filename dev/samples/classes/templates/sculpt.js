@@ -70,6 +70,7 @@ export const SCULPT_TEMPLATES = [
       advanced: { 'Time Under Tension': 38 },
     },
     free: ['Head-to-Toe Express'],
+    travel: ['Hotel Room Sculpt'],
   },
   {
     about: 'Every move is done on your feet, with a pair of dumbbells.',

@@ -81,9 +81,22 @@ export const STRENGTH_TEMPLATES = [
       'back-extension',
     ],
     minutes: {
-      beginner: { 'Your First Push-Up': 15, 'Upper Body Anywhere': 20 },
+      beginner: { 'Upper Body Anywhere': 20 },
       intermediate: { 'Press and Hold': 24 },
       advanced: { 'Push-Up Peak': 30 },
     },
+    travel: ['Upper Body Anywhere'],
+  },
+  {
+    about: 'Climb from the wall to a chair to your knees, and stay on the rung that feels strong.',
+    moveIds: [
+      'wall-push-up',
+      'hinged-y-raise',
+      'incline-push-up',
+      'dead-bug',
+      'knee-push-up',
+      'back-extension',
+    ],
+    minutes: { beginner: { 'Your First Push-Up': 15 } },
   },
 ];
