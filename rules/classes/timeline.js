@@ -5,25 +5,6 @@ const RESTART_GRACE_SEC = 3;
 
 export const endOf = (step) => step.startSec + step.lengthSec;
 
-/** The index of the step under way, or of the coming one during a rest. After the last, it stays the last. */
-export function stepIndexAt(steps, positionSec) {
-  const index = steps.findIndex((step) => positionSec < endOf(step));
-  return index === -1 ? steps.length - 1 : index;
-}
-
-/** What the countdown counts: the step under way, or the rest before it. */
-export function countdownAt(steps, positionSec) {
-  const index = stepIndexAt(steps, positionSec);
-  const step = steps[index];
-  if (positionSec >= step.startSec) {
-    return { leftSec: Math.max(0, endOf(step) - positionSec), lengthSec: step.lengthSec };
-  }
-  return {
-    leftSec: step.startSec - positionSec,
-    lengthSec: step.startSec - (index > 0 ? endOf(steps[index - 1]) : 0),
-  };
-}
-
 export const nextMoveStart = (steps, positionSec) =>
   steps.find(({ startSec }) => startSec > positionSec)?.startSec ?? positionSec;
 

@@ -6,6 +6,7 @@ import { day, flag, instant, listUpTo, optional, slug, uuid } from './fields.js'
 import { measurementSchema } from './measurement.js';
 import { adjustmentSchema, breakSchema, movedWorkoutSchema } from './schedule.js';
 import { shoppingItemSchema } from './shoppingItem.js';
+import { workoutDraftSchema } from './workoutDraft.js';
 import { workoutLogSchema } from './workoutLog.js';
 
 const savedClassSchema = v.object({ classId: slug });
@@ -15,6 +16,7 @@ const moveChoiceSchema = v.object({ moveId: slug, optionId: slug, day });
 
 const RECORD_SCHEMAS = {
   workoutLog: workoutLogSchema,
+  workoutDraft: workoutDraftSchema,
   measurement: measurementSchema,
   shoppingItem: shoppingItemSchema,
   enrollment: enrollmentSchema,

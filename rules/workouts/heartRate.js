@@ -48,8 +48,8 @@ export const zoneAt = (bpm, zones) => zones.findLast(({ fromBpm }) => bpm >= fro
  */
 export function addReading(tally, { bpm, at }, zones) {
   if (!isPossibleRate(bpm)) return tally;
-  const { readings = 0, bpmSum = 0, pointMs = 0, lastAt = at } = tally ?? {};
-  const gapMs = at - lastAt;
+  const { readings = 0, bpmSum = 0, pointMs = 0, lastAt } = tally ?? {};
+  const gapMs = at - (lastAt ?? at);
   const heardMs = gapMs > 0 && gapMs <= SIGNAL_TIMEOUT_MS ? gapMs : 0;
   return {
     readings: readings + 1,
@@ -59,12 +59,21 @@ export function addReading(tally, { bpm, at }, zones) {
   };
 }
 
+/** The totals after a reading while the class isn't playing. It adds nothing, and nor does the time until the next. */
+export const skipReading = (tally, zones) => ({
+  readings: 0,
+  bpmSum: 0,
+  pointMs: zones.length > 0 ? 0 : null,
+  ...tally,
+  lastAt: null,
+});
+
 /** What a workout log keeps of a tally. */
 export function summarizeHeartRate(tally) {
   if (!tally) return { avgHr: null, myzoneEffortPts: null };
   const { readings, bpmSum, pointMs } = tally;
   return {
-    avgHr: Math.round(bpmSum / readings),
+    avgHr: readings > 0 ? Math.round(bpmSum / readings) : null,
     myzoneEffortPts:
       pointMs === null ? null : Math.min(MOST_EFFORT_POINTS, Math.round(pointMs / MINUTE_MS)),
   };

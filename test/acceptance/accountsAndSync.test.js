@@ -5,7 +5,7 @@ import { eventually } from '../support/eventually.js';
 import { startInbox } from '../support/inbox.js';
 import { button, byRole, field, fill, see, seeNo, signInAs } from '../support/page.js';
 import { storedRecords } from '../support/records.js';
-import { finishAndLog, playClass } from '../support/training.js';
+import { chooseWholeClass, finishAndLog, playClass } from '../support/training.js';
 import { openWithWorker } from '../support/worker.js';
 
 const FREE_CLASS = '/classes/five-minute-wake-up';
@@ -147,6 +147,7 @@ test('Save tapped twice, with the reply lost, makes one log', async () => {
   const page = await app.open({ member, path: FREE_CLASS });
   await playClass(page);
   await button(page, 'Finish').click();
+  await chooseWholeClass(page);
   await byRole(page, 'radio', 'RPE 6').click();
   const retried = page.waitForResponse('**/sync');
   await losingReply(page, '/sync', () =>

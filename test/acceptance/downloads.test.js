@@ -12,7 +12,7 @@ import {
 import { eventually } from '../support/eventually.js';
 import { button, see, seeNo, signInAs } from '../support/page.js';
 import { enrollmentOf, storedRecords, storeRecords } from '../support/records.js';
-import { playClass, seekVideo } from '../support/training.js';
+import { chooseWholeClass, classVideo, playClass, seekVideo } from '../support/training.js';
 import { openWithWorker } from '../support/worker.js';
 
 const CLASS_ID = 'desk-break';
@@ -36,11 +36,11 @@ async function seeOneWholeClass(page) {
 /** Plays the download's start, middle and last second, after which the Log sheet opens. */
 async function playToTheEnd(page) {
   await playClass(page);
-  const video = await page.locator('video').evaluate(({ src, duration }) => ({ src, duration }));
+  const video = await classVideo(page).evaluate(({ src, duration }) => ({ src, duration }));
   assert.match(video.src, /^blob:/);
   await seekVideo(page, video.duration / 2);
-  await page.locator('video').evaluate((element) => (element.currentTime = element.duration - 1));
-  await see(button(page, 'Save workout'));
+  await classVideo(page).evaluate((element) => (element.currentTime = element.duration - 1));
+  await chooseWholeClass(page);
 }
 
 async function openTab(page, path) {

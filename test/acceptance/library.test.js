@@ -88,7 +88,7 @@ test('Back returns to the same filters at the same place in the list', async () 
     })
     .first()
     .click();
-  await see(page, 'Set out');
+  await see(page, 'You’ll need');
   await page.goBack();
   await page.waitForURL('/app/library?express=1');
   await eventually(async () => assert.equal(await cardInView(), before));
@@ -112,7 +112,7 @@ test('search forgives typos and finds moves, and an empty result names the way o
 test('Saved, Not done yet, Free and the sorts', async () => {
   await storeRecords(member, 'workoutLog', [logOf()]);
   const page = await app.open({ member, path: '/classes/squat-school' });
-  await see(page, /20 min · RPE 6/);
+  await see(page, /20 min · Effort 6\/10/);
   await byRole(page, 'checkbox', 'Save class').click();
   await button(page, 'Back').click();
   await byRole(page, 'tab', 'Library').click();

@@ -77,6 +77,7 @@ test('she signs up, answers, subscribes, finds a class, plays it, logs it and se
   expect(videoPlayer().source.uri).toMatch(/squat-school\.mp4/);
 
   await tap('Finish');
+  await tap('The whole class', 'radio');
   await tap('RPE 6', 'radio');
   await tap('Save workout');
   await tap('Done');

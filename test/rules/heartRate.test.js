@@ -7,6 +7,7 @@ import {
   addReading,
   decodeHeartRate,
   heartRateZones,
+  skipReading,
   summarizeHeartRate,
 } from '@fourte/rules/workouts/heartRate';
 import fc from 'fast-check';
@@ -90,4 +91,16 @@ test('a birth year is read as she types it, and one that can’t be hers is refu
   for (const typed of ['', '90', '2026', '1990.5', 'soon']) {
     assert.equal(read(typed).problems[0].message, 'Enter a year from 1917 to 2014.');
   }
+});
+
+test('readings while the class is paused add nothing, and a short class still has its 0 points', () => {
+  const zones = heartRateZones(1990, '2027-01-09');
+  assert.deepEqual(summarizeHeartRate(skipReading(undefined, zones)), {
+    avgHr: null,
+    myzoneEffortPts: 0,
+  });
+
+  const paused = skipReading(addReading(undefined, { bpm: 170, at: 0 }, zones), zones);
+  const resumed = addReading(paused, { bpm: 160, at: 9000 }, zones);
+  assert.deepEqual(summarizeHeartRate(resumed), { avgHr: 165, myzoneEffortPts: 0 });
 });

@@ -5,6 +5,7 @@ import { connectChat } from '../support/chat.js';
 import { formOf, pictureOf } from '../support/photos.js';
 import { changeOf, logOf } from '../support/records.js';
 import { makeCall, prepareCall, routesOf, SOCKET_EVENTS } from '../support/routeCalls.js';
+import { draftAfter } from '../support/workouts.js';
 import { startWorld } from '../support/world.js';
 
 const world = await startWorld(2);
@@ -108,6 +109,7 @@ test('POST /sync, with bad data in every kind of record', async () => {
   const loads = [{ exercise: 'goblet-squat', kg: 10, reps: 12, targetReps: 12 }];
   for (const [kind, data] of Object.entries({
     workoutLog: logOf({ loads, note: 'Good', avgHr: 130 }),
+    workoutDraft: { ...draftAfter([0, 90]), sets: { 130: loads[0] }, answers: { note: 'Good' } },
     measurement: { date: '2027-01-04', weightKg: 64.2, waistCm: 70 },
     shoppingItem: { name: 'Oats', qty: '1', checked: false, recipeId: 'recipe-0' },
     enrollment: {

@@ -1,7 +1,7 @@
 import { addDays, localDay } from '@fourte/rules/basics/days';
 import { button, byRole, see } from '../support/page.js';
 import { logOf, storeRecords } from '../support/records.js';
-import { playClass, videoPasses, videoTime } from '../support/training.js';
+import { chooseWholeClass, playClass, videoPasses, videoTime } from '../support/training.js';
 
 export async function tour(app, visit) {
   const member = await app.signUp({ subscribed: true });
@@ -21,6 +21,7 @@ export async function tour(app, visit) {
     .click();
   await videoPasses(page, await videoTime(page));
   await visit(page, 'playing');
+  await button(page, 'Pause').click();
 
   const { width, height } = page.viewportSize();
   await page.setViewportSize({ width: height, height: width });
@@ -30,12 +31,24 @@ export async function tour(app, visit) {
   await visit(page, 'filled');
   await button(page, 'Leave full screen').click();
 
-  await button(page, 'Note weight and reps').click();
-  await visit(page, 'note');
-  await button(page, 'Note it').click();
+  for (const [label, state] of [
+    ['Change move', 'change'],
+    ['How to', 'how-to'],
+    ['Edit set', 'set'],
+    ['Sound and cues', 'sound'],
+  ]) {
+    await button(page, label).click();
+    await visit(page, state);
+    await button(page, 'Close').click();
+  }
+  await button(page, 'Next move').click();
+  await button(page, 'Back 10 seconds').click();
+  await byRole(page, 'radio', 'Just right').click();
+  await visit(page, 'rest');
   await button(page, 'Leave class').click();
   await visit(page, 'leave');
   await button(page, 'Log it').click();
+  await chooseWholeClass(page);
   await byRole(page, 'radio', 'RPE 6').click();
   await visit(page, 'log');
   await button(page, 'Save workout').click();

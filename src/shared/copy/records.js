@@ -1,6 +1,7 @@
 /** What a member calls each kind of synced record: one, and several where an "s" won't do. */
 export const RECORD_NAMES = {
   workoutLog: ['workout'],
+  workoutDraft: ['unfinished workout'],
   measurement: ['measurement'],
   shoppingItem: ['shopping item'],
   enrollment: ['program'],

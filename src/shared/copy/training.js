@@ -34,5 +34,3 @@ export const EFFORT_WORDS = {
   9: 'Very hard, with one rep to spare',
   10: 'All you had',
 };
-
-export const OPTION_LABELS = { easier: 'Easier', harder: 'Harder' };

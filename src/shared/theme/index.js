@@ -11,4 +11,4 @@ export {
   tint,
   trainingColors,
 } from './tokens';
-export { text } from './typography';
+export { scaled, text } from './typography';

@@ -34,3 +34,11 @@ export const text = {
   figureLarge: preset(44, 50, '800', { ...tabular, letterSpacing: -1 }),
   figureSmall: preset(14, 18, '500', { ...tabular, ...quiet }),
 };
+
+/** A preset at another size, for type that grows with the screen. */
+export const scaled = (style, factor) => ({
+  ...style,
+  fontSize: Math.round(style.fontSize * factor),
+  lineHeight: Math.round(style.lineHeight * factor),
+  letterSpacing: (style.letterSpacing ?? 0) * factor,
+});

@@ -27,6 +27,7 @@ for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   );
 }
 
+jest.mock('expo-audio', () => require('./native/sound').audio);
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
@@ -36,5 +37,6 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-notifications', () => require('./native/notifications').notifications);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-speech', () => require('./native/sound').speech);
 jest.mock('expo-sqlite', () => require('../../support/sqlite'));
 jest.mock('expo-sqlite/kv-store', () => require('../../support/sqlite').keyValueStore);

@@ -1,18 +1,12 @@
-import {
-  addReading,
-  isPossibleRate,
-  SIGNAL_TIMEOUT_MS,
-  zoneAt,
-} from '@fourte/rules/workouts/heartRate';
+import { isPossibleRate, SIGNAL_TIMEOUT_MS, zoneAt } from '@fourte/rules/workouts/heartRate';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { keepListening } from '@/services/heartRate/heartRateSource';
 import { Chip } from '@/shared/components/controls/Chip';
 import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
 import { useMonitors } from '../hooks/useMonitors';
 import { useZones } from '../hooks/useZones';
-import { LinkMonitorSheet } from './LinkMonitorSheet';
 
 function RatePill({ bpm, zone }) {
   const spoken = ['Heart rate', bpm ?? 'no signal', zone?.name].filter(Boolean).join(', ');
@@ -54,18 +48,16 @@ function useConnection(monitor, onReading) {
 }
 
 /** The rate from whichever linked monitor she is wearing. `bpm` is missing while there is no signal. */
-function useHeartRate({ initialTally, onTally }) {
+function useHeartRate(onRate) {
   const { monitors, hasMonitor } = useMonitors();
   const zones = useZones();
-  const tally = useRef(initialTally);
   const [latest, setLatest] = useState(null);
 
   function onReading({ bpm }) {
     if (!isPossibleRate(bpm)) return;
     const reading = { bpm, at: Date.now() };
-    tally.current = addReading(tally.current, reading, zones);
     setLatest(reading);
-    onTally(tally.current);
+    onRate?.(reading, zones);
   }
 
   useEffect(() => {
@@ -88,27 +80,20 @@ function useHeartRate({ initialTally, onTally }) {
 /**
  * Her live rate and zone, or nothing without a linked monitor.
  *
- * @param [props.initialTally] - The last tally of a workout that she is resuming.
- * @param [props.onTally] - Gets the workout's tally after each reading; see `summarizeHeartRate`.
+ * @param [props.onRate] - Gets each reading, as `{bpm, at}`, and her zones.
+ * @param props.onConnect - Gets the monitor that she asks to connect; see LinkMonitorSheet.
  */
-export function HeartRateTile({ initialTally, onTally = () => {} }) {
-  const { hasMonitor, waitingMonitor, bpm, zone } = useHeartRate({ initialTally, onTally });
-  const [linking, setLinking] = useState(null);
+export function HeartRateTile({ onRate, onConnect }) {
+  const { hasMonitor, waitingMonitor, bpm, zone } = useHeartRate(onRate);
   if (!hasMonitor) return null;
+  if (bpm || !waitingMonitor) return <RatePill bpm={bpm} zone={zone} />;
   return (
-    <>
-      {waitingMonitor && !bpm ? (
-        <Chip
-          icon={Heart}
-          label="Connect"
-          spokenLabel="Connect your heart rate monitor"
-          onPress={() => setLinking(waitingMonitor)}
-        />
-      ) : (
-        <RatePill bpm={bpm} zone={zone} />
-      )}
-      {linking && <LinkMonitorSheet monitor={linking} onClose={() => setLinking(null)} />}
-    </>
+    <Chip
+      icon={Heart}
+      label="Connect"
+      spokenLabel="Connect your heart rate monitor"
+      onPress={() => onConnect(waitingMonitor)}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { countOf } from '@fourte/rules/basics/text';
+import { isPregnant } from '@fourte/rules/profile/lifeStage';
 import { useIsFocused } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
@@ -8,11 +9,14 @@ import { Card } from '@/shared/components/layout/Card';
 import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
+import { Notice } from '@/shared/components/status/Notice';
 import { heartRateCopy } from '@/shared/copy/heartRate';
+import { useProfile } from '@/shared/state/useProfile';
 import { arrange, text } from '@/shared/theme';
 import { useZones } from '../hooks/useZones';
 import { BirthYearForm } from './BirthYearForm';
 import { HeartRateTile } from './HeartRateTile';
+import { LinkMonitorSheet } from './LinkMonitorSheet';
 
 function ZoneRow({ zone }) {
   return (
@@ -29,10 +33,12 @@ function ZoneRow({ zone }) {
 function RateNowCard() {
   // A monitor takes one connection, which a class opened over this screen needs.
   const isFocused = useIsFocused();
+  const [linking, setLinking] = useState(null);
   return (
     <Card style={arrange.spread}>
       <Text style={text.subheading}>Right now</Text>
-      {isFocused && <HeartRateTile />}
+      {isFocused && <HeartRateTile onConnect={setLinking} />}
+      {linking && <LinkMonitorSheet monitor={linking} onClose={() => setLinking(null)} />}
     </Card>
   );
 }
@@ -68,12 +74,17 @@ function ZonesCard() {
 }
 
 export function ZonesSection({ hasMonitor }) {
+  const { profile } = useProfile();
   return (
     <Section title="Your zones">
       {hasMonitor ? (
         <>
           <RateNowCard />
-          <ZonesCard />
+          {isPregnant(profile) ? (
+            <Notice message="Pregnancy changes your heart rate, so we show no zones or points. Keep to a pace at which you’re able to talk." />
+          ) : (
+            <ZonesCard />
+          )}
         </>
       ) : (
         <EmptyCard icon={Gauge} {...heartRateCopy.noMonitor} />

@@ -13,38 +13,43 @@ import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutL
 import { text } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 
-function describeSetUp(lesson, histories, profile) {
+function describeSetUp(lesson, steps, histories, profile) {
   const { show, symbol } = WEIGHT_UNITS[profile.units];
-  const weights = dumbbellsToSetOut(lesson.moves ?? [], histories, profile).map((kg) =>
-    String(show(kg)),
-  );
+  const weights = dumbbellsToSetOut(steps, histories, profile).map((kg) => String(show(kg)));
   const things = {
     bands: 'a band',
     dumbbells: weights.length > 0 ? `your ${listOf(weights)} ${symbol} dumbbells` : 'dumbbells',
   };
-  return listOf(['A mat', ...lesson.equipment.map((item) => things[item])]);
+  const needed = new Set(
+    steps.length > 0 ? steps.flatMap(({ move }) => move.equipment) : lesson.equipment,
+  );
+  return listOf(['A mat', ...[...needed].map((item) => things[item])]);
 }
 
-export function ClassOverview({ lesson }) {
+/** @param [props.personal] - Her version of the class, once its moves have loaded. */
+export function ClassOverview({ lesson, personal, children }) {
   const profile = useTrainingProfile();
   const histories = useExerciseHistories();
   const lastLog = useWorkoutLogs()
     .logs.filter(({ classId }) => classId === lesson.id)
     .at(-1);
-  const demands = [...new Set(lesson.moveDemands.flat())].map((demand) => DEMANDS[demand]);
+  const demands = (lesson.demands ?? [...new Set(lesson.moveDemands.flat())]).map(
+    (demand) => DEMANDS[demand],
+  );
   const facts = {
     Works: lesson.bodyParts.map((part) => BODY_PARTS[part]).join(', '),
-    'Set out': describeSetUp(lesson, histories, profile),
-    Contains: demands.length > 0 && `Moves with ${listOf(demands)}`,
+    'You’ll need': describeSetUp(lesson, personal?.moves ?? [], histories, profile),
+    'As filmed': demands.length > 0 && `Includes ${listOf(demands)}`,
     'Your last time':
-      lastLog && joinFacts(formatDay(lastLog.day), `${lastLog.minutes} min`, `RPE ${lastLog.rpe}`),
+      lastLog &&
+      joinFacts(formatDay(lastLog.day), `${lastLog.minutes} min`, `Effort ${lastLog.rpe}/10`),
   };
 
   return (
     <>
       <FigureTiles
         figures={[
-          { value: `${lesson.durationMin} min`, label: 'Length' },
+          { value: `${(personal ?? lesson).durationMin} min`, label: 'Length' },
           { value: describeLevel(lesson), label: 'Level' },
           {
             value: lesson.equipment.length > 0 ? describeEquipment(lesson.equipment) : 'None',
@@ -54,6 +59,7 @@ export function ClassOverview({ lesson }) {
       />
       <FitNote fit={judgeFit(lesson, profile)} />
       <Text style={text.body}>{lesson.description}</Text>
+      {children}
       <Card>
         {Object.entries(facts)
           .filter(([, fact]) => fact)

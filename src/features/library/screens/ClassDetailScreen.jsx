@@ -1,13 +1,17 @@
+import { personalClass } from '@fourte/rules/classes/personalClass';
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import { CATEGORIES } from '@fourte/rules/vocabulary';
+import { useIsFocused } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddToCalendarButton } from '@/features/calendar/components/AddToCalendarButton';
 import { DownloadButton } from '@/features/downloads/components/DownloadButton';
 import { useClassPicture } from '@/features/downloads/hooks/useClassPicture';
 import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClass';
+import { useClassLink } from '@/features/player/hooks/useClassLink';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Disc } from '@/shared/components/display/Disc';
@@ -22,10 +26,14 @@ import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
+import { keptWorkoutOf } from '@/shared/state/useWorkoutDrafts';
 import { colorOfWorkout, colors, radius, spacing } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { ClassOverview } from '../components/ClassOverview';
 import { ClassSections } from '../components/ClassSections';
+import { LengthChoice, ShortAlternatives } from '../components/LengthChoice';
 import { useSavedClasses } from '../hooks/useSavedClasses';
 
 function ClassPoster({ lesson, locked, onPress }) {
@@ -39,8 +47,20 @@ function ClassPoster({ lesson, locked, onPress }) {
   );
 }
 
-export function ClassDetailScreen({ route }) {
-  const { classId, ...programDay } = route.params;
+/** The class as she would do it from this page. There is none until its moves have loaded. */
+function useHerVersion(lesson, params) {
+  const profile = useTrainingProfile();
+  // Her kept workout is read when she comes back here, and not each second while it plays over this page.
+  useIsFocused();
+  const { limitMin } = useClassLink(params, keptWorkoutOf(useMemberData(), params.classId));
+  return useMemo(
+    () => lesson?.moves && personalClass(lesson, profile, limitMin),
+    [lesson, profile, limitMin],
+  );
+}
+
+export function ClassDetailScreen({ route, navigation }) {
+  const { classId, ...link } = route.params;
   const { isPhone } = useFormFactor();
   const { entitled } = useEntitlement();
   const { savedIds, toggleSaved } = useSavedClasses();
@@ -51,6 +71,7 @@ export function ClassDetailScreen({ route }) {
   // The catalog has all but the moves, so the page shows at once.
   const preview = useClasses().classesById.get(classId);
   const lesson = query.data ?? download?.lesson ?? preview;
+  const personal = useHerVersion(lesson, route.params);
 
   if (!lesson) {
     return (
@@ -61,8 +82,8 @@ export function ClassDetailScreen({ route }) {
   }
 
   const isSaved = savedIds.has(classId);
-  const color = colorOfWorkout(programDay.dayIndex);
-  const playing = { lesson, onPress: () => play(lesson, programDay) };
+  const color = colorOfWorkout(link.dayIndex);
+  const playing = { lesson, onPress: () => play(lesson, link) };
   const playButton = <PlayButton {...playing} label="Play" color={color} />;
   return (
     <Page
@@ -92,13 +113,28 @@ export function ClassDetailScreen({ route }) {
           <>
             <ClassPoster {...playing} locked={isLocked(lesson, entitled)} />
             {!isPhone && playButton}
-            <ClassOverview lesson={lesson} />
+            <ClassOverview lesson={lesson} personal={personal}>
+              {personal && (
+                <LengthChoice
+                  lesson={lesson}
+                  minutes={personal.minutes}
+                  onChange={(minutes) => navigation.setParams({ minutes })}
+                />
+              )}
+            </ClassOverview>
             <DownloadButton lesson={lesson} />
             <AddToCalendarButton lesson={lesson} />
           </>
         }
         second={
-          lesson.moves ? <ClassSections lesson={lesson} color={color} /> : <Loaded query={query} />
+          personal ? (
+            <>
+              <ClassSections personal={personal} color={color} />
+              {lesson.moves.length === 0 && <ShortAlternatives lesson={lesson} />}
+            </>
+          ) : (
+            <Loaded query={query} />
+          )
         }
       />
     </Page>

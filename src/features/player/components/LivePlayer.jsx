@@ -1,3 +1,4 @@
+import { wholeVideo } from '@fourte/rules/workouts/workoutDraft';
 import { useEffect } from 'react';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { useProfile } from '@/shared/state/useProfile';
@@ -9,10 +10,15 @@ import { WorkoutPlayer } from './WorkoutPlayer';
 export function LivePlayer({ session }) {
   const { id, title, durationMin } = session;
   const { goEasyOn } = useProfile().profile;
-  const draft = useWorkoutDraft({ classId: null, liveSessionId: id, title, durationMin });
+  const draft = useWorkoutDraft({
+    classId: null,
+    liveSessionId: id,
+    title,
+    parts: wholeVideo(durationMin * 60),
+  });
   const source = useLiveSource(session);
   // The instructor may extend the class while she is in it.
-  useEffect(() => draft.change({ durationMin }), [draft, durationMin]);
+  useEffect(() => draft.change({ parts: wholeVideo(durationMin * 60) }), [draft, durationMin]);
 
   return (
     <WorkoutPlayer

@@ -1,43 +1,55 @@
-import { adaptStep } from '@fourte/rules/classes/fit';
-import { SIDES } from '@fourte/rules/vocabulary';
+import { describeInterval } from '@fourte/rules/workouts/intervalWords';
 import { Text } from 'react-native';
-import { useAmountOf } from '@/features/workouts/hooks/useAmountOf';
 import { Row } from '@/shared/components/controls/Row';
 import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useProfile } from '@/shared/state/useProfile';
 import { highlight, text } from '@/shared/theme';
 import { joinFacts, formatSeconds } from '@/shared/utils/format';
-import { useCurrentStep } from '../hooks/useCurrentStep';
 
-export function MoveListSheet({ playback, steps, sections, color, onClose }) {
-  const { profile } = useProfile();
-  const amountOf = useAmountOf();
-  const current = useCurrentStep(playback, steps).step;
+/** Her moves by section, or the chapters of a class without timings. A tap goes there. */
+export function MoveListSheet({ player: { clock, guide, color, closeSheet } }) {
+  const { units } = useProfile().profile;
+  const { personal, intervals, interval: current } = guide;
 
-  function jumpTo({ startSec }) {
-    playback.seekTo(startSec);
-    onClose();
+  function rowOf(interval) {
+    const { step, rounds, startSec, lengthSec } = interval;
+    const { name, load, side } = describeInterval(interval, units);
+    const isCurrent = step ? step === current.step : interval === current;
+    return (
+      <Row
+        key={startSec}
+        title={name}
+        detail={
+          step &&
+          joinFacts(
+            rounds > 1 && step.round && `Round ${step.round}`,
+            load ?? `${lengthSec} sec`,
+            side,
+          )
+        }
+        trailing={<Text style={text.figureSmall}>{formatSeconds(startSec)}</Text>}
+        style={isCurrent && highlight(color)}
+        onPress={() => {
+          clock.seekTo(startSec);
+          closeSheet();
+        }}
+      />
+    );
   }
 
+  if (personal.moves.length === 0) {
+    return (
+      <Sheet title="Sections" onClose={closeSheet}>
+        {intervals.map(rowOf)}
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title="Moves" onClose={onClose}>
-      {sections.map((section) => (
-        <Section key={section.startSec} title={section.name}>
-          {section.steps.map((step) => (
-            <Row
-              key={step.startSec}
-              title={adaptStep(step, profile).name}
-              detail={joinFacts(
-                step.round && `Round ${step.round}`,
-                amountOf(step),
-                SIDES[step.side],
-              )}
-              trailing={<Text style={text.figureSmall}>{formatSeconds(step.startSec)}</Text>}
-              style={step === current && highlight(color)}
-              onPress={() => jumpTo(step)}
-            />
-          ))}
+    <Sheet title="Moves" onClose={closeSheet}>
+      {personal.sections.map(({ name, steps, startSec }) => (
+        <Section key={startSec} title={name}>
+          {intervals.filter(({ kind, step }) => kind === 'work' && steps.includes(step)).map(rowOf)}
         </Section>
       ))}
     </Sheet>

@@ -1,55 +1,53 @@
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useFormFactor } from '@/shared/hooks/useFormFactor';
-import { arrange, colors, radius, sizes, spacing } from '@/shared/theme';
+import { arrange, colors, radius, spacing } from '@/shared/theme';
 
 /**
- * The video above her guide when upright, and beside it when sideways. `isFilled` gives it all the room.
- * Every part keeps its place in the tree, so turning the phone restarts neither the video nor a cast.
+ * The picture above her guide when upright, beside it when sideways, and alone in full screen.
+ * The header and the stage keep their place in the tree, so turning the phone restarts neither the video nor a cast.
+ *
+ * @param props.size - From `playerSize`.
  */
-export function PlayerLayout({
-  isFilled,
-  header,
-  stage,
-  caption,
-  scrubBar,
-  guide,
-  controls,
-  finishButton,
-  children,
-}) {
-  const { width, height } = useWindowDimensions();
-  const isSideways = width > height;
-  const { isShort } = useFormFactor();
-  const hiddenIfFilled = isFilled && styles.hidden;
+export function PlayerLayout({ size, header, stage, scrubBar, guide, transport, children }) {
+  const { isSideways, isFilled, stageHeight, panelWidth, scale, gap } = size;
+  const isBeside = isSideways && !isFilled;
+  const controls = <View style={styles.transport}>{transport}</View>;
   return (
-    <SafeAreaView
-      edges={['top', 'right', 'bottom']}
-      style={[styles.screen, isSideways && styles.sideways]}
-    >
-      <View style={(isSideways || isFilled) && arrange.fill}>
-        <View style={[styles.header, hiddenIfFilled]}>
-          {header}
-          {isShort && finishButton}
+    <SafeAreaView edges={['top', 'right', 'bottom']} style={styles.screen}>
+      <View style={[styles.header, isFilled && styles.hidden]}>{header}</View>
+      <View style={[arrange.fill, isSideways && styles.sideways]}>
+        <View style={!stageHeight && arrange.fill}>
+          <View
+            style={[
+              stageHeight ? { height: stageHeight } : arrange.fill,
+              isBeside && styles.framed,
+            ]}
+          >
+            {stage}
+          </View>
+          {!isFilled && <View style={isBeside ? styles.underFrame : styles.inset}>{scrubBar}</View>}
+          {isBeside && controls}
         </View>
-        <View style={isSideways || isFilled ? arrange.fill : styles.widescreen}>
-          {stage}
-          {isFilled && caption && <View style={styles.caption}>{caption}</View>}
-        </View>
-        <View style={[styles.scrubBar, hiddenIfFilled]}>{scrubBar}</View>
-      </View>
-      <View style={[isSideways ? styles.sidePanel : arrange.fill, hiddenIfFilled]}>
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={[styles.guide, isSideways && styles.centered]}
-        >
-          {guide}
-        </ScrollView>
-        <View style={styles.controls}>
-          {controls}
-          {!isShort && finishButton}
-        </View>
+        {!isFilled && (
+          <View style={isSideways ? { width: panelWidth } : arrange.fill}>
+            {/* It scrolls only when she has made the text larger. */}
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={[
+                {
+                  gap,
+                  paddingTop: gap - spacing.sm,
+                  paddingHorizontal: isSideways ? spacing.md * scale : spacing.md,
+                },
+                isSideways && styles.centered,
+              ]}
+            >
+              {guide}
+            </ScrollView>
+            {!isSideways && controls}
+          </View>
+        )}
       </View>
       {isFilled && <StatusBar hidden />}
       {children}
@@ -61,28 +59,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   sideways: { flexDirection: 'row' },
   hidden: { display: 'none' },
-  header: { ...arrange.row, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  widescreen: { aspectRatio: 16 / 9 },
-  caption: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    width: 260,
-    padding: sizes.rowGap,
-    borderRadius: radius.lg,
-    backgroundColor: colors.scrim,
-  },
-  scrubBar: { paddingHorizontal: spacing.md },
-  sidePanel: { width: '36%', minWidth: 344, paddingTop: spacing.sm },
-  guide: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  centered: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  controls: {
-    gap: spacing.sm,
-    width: '100%',
-    maxWidth: sizes.form,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: sizes.rowGap,
-  },
+  header: { ...arrange.row, paddingHorizontal: spacing.md, paddingVertical: 6 },
+  framed: { marginLeft: spacing.md, overflow: 'hidden', borderRadius: radius.lg },
+  underFrame: { paddingLeft: spacing.md },
+  inset: { paddingHorizontal: spacing.md },
+  centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.sm },
+  transport: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -2,15 +2,15 @@ import { clamp } from '@fourte/rules/basics/numbers';
 import { useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, sizes, spacing, text } from '@/shared/theme';
-import { formatSeconds } from '@/shared/utils/format';
+import { formatSeconds, joinFacts } from '@/shared/utils/format';
 import { usePlaybackValue } from '../hooks/usePlayback';
 import { SKIP_SEC } from '../utils/transport';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** The class's length, one bar for each section. The video seeks when she lets go. */
-export function ScrubBar({ playback, sections, lengthSec, color }) {
-  const playedTo = usePlaybackValue(playback, ({ positionSec }) => Math.floor(positionSec));
+/** Her version of the class, one bar for each section. The video seeks when she lets go. */
+export function ScrubBar({ clock, personal: { sections, lengthSec, minutes }, color }) {
+  const playedTo = usePlaybackValue(clock, ({ positionSec }) => Math.floor(positionSec));
   const [draggedTo, setDraggedTo] = useState(null);
   const track = useRef({ left: 0, width: 1 });
   const shownSec = draggedTo ?? playedTo;
@@ -26,7 +26,7 @@ export function ScrubBar({ playback, sections, lengthSec, color }) {
   }
 
   function letGo(event) {
-    playback.seekTo(secondsAt(event));
+    clock.seekTo(secondsAt(event));
     setDraggedTo(null);
   }
 
@@ -43,7 +43,7 @@ export function ScrubBar({ playback, sections, lengthSec, color }) {
         aria-valuetext={formatSeconds(shownSec)}
         accessibilityActions={ADJUSTMENTS}
         onAccessibilityAction={({ nativeEvent }) =>
-          playback.seekBy(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
+          clock.seekBy(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
         }
         onLayout={({ nativeEvent }) => (track.current.width = nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
@@ -69,7 +69,9 @@ export function ScrubBar({ playback, sections, lengthSec, color }) {
         ))}
       </View>
       <View style={styles.times}>
-        <Text style={text.figureSmall}>{formatSeconds(shownSec)}</Text>
+        <Text numberOfLines={1} style={[text.figureSmall, arrange.fill]}>
+          {joinFacts(formatSeconds(shownSec), minutes && `Your ${minutes}-minute version`)}
+        </Text>
         <Text style={text.figureSmall}>{`${formatSeconds(lengthSec - shownSec)} left`}</Text>
       </View>
     </View>
@@ -77,7 +79,14 @@ export function ScrubBar({ playback, sections, lengthSec, color }) {
 }
 
 const styles = StyleSheet.create({
-  track: { ...arrange.row, gap: 3, height: sizes.target, cursor: 'pointer', userSelect: 'none' },
+  track: {
+    ...arrange.row,
+    gap: 3,
+    height: sizes.target,
+    paddingBottom: spacing.md,
+    cursor: 'pointer',
+    userSelect: 'none',
+  },
   section: {
     height: 6,
     overflow: 'hidden',
@@ -87,9 +96,9 @@ const styles = StyleSheet.create({
   },
   played: { height: '100%' },
   times: {
-    ...arrange.spread,
-    marginTop: -sizes.rowGap,
-    marginBottom: spacing.sm,
+    ...arrange.row,
+    marginTop: -spacing.lg,
+    marginBottom: 6,
     pointerEvents: 'none',
   },
 });

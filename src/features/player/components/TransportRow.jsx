@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Disc } from '@/shared/components/display/Disc';
-import { arrange, colors, radius, sizes } from '@/shared/theme';
+import { arrange, colors, radius } from '@/shared/theme';
 import { usePlaybackValue } from '../hooks/usePlayback';
 import { SKIP_SEC } from '../utils/transport';
 
@@ -16,24 +16,35 @@ import { SKIP_SEC } from '../utils/transport';
 export function TransportRow({ playback, transport }) {
   const isPlaying = usePlaybackValue(playback, (state) => state.isPlaying);
   const skip = (icon, label, action) =>
-    transport && (
-      <RoundButton icon={icon} label={label} style={styles.skip} onPress={transport[action]} />
+    transport?.[action] && (
+      <RoundButton repeats icon={icon} label={label} onPress={transport[action]} />
     );
   return (
     <View style={styles.row}>
-      {skip(SkipBack, 'Previous move', 'previousMove')}
+      {skip(SkipBack, `Previous ${transport?.skipsBy}`, 'previousMove')}
       {skip(RotateCcw, `Back ${SKIP_SEC} seconds`, 'back')}
-      <Tappable label={isPlaying ? 'Pause' : 'Play'} style={styles.play} onPress={playback.toggle}>
-        <Disc icon={isPlaying ? Pause : Play} color={colors.text} size={64} />
+      <Tappable
+        repeats
+        label={isPlaying ? 'Pause' : 'Play'}
+        style={styles.play}
+        onPress={playback.toggle}
+      >
+        <Disc icon={isPlaying ? Pause : Play} color={colors.text} size={60} />
       </Tappable>
       {skip(RotateCw, `Forward ${SKIP_SEC} seconds`, 'forward')}
-      {skip(SkipForward, 'Next move', 'nextMove')}
+      {skip(SkipForward, `Next ${transport?.skipsBy}`, 'nextMove')}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...arrange.row, justifyContent: 'center', gap: sizes.rowGap },
-  skip: { width: 52, height: 52 },
+  row: {
+    ...arrange.row,
+    justifyContent: 'space-evenly',
+    alignSelf: 'center',
+    gap: 0,
+    width: '100%',
+    maxWidth: 340,
+  },
   play: { borderRadius: radius.pill },
 });

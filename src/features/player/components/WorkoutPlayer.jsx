@@ -1,93 +1,62 @@
+import { hidesCaptions } from '@fourte/rules/workouts/intervals';
 import List from 'lucide-react-native/icons/list';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { CastButton } from '@/features/casting/components/CastButton';
-import { Button } from '@/shared/components/controls/Button';
+import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
-import { arrange, breakpoints, colorOfWorkout, text } from '@/shared/theme';
+import { arrange, text } from '@/shared/theme';
 import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
-import { MoveGuide } from './MoveGuide';
-import { MoveHeadline } from './MoveHeadline';
+import { Guide } from './Guide';
 import { PlayerLayout } from './PlayerLayout';
 import { PlayerSheet } from './PlayerSheet';
+import { PlayerStage } from './PlayerStage';
 import { ScrubBar } from './ScrubBar';
-import { StageButtons } from './StageButtons';
 import { TransportRow } from './TransportRow';
-import { VideoStage } from './VideoStage';
+
+function PlayerHeader({ player }) {
+  const { draft, video, guide } = player;
+  return (
+    <>
+      <RoundButton icon={X} label="Leave class" onPress={player.askToLeave} />
+      <Text role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+        {draft.current().title}
+      </Text>
+      <CastButton {...video} hideCaptions={Boolean(guide) && hidesCaptions(guide.interval)} />
+      {guide?.intervals.length > 1 && (
+        <RoundButton
+          icon={List}
+          label={guide.personal.moves.length > 0 ? 'Move list' : 'Section list'}
+          onPress={() => player.openSheet({ name: 'moves' })}
+        />
+      )}
+      <Chip label="Finish" onPress={player.finish} />
+    </>
+  );
+}
 
 /**
  * The Player, for both kinds of class.
  *
- * @param [props.timeline] - An on-demand class's `{steps, sections}`. A live class has a `liveGuide` instead.
+ * @param [props.liveGuide] - What a live class shows in place of her moves.
  */
-export function WorkoutPlayer({ draft, source, timeline, liveGuide }) {
-  const { video, transport, sheet, setSheet, isFilled, toggleFilled, finish, askToLeave } =
-    useWorkoutPlayer(draft, source, timeline?.steps);
-  const { width, height } = useWindowDimensions();
-  const { playback } = video;
-  const { title, dayIndex, loads } = draft.current();
-  const color = colorOfWorkout(dayIndex);
-  const large = Math.min(width, height) >= breakpoints.tablet;
-  const following = { playback, color, ...timeline };
-
+export function WorkoutPlayer({ draft, source, liveGuide }) {
+  const player = useWorkoutPlayer(draft, source);
+  const { clock, guide, color } = player;
   return (
     <PlayerLayout
-      isFilled={isFilled}
-      header={
-        <>
-          <RoundButton icon={X} label="Leave class" onPress={askToLeave} />
-          <Text role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <CastButton {...video} />
-          {timeline && (
-            <RoundButton
-              icon={List}
-              label="Move list"
-              onPress={() => setSheet({ name: 'moves' })}
-            />
-          )}
-        </>
-      }
-      stage={
-        <VideoStage {...video} style={arrange.fill}>
-          <StageButtons
-            playback={playback}
-            draft={draft}
-            isFilled={isFilled}
-            onToggleFilled={toggleFilled}
-          />
-        </VideoStage>
-      }
-      caption={timeline && <MoveHeadline {...following} />}
-      scrubBar={timeline && <ScrubBar {...following} lengthSec={Math.round(source.lengthSec)} />}
-      guide={
-        liveGuide ?? (
-          <>
-            <MoveHeadline {...following} large={large} />
-            <MoveGuide
-              {...following}
-              large={large}
-              notedLoads={loads}
-              onNoteLoad={(step) => setSheet({ name: 'load', step })}
-            />
-          </>
-        )
-      }
-      controls={<TransportRow playback={playback} transport={transport} />}
-      finishButton={<Button label="Finish" color={color} onPress={finish} />}
+      size={player.size}
+      header={<PlayerHeader player={player} />}
+      stage={<PlayerStage player={player} />}
+      scrubBar={guide && <ScrubBar clock={clock} personal={guide.personal} color={color} />}
+      guide={guide ? <Guide player={player} /> : liveGuide}
+      transport={<TransportRow playback={clock} transport={player.transport} />}
     >
-      <PlayerSheet
-        sheet={sheet}
-        draft={draft}
-        following={following}
-        onLog={finish}
-        onClose={() => setSheet(null)}
-      />
+      <PlayerSheet player={player} />
     </PlayerLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { ...text.subheading, ...arrange.fill, textAlign: 'center' },
+  title: { ...text.subheading, ...arrange.fill },
 });

@@ -4,17 +4,17 @@ import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClas
 import { useClassQuery } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
-import { isUnderWay } from '@/shared/state/useWorkoutDrafts';
+import { keptWorkoutOf } from '@/shared/state/useWorkoutDrafts';
 
 /** A class with her download of it, and whether she may play it. Once she is let in, a lapse doesn't cut it off. */
 export function useAdmission(classId) {
-  const { values } = useMemberData();
+  const memberData = useMemberData();
   const { entitled } = useEntitlement();
   const query = useClassQuery(classId);
   const download = useDownloadedClass(classId);
   const lesson = query.data ?? download?.lesson;
   const [admittedId, setAdmittedId] = useState(null);
-  const mayEnter = lesson && (!isLocked(lesson, entitled) || isUnderWay(values, classId));
+  const mayEnter = lesson && (!isLocked(lesson, entitled) || keptWorkoutOf(memberData, classId));
   if (mayEnter && admittedId !== classId) setAdmittedId(classId);
   return { lesson, download, query, isAdmitted: Boolean(lesson) && admittedId === classId };
 }

@@ -1,11 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reportProblem } from '@/services/reportProblem';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
-import { preloadLogSheet } from '../components/LogSheet';
+import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
+import { colorOfWorkout, colors } from '@/shared/theme';
+import { playerSize } from '../utils/playerSize';
 import { transportFor } from '../utils/transport';
+import { useCues } from './useCues';
 import { useFullScreen } from './useFullScreen';
+import { useGuide } from './useGuide';
 import { useKeys } from './useKeys';
 import { usePlayback, usePlaybackValue } from './usePlayback';
 
@@ -23,46 +29,69 @@ function useScreenAwake() {
   );
 }
 
-/** The Player's state: its video, the open sheet and full screen, with the keys and the Back button that work them. */
-export function useWorkoutPlayer(draft, source, steps) {
-  const kept = draft.current();
-  const video = usePlayback(source, { startSec: kept.positionSec, hasEnded: kept.hasEnded });
-  const { playback } = video;
-  useEffect(() => draft.follow(playback), [draft, playback]);
-  const [sheet, setSheet] = useState(null);
-  const [isFilled, toggleFilled] = useFullScreen();
-  const transport = steps && transportFor(playback, steps);
-  useScreenAwake();
+function usePlayerSize(isFilled) {
+  const { width, height } = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return playerSize({ width: width - left - right, height: height - top - bottom }, isFilled);
+}
 
-  const hasEnded = usePlaybackValue(playback, (state) => state.hasEnded);
+/** True from the video's first picture on. Previews wait for it, so that they don't share its connection. */
+function useHasStarted(playback) {
+  const [hasStarted, setHasStarted] = useState(false);
+  const isReady = usePlaybackValue(playback, ({ isBuffering }) => hasStarted || !isBuffering);
+  if (isReady && !hasStarted) setHasStarted(true);
+  return isReady;
+}
+
+/** The one open sheet, as `{name, …its props}`. The end of the class opens the Log sheet. */
+function usePlayerSheet(clock) {
+  const [sheet, openSheet] = useState(null);
+  const hasEnded = usePlaybackValue(clock, (state) => state.hasEnded);
   useEffect(() => {
-    if (hasEnded) setSheet({ name: 'log' });
+    if (hasEnded) openSheet({ name: 'log' });
   }, [hasEnded]);
 
-  // Not before the video is ready, so that the two don't share the connection.
-  useEffect(() => {
-    const stopWaiting = playback.subscribe(({ isBuffering }) => {
-      if (isBuffering) return;
-      stopWaiting();
-      preloadLogSheet().catch(reportProblem);
-    });
-    return stopWaiting;
-  }, [playback]);
-
   const pauseFor = (name) => () => {
-    playback.pause();
-    setSheet({ name });
+    clock.pause();
+    openSheet({ name });
   };
-  const askToLeave = pauseFor('leave');
-  useHardwareBack(askToLeave);
+  return {
+    sheet,
+    openSheet,
+    closeSheet: () => openSheet(null),
+    pauseFor,
+    finish: pauseFor('log'),
+    askToLeave: pauseFor('leave'),
+  };
+}
+
+/** Rest is green, so on the green day work is not. */
+function colorOf(interval, dayIndex) {
+  if (interval?.kind === 'rest') return colors.success;
+  const color = colorOfWorkout(dayIndex);
+  return color === colors.success ? colors.accent : color;
+}
+
+/** The Player's state and actions, which its parts take as `player`, with the keys and the Back button that work them. */
+export function useWorkoutPlayer(draft, source) {
+  const { positionSec, hasEnded, dayIndex } = draft.current();
+  const video = usePlayback(source, { startSec: positionSec, hasEnded });
+  useEffect(() => draft.follow(video.playback), [draft, video.playback]);
+  const { playback, clock, guide } = useGuide(video, draft);
+  const sheets = usePlayerSheet(clock);
+  const [isFilled, toggleFilled] = useFullScreen();
+  const [hasCaptionsOn, toggleCaptions] = useCaptionsSwitch();
+  const transport = guide && transportFor(clock, guide.intervals);
+  useScreenAwake();
+  useHardwareBack(sheets.askToLeave);
 
   const { back, forward, previousMove, nextMove } = transport ?? {};
-  const { toggle, toggleMuted } = playback;
   useKeys(
-    !sheet && {
-      ' ': toggle,
-      k: toggle,
-      m: toggleMuted,
+    !sheets.sheet && {
+      ' ': clock.toggle,
+      k: clock.toggle,
+      m: clock.toggleMuted,
+      c: toggleCaptions,
       f: toggleFilled,
       arrowleft: back,
       j: back,
@@ -74,13 +103,18 @@ export function useWorkoutPlayer(draft, source, steps) {
   );
 
   return {
+    ...sheets,
+    draft,
     video,
+    playback,
+    clock,
+    guide,
     transport,
-    sheet,
-    setSheet,
-    isFilled,
     toggleFilled,
-    askToLeave,
-    finish: pauseFor('log'),
+    captions: { isOn: hasCaptionsOn, toggle: toggleCaptions },
+    color: colorOf(guide?.interval, dayIndex),
+    size: usePlayerSize(isFilled),
+    flash: useCues(clock, guide),
+    hasStarted: useHasStarted(playback),
   };
 }

@@ -1,3 +1,5 @@
+import { toClockSec } from '@fourte/rules/classes/personalClass';
+import { secondsOf } from '@fourte/rules/classes/shorterVersion';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { Row } from '@/shared/components/controls/Row';
@@ -7,12 +9,12 @@ import { colorOfWorkout, highlight } from '@/shared/theme';
 import { formatSeconds } from '@/shared/utils/format';
 import { todaysLessonOf } from '../utils/scheduledLessons';
 
-function describeDraft({ liveSessionId, title, hasEnded, positionSec, durationMin }) {
+function describeDraft({ liveSessionId, title, hasEnded, positionSec, parts }) {
   if (liveSessionId) return { title: `Log ${title}`, detail: 'A live class that you joined' };
   if (hasEnded) return { title: `Log ${title}`, detail: 'You finished this class' };
   return {
     title: `Resume ${title}`,
-    detail: `At ${formatSeconds(positionSec)} of ${formatSeconds(durationMin * 60)}`,
+    detail: `At ${formatSeconds(toClockSec({ parts }, positionSec))} of ${formatSeconds(secondsOf(parts))}`,
   };
 }
 
@@ -28,7 +30,7 @@ export function ResumeRows({ agenda }) {
     .filter(({ classId }) => classId !== todaysId)
     .map((draft) => (
       <Row
-        key={draft.id}
+        key={draft.classId ?? draft.liveSessionId}
         leading={<Disc icon={Play} color={colorOfWorkout(draft.dayIndex)} />}
         {...describeDraft(draft)}
         style={highlight(colorOfWorkout(draft.dayIndex))}

@@ -1,4 +1,5 @@
 import { usesDumbbells } from '@fourte/rules/loads/overload';
+import { isPregnant } from '@fourte/rules/profile/lifeStage';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useController, useFieldArray, useFormState } from 'react-hook-form';
@@ -7,13 +8,17 @@ import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tile } from '@/shared/components/controls/Tile';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { FormCounter } from '@/shared/components/forms/FormCounter';
+import { FormDayField } from '@/shared/components/forms/FormDayField';
 import { FormField } from '@/shared/components/forms/FormField';
 import { Section } from '@/shared/components/layout/Section';
 import { EFFORT_WORDS } from '@/shared/copy/training';
+import { useToday } from '@/shared/hooks/useToday';
 import { useMoveName } from '@/shared/state/useCatalog';
+import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, spacing, text } from '@/shared/theme';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 import { ExerciseAdder } from './ExerciseAdder';
+import { FeelingPicker } from './FeelingPicker';
 import { LoadAdvice } from './LoadAdvice';
 import { LoadCounters } from './LoadCounters';
 
@@ -21,8 +26,9 @@ const SCALE = Object.keys(EFFORT_WORDS).map(Number);
 
 function EffortPicker({ control }) {
   const { field, fieldState } = useController({ control, name: 'rpe' });
+  const { profile } = useProfile();
   return (
-    <>
+    <Section title="Effort (RPE)">
       <View role="radiogroup" aria-label="Effort" style={arrange.wrap}>
         {SCALE.map((rpe) => (
           <Tile
@@ -36,11 +42,14 @@ function EffortPicker({ control }) {
       </View>
       <Text style={text.secondary}>
         {field.value
-          ? `RPE ${field.value} · ${EFFORT_WORDS[field.value]}`
+          ? `Effort ${field.value}/10 · ${EFFORT_WORDS[field.value]}`
           : '1 is barely any effort, and 10 is all you had.'}
       </Text>
+      {isPregnant(profile) && (
+        <Text style={text.caption}>In pregnancy, you should be able to talk as you train.</Text>
+      )}
       <FieldError message={fieldState.error?.message} />
-    </>
+    </Section>
   );
 }
 
@@ -52,11 +61,29 @@ function EffortPicker({ control }) {
 export const LogFields = memo(function LogFields({ control, withAdvice }) {
   const { errors } = useFormState({ control, name: 'loads' });
   const { fields: loads, append, remove } = useFieldArray({ control, name: 'loads' });
-  const nameOf = useMoveName();
+  const today = useToday();
+  const moveNameOf = useMoveName();
+  const nameOf = ({ name, exercise }) => name ?? moveNameOf(exercise);
   const stepOf = useStepOfLoad();
 
   return (
     <>
+      <View style={styles.when}>
+        <View style={styles.half}>
+          <FormDayField control={control} name="day" label="Day" latest={today} />
+        </View>
+        <View style={styles.half}>
+          <Text style={text.label}>Time</Text>
+          <View style={arrange.row}>
+            <FormCounter
+              control={control}
+              name="minutes"
+              label="Minutes"
+              unit={{ symbol: 'min' }}
+            />
+          </View>
+        </View>
+      </View>
       <EffortPicker control={control} />
       <Section
         title={
@@ -69,12 +96,12 @@ export const LogFields = memo(function LogFields({ control, withAdvice }) {
           <View key={load.id} style={styles.load}>
             <View style={arrange.row}>
               <View style={arrange.fill}>
-                <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
+                <Text style={text.subheading}>{nameOf(load)}</Text>
                 {withAdvice && <LoadAdvice onlyWithHistory step={stepOf(load)} />}
               </View>
               <RoundButton
                 icon={X}
-                label={`Remove ${nameOf(load.exercise)}`}
+                label={`Remove ${nameOf(load)}`}
                 style={styles.remove}
                 onPress={() => remove(index)}
               />
@@ -83,22 +110,15 @@ export const LogFields = memo(function LogFields({ control, withAdvice }) {
               control={control}
               path={`loads.${index}.`}
               move={stepOf(load).move}
-              name={nameOf(load.exercise)}
+              name={nameOf(load)}
             />
+            <FeelingPicker control={control} path={`loads.${index}.`} name={nameOf(load)} />
           </View>
         ))}
         <FieldError message={errors.loads?.root?.message} />
         <ExerciseAdder takenIds={loads.map(({ exercise }) => exercise)} onAdd={append} />
       </Section>
-      <Section title="Time and note">
-        <View style={arrange.row}>
-          <FormCounter
-            control={control}
-            name="minutes"
-            label="Minutes"
-            unit={{ symbol: 'minutes' }}
-          />
-        </View>
+      <Section title="Note">
         <FormField
           control={control}
           name="note"
@@ -113,6 +133,8 @@ export const LogFields = memo(function LogFields({ control, withAdvice }) {
 });
 
 const styles = StyleSheet.create({
+  when: { ...arrange.wrap, alignItems: 'flex-start' },
+  half: { ...arrange.tight, flexGrow: 1, flexBasis: 150 },
   load: { gap: spacing.xs },
   remove: { alignSelf: 'flex-start', borderColor: colors.clear },
 });

@@ -5,7 +5,6 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useMemo, useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { Row } from '@/shared/components/controls/Row';
-import { FormDayField } from '@/shared/components/forms/FormDayField';
 import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { ListPage } from '@/shared/components/layout/ListPage';
 import { Sheet } from '@/shared/components/sheets/Sheet';
@@ -13,7 +12,6 @@ import { SheetQuestion } from '@/shared/components/sheets/SheetQuestion';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
-import { useToday } from '@/shared/hooks/useToday';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 import { LogFields } from '../components/LogFields';
@@ -33,7 +31,6 @@ function describeLog(log) {
 
 function EditLogSheet({ log, title, onClose }) {
   const { save, remove } = useWorkoutLogs();
-  const today = useToday();
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm({
     schema: workoutLogSchema,
@@ -63,7 +60,6 @@ function EditLogSheet({ log, title, onClose }) {
       }
     >
       <LogFields control={form.control} />
-      <FormDayField control={form.control} name="day" label="Day" latest={today} />
       <Button label="Delete workout" variant="danger" onPress={() => setIsDeleting(true)} />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { toClockSec } from '@fourte/rules/classes/personalClass';
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
@@ -15,7 +16,11 @@ export function PlayButton({ lesson, label, ...button }) {
   if (draft?.hasEnded) return <Button label="Log this workout" {...button} />;
   if (draft) {
     return (
-      <Button icon={Play} label={`Resume at ${formatSeconds(draft.positionSec)}`} {...button} />
+      <Button
+        icon={Play}
+        label={`Resume at ${formatSeconds(toClockSec(draft, draft.positionSec))}`}
+        {...button}
+      />
     );
   }
   return <Button icon={isLocked(lesson, entitled) ? Lock : Play} label={label} {...button} />;

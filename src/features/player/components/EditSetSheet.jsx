@@ -1,8 +1,9 @@
 import { usesDumbbells } from '@fourte/rules/loads/overload';
 import { loadSchema } from '@fourte/rules/schemas/workoutLog';
+import { withSet } from '@fourte/rules/workouts/sets';
 import { Text } from 'react-native';
 import { LoadCounters } from '@/features/workouts/components/LoadCounters';
-import { Button } from '@/shared/components/controls/Button';
+import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
@@ -10,45 +11,46 @@ import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
 import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
-import { usePrescribedLoad } from '../hooks/usePrescribedLoad';
 
 const RECENT_ENTRIES = 4;
 
-export function NoteLoadSheet({ draft, step, onClose }) {
-  const { move } = step;
+export function EditSetSheet({ player: { draft, closeSheet }, step, set: { load, advice } }) {
+  const move = step.options.find((option) => option.move.id === load.exercise)?.move ?? step.move;
   const { units } = useProfile().profile;
-  const prescribedLoadOf = usePrescribedLoad();
   const recent = useExerciseHistories().get(move.id)?.slice(-RECENT_ENTRIES).reverse();
   const form = useSchemaForm({
     schema: loadSchema,
-    defaultValues: draft.current().loads[move.id] ?? prescribedLoadOf(step),
-    onSubmit(load) {
-      draft.change({ loads: { ...draft.current().loads, [move.id]: load } });
-      onClose();
+    defaultValues: load,
+    onSubmit(corrected) {
+      // Only what she said of this very set is its answer.
+      const noted = draft.current().sets[step.startSec];
+      const felt = noted?.exercise === move.id ? noted.felt : null;
+      draft.change(withSet(draft.current(), step, { ...corrected, felt }));
+      closeSheet();
     },
   });
+  const describeEntry = (entry) =>
+    joinFacts(
+      formatDay(entry.day),
+      formatLoad(entry, units),
+      entry.effort && `Effort ${entry.effort}/10`,
+    );
+
   return (
     <Sheet
       title={move.name}
       hasChanges={form.formState.isDirty}
-      onClose={onClose}
-      footer={<Button label="Note it" onPress={form.submit} />}
+      onClose={closeSheet}
+      footer={<SubmitButton form={form} label="Save set" />}
     >
       <Text style={text.secondary}>
-        {usesDumbbells(move)
-          ? 'The weight of one dumbbell, and your reps in a set.'
-          : 'Your reps in a set.'}
+        {usesDumbbells(move) ? 'The weight of one dumbbell, and your reps.' : 'Your reps.'}
       </Text>
       <LoadCounters control={form.control} move={move} name={move.name} />
+      {Boolean(advice?.reason) && <Text style={text.caption}>{advice.reason}</Text>}
       {recent && (
         <Section title="Lately">
-          <Text style={text.secondary}>
-            {recent
-              .map((entry) =>
-                joinFacts(formatDay(entry.day), formatLoad(entry, units), `RPE ${entry.rpe}`),
-              )
-              .join('\n')}
-          </Text>
+          <Text style={text.secondary}>{recent.map(describeEntry).join('\n')}</Text>
         </Section>
       )}
     </Sheet>

@@ -1,0 +1,69 @@
+import { countOf } from '../basics/text.js';
+import { WEIGHT_UNITS } from '../basics/units.js';
+import { formatLoad } from '../loads/steps.js';
+import { SIDES } from '../vocabulary.js';
+
+// All that the Player shows and says of an interval.
+
+const SPOKEN_UNITS = { metric: 'kilo', imperial: 'pound' };
+
+const BADGES = {
+  swap: 'Adapted for you',
+  rest: 'Adapted for you',
+  eased: 'Easier today',
+  chosen: 'Your choice',
+};
+
+/** "Pick up your 12s", when her next move needs other dumbbells than her last. */
+function describePickUp({ set, previous }, units) {
+  const kg = set?.load.kg;
+  return kg > 0 && kg !== previous?.set?.load.kg && `Pick up your ${WEIGHT_UNITS[units].show(kg)}s`;
+}
+
+function placeOf(interval, units) {
+  const { kind, step, rounds, previous } = interval;
+  if (kind === 'rest') {
+    return [previous ? 'Rest' : 'Get ready', describePickUp(interval, units) || 'Up next'];
+  }
+  return [step.section, rounds > 1 && step.round && `Round ${step.round} of ${rounds}`];
+}
+
+/**
+ * Where she is (`place`), her move's `name` and `side`, her `load`, a `badge` for the picture,
+ * and `notes` on it, the weightiest first.
+ */
+export function describeInterval(interval, units) {
+  const { kind, step, set } = interval;
+  if (!step) return { place: 'Now', name: interval.name, notes: [] };
+  return {
+    place: placeOf(interval, units).filter(Boolean).join(' · '),
+    name: step.move.name,
+    side: SIDES[step.side],
+    load: set && (set.advice?.instruction ?? formatLoad(set.load, units)),
+    badge: kind === 'rest' ? 'Up next' : BADGES[step.change],
+    notes: [step.note, set?.advice?.reason, step.move.cue].filter(Boolean),
+  };
+}
+
+function speakLoad({ load: { kg, reps }, advice }, units) {
+  const weight = kg > 0 && countOf(WEIGHT_UNITS[units].show(kg), SPOKEN_UNITS[units]);
+  return [weight, countOf(reps, 'rep'), advice?.isSlower && 'slowly'];
+}
+
+/** What the voice says of an interval's move, or null. Over an instructor's own voice, it says only what is hers. */
+export function speechFor({ kind, step, set, previous }, { units, hasSound }) {
+  if (!step) return null;
+  const load = set ? speakLoad(set, units) : [];
+  const sentence = (...words) => `${words.filter(Boolean).join(', ')}.`;
+  const move =
+    step.change === 'rest'
+      ? 'Sit this one out.'
+      : sentence(step.move.name, SIDES[step.side]?.toLowerCase(), ...load);
+
+  if (hasSound) {
+    if (step.change) return `For you: ${move}`;
+    return set ? `For you: ${sentence(...load)}` : null;
+  }
+  if (kind === 'work') return move;
+  return previous ? `Rest. Next: ${move}` : `First: ${move}`;
+}

@@ -1,0 +1,108 @@
+import { describeInterval } from '@fourte/rules/workouts/intervalWords';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useProfile } from '@/shared/state/useProfile';
+import { colors, scaled, sizes, spacing, text } from '@/shared/theme';
+import { formatSeconds, joinFacts } from '@/shared/utils/format';
+import { usePlaybackValue } from '../hooks/usePlayback';
+import { Countdown } from './Countdown';
+
+// How dark the picture is, from its left edge to its right, so that words read over any studio.
+const SHADES = [
+  [0, 0.92],
+  [0.24, 0.7],
+  [0.4, 0],
+  [0.62, 0],
+  [0.78, 0.7],
+  [1, 0.92],
+];
+
+function SideShades() {
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id="sideShades" x1="0" y1="0" x2="1" y2="0">
+          {SHADES.map(([offset, opacity]) => (
+            <Stop
+              key={offset}
+              offset={offset}
+              stopColor={colors.background}
+              stopOpacity={opacity}
+            />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#sideShades)" />
+    </Svg>
+  );
+}
+
+function TimeLeft({ clock, lengthSec, style }) {
+  const leftSec = usePlaybackValue(clock, ({ positionSec }) => lengthSec - Math.floor(positionSec));
+  return <Text style={style}>{`${formatSeconds(leftSec)} left`}</Text>;
+}
+
+/** Her guide over the picture, in its four corners. It grows with the screen. */
+export function FullScreenGuide({ player }) {
+  const { units } = useProfile().profile;
+  const { clock, guide, color, size } = player;
+  const { scale, isSideways } = size;
+  const { interval, personal } = guide;
+  const words = describeInterval(interval, units);
+  const next = interval.next && describeInterval(interval.next, units);
+  const column = isSideways ? styles.narrow : styles.wide;
+  const small = scaled(text.heading, scale);
+  const eyebrow = [scaled(text.eyebrow, scale), styles.bright];
+  return (
+    <View style={styles.layer}>
+      {isSideways && <SideShades />}
+      <View style={[styles.corners, { padding: spacing.lg * scale }]}>
+        <View style={styles.top}>
+          <View aria-live="polite" style={column}>
+            <Text style={[eyebrow, interval.kind === 'rest' && { color }]}>{words.place}</Text>
+            <Text role="heading" aria-level={1} style={scaled(text.display, 0.88 * scale)}>
+              {words.name}
+            </Text>
+            {words.load && (
+              <Text style={[scaled(text.figureLarge, scale), { color }]}>{words.load}</Text>
+            )}
+            {words.side && <Text style={small}>{words.side}</Text>}
+          </View>
+          <Countdown clock={clock} interval={interval} color={color} size={140 * scale} />
+        </View>
+        <View style={styles.bottom}>
+          <TimeLeft clock={clock} lengthSec={personal.lengthSec} style={[small, styles.time]} />
+          {next && (
+            <View style={column}>
+              <Text style={[eyebrow, styles.right]}>
+                {interval.kind === 'rest' ? 'Then' : 'Next'}
+              </Text>
+              <Text style={[small, styles.right]}>{next.name}</Text>
+              <Text style={[scaled(text.label, scale), styles.right]}>
+                {joinFacts(next.load, next.side)}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  corners: { flex: 1, justifyContent: 'space-between' },
+  top: { flexDirection: 'row', justifyContent: 'space-between' },
+  // Above the buttons in the picture's lower corners.
+  bottom: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    marginBottom: sizes.target,
+  },
+  narrow: { width: '34%' },
+  wide: { width: '62%' },
+  bright: { color: colors.text },
+  right: { textAlign: 'right' },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,137 @@
+import { describeInterval } from '@fourte/rules/workouts/intervalWords';
+import { StyleSheet, Text, View } from 'react-native';
+import { Chip } from '@/shared/components/controls/Chip';
+import { useProfile } from '@/shared/state/useProfile';
+import { arrange, colors, radius, scaled, sizes, spacing, surfaces, text } from '@/shared/theme';
+import { joinFacts } from '@/shared/utils/format';
+import { Countdown } from './Countdown';
+import { MoveClip } from './MoveClip';
+import { ExtraRestButton, SetQuestion } from './RestControls';
+
+const LONG_NAME = 15;
+const LONG_LOAD = 11;
+
+function Headline({ player, words }) {
+  const { clock, guide, color, size } = player;
+  const { scale, isRoomy } = size;
+  const amount = words.load ?? words.side;
+  const nameScale = words.name.length > LONG_NAME ? 0.7 : 0.88;
+  const bigScale = isRoomy ? 1.4 * scale : scale;
+  return (
+    <View style={isRoomy ? styles.stacked : styles.beside}>
+      <View aria-live="polite" style={!isRoomy && arrange.fill}>
+        <Text style={[scaled(text.eyebrow, scale), guide.interval.kind === 'rest' && { color }]}>
+          {words.place}
+        </Text>
+        <Text role="heading" aria-level={2} style={scaled(text.title, bigScale * nameScale)}>
+          {words.name}
+        </Text>
+        {amount && (
+          <Text
+            style={[
+              scaled(text.figureLarge, bigScale * 0.86 * Math.min(1, LONG_LOAD / amount.length)),
+              { color },
+            ]}
+          >
+            {amount}
+          </Text>
+        )}
+        {words.load && words.side && (
+          <Text style={scaled(text.subheading, scale)}>{words.side}</Text>
+        )}
+      </View>
+      <Countdown clock={clock} interval={guide.interval} color={color} size={96 * bigScale} />
+    </View>
+  );
+}
+
+function MoveChips({ player }) {
+  const { kind, step, set } = player.guide.interval;
+  const chip = (label, name) => (
+    <Chip label={label} style={styles.chip} onPress={() => player.openSheet({ name, step, set })} />
+  );
+  return (
+    <View style={arrange.wrap}>
+      {step.options.some(({ move }) => move.id !== step.move.id) && chip('Change move', 'change')}
+      {step.change !== 'rest' && chip('How to', 'howTo')}
+      {kind === 'rest' ? <ExtraRestButton clock={player.clock} /> : set && chip('Edit set', 'set')}
+    </View>
+  );
+}
+
+function NextCard({ player, units }) {
+  const { guide, size, hasStarted } = player;
+  const { kind, next } = guide.interval;
+  const { scale } = size;
+  const words = next ? describeInterval(next, units) : { name: 'That’s the class' };
+  const move = next?.step?.move;
+  const detail = joinFacts(words.load, words.side);
+  return (
+    <View style={[styles.next, { minHeight: 60 * scale }]}>
+      {Boolean(move?.clipUrl) && (
+        <View style={[styles.still, { width: 72 * scale, height: 46 * scale }]}>
+          {hasStarted && (
+            <MoveClip
+              key={move.id}
+              move={move}
+              isPlaying={false}
+              contentFit="cover"
+              style={arrange.fill}
+            />
+          )}
+        </View>
+      )}
+      <View style={styles.nextWords}>
+        <Text style={scaled(text.eyebrow, scale)}>{kind === 'rest' ? 'Then' : 'Next'}</Text>
+        <Text style={scaled(text.subheading, scale)}>
+          {words.name}
+          {Boolean(detail) && (
+            <Text
+              style={scaled(text.figureSmall, scale)}
+            >{` ${detail.replaceAll(' ', '\u00a0')}`}</Text>
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Her move, load and countdown. Below them is what comes next, or after a lift the question of how it felt. */
+export function Guide({ player }) {
+  const { units } = useProfile().profile;
+  const { interval, personal } = player.guide;
+  const { scale, isRoomy } = player.size;
+  const words = describeInterval(interval, units);
+  const notes = personal.moves.length > 0 ? words.notes : [personal.description];
+  return (
+    <>
+      <Headline player={player} words={words} />
+      {interval.previous?.set ? (
+        <SetQuestion player={player} />
+      ) : (
+        <>
+          {notes.slice(0, isRoomy ? 2 : 1).map((note) => (
+            <Text
+              key={note}
+              numberOfLines={isRoomy || !interval.step ? 4 : 2}
+              style={scaled(text.caption, scale)}
+            >
+              {note}
+            </Text>
+          ))}
+          {interval.step && <MoveChips player={player} />}
+          {(interval.step || interval.next) && <NextCard player={player} units={units} />}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: arrange.row,
+  stacked: { flexDirection: 'column-reverse', gap: spacing.md },
+  chip: { paddingHorizontal: sizes.rowGap },
+  next: { ...surfaces.card, ...arrange.row, gap: 0, padding: 6 },
+  nextWords: { ...arrange.fill, paddingLeft: 10 },
+  still: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.raised },
+});
