@@ -6,6 +6,15 @@ export const MEASURES = [
   { field: 'hipCm', label: 'Hips', unitIn: LENGTH_UNITS },
 ];
 
+/** When she first saved a measurement. An edit stores this, so that it keeps its place within its day. */
+export const enteredAtOf = ({ enteredAt, updatedAt }) => enteredAt ?? updatedAt;
+
+const placeOf = (measurement) =>
+  `${measurement.date} ${enteredAtOf(measurement)} ${measurement.id}`;
+
+export const oldestFirst = (measurements) =>
+  [...measurements].sort((a, b) => (placeOf(a) < placeOf(b) ? -1 : 1));
+
 /** `{label, unit, points}` in her units, for each measure that she has entered at least once. */
 export function measurementTrends(measurements, units) {
   return MEASURES.map(({ field, label, unitIn }) => ({

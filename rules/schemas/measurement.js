@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { parseDecimal } from '../basics/numbers.js';
 import { MEASURES } from '../progress/measurements.js';
-import { day, numberBetween, optional, ruleAt } from './fields.js';
+import { day, instant, numberBetween, optional, ruleAt } from './fields.js';
 
 const girthCm = optional(numberBetween(30, 300, 'Enter 30 to 300 cm (12 to 118 in).'));
 
@@ -21,7 +21,7 @@ const measurementOf = (values) =>
     ),
   );
 
-export const measurementSchema = measurementOf(storedValues);
+export const measurementSchema = measurementOf({ ...storedValues, enteredAt: v.nullish(instant) });
 
 const typedValue = (unit, previous) =>
   v.pipe(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseDecimal } from '@fourte/rules/basics/numbers';
-import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { LENGTH_UNITS, WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { measurementAsTyped, measurementTrends } from '@fourte/rules/progress/measurements';
 import { check } from '@fourte/rules/schemas/check';
 import { measurementFormSchema, measurementSchema } from '@fourte/rules/schemas/measurement';
@@ -30,6 +30,15 @@ test('15 lb is stored unrounded, and still reads 15 lb', () => {
   assert.equal(kg, 15 * 0.45359237);
   assert.equal(WEIGHT_UNITS.metric.format(kg), '6.8 kg');
   assert.equal(WEIGHT_UNITS.imperial.format(kg), '15 lb');
+});
+
+test('eighths and sixteenths of an inch read back as typed, and to one decimal in centimeters', () => {
+  const { imperial, metric } = LENGTH_UNITS;
+  for (let inches = 12; inches < 60; inches += 1 / 16) {
+    assert.equal(imperial.show(imperial.store(inches)), inches);
+  }
+  assert.deepEqual([29.125, 29.25].map(imperial.store).map(metric.show), [74, 74.3]);
+  assert.equal(WEIGHT_UNITS.metric.show(64.125), 64.125);
 });
 
 test('the form stores what she typed in kg and cm, as the server accepts it', () => {

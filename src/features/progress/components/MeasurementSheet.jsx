@@ -1,4 +1,4 @@
-import { measurementAsTyped, MEASURES } from '@fourte/rules/progress/measurements';
+import { enteredAtOf, measurementAsTyped, MEASURES } from '@fourte/rules/progress/measurements';
 import { measurementFormSchema } from '@fourte/rules/schemas/measurement';
 import { useState } from 'react';
 import { newId } from '@/lib/newId';
@@ -23,7 +23,7 @@ function useMeasurementForm(measurement, onSaved) {
     schema: measurementFormSchema(measurement, units),
     defaultValues: measurementAsTyped(measurement, units),
     async onSubmit(values) {
-      await save({ ...values, id });
+      await save({ ...values, id, enteredAt: enteredAtOf(measurement) });
       onSaved();
     },
   });

@@ -1,14 +1,15 @@
 import { minutesByWeek, WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/workouts/activity';
-import { Line, Rect } from 'react-native-svg';
+import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { ChartFrame } from '@/shared/components/charts/ChartFrame';
 import { useToday } from '@/shared/hooks/useToday';
-import { colors } from '@/shared/theme';
+import { colors, spacing, text } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
 import { ChartCard } from './ChartCard';
 
 const WEEKS_SHOWN = 12;
 const BAR_SHARE = 0.6;
 const EMPTY_BAR_HEIGHT = 4;
+const ROOM_FOR_FIGURE = 1.05;
 
 function barColor(minutes) {
   if (minutes === 0) return colors.border;
@@ -19,16 +20,31 @@ function Bars({ weeks, x, y }) {
   const width = x(BAR_SHARE / weeks.length) - x(0);
   return weeks.map(({ monday, minutes }, index) => {
     const height = Math.max(y(0) - y(minutes), EMPTY_BAR_HEIGHT);
+    const middle = x((index + 0.5) / weeks.length);
     return (
-      <Rect
-        key={monday}
-        x={x((index + 0.5) / weeks.length) - width / 2}
-        y={y(0) - height}
-        width={width}
-        height={height}
-        rx={3}
-        fill={barColor(minutes)}
-      />
+      <G key={monday}>
+        <Rect
+          x={middle - width / 2}
+          y={y(0) - height}
+          width={width}
+          height={height}
+          rx={3}
+          fill={barColor(minutes)}
+        />
+        {minutes > 0 && (
+          <SvgText
+            x={middle}
+            y={y(0) - height - spacing.xs}
+            textAnchor="middle"
+            fill={colors.text}
+            fontFamily={text.tab.fontFamily}
+            fontSize={text.tab.fontSize}
+            letterSpacing={-0.4}
+          >
+            {minutes}
+          </SvgText>
+        )}
+      </G>
     );
   });
 }
@@ -46,13 +62,12 @@ export function WeeklyMinutesCard({ logs }) {
       note={`Target ${TARGET} min`}
     >
       <ChartFrame
-        values={[0, TARGET, ...minutes]}
+        values={[0, TARGET, Math.max(...minutes) * ROOM_FOR_FIGURE]}
         summary={`Weekly minutes from ${since} to this week, against a target of ${TARGET}: ${minutes.join(', ')}`}
         captions={[since, 'This week']}
       >
         {({ x, y }) => (
           <>
-            <Bars weeks={weeks} x={x} y={y} />
             <Line
               x1={0}
               x2="100%"
@@ -61,6 +76,7 @@ export function WeeklyMinutesCard({ logs }) {
               stroke={colors.success}
               strokeDasharray="4 4"
             />
+            <Bars weeks={weeks} x={x} y={y} />
           </>
         )}
       </ChartFrame>

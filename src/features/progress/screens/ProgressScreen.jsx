@@ -48,7 +48,7 @@ const LINE_COLORS = { weightKg: colors.lilac, waistCm: colors.warm, hipCm: color
 // Plain words and no color: neither direction is the right one for everybody.
 function describeChange(points, unit) {
   if (points.length === 1) return 'Your starting point';
-  const change = roundTo(points.at(-1).value - points[0].value, 2);
+  const change = roundTo(points.at(-1).value - points[0].value, 4);
   if (change === 0) return 'No change overall';
   return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} ${unit} overall`;
 }
