@@ -1,5 +1,4 @@
 import { addDays, daysBetween, localDay, mondayOf, weekdayOf } from '@fourte/rules/basics/days';
-import { daysOfMonth } from '@fourte/rules/basics/months';
 import { BREAKFASTS } from './nutrition/breakfasts.js';
 import { DINNERS } from './nutrition/dinners.js';
 import { GUIDES } from './nutrition/guides.js';
@@ -14,6 +13,7 @@ const MENUS = [
   { recipes: LUNCHES, picksByWeekday: [0, 0, 1, 1, 2, 2, 0] },
   { recipes: DINNERS, picksByWeekday: [0, 1, 0, 1, 2, 3, 2] },
   { recipes: SNACKS, picksByWeekday: [0, 1, 0, 1, 0, 1, 0] },
+  { recipes: SNACKS, picksByWeekday: [2, 2, 2, 2, 2, 2, 1] },
 ];
 
 function mealsOn(date) {
@@ -26,7 +26,9 @@ function mealsOn(date) {
 
 function mealPlanFor(anyDay) {
   const month = anyDay.slice(0, 7);
-  const days = daysOfMonth(anyDay).map((date) => ({ date, recipeIds: mealsOn(date) }));
+  const days = Array.from({ length: 31 }, (_, offset) => addDays(`${month}-01`, offset))
+    .filter((date) => date.startsWith(month))
+    .map((date) => ({ date, recipeIds: mealsOn(date) }));
   return { id: `meals-${month}`, month, days };
 }
 

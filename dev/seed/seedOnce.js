@@ -1,6 +1,7 @@
 import { importContent } from '@fourte/server/features/content/importContent';
 import { sampleCatalog } from '../samples/catalog.js';
 import { chaptersOf } from '../samples/classes/untimed.js';
+import { SAMPLE_INSTRUCTOR } from '../samples/instructor.js';
 import { sampleNutrition } from '../samples/nutrition.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { seedCommunity } from './community.js';
@@ -23,7 +24,11 @@ export async function seedOnce(context) {
     return;
   }
   const catalog = sampleCatalog(context.now());
-  await publish(context, { ...catalog, ...sampleNutrition(context.now()) });
+  await publish(context, {
+    ...catalog,
+    ...sampleNutrition(context.now()),
+    instructor: [SAMPLE_INSTRUCTOR],
+  });
   // A sample's video is made only when it is played, so it can't be measured ahead.
   await context.db.Video.bulkCreate(
     catalog.classes.map((lesson) => ({

@@ -6,17 +6,20 @@ import { drawThumbnail } from '../samples/art/picture.js';
 import { captionsOf } from '../samples/captions.js';
 import { filmedSamples } from '../samples/catalog.js';
 import { readThumbnailKey } from '../samples/classes/thumbnails.js';
+import { drawPortrait, SAMPLE_INSTRUCTOR } from '../samples/instructor.js';
 import { joinLoops, loopFile, loopsOf } from '../samples/loops.js';
 import { clipKey, MOVES } from '../samples/moves/index.js';
+import { drawDish } from '../samples/nutrition/art/drawDish.js';
+import { sampleNutrition } from '../samples/nutrition.js';
 
 const makeVideo = (lesson) =>
   joinLoops(loopsOf(lesson), { format: new Mp4OutputFormat({ fastStart: 'in-memory' }) });
 
+const toWebp = (image) => image.webp({ quality: 88, effort: 2 }).toBuffer();
+
 function makeThumbnail({ thumbnail }) {
   const { moveId, backdrop, staging } = readThumbnailKey(thumbnail);
-  return drawThumbnail(ANIMATIONS[moveId], backdrop, staging)
-    .webp({ quality: 88, effort: 2 })
-    .toBuffer();
+  return toWebp(drawThumbnail(ANIMATIONS[moveId], backdrop, staging));
 }
 
 /**
@@ -32,6 +35,10 @@ export function createSampleMedia(folder) {
     makers.set(lesson.captions, () => captionsOf(lesson));
   }
   for (const id of Object.keys(MOVES)) makers.set(clipKey(id), () => readFile(loopFile(id)));
+  for (const recipe of sampleNutrition(Date.now()).recipes) {
+    makers.set(recipe.photo, () => toWebp(drawDish(recipe)));
+  }
+  makers.set(SAMPLE_INSTRUCTOR.photo, () => toWebp(drawPortrait()));
   const made = new Map();
 
   async function make(key) {

@@ -1,54 +1,65 @@
-import { BODY_PARTS, CATEGORIES, EQUIPMENT_CHOICES, LEVELS } from '../vocabulary.js';
-import { isAtLevel } from './fit.js';
+import { BODY_PARTS, CATEGORIES, EQUIPMENT_CHOICES, LEVELS, TAGS } from '../vocabulary.js';
+import { isFreeOf } from './fit.js';
 
 const LENGTH_BANDS = { under15: [0, 14], '15to30': [15, 30], '30to45': [30, 45] };
 
-const isInBand = (minutes, band) =>
-  minutes >= LENGTH_BANDS[band][0] && minutes <= LENGTH_BANDS[band][1];
+const ANY_LEVEL = Object.keys(LEVELS);
+const ANY_EQUIPMENT = Object.keys(EQUIPMENT_CHOICES);
 
-/** The filters with several choices. Choices within one widen the list, and filters together narrow it. */
+const bandsOf = ({ durationMin }) =>
+  Object.keys(LENGTH_BANDS).filter(
+    (band) => durationMin >= LENGTH_BANDS[band][0] && durationMin <= LENGTH_BANDS[band][1],
+  );
+
+const needsOnly = (lesson, owned) => lesson.equipment.every((item) => owned.includes(item));
+
+/**
+ * The filters with several choices. Choices within one widen the list, and filters together narrow it.
+ * `choicesOf(lesson)` gives each choice that lists the class when it is the only one chosen.
+ */
 export const CHOICE_FILTERS = {
-  categories: {
-    label: 'Category',
-    choices: CATEGORIES,
-    admits: (lesson, chosen) => chosen.includes(lesson.category),
-  },
-  bodyParts: {
-    label: 'Body part',
-    choices: BODY_PARTS,
-    admits: (lesson, chosen) => chosen.some((part) => lesson.bodyParts.includes(part)),
-  },
+  categories: { label: 'Category', choices: CATEGORIES, choicesOf: ({ category }) => [category] },
   lengths: {
     label: 'Length',
     choices: { under15: 'Under 15 min', '15to30': '15–30 min', '30to45': '30–45 min' },
-    admits: (lesson, chosen) => chosen.some((band) => isInBand(lesson.durationMin, band)),
+    choicesOf: bandsOf,
   },
+  bodyParts: { label: 'Body part', choices: BODY_PARTS, choicesOf: ({ bodyParts }) => bodyParts },
   // The choices are what she has, so a class that needs nothing always passes.
   equipment: {
     label: 'Equipment',
     choices: EQUIPMENT_CHOICES,
-    admits: (lesson, chosen) => lesson.equipment.every((item) => chosen.includes(item)),
+    choicesOf: (lesson) => ANY_EQUIPMENT.filter((item) => needsOnly(lesson, [item])),
+    admits: needsOnly,
   },
   levels: {
     label: 'Level',
     choices: LEVELS,
-    admits: (lesson, chosen) => chosen.some((level) => isAtLevel(lesson, level)),
+    choicesOf: ({ level, allLevels }) => (allLevels ? ANY_LEVEL : [level]),
   },
+  tags: { label: 'Collection', choices: TAGS, choicesOf: ({ tags }) => tags },
 };
 
 export const isExpress = (lesson) => lesson.durationMin < 30;
 
-/** Each filter in use, as `[key, admits(lesson)]`. */
-function testsInUse(filters, switches) {
-  const choices = Object.entries(CHOICE_FILTERS)
-    .filter(([key]) => filters[key]?.length > 0)
-    .map(([key, { admits }]) => [key, (lesson) => admits(lesson, filters[key])]);
-  return [...choices, ...Object.entries(switches).filter(([key]) => filters[key])];
-}
+/** The on-or-off filters that depend on the class alone. */
+const SWITCHES = {
+  express: isExpress,
+  noJumping: (lesson) => isFreeOf(lesson, 'jumping'),
+  standing: (lesson) => isFreeOf(lesson, 'floor'),
+  free: (lesson) => !lesson.premium,
+};
 
-export function filterClasses(classes, filters = {}) {
-  const tests = testsInUse(filters, { express: isExpress });
-  return classes.filter((lesson) => tests.every(([, admits]) => admits(lesson)));
+/** Each filter in use, as `{key, admits(lesson)}`. */
+function testsInUse(filters, switches) {
+  const choices = Object.entries(CHOICE_FILTERS).flatMap(([key, { choicesOf, admits }]) => {
+    const chosen = filters[key] ?? [];
+    const hasChosen = (lesson) => choicesOf(lesson).some((choice) => chosen.includes(choice));
+    if (chosen.length === 0) return [];
+    return { key, admits: admits ? (lesson) => admits(lesson, chosen) : hasChosen };
+  });
+  const switchedOn = Object.keys(switches).filter((key) => filters[key]);
+  return [...choices, ...switchedOn.map((key) => ({ key, admits: switches[key] }))];
 }
 
 /** Classes grouped by the filters that keep them out, named like "levels express". The rest are under "". */
@@ -56,7 +67,7 @@ function groupByObstacles(classes, tests) {
   const groups = new Map([['', []]]);
   for (const lesson of classes) {
     let obstacles = '';
-    for (const [key, admits] of tests) {
+    for (const { key, admits } of tests) {
       if (!admits(lesson)) obstacles = obstacles ? `${obstacles} ${key}` : key;
     }
     if (groups.has(obstacles)) groups.get(obstacles).push(lesson);
@@ -73,24 +84,27 @@ function findWayOut(groups) {
   return ways.sort((a, b) => a.drop.length - b.drop.length || b.count - a.count)[0] ?? null;
 }
 
+function countByChoice(classes, { choices, choicesOf }) {
+  const counts = Object.fromEntries(Object.keys(choices).map((choice) => [choice, 0]));
+  for (const lesson of classes) for (const choice of choicesOf(lesson)) counts[choice] += 1;
+  return counts;
+}
+
 /**
- * The filtered list, with what each choice would give beside the other filters, and a `wayOut` of an empty one.
+ * The classes that pass `filters`, as `matches`. `counts` holds what each choice would give beside
+ * the other filters, and `wayOut` says what to drop when nothing matches.
  *
- * @param moreSwitches - Further on-or-off filters, as `{key: admits(lesson)}`.
+ * @param [herSwitches] - Further on-or-off filters, as `{key: admits(lesson)}`.
  */
-export function surveyClasses(classes, filters, moreSwitches) {
-  const switches = { express: isExpress, ...moreSwitches };
+export function filterClasses(classes, filters, herSwitches) {
+  const switches = { ...SWITCHES, ...herSwitches };
   const groups = groupByObstacles(classes, testsInUse(filters, switches));
   const matches = groups.get('');
 
   const counts = {};
   for (const [key, admits] of Object.entries(switches)) counts[key] = matches.filter(admits).length;
-  for (const [key, { choices, admits }] of Object.entries(CHOICE_FILTERS)) {
-    const candidates = matches.concat(groups.get(key) ?? []);
-    const countWith = (chosen) => candidates.filter((lesson) => admits(lesson, chosen)).length;
-    counts[key] = Object.fromEntries(
-      Object.keys(choices).map((choice) => [choice, countWith([choice])]),
-    );
+  for (const [key, filter] of Object.entries(CHOICE_FILTERS)) {
+    counts[key] = countByChoice(matches.concat(groups.get(key) ?? []), filter);
   }
   return { matches, counts, wayOut: matches.length === 0 ? findWayOut(groups) : null };
 }

@@ -1,50 +1,28 @@
-import { weekdayOf, weekOf } from '../basics/days.js';
-
 export const GUIDE_KINDS = { guide: 'Guide', resource: 'Resource', template: 'Template' };
 
-/** What suits her goal, then the rest, each in the order given. */
-export function goalFirst(items, goal) {
-  const suits = ({ goals }) => goals.includes(goal);
-  return [...items.filter(suits), ...items.filter((item) => !suits(item))];
+/** A recipe's tags say which meal it is for. */
+export const MEALS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' };
+
+const MEAL_TAGS = Object.keys(MEALS);
+
+export const mealOf = (recipe) => MEAL_TAGS.find((meal) => recipe.tags.includes(meal));
+
+/** The items for which `leads` holds, then the rest, each in the order given. */
+export const withFirst = (items, leads) => [
+  ...items.filter(leads),
+  ...items.filter((item) => !leads(item)),
+];
+
+/** Every tag once: the meals in the order of the day, then the rest by name. */
+export function tagsOf(recipes) {
+  const tags = new Set(recipes.flatMap((recipe) => recipe.tags));
+  return [...new Set([...MEAL_TAGS.filter((meal) => tags.has(meal)), ...[...tags].sort()])];
 }
 
-export const tagsOf = (recipes) => [...new Set(recipes.flatMap(({ tags }) => tags))].sort();
+export const labelOfTag = (tag) => tag.replace(/^./, (initial) => initial.toUpperCase());
 
+// A vegan recipe is vegetarian too, whether or not it says so.
 export const withTags = (recipes, wanted) =>
-  recipes.filter(({ tags }) => wanted.every((tag) => tags.includes(tag)));
-
-/** Mondays stay open in a locked meal plan, as a taste of each week. */
-export const isPreviewDay = (date) => weekdayOf(date) === 1;
-
-/**
- * The open `{date, meals}` of the week that holds `day`, from whichever months' plans cover it.
- * Where two plans have a date, the first wins. `hasLocks` says that a day or a recipe is locked.
- */
-export function mealsOfWeek(mealPlans, recipes, day) {
-  const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
-  const allDays = mealPlans.flatMap((mealPlan) =>
-    mealPlan.days.map((mealDay) => ({
-      ...mealDay,
-      locked: mealPlan.locked && !isPreviewDay(mealDay.date),
-    })),
+  recipes.filter(({ tags, diets }) =>
+    wanted.every((tag) => tags.includes(tag) || diets.includes(tag)),
   );
-  const week = weekOf(day).flatMap((date) => allDays.find((other) => other.date === date) ?? []);
-  const days = week
-    .filter(({ locked }) => !locked)
-    .map(({ date, recipeIds }) => ({
-      date,
-      meals: recipeIds.flatMap((id) => recipesById.get(id) ?? []),
-    }));
-  const parts = [...week, ...days.flatMap(({ meals }) => meals)];
-  return { days, hasLocks: parts.some(({ locked }) => locked) };
-}
-
-/** Whether any meals are planned before, and after, the week that holds `day`. */
-export function hasMealsAround(mealPlans, day) {
-  const week = weekOf(day);
-  const allDays = mealPlans.flatMap(({ days }) => days);
-  return {
-    hasEarlier: allDays.some(({ date }) => date < week[0]),
-    hasLater: allDays.some(({ date }) => date > week.at(-1)),
-  };
-}

@@ -5,6 +5,7 @@ import { description, recordRules, title } from './catalog.js';
 import {
   day,
   flag,
+  instant,
   keyword,
   listUpTo,
   numberBetween,
@@ -21,8 +22,8 @@ const audience = { goals: optional(setUpTo(3, oneOf(GOALS)), []), premium: flag(
 
 const ingredientSchema = v.strictObject({
   name: text(200, 'Name the ingredient.'),
-  qty: numberBetween(0.01, 10_000),
-  // Empty for things that are counted, such as eggs.
+  qty: optional(numberBetween(0.01, 10_000)),
+  // Empty for things that are counted, such as eggs. Without a `qty` it is a remark, such as "to taste".
   unit: optional(text(30), ''),
 });
 
@@ -32,12 +33,15 @@ export const recipeSchema = v.strictObject({
   title,
   description: optional(description),
   kcal: wholeBetween(0, 5000),
-  protein: wholeBetween(0, 500),
+  protein: numberBetween(0, 500),
   minutes: optional(wholeBetween(1, 1440)),
   servings: optional(wholeBetween(1, 100), 1),
   tags: optional(setUpTo(12, v.pipe(text(30, 'Give a tag.'), v.toLowerCase())), []),
   ingredients: listUpTo(50, ingredientSchema, 'List the ingredients.'),
   steps: listUpTo(50, text(1000, 'Describe the step.'), 'List the steps.'),
+  photo: optional(text(300, 'Name a file.')),
+  // Without one, the recipe is out at once.
+  publishedAt: optional(instant),
   ...audience,
 });
 

@@ -3,6 +3,7 @@ import { SYNC_BATCH_SIZE } from '../sync.js';
 import { deviceSchema } from './device.js';
 import { enrollmentSchema } from './enrollment.js';
 import { day, flag, instant, listUpTo, optional, slug, uuid } from './fields.js';
+import { mealSwapSchema } from './mealSwap.js';
 import { measurementSchema } from './measurement.js';
 import { adjustmentSchema, breakSchema, movedWorkoutSchema } from './schedule.js';
 import { shoppingItemSchema } from './shoppingItem.js';
@@ -19,6 +20,7 @@ const RECORD_SCHEMAS = {
   workoutDraft: workoutDraftSchema,
   measurement: measurementSchema,
   shoppingItem: shoppingItemSchema,
+  mealSwap: mealSwapSchema,
   enrollment: enrollmentSchema,
   movedWorkout: movedWorkoutSchema,
   break: breakSchema,

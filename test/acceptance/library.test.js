@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import { isFreeOf } from '@fourte/rules/classes/fit';
+import { CATEGORIES } from '@fourte/rules/vocabulary';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, fill, see, signInAs } from '../support/page.js';
@@ -42,7 +44,7 @@ test('check 4: Pilates and Express list only Pilates classes under 30 minutes, o
 
   await page.context().setOffline(true);
   await byRole(page, 'checkbox', /^Pilates/).click();
-  await byRole(page, 'checkbox', `Express ${expressPilates.length}`).click();
+  await byRole(page, 'checkbox', 'Express').click();
   await assertListed();
   await page.waitForURL('/app/library?categories=pilates&express=1');
 
@@ -69,49 +71,85 @@ test('Back returns to the same filters at the same place in the list', async () 
     page.evaluate(() =>
       Math.max(...[...document.querySelectorAll('div')].map(({ scrollTop }) => scrollTop)),
     );
-  const before = await eventually(async () => {
-    // Not by wheel: Chromium then puts off the idle callbacks in which the list adds rows.
-    await cards(page)
-      .last()
-      .evaluate((card) => card.scrollIntoView());
-    assert.ok((await scrolled()) > 3000);
-    return page
-      .evaluate(
-        () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve))),
-      )
-      .then(cardInView);
+  await see(cards(page));
+  await page.mouse.move(180, 400);
+  // The list adds rows as the wheel turns, so it can go on turning.
+  await eventually(async () => {
+    await page.mouse.wheel(0, 900);
+    assert.ok((await scrolled()) > 5000);
   });
-  await page
-    .getByRole('button')
-    .filter({
-      hasText: before.split('\n').find((line) => classes.some(({ title }) => title === line)),
-    })
-    .first()
-    .click();
-  await see(page, 'You’ll need');
+  const before = await eventually(async () => {
+    const top = await scrolled();
+    const card = await page.evaluate(() => new Promise(requestAnimationFrame)).then(cardInView);
+    assert.ok(card && top === (await scrolled()));
+    return card;
+  });
+  const title = before.split('\n').find((line) => classes.some((lesson) => lesson.title === line));
+  await page.getByText(title, { exact: true }).click();
+  await see(byRole(page, 'heading', title));
   await page.goBack();
   await page.waitForURL('/app/library?express=1');
   await eventually(async () => assert.equal(await cardInView(), before));
 });
 
-test('search forgives typos and finds moves, and an empty result names the way out', async () => {
+test('a phone shows all nine categories and Length, the collections, and each workout once', async () => {
   const page = await app.open({ member, path: '/library' });
-  for (const typed of ['SQAUT  schol', 'squát sch']) {
+  const controls = [
+    ...Object.values(CATEGORIES).map((name) =>
+      byRole(page, 'checkbox', new RegExp(`^${name}, \\d+ classes$`)),
+    ),
+    button(page, 'Length'),
+  ];
+  for (const control of controls) {
+    const { x, y, width, height } = await control.boundingBox();
+    assert.ok(x + width <= 360 && y + height <= 400);
+  }
+
+  await page.goto('/app/library?sort=newest');
+  const versionsShown = async () =>
+    (await titlesShown(page)).filter((title) => /Lower Body: Drive/.test(title));
+  await eventually(async () =>
+    assert.deepEqual(await versionsShown(), ['Dumbbell Lower Body: Drive']),
+  );
+  await see(button(page, /Dumbbell Lower Body: Drive 35 min · Strength/));
+  await search(page, 'lower body drive');
+  await eventually(async () => assert.equal((await versionsShown()).length, 3));
+
+  await page.goto('/app/library');
+  await button(page, /^After a birth \d+ classes/).click();
+  await seeCount(page, classes.filter(({ tags }) => tags.includes('postnatal')).length);
+  await button(page, 'Remove After a birth').click();
+  await byRole(page, 'checkbox', 'No jumping').click();
+  await byRole(page, 'checkbox', 'Standing only').click();
+  await seeCount(
+    page,
+    classes.filter((lesson) => isFreeOf(lesson, 'jumping') && isFreeOf(lesson, 'floor')).length,
+  );
+});
+
+test('search says when it mends a typo, finds moves, and an empty result names the way out', async () => {
+  const page = await app.open({ member, path: '/library' });
+  for (const typed of ['squát sch', 'SQAUT  schol']) {
     await search(page, typed);
     await eventually(async () => assert.equal((await titlesShown(page))[0], 'Squat School'));
   }
+  await see(page, 'Showing classes for “squat school”');
   await search(page, 'goblit');
   await seeCount(page, classes.filter(({ moveIds }) => moveIds.includes('goblet-squat')).length);
+  await search(page, 'zumba');
+  await see(page, 'No classes for “zumba”');
 
-  await page.goto('/app/library?categories=pilates&express=1&search=zzzz');
-  await see(page, `Without “zzzz”, you get ${expressPilates.length} classes.`);
-  await button(page, 'Drop “zzzz”').click();
+  await page.goto('/app/library?categories=pilates&express=1&search=kickboxing+basics');
+  await see(page, `Remove “kickboxing basics” to see ${expressPilates.length} classes.`);
+  await button(page, `Show ${expressPilates.length} classes`).click();
   await seeCount(page, expressPilates.length);
 });
 
 test('Saved, Not done yet, Free and the sorts', async () => {
   await storeRecords(member, 'workoutLog', [logOf()]);
-  const page = await app.open({ member, path: '/classes/squat-school' });
+  const page = await app.open({ member, path: '/library?saved=1' });
+  await see(page, 'Open a class and tap the bookmark');
+  await page.goto('/app/classes/squat-school');
   await see(page, /20 min · Effort 6\/10/);
   await byRole(page, 'checkbox', 'Save class').click();
   await button(page, 'Back').click();
@@ -124,8 +162,8 @@ test('Saved, Not done yet, Free and the sorts', async () => {
   await button(page, 'Filter and sort').click();
   const sheet = page.getByRole('dialog');
   const freeCount = classes.filter(({ premium }) => !premium).length;
-  await byRole(sheet, 'checkbox', `Not done yet ${classes.length - 1}`).click();
-  await byRole(sheet, 'checkbox', `Free ${freeCount}`).click();
+  await byRole(sheet, 'checkbox', `Not done yet, ${classes.length - 1} classes`).click();
+  await byRole(sheet, 'checkbox', `Free, ${freeCount} classes`).click();
   await byRole(sheet, 'radio', 'Shortest').click();
   await button(sheet, `Show ${freeCount} classes`).click();
   await see(cards(page).first(), /^5 min/);

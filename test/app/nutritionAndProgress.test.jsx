@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { recipeOf } from '../support/nutrition';
+import { servedRecipeOf } from '../support/nutrition';
 import { anyPasswordServer } from './support/anyPasswordServer';
 import { fill, openApp, tap } from './support/openApp';
 
 test('a recipe that she searched for goes on her list, and merges with what she types', async () => {
-  const recipes = [recipeOf({ title: 'Açaí Bowl' })];
+  const recipes = [servedRecipeOf({ title: 'Açaí Bowl' })];
   const replies = { 'GET /recipes': recipes, 'GET /guides': [], 'GET /meal-plans': [] };
   await openApp({ path: '/nutrition', send: anyPasswordServer({ replies }) });
   await fill({ 'Search recipes': 'acai' });

@@ -41,11 +41,23 @@ test('a subscriber gets every recipe, guide and planned day whole', async () => 
 
 test('without a plan, premium recipes keep their figures but not their ingredients or steps', async () => {
   const recipes = await visitor.ask('GET /recipes');
-  assert.deepEqual([recipes.length, recipes.filter(({ locked }) => !locked).length], [30, 4]);
+  assert.deepEqual([recipes.length, recipes.filter(({ locked }) => !locked).length], [36, 4]);
   for (const { title, kcal, protein, premium, ingredients, steps } of recipes) {
     assert.ok(protein > 0 && 4 * protein < kcal, title);
     assert.deepEqual([ingredients.length === 0, steps.length === 0], [premium, premium], title);
   }
+});
+
+test('a preview still says whom it suits, and its photo is open to all', async () => {
+  const recipes = await visitor.ask('GET /recipes');
+  const { locked, diets, pregnancyCautions, photoUrl } = recipes.find(
+    ({ id }) => id === 'smoked-salmon-toast',
+  );
+  assert.deepEqual(
+    [locked, diets, pregnancyCautions],
+    [true, ['anything', 'pescatarian'], ['cold-smoked or raw fish']],
+  );
+  assert.equal((await fetch(photoUrl)).headers.get('content-type'), 'image/webp');
 });
 
 test('without a plan, premium guides keep only their headings', async () => {
@@ -92,4 +104,16 @@ test('a newly published recipe is served without a restart', async () => {
     const recipes = await subscriber.ask('GET /recipes');
     assert.deepEqual(recipes.find(({ id }) => id === 'yogurt-bowl')?.tags, ['quick']);
   });
+});
+
+test('a recipe comes out at its publishedAt', async () => {
+  const publishedAt = new Date(Date.now() + 5 * 60_000).toISOString();
+  const ingredients = [{ name: 'Salt', unit: 'to taste' }];
+  await server.publish({
+    recipes: [recipeOf({ id: 'soon', protein: 21.5, ingredients, publishedAt })],
+  });
+  const findIt = async () => (await subscriber.ask('GET /recipes')).find(({ id }) => id === 'soon');
+  assert.equal(await findIt(), undefined);
+  server.shiftClock(5 * 60_000);
+  await eventually(async () => assert.equal((await findIt())?.protein, 21.5));
 });

@@ -1,3 +1,6 @@
+import { dietsOf, pregnancyCautionsOf } from '@fourte/rules/nutrition/diets';
+import { sampleNutrition } from '../../dev/samples/nutrition.js';
+
 export function recipeOf(fields) {
   return {
     id: 'yogurt-bowl',
@@ -13,6 +16,17 @@ export function recipeOf(fields) {
     ...fields,
   };
 }
+
+const asServed = (recipe) => ({
+  ...recipe,
+  diets: dietsOf(recipe),
+  pregnancyCautions: pregnancyCautionsOf(recipe),
+});
+
+/** `recipeOf(fields)`, with what the server works out for it. */
+export const servedRecipeOf = (fields) => asServed(recipeOf(fields));
+
+export const sampleRecipes = () => sampleNutrition(0).recipes.map(asServed);
 
 /** A month's plan, from the recipe ids of each date. */
 export function mealPlanOf(recipeIdsByDate, fields) {

@@ -5,6 +5,12 @@ export async function tour(app, visit) {
   const page = await app.open({ member: await app.signIn(TEST_LOGINS.lapsed), path: '/library' });
   await see(page, 'By body part');
   await visit(page, 'browse');
+  await byRole(page, 'heading', 'Collections').evaluate((heading) => heading.scrollIntoView());
+  await visit(page, 'collections');
+  await fill(page, { 'Search classes or moves': '20 min lges' });
+  await see(page, 'Showing classes for “20 min legs”');
+  await visit(page, 'search');
+  await button(page, 'Clear search').click();
 
   await byRole(page, 'checkbox', /^Pilates/).click();
   await byRole(page, 'checkbox', /^Express/).click();

@@ -23,7 +23,11 @@ async function withPlan(app, visit) {
   await see(page, 'Ingredients');
   await visit(page, 'recipe');
   await button(page, 'Add to shopping list').click();
+  await see(button(page, 'Undo'));
+  await visit(page, 'recipe-added');
   await button(page, 'View list').click();
+  await fill(page, { Item: 'Wholegrainsourdoughbreadfromthemarketstallonsaturday', Quantity: '1' });
+  await button(page, 'Add item').click();
   await page.context().setOffline(true);
   await byRole(page, 'checkbox', /^Garlic/).click();
   await see(button(page, 'Clear checked'));
@@ -34,6 +38,14 @@ async function withPlan(app, visit) {
   await openSection(page, 'Meal plan');
   await see(button(page, 'Add to shopping list'));
   await visit(page, 'meal-plan');
+  await button(page, /^Your diet/).click();
+  await visit(page, 'diet');
+  await button(page, 'Close').click();
+  await button(page, /^Swap /)
+    .first()
+    .click();
+  await visit(page, 'swap');
+  await button(page, 'Close').click();
   await openSection(page, 'Guides');
   await see(button(page, /Sunday Prep Hour/));
   await visit(page, 'guides');

@@ -6,8 +6,12 @@ function toIngredient(line) {
 }
 
 /** A sample recipe, from one whose ingredients are a line like "2 eggs, 50 g spinach". Its figures are estimates. */
-export const toRecipe = (recipe) => ({
-  ...recipe,
-  id: foldText(recipe.title).replace(/\W+/g, '-'),
-  ingredients: recipe.ingredients.split(', ').map(toIngredient),
-});
+export function toRecipe(recipe) {
+  const id = foldText(recipe.title).replace(/\W+/g, '-');
+  return {
+    ...recipe,
+    id,
+    photo: `thumbnails/sample.dish.${id}.webp`,
+    ingredients: recipe.ingredients.split(', ').map(toIngredient),
+  };
+}

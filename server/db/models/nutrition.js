@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { TEXT_LIST, textKey } from '../columns.js';
 
-const { BOOLEAN, INTEGER, JSONB, TEXT } = DataTypes;
+const { BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT } = DataTypes;
 
 export function define(sequelize) {
   const audience = { goals: TEXT_LIST, premium: BOOLEAN };
@@ -10,12 +10,14 @@ export function define(sequelize) {
     title: TEXT,
     description: TEXT,
     kcal: INTEGER,
-    protein: INTEGER,
+    protein: DOUBLE,
     minutes: INTEGER,
     servings: INTEGER,
     tags: TEXT_LIST,
     ingredients: JSONB,
     steps: TEXT_LIST,
+    photo: TEXT,
+    publishedAt: DATE,
     ...audience,
   });
   sequelize.define('Guide', {

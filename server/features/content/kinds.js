@@ -2,6 +2,7 @@ import { classContent } from '../classes/content.js';
 import { liveContent } from '../live/content.js';
 import { nutritionContent } from '../nutrition/content.js';
 import { programContent } from '../programs/content.js';
+import { showcaseContent } from '../showcase/content.js';
 
 /**
  * What the instructor can publish, each kind after those that it refers to. A kind has:
@@ -17,6 +18,7 @@ export const CONTENT_KINDS = {
   ...programContent,
   ...nutritionContent,
   ...liveContent,
+  ...showcaseContent,
 };
 
 /** What one record of each kind is called in the commands and their messages. */

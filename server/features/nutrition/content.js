@@ -1,7 +1,7 @@
 import { guideSchema, mealPlanSchema, recipeSchema } from '@fourte/rules/schemas/nutrition';
 
 export const nutritionContent = {
-  recipes: { model: 'Recipe', schema: recipeSchema },
+  recipes: { model: 'Recipe', schema: recipeSchema, mediaFields: { photo: 'thumbnails' } },
   guides: { model: 'Guide', schema: guideSchema },
   mealPlans: {
     model: 'MealPlan',

@@ -1,4 +1,5 @@
-import { isPreviewDay } from '@fourte/rules/nutrition/nutrition';
+import { dietsOf, pregnancyCautionsOf } from '@fourte/rules/nutrition/diets';
+import { isPreviewDay } from '@fourte/rules/nutrition/mealPlan';
 import { packJson, sendPacked } from '../../http/packedJson.js';
 
 // What a member without a plan gets of a premium record. `locked` marks where something is withheld.
@@ -17,13 +18,40 @@ const previewMealPlan = (plan) => ({
   locked: true,
 });
 
-export function nutritionRoutes({ db, contentCache, entitlements }) {
+const readAll = (model, order) => model.findAll({ order: [order, 'id'], raw: true });
+
+export function nutritionRoutes({ db, contentCache, entitlements, mediaLinks, now }) {
+  // Whom a recipe suits is worked out here, because a preview comes without its ingredients.
+  const toRecipe = ({ photo, ...recipe }) => ({
+    ...recipe,
+    photoUrl: photo && mediaLinks.urlOf(photo),
+    diets: dietsOf(recipe),
+    pregnancyCautions: pregnancyCautionsOf(recipe),
+  });
+
+  async function listRecipes() {
+    const rows = await readAll(db.Recipe, 'title');
+    const time = now();
+    const isComing = ({ publishedAt }) => publishedAt > time;
+    return {
+      items: rows.filter((row) => !isComing(row)).map(toRecipe),
+      staleAt: Math.min(...rows.filter(isComing).map(({ publishedAt }) => publishedAt)),
+    };
+  }
+
+  const listGuides = async () => ({ items: await readAll(db.Guide, 'title') });
+
+  const listMealPlans = async () => ({ items: await readAll(db.MealPlan, 'month') });
+
   /** Packs a list twice: whole, and with previews in place of its premium records. */
-  function listRoute(model, order, toPreview) {
+  function listRoute(list, toPreview) {
     const readLists = contentCache.keep(async () => {
-      const rows = await model.findAll({ order: [order, 'id'], raw: true });
-      const previews = rows.map((row) => (row.premium ? toPreview(row) : row));
-      return { value: { whole: await packJson(rows), previews: await packJson(previews) } };
+      const { items, staleAt } = await list();
+      const previews = items.map((item) => (item.premium ? toPreview(item) : item));
+      return {
+        value: { whole: await packJson(items), previews: await packJson(previews) },
+        staleAt,
+      };
     });
 
     return async (request, response) => {
@@ -34,8 +62,8 @@ export function nutritionRoutes({ db, contentCache, entitlements }) {
   }
 
   return {
-    'GET /recipes': listRoute(db.Recipe, 'title', previewRecipe),
-    'GET /guides': listRoute(db.Guide, 'title', previewGuide),
-    'GET /meal-plans': listRoute(db.MealPlan, 'month', previewMealPlan),
+    'GET /recipes': listRoute(listRecipes, previewRecipe),
+    'GET /guides': listRoute(listGuides, previewGuide),
+    'GET /meal-plans': listRoute(listMealPlans, previewMealPlan),
   };
 }

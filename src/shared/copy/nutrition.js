@@ -1,9 +1,15 @@
 export const nutritionCopy = {
   offline: 'Offline. You’re seeing what’s saved on this device.',
-  noRecipes: { title: 'No recipes yet', message: 'New ones arrive every month. Check back soon.' },
+  noRecipes: { title: 'No recipes yet', message: 'New recipes will show up here.' },
   noMatches: { title: 'No recipes match', message: 'Try another word, or fewer tags.' },
   noGuides: { title: 'No guides yet', message: 'Guides and templates will show up here.' },
-  noMeals: { title: 'No meals planned this week', message: 'A new plan arrives every month.' },
+  noMeals: { title: 'No meals planned this week', message: 'New meal plans will show up here.' },
+  portions: {
+    pregnant:
+      'These portions aren’t a calorie limit. Eat to your appetite while you’re pregnant. We’ve left out recipes with foods that are best avoided.',
+    after_birth:
+      'These portions aren’t a calorie limit. Eat to your appetite, above all if you’re breastfeeding.',
+  },
   recipeMissing: {
     title: 'We couldn’t find that recipe',
     message: 'Go back to Nutrition to choose another.',

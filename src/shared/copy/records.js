@@ -4,6 +4,7 @@ export const RECORD_NAMES = {
   workoutDraft: ['unfinished workout'],
   measurement: ['measurement'],
   shoppingItem: ['shopping item'],
+  mealSwap: ['swapped meal'],
   enrollment: ['program'],
   movedWorkout: ['moved workout'],
   break: ['break'],

@@ -1,14 +1,15 @@
 import { countOf } from '@fourte/rules/basics/text';
-import { byBestFit } from '@fourte/rules/classes/fit';
-import { BODY_PARTS } from '@fourte/rules/vocabulary';
+import { collectionsOf } from '@fourte/rules/classes/browsing';
+import { BODY_PARTS, TAGS } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
+import { Picture } from '@/shared/components/display/Picture';
 import { Card } from '@/shared/components/layout/Card';
 import { GridRow } from '@/shared/components/layout/Grid';
 import { Section } from '@/shared/components/layout/Section';
 import { Shelf } from '@/shared/components/layout/Shelf';
 import { ClassCard } from '@/shared/components/training/ClassCard';
-import { colorOfWorkout, sizes, text, tint } from '@/shared/theme';
+import { colorOfWorkout, radius, sizes, spacing, text, tint } from '@/shared/theme';
 
 const NEW_ON_A_PHONE = 5;
 
@@ -28,9 +29,30 @@ function NewClasses({ classes, viewer, columns }) {
   );
 }
 
+function Collections({ library: { listed, counts, change }, profile }) {
+  const collections = collectionsOf(listed, profile);
+  if (collections.length === 0) return null;
+  return (
+    <Section title="Collections">
+      <Shelf>
+        {collections.map(({ tag, cover }) => (
+          <Card key={tag} style={styles.collection} onPress={() => change({ tags: [tag] })}>
+            <Picture uri={cover.thumbUrl} style={styles.cover} />
+            <View style={styles.collectionName}>
+              <Text style={text.label}>{TAGS[tag]}</Text>
+              <Text style={text.caption}>{countOf(counts.tags[tag], 'class', 'classes')}</Text>
+            </View>
+          </Card>
+        ))}
+      </Shelf>
+    </Section>
+  );
+}
+
 /** What she sees above the whole list while nothing is chosen. */
-export function BrowseShelves({ library: { query, counts, change }, viewer, columns }) {
-  const newClasses = byBestFit(query.data.filter(viewer.isNew), viewer.profile);
+export function BrowseShelves({ library, viewer, columns }) {
+  const { listed, counts, change } = library;
+  const newClasses = listed.filter(viewer.isNew);
   return (
     <>
       {newClasses.length > 0 && (
@@ -43,6 +65,7 @@ export function BrowseShelves({ library: { query, counts, change }, viewer, colu
           <NewClasses classes={newClasses} viewer={viewer} columns={columns} />
         </Section>
       )}
+      <Collections library={library} profile={viewer.profile} />
       <Section title="By body part">
         <Shelf>
           {Object.entries(BODY_PARTS).map(([part, label], index) => (
@@ -66,5 +89,8 @@ export function BrowseShelves({ library: { query, counts, change }, viewer, colu
 
 const styles = StyleSheet.create({
   newClass: { width: 230 },
+  collection: { flexGrow: 1, minWidth: 140, maxWidth: 260, gap: 0, padding: spacing.sm },
+  cover: { height: 80, borderRadius: radius.md },
+  collectionName: { padding: spacing.xs, paddingTop: spacing.sm },
   bodyPart: { gap: 0, paddingVertical: sizes.rowGap },
 });

@@ -1,20 +1,78 @@
 import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { SearchField } from '@/shared/components/forms/SearchField';
 import { Shelf } from '@/shared/components/layout/Shelf';
-import { colors, highlight } from '@/shared/theme';
-import { SORT_LABELS } from '../utils/filterParams';
-import { ChoiceChips, SwitchChips } from './FilterChips';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { colors, highlight, text } from '@/shared/theme';
+import { SORT_LABELS, SWITCH_LABELS } from '../utils/filterParams';
+import { ChoiceBoxes } from './FilterBoxes';
 
-const FILTERS_IN_SHEETS = ['bodyParts', 'lengths', 'equipment', 'levels'];
+// The most used come first, because a phone shows only three without scrolling.
+const FILTERS_IN_BAR = [
+  'lengths',
+  'express',
+  'bodyParts',
+  'equipment',
+  'levels',
+  'fitsMe',
+  'noJumping',
+  'standing',
+  'free',
+];
+
+/** A switch, or the way to a filter's choices. */
+function FilterChip({ name, library: { filters, change }, onOpenSheet }) {
+  if (name in SWITCH_LABELS) {
+    return (
+      <Chip
+        icon={filters[name] ? SquareCheck : Square}
+        label={SWITCH_LABELS[name]}
+        selected={filters[name]}
+        onPress={() => change({ [name]: !filters[name] })}
+      />
+    );
+  }
+  return (
+    <Chip
+      label={CHOICE_FILTERS[name].label}
+      trailingIcon={ChevronDown}
+      style={filters[name].length > 0 && styles.inUse}
+      onPress={() => onOpenSheet(name)}
+    />
+  );
+}
+
+function ChosenFilters({ library: { chosen, change, clearAll } }) {
+  const removable = chosen.filter(({ key }) => key !== 'search');
+  if (removable.length === 0) return null;
+  return (
+    <Shelf>
+      <Chip label="Clear all" onPress={clearAll} />
+      {removable.map(({ key, label, without }) => (
+        <Chip
+          key={key + label}
+          label={label}
+          spokenLabel={`Remove ${label}`}
+          trailingIcon={X}
+          style={styles.inUse}
+          onPress={() => change({ [key]: without })}
+        />
+      ))}
+    </Shelf>
+  );
+}
 
 export function FilterBar({ library, onOpenSheet }) {
-  const { filters, chosen, change, clearAll } = library;
-  const removable = chosen.filter(({ key }) => key !== 'search');
+  const { filters, searchedFor, change } = library;
+  const { isPhone, isDesktop } = useFormFactor();
+  // While she types on a phone, the categories fold into a chip, so that results show above the keyboard.
+  const isFolded = isPhone && filters.search !== '';
   return (
     <>
       <SearchField
@@ -22,41 +80,24 @@ export function FilterBar({ library, onOpenSheet }) {
         value={filters.search}
         onChange={(search) => change({ search })}
       />
+      {!isFolded && (
+        <ChoiceBoxes filter="categories" library={library} minWidth={isDesktop ? '10%' : '31.5%'} />
+      )}
       <Shelf>
-        <ChoiceChips filter="categories" library={library} />
-      </Shelf>
-      <Shelf>
-        <SwitchChips names={['express', 'fitsMe']} library={library} />
-        {FILTERS_IN_SHEETS.map((filter) => (
-          <Chip
-            key={filter}
-            label={CHOICE_FILTERS[filter].label}
-            trailingIcon={ChevronDown}
-            style={filters[filter].length > 0 && styles.inUse}
-            onPress={() => onOpenSheet(filter)}
-          />
+        {[...(isFolded ? ['categories'] : []), ...FILTERS_IN_BAR].map((name) => (
+          <FilterChip key={name} name={name} library={library} onOpenSheet={onOpenSheet} />
         ))}
-        <SwitchChips names={['free']} library={library} />
         <Chip
           icon={ArrowUpDown}
           label={SORT_LABELS[filters.sort]}
           onPress={() => onOpenSheet('all')}
         />
       </Shelf>
-      {removable.length > 0 && (
-        <Shelf>
-          <Chip label="Clear all" onPress={clearAll} />
-          {removable.map(({ key, label, without }) => (
-            <Chip
-              key={key + label}
-              label={label}
-              spokenLabel={`Remove ${label}`}
-              trailingIcon={X}
-              style={styles.inUse}
-              onPress={() => change({ [key]: without })}
-            />
-          ))}
-        </Shelf>
+      <ChosenFilters library={library} />
+      {searchedFor && (
+        <Text role="status" style={text.secondary}>
+          Showing classes for “{searchedFor}”
+        </Text>
       )}
     </>
   );

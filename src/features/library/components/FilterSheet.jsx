@@ -1,13 +1,13 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
-import { arrange, text } from '@/shared/theme';
+import { text } from '@/shared/theme';
 import { SORT_LABELS } from '../utils/filterParams';
-import { ChoiceChips, SwitchChips } from './FilterChips';
+import { ChoiceBoxes, SwitchBoxes } from './FilterBoxes';
 
 function Choices({ filter, library }) {
   return (
@@ -17,9 +17,7 @@ function Choices({ filter, library }) {
           Choose what you have. Classes that need nothing always show.
         </Text>
       )}
-      <View style={arrange.wrap}>
-        <ChoiceChips filter={filter} library={library} />
-      </View>
+      <ChoiceBoxes filter={filter} library={library} />
     </>
   );
 }
@@ -35,10 +33,8 @@ function Everything({ library }) {
           onChange={(sort) => library.change({ sort })}
         />
       </Section>
-      <Section title="Only">
-        <View style={arrange.wrap}>
-          <SwitchChips library={library} />
-        </View>
+      <Section title="Show only">
+        <SwitchBoxes library={library} />
       </Section>
       {Object.entries(CHOICE_FILTERS).map(([filter, { label }]) => (
         <Section key={filter} title={label}>

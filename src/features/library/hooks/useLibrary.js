@@ -1,19 +1,20 @@
-import { surveyClasses } from '@fourte/rules/classes/filters';
+import { inHerVersions } from '@fourte/rules/classes/browsing';
+import { filterClasses } from '@fourte/rules/classes/filters';
 import { judgeFit } from '@fourte/rules/classes/fit';
+import { createClassSearch } from '@fourte/rules/search/classSearch';
+import { byScore } from '@fourte/rules/search/search';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDownloadedIds } from '@/features/downloads/hooks/useDownloads';
-import { oncePer } from '@/lib/oncePer';
 import { useClasses, useMoves } from '@/shared/state/useCatalog';
-import { useProfile } from '@/shared/state/useProfile';
+import { usePrograms } from '@/shared/state/usePrograms';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useDoneClassIds } from '@/shared/state/useWorkoutLogs';
-import { createWordSearch } from '@/shared/utils/wordSearch';
 import { listChosen, readFilters, toParams } from '../utils/filterParams';
 import { useSavedClasses } from './useSavedClasses';
 
 /** The catalog in her chosen order, and the classes that fit her. Filter taps leave both as they are. */
-function useSortedClasses(classes, sort) {
-  const { profile } = useProfile();
+function useSortedClasses(classes, profile, sort) {
   return useMemo(() => {
     const judged = classes.map((lesson) => ({ lesson, fit: judgeFit(lesson, profile) }));
     // The catalog comes newest first.
@@ -28,48 +29,57 @@ function useSortedClasses(classes, sort) {
 
 function useClassSearch(classes, text) {
   const { movesById } = useMoves();
-  const search = useMemo(
-    () =>
-      createWordSearch(
-        classes,
-        oncePer(({ moveIds }) => moveIds.map((id) => movesById.get(id)?.name ?? id)),
-      ),
-    [classes, movesById],
-  );
-  return useMemo(() => (text ? search(text) : null), [search, text]);
+  const search = useMemo(() => createClassSearch(classes, movesById), [classes, movesById]);
+  return useMemo(() => (text ? search(text) : {}), [search, text]);
 }
 
-/** Her filters, and what they make of the catalog; see `surveyClasses`. */
+/**
+ * Her filters, and what they make of the catalog; see `filterClasses`. `listed` are the cards to draw:
+ * the matches, with one version of each workout while nothing is chosen.
+ */
 export function useLibrary() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const filters = useMemo(() => readFilters(params), [params]);
-  const { query, classes } = useClasses();
-  const { sorted, fitting } = useSortedClasses(classes, filters.sort);
-  const found = useClassSearch(classes, filters.search);
+  const profile = useTrainingProfile();
+  const { query, classes, classesById } = useClasses();
+  const { programs } = usePrograms();
+  const { sorted, fitting } = useSortedClasses(classes, profile, filters.sort);
+  const { scores, searchedFor } = useClassSearch(classes, filters.search);
   const { savedIds } = useSavedClasses();
   const doneIds = useDoneClassIds();
   const downloadedIds = useDownloadedIds();
 
-  const survey = useMemo(() => {
-    const result = surveyClasses(sorted, filters, {
-      fitsMe: (lesson) => fitting.has(lesson),
-      saved: ({ id }) => savedIds.has(id),
-      notDone: ({ id }) => !doneIds.has(id),
-      free: ({ premium }) => !premium,
-      downloaded: ({ id }) => downloadedIds.has(id),
-      search: (lesson) => found?.has(lesson),
-    });
-    if (found && filters.sort === 'fit') result.matches.sort((a, b) => found.get(b) - found.get(a));
-    return result;
-  }, [sorted, filters, fitting, savedIds, doneIds, downloadedIds, found]);
+  const { matches, counts, wayOut } = useMemo(
+    () =>
+      filterClasses(sorted, filters, {
+        fitsMe: (lesson) => fitting.has(lesson),
+        saved: ({ id }) => savedIds.has(id),
+        notDone: ({ id }) => !doneIds.has(id),
+        downloaded: ({ id }) => downloadedIds.has(id),
+        search: (lesson) => scores?.has(lesson),
+      }),
+    [sorted, filters, fitting, savedIds, doneIds, downloadedIds, scores],
+  );
+
+  const chosen = listChosen(filters);
+  const isUnfiltered = chosen.length === 0;
+  const listed = useMemo(() => {
+    if (isUnfiltered) return inHerVersions(matches, programs, profile, classesById);
+    return scores && filters.sort === 'fit' ? byScore(matches, scores) : matches;
+  }, [matches, isUnfiltered, scores, filters.sort, programs, profile, classesById]);
 
   const change = (changes) => navigation.setParams(toParams(changes));
   const drop = (keys) => change(Object.fromEntries(keys.map((key) => [key, undefined])));
-  const chosen = listChosen(filters);
   return {
-    ...survey,
     query,
+    matches,
+    listed,
+    counts,
+    wayOut,
+    searchedFor,
+    searchFoundNothing: scores?.size === 0,
+    hasSaved: [...savedIds].some((id) => classesById.has(id)),
     filters,
     chosen,
     change,

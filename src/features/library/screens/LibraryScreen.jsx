@@ -17,17 +17,39 @@ import { FilterBar } from '../components/FilterBar';
 import { FilterSheet } from '../components/FilterSheet';
 import { useLibrary } from '../hooks/useLibrary';
 
-function NoMatchesCard({ library: { wayOut, chosen, drop } }) {
+function NoMatchesCard({ library }) {
+  const { wayOut, filters, chosen, hasSaved, searchFoundNothing, drop } = library;
   if (!wayOut) return <EmptyCard icon={Search} {...trainingCopy.noClasses} />;
+  if (filters.saved && !hasSaved) {
+    return (
+      <EmptyCard
+        icon={Bookmark}
+        title="No saved classes yet"
+        message="Open a class and tap the bookmark at the top to keep it here."
+        action={{ label: 'Browse classes', onPress: () => drop(['saved']) }}
+      />
+    );
+  }
+  if (searchFoundNothing) {
+    return (
+      <EmptyCard
+        icon={Search}
+        title={`No classes for “${filters.search.trim()}”`}
+        message="Try a kind of class, a body part or a length, like “yoga” or “20 min legs”."
+        action={{ label: 'Start again', onPress: () => drop(['search']) }}
+      />
+    );
+  }
   const names = listOf(
     chosen.filter(({ key }) => wayOut.drop.includes(key)).map(({ label }) => label),
   );
+  const others = countOf(wayOut.count, 'class', 'classes');
   return (
     <EmptyCard
       icon={Search}
       title="No class matches all of that"
-      message={`Without ${names}, you get ${countOf(wayOut.count, 'class', 'classes')}.`}
-      action={{ label: `Drop ${names}`, onPress: () => drop(wayOut.drop) }}
+      message={`Remove ${names} to see ${others}.`}
+      action={{ label: `Show ${others}`, onPress: () => drop(wayOut.drop) }}
     />
   );
 }
@@ -37,7 +59,7 @@ export function LibraryScreen() {
   const viewer = useClassViewer();
   const columns = useColumnCount(4);
   const [openSheet, setOpenSheet] = useState(null);
-  const { query, matches, filters, chosen, change } = library;
+  const { query, matches, listed, filters, chosen, change } = library;
   const hasClasses = query.data?.length > 0;
   const isBrowsing = hasClasses && chosen.length === 0 && filters.sort === 'fit';
 
@@ -65,7 +87,7 @@ export function LibraryScreen() {
           </>
         )
       }
-      items={matches}
+      items={listed}
       columns={columns}
       renderItem={(lesson) => <ClassCard lesson={lesson} viewer={viewer} tile={columns > 1} />}
       empty={<Loaded query={query}>{() => <NoMatchesCard library={library} />}</Loaded>}

@@ -5,6 +5,8 @@ import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 export const SWITCH_LABELS = {
   express: 'Express',
   fitsMe: 'Fits me',
+  noJumping: 'No jumping',
+  standing: 'Standing only',
   saved: 'Saved',
   notDone: 'Not done yet',
   free: 'Free',

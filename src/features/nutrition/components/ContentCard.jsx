@@ -6,15 +6,16 @@ import { joinFacts } from '@/shared/utils/format';
 import { Emblem } from './Emblem';
 
 /** A recipe or a guide in a list. */
-export function ContentCard({ item: { title, suitsGoal, locked }, emblem, detail, onPress }) {
+export function ContentCard({ item, emblem, detail, warning, onPress }) {
+  const { title, photoUrl, suitsGoal, locked } = item;
   const kind = joinFacts(emblem.label, suitsGoal && 'For your goal');
   return (
     <Card
-      label={joinFacts(title, kind, detail, locked && 'Locked')}
+      label={joinFacts(title, kind, detail, warning, locked && 'Locked')}
       onPress={onPress}
       style={styles.card}
     >
-      <Emblem emblem={emblem} height={88} />
+      <Emblem photoUrl={photoUrl} emblem={emblem} size={96} />
       <View style={styles.words}>
         <View style={arrange.row}>
           <Text style={[styles.kind, { color: emblem.color }]}>{kind}</Text>
@@ -22,6 +23,7 @@ export function ContentCard({ item: { title, suitsGoal, locked }, emblem, detail
         </View>
         <Text style={text.subheading}>{title}</Text>
         <Text style={text.caption}>{detail}</Text>
+        {warning && <Text style={styles.warning}>{warning}</Text>}
       </View>
     </Card>
   );
@@ -36,5 +38,6 @@ const styles = StyleSheet.create({
     paddingRight: sizes.rowGap,
   },
   words: { ...arrange.fill, gap: 2 },
+  warning: { ...text.captionStrong, color: colors.warm },
   kind: { ...text.captionStrong, ...arrange.fill },
 });

@@ -1,22 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { arrange, colors, radius, tint } from '@/shared/theme';
+import { Picture } from '@/shared/components/display/Picture';
+import { arrange, radius, tint } from '@/shared/theme';
 
-/** An icon in an arch, which stands where a class has its picture. */
-export function Emblem({ emblem: { icon: Icon, color }, height }) {
-  const arch = { width: 0.68 * height, height: 0.84 * height, backgroundColor: color };
+const LARGEST_ICON = 64;
+
+/** A recipe's photo. A guide, or a recipe without one, gets its kind's icon. */
+export function Emblem({ photoUrl, emblem: { icon: Icon, color }, size, style }) {
+  const frame = [styles.frame, { width: size, height: size }, style];
+  if (photoUrl) return <Picture uri={photoUrl} style={frame} />;
   return (
-    <View
-      aria-hidden
-      style={[styles.ground, { minHeight: height, minWidth: height, backgroundColor: tint(color) }]}
-    >
-      <View style={[styles.arch, arch]}>
-        <Icon size={0.4 * height} strokeWidth={1.5} color={colors.onColor} />
-      </View>
+    <View aria-hidden style={[frame, arrange.center, { backgroundColor: tint(color) }]}>
+      <Icon size={Math.min(LARGEST_ICON, 0.45 * size)} strokeWidth={1.5} color={color} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { alignItems: 'center', justifyContent: 'flex-end', borderRadius: radius.md },
-  arch: { ...arrange.center, borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill },
+  frame: { borderRadius: radius.md },
 });

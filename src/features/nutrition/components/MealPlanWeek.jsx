@@ -1,105 +1,121 @@
-import { addDays, weekOf } from '@fourte/rules/basics/days';
-import { sumOf } from '@fourte/rules/basics/numbers';
-import { hasMealsAround, mealsOfWeek } from '@fourte/rules/nutrition/nutrition';
-import { useNavigation } from '@react-navigation/native';
+import { addDays, mondayOf } from '@fourte/rules/basics/days';
+import { hasMealsAround, recipesOf } from '@fourte/rules/nutrition/mealPlan';
+import { itemsForMeals } from '@fourte/rules/nutrition/shoppingList';
+import { lifeStageOf } from '@fourte/rules/profile/lifeStage';
+import { check } from '@fourte/rules/schemas/check';
+import { day as daySchema } from '@fourte/rules/schemas/fields';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+import { Button } from '@/shared/components/controls/Button';
 import { PeriodPager } from '@/shared/components/controls/PeriodPager';
-import { Tappable } from '@/shared/components/controls/Tappable';
-import { Disc } from '@/shared/components/display/Disc';
-import { Card } from '@/shared/components/layout/Card';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Grid } from '@/shared/components/layout/Grid';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { Notice } from '@/shared/components/status/Notice';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useToday } from '@/shared/hooks/useToday';
-import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
-import { joinFacts, formatDay } from '@/shared/utils/format';
-import { useRecipes } from '../hooks/useNutritionContent';
-import { recipeEmblem } from '../utils/emblems';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
+import { text } from '@/shared/theme';
+import { formatDay } from '@/shared/utils/format';
+import { useMealWeek } from '../hooks/useMealWeek';
 import { AddToListButton } from './AddToListButton';
+import { DietRow } from './DietRow';
+import { MealDayCard } from './MealDayCard';
+import { SwapMealSheet } from './SwapMealSheet';
 
-function MealRow({ recipe }) {
-  const navigation = useNavigation();
-  const { icon, color, label } = recipeEmblem(recipe);
-  return (
-    <Tappable
-      onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
-      style={styles.meal}
-    >
-      <Disc icon={icon} color={color} size={36} />
-      <View style={arrange.fill}>
-        <Text style={text.label}>{recipe.title}</Text>
-        <Text style={text.caption}>
-          {joinFacts(label, recipe.minutes && `${recipe.minutes} min`)}
-        </Text>
-      </View>
-    </Tappable>
-  );
-}
-
-function MealDayCard({ date, meals, isToday }) {
-  const total = (figure) => sumOf(meals, (recipe) => recipe[figure]).toLocaleString('en-US');
-  return (
-    <Card style={[styles.card, isToday && styles.today]}>
-      <View>
-        <Text role="heading" aria-level={2} style={text.subheading}>
-          {formatDay(date, 'weekday')}
-        </Text>
-        <Text style={text.caption}>
-          {joinFacts(isToday && 'Today', `${total('kcal')} kcal`, `${total('protein')} g protein`)}
-        </Text>
-      </View>
-      {meals.map((recipe, index) => (
-        <MealRow key={index} recipe={recipe} />
-      ))}
-    </Card>
-  );
-}
-
-export function MealPlanWeek({ mealPlans }) {
-  const recipes = useRecipes();
-  const today = useToday();
-  const [weeksAhead, setWeeksAhead] = useState(0);
-  const unloaded = [mealPlans, recipes].find(({ query }) => !query.data);
-  if (unloaded) return <Loaded query={unloaded.query} />;
-
-  const week = weekOf(addDays(today, 7 * weeksAhead));
-  const [monday, sunday] = [week[0], week.at(-1)];
-  const { days, hasLocks } = mealsOfWeek(mealPlans.items, recipes.items, monday);
-  const canShop = days.length > 0 && !hasLocks;
-
+function ShopForDays({ days, isRestOfWeek }) {
+  const profile = useTrainingProfile();
+  const recipes = recipesOf(days);
+  if (recipes.length === 0) return null;
+  const daysLeft = days.length === 1 ? 'the one day that’s left' : `the ${days.length} days left`;
   return (
     <>
-      <Columns
-        first={
-          <PeriodPager
-            title={`${formatDay(monday)} – ${formatDay(sunday)}`}
-            period="week"
-            {...hasMealsAround(mealPlans.items, monday)}
-            onStep={(step) => setWeeksAhead(weeksAhead + step)}
-          />
-        }
-        second={
-          canShop && <AddToListButton key={monday} meals={days.flatMap(({ meals }) => meals)} />
-        }
+      <AddToListButton
+        // Other meals, or another table, are something new to add.
+        key={[days[0].date, profile.cooksFor, ...recipes.map(({ id }) => id)].join()}
+        what="this week"
+        additions={itemsForMeals(recipes, profile)}
       />
+      <Text style={styles.caption}>
+        Ingredients for {isRestOfWeek ? daysLeft : 'the whole week'}
+      </Text>
+    </>
+  );
+}
+
+/** The days to come. Those that have passed wait behind a button, unless they are all there is. */
+function WeekDays({ week: { days, hasLocks }, daysLeft, today, onSwap }) {
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll || daysLeft.length === 0 ? days : daysLeft;
+  if (days.length === 0 && !hasLocks) {
+    return <EmptyCard icon={Utensils} {...nutritionCopy.noMeals} />;
+  }
+  return (
+    <>
+      {shown.length < days.length && (
+        <Button variant="quiet" label="Show earlier days" onPress={() => setShowsAll(true)} />
+      )}
       <Grid>
-        {days.map((day) => (
-          <MealDayCard key={day.date} {...day} isToday={day.date === today} />
+        {shown.map((day) => (
+          <MealDayCard key={day.date} day={day} isToday={day.date === today} onSwap={onSwap} />
         ))}
         {hasLocks && <LockedCard {...nutritionCopy.mealsLocked} />}
       </Grid>
-      {days.length === 0 && !hasLocks && <EmptyCard icon={Utensils} {...nutritionCopy.noMeals} />}
+    </>
+  );
+}
+
+export function MealPlanWeek() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const monday = mondayOf(check(daySchema, useRoute().params?.week).value ?? today);
+  const week = useMealWeek(monday);
+  const portionsNote = nutritionCopy.portions[lifeStageOf(useTrainingProfile()).kind];
+  const [toSwap, setToSwap] = useState(null);
+  if (week.waitingFor) return <Loaded query={week.waitingFor} />;
+
+  const daysLeft = week.days.filter(({ date }) => date >= today);
+  return (
+    <>
+      <Columns
+        first={<DietRow />}
+        second={
+          <>
+            <PeriodPager
+              title={`${formatDay(monday)} – ${formatDay(addDays(monday, 6))}`}
+              period="week"
+              {...hasMealsAround(week.mealPlans, monday)}
+              onStep={(step) => navigation.setParams({ week: addDays(monday, 7 * step) })}
+            />
+            {!week.hasLocks && (
+              <ShopForDays days={daysLeft} isRestOfWeek={daysLeft.length < week.days.length} />
+            )}
+          </>
+        }
+      />
+      {portionsNote && <Notice message={portionsNote} />}
+      <WeekDays
+        week={week}
+        daysLeft={daysLeft}
+        today={today}
+        onSwap={week.hasLocks ? undefined : setToSwap}
+      />
+      {toSwap && (
+        <SwapMealSheet
+          planned={toSwap}
+          recipes={week.recipes}
+          onSwap={week.swapMeal}
+          onClose={() => setToSwap(null)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.sm },
-  today: { borderColor: colors.accent },
-  meal: { ...arrange.row, gap: sizes.rowGap, minHeight: sizes.target },
+  caption: { ...text.caption, textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { countOf } from '@fourte/rules/basics/text';
+import { labelOfTag } from '@fourte/rules/nutrition/nutrition';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Text } from 'react-native';
@@ -9,8 +10,6 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { text } from '@/shared/theme';
-
-const capitalized = (tag) => tag.replace(/^./, (initial) => initial.toUpperCase());
 
 export function RecipeFilters({ finder }) {
   const { query, matches } = finder;
@@ -27,12 +26,15 @@ export function RecipeFilters({ finder }) {
         {finder.tags.map((tag) => (
           <Chip
             key={tag}
-            label={capitalized(tag)}
+            label={labelOfTag(tag)}
             selected={finder.chosenTags.includes(tag)}
             onPress={() => finder.toggleTag(tag)}
           />
         ))}
       </Shelf>
+      {finder.searchedFor && (
+        <Text style={text.secondary}>Showing recipes for “{finder.searchedFor}”</Text>
+      )}
       <Text role="status" style={text.eyebrow}>
         {countOf(matches.length, 'recipe')}
       </Text>

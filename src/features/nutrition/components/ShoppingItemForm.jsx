@@ -13,7 +13,7 @@ export function ShoppingItemForm({ onAdd }) {
     schema: shoppingItemSchema,
     defaultValues: { name: '', qty: '' },
     async onSubmit(item) {
-      await onAdd([item]);
+      await onAdd(item);
       form.resetField('name');
       form.resetField('qty');
       form.setFocus('name');

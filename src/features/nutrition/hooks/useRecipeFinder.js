@@ -1,10 +1,9 @@
 import { tagsOf, withTags } from '@fourte/rules/nutrition/nutrition';
-import { useEffect, useMemo, useState } from 'react';
+import { createRecipeSearch } from '@fourte/rules/search/recipeSearch';
+import { byScore } from '@fourte/rules/search/search';
+import { useMemo, useState } from 'react';
 import { toggled } from '@/lib/lists';
-import { createRecipeSearch } from '../utils/recipeSearch';
 import { useRecipes } from './useNutritionContent';
-
-const WARM_UP_DELAY_MS = 300;
 
 /** Her search text and tags, and the recipes that match them. */
 export function useRecipeFinder() {
@@ -12,23 +11,19 @@ export function useRecipeFinder() {
   const [searchText, setSearchText] = useState('');
   const [chosenTags, setChosenTags] = useState([]);
   const search = useMemo(() => createRecipeSearch(recipes), [recipes]);
-
-  // The first search builds the index. Running one while she looks at the list keeps that off her first key.
-  useEffect(() => {
-    const timer = setTimeout(() => search('a'), WARM_UP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [search]);
+  const { scores, searchedFor } = useMemo(() => search(searchText), [search, searchText]);
 
   return {
     query,
     searchText,
     setSearchText,
+    searchedFor,
     tags: useMemo(() => tagsOf(recipes), [recipes]),
     chosenTags,
     toggleTag: (tag) => setChosenTags(toggled(chosenTags, tag)),
     matches: useMemo(
-      () => withTags(search(searchText), chosenTags),
-      [search, searchText, chosenTags],
+      () => byScore(withTags(recipes, chosenTags), scores),
+      [recipes, chosenTags, scores],
     ),
     clear() {
       setSearchText('');

@@ -1,20 +1,50 @@
-import { addToList } from '@fourte/rules/nutrition/shoppingList';
-import { useMemo } from 'react';
+import { rewrittenRow } from '@fourte/rules/nutrition/shoppingList';
+import { useState } from 'react';
 import { newId } from '@/lib/newId';
 import { useRecords } from '@/shared/state/useRecords';
 
-const byName = (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id);
+const idsOf = (items) => items.map(({ id }) => id);
 
-/** Her list, by name. A checked item keeps its place, so that nothing moves under her thumb. */
+/**
+ * Her shopping items, and the verbs that work on their rows; see `rowsOf`.
+ * `lastChange` is the `{message, onUndo}` of what she last added or deleted on this screen.
+ */
 export function useShoppingList() {
   const { items, save, remove } = useRecords('shoppingItem');
-  const checkedIds = items.filter(({ checked }) => checked).map(({ id }) => id);
+  const [lastChange, setLastChange] = useState(null);
+
+  function offerUndo(message, undo) {
+    async function onUndo() {
+      await undo();
+      setLastChange(null);
+    }
+    setLastChange({ message, onUndo });
+  }
+
   return {
-    items: useMemo(() => [...items].sort(byName), [items]),
-    checkedCount: checkedIds.length,
-    add: (additions) => save(...addToList(items, additions, newId)),
-    toggle: (item) => save({ ...item, checked: !item.checked }),
-    remove,
-    clearChecked: () => remove(...checkedIds),
+    items,
+    lastChange,
+    setLastChange,
+
+    async add(additions, message) {
+      const added = additions.map((addition) => ({ ...addition, id: newId() }));
+      await save(...added);
+      offerUndo(message, () => remove(...idsOf(added)));
+    },
+
+    async deleteRows(rows, message) {
+      const deleted = rows.flatMap((row) => row.items);
+      await remove(...idsOf(deleted));
+      offerUndo(message, () => save(...deleted));
+    },
+
+    toggleRow: (row) => save(...row.items.map((item) => ({ ...item, checked: !row.checked }))),
+
+    async rewriteRow(row, values) {
+      const { kept, droppedIds } = rewrittenRow(row, values);
+      await Promise.all([save(kept), remove(...droppedIds)]);
+      // The item that an Undo would take away may now hold the whole row.
+      setLastChange(null);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Grid } from '@/shared/components/layout/Grid';
@@ -19,7 +19,7 @@ import { useGuides, useMealPlans } from '../hooks/useNutritionContent';
 import { useRecipeFinder } from '../hooks/useRecipeFinder';
 import { guideEmblem, recipeEmblem } from '../utils/emblems';
 
-const SECTIONS = { recipes: 'Recipes', mealPlan: 'Meal plan', guides: 'Guides' };
+const SECTIONS = { recipes: 'Recipes', 'meal-plan': 'Meal plan', guides: 'Guides' };
 
 const RecipeCard = memo(function RecipeCard({ recipe }) {
   const navigation = useNavigation();
@@ -28,6 +28,7 @@ const RecipeCard = memo(function RecipeCard({ recipe }) {
       item={recipe}
       emblem={recipeEmblem(recipe)}
       detail={joinFacts(`${recipe.kcal} kcal`, `${recipe.protein} g protein`)}
+      warning={recipe.cautions.length > 0 && 'Best avoided in pregnancy'}
       onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
     />
   );
@@ -52,13 +53,15 @@ function GuideGrid({ guides: { query, items } }) {
   );
 }
 
-export function NutritionScreen({ navigation }) {
-  const [section, setSection] = useState('recipes');
+export function NutritionScreen({ navigation, route }) {
+  // In the route's params, which on the web are the address, so that a reload stays where she was.
+  const section = Object.keys(SECTIONS).find((name) => name === route.params?.show) ?? 'recipes';
+  const setSection = (show) => navigation.setParams({ show });
   const columns = useColumnCount();
   // All three load now, so that each is on the device when she next opens it offline.
   const finder = useRecipeFinder();
-  const mealPlans = useMealPlans();
   const guides = useGuides();
+  useMealPlans();
 
   return (
     <ListPage
@@ -79,7 +82,7 @@ export function NutritionScreen({ navigation }) {
       <ChipChoice label="Show" options={SECTIONS} value={section} onChange={setSection} />
       {finder.query.data && <OfflineNotice message={nutritionCopy.offline} />}
       {section === 'recipes' && <RecipeFilters finder={finder} />}
-      {section === 'mealPlan' && <MealPlanWeek mealPlans={mealPlans} />}
+      {section === 'meal-plan' && <MealPlanWeek />}
       {section === 'guides' && <GuideGrid guides={guides} />}
     </ListPage>
   );

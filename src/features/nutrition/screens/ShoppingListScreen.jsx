@@ -1,90 +1,123 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { countOf } from '@fourte/rules/basics/text';
+import { AISLES } from '@fourte/rules/nutrition/foods';
+import { rowsOf } from '@fourte/rules/nutrition/shoppingList';
+import { shoppingItemSchema } from '@fourte/rules/schemas/shoppingItem';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import Trash from 'lucide-react-native/icons/trash-2';
-import { StyleSheet, Text, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '@/shared/components/controls/Chip';
-import { Tappable } from '@/shared/components/controls/Tappable';
 import { FieldError } from '@/shared/components/forms/FieldError';
+import { FormField } from '@/shared/components/forms/FormField';
+import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { ListPage } from '@/shared/components/layout/ListPage';
+import { Section } from '@/shared/components/layout/Section';
+import { Sheet } from '@/shared/components/sheets/Sheet';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { SyncProblems } from '@/shared/components/status/SyncProblems';
+import { UndoNotice } from '@/shared/components/status/UndoNotice';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useAction } from '@/shared/hooks/useAction';
-import { useColumnCount } from '@/shared/hooks/useFormFactor';
-import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
+import { usePageFrame } from '@/shared/hooks/usePageFrame';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { arrange, spacing } from '@/shared/theme';
 import { ShoppingItemForm } from '../components/ShoppingItemForm';
+import { ShoppingRow } from '../components/ShoppingRow';
 import { useShoppingList } from '../hooks/useShoppingList';
 
-function ShoppingRow({ item, onToggle, onRemove }) {
-  const { id, name, qty, checked } = item;
-  const toggle = useAction(() => onToggle(item));
-  const remove = useAction(() => onRemove(id));
-  const Mark = checked ? CircleCheck : Circle;
-  const spokenName = qty ? `${name}, ${qty}` : name;
-
+function EditRowSheet({ row, onSave, onClose }) {
+  const form = useSchemaForm({
+    schema: shoppingItemSchema,
+    defaultValues: { name: row.name, qty: row.qty },
+    async onSubmit(values) {
+      await onSave(row, values);
+      onClose();
+    },
+  });
+  const field = { control: form.control, onSubmitEditing: form.submit };
   return (
-    <View style={styles.row}>
-      <Tappable
-        role="checkbox"
-        label={spokenName}
-        checked={checked}
-        onPress={toggle.run}
-        style={styles.item}
-      >
-        <Mark size={24} color={checked ? colors.success : colors.textSecondary} />
-        <View style={styles.words}>
-          <Text style={[styles.name, checked && styles.checked]}>{name}</Text>
-          <Text style={styles.quantity}>{qty}</Text>
-          <FieldError message={toggle.failure ?? remove.failure} />
-        </View>
-      </Tappable>
-      <Tappable label={`Delete ${spokenName}`} onPress={remove.run} style={styles.remove}>
-        <Trash size={sizes.icon} color={colors.textSecondary} />
-      </Tappable>
+    <Sheet
+      title="Edit item"
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Save" />}
+    >
+      <FormField {...field} name="name" label="Item" />
+      <FormField {...field} name="qty" label="Quantity" autoCapitalize="none" autoCorrect={false} />
+    </Sheet>
+  );
+}
+
+/** Beneath the list, so that it shows wherever she has scrolled to and moves no row. */
+function UndoBar({ change }) {
+  const { column } = usePageFrame();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[column, styles.undo, { marginBottom: bottom }]}>
+      <UndoNotice {...change} />
     </View>
   );
 }
 
+const withAisleNames = (rows) =>
+  rows.flatMap((row, index) =>
+    row.aisle === rows[index - 1]?.aisle ? [{ row }] : [{ heading: AISLES[row.aisle] }, { row }],
+  );
+
 export function ShoppingListScreen() {
-  const columns = useColumnCount(2);
-  const { items, checkedCount, add, toggle, remove, clearChecked } = useShoppingList();
-  const clear = useAction(clearChecked);
+  const list = useShoppingList();
+  const rows = useMemo(() => rowsOf(list.items), [list.items]);
+  const [toEdit, setToEdit] = useState(null);
+  const checked = rows.filter((row) => row.checked);
+  const clear = useAction((cleared) =>
+    list.deleteRows(cleared, `Cleared ${countOf(cleared.length, 'item')}`),
+  );
+
+  const renderLine = ({ heading, row }) =>
+    heading ? (
+      <Section title={heading} />
+    ) : (
+      <ShoppingRow
+        key={row.items[0].id}
+        row={row}
+        onToggle={list.toggleRow}
+        onEdit={setToEdit}
+        onDelete={() => list.deleteRows([row], `Deleted ${row.name}`)}
+      />
+    );
 
   return (
-    <ListPage
-      back
-      eyebrow={`${items.length - checkedCount || 'Nothing'} to buy`}
-      title="Shopping list"
-      actions={checkedCount > 0 && <Chip label="Clear checked" onPress={clear.run} />}
-      items={items}
-      renderItem={(item) => (
-        <ShoppingRow key={item.id} item={item} onToggle={toggle} onRemove={remove} />
+    <View style={arrange.fill}>
+      <ListPage
+        back
+        eyebrow={`${rows.length - checked.length || 'Nothing'} to buy`}
+        title="Shopping list"
+        actions={
+          <>
+            {checked.length > 0 && (
+              <Chip label="Clear checked" onPress={() => clear.run(checked)} />
+            )}
+            {rows.length > 0 && <Chip label="Clear list" onPress={() => clear.run(rows)} />}
+          </>
+        }
+        items={useMemo(() => withAisleNames(rows), [rows])}
+        renderItem={renderLine}
+        empty={<EmptyCard icon={ShoppingBasket} {...nutritionCopy.emptyList} />}
+      >
+        <OfflineNotice message={nutritionCopy.listOffline} />
+        <SyncProblems />
+        <FieldError message={clear.failure} />
+        <ShoppingItemForm onAdd={(item) => list.add([item], `Added ${item.name}`)} />
+      </ListPage>
+      {list.lastChange && <UndoBar change={list.lastChange} />}
+      {toEdit && (
+        <EditRowSheet row={toEdit} onSave={list.rewriteRow} onClose={() => setToEdit(null)} />
       )}
-      columns={columns}
-      empty={<EmptyCard icon={ShoppingBasket} {...nutritionCopy.emptyList} />}
-    >
-      <OfflineNotice message={nutritionCopy.listOffline} />
-      <SyncProblems />
-      <FieldError message={clear.failure} />
-      <ShoppingItemForm onAdd={add} />
-    </ListPage>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...surfaces.card, flexDirection: 'row', flexGrow: 1 },
-  item: {
-    ...arrange.row,
-    ...arrange.fill,
-    gap: sizes.rowGap,
-    padding: spacing.md,
-    paddingRight: 0,
-  },
-  words: { ...arrange.spread, ...arrange.fill, rowGap: 0 },
-  name: { ...text.label, ...arrange.shrink },
-  checked: { color: colors.textSecondary, textDecorationLine: 'line-through' },
-  quantity: { ...text.secondary, ...arrange.shrink },
-  remove: { ...arrange.center, width: sizes.button },
+  undo: { paddingVertical: spacing.sm },
 });

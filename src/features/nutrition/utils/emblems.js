@@ -1,4 +1,4 @@
-import { GUIDE_KINDS } from '@fourte/rules/nutrition/nutrition';
+import { GUIDE_KINDS, mealOf, MEALS } from '@fourte/rules/nutrition/nutrition';
 import Apple from 'lucide-react-native/icons/apple';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -9,12 +9,12 @@ import Salad from 'lucide-react-native/icons/salad';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { colors } from '@/shared/theme';
 
-const MEAL_EMBLEMS = [
-  { tag: 'breakfast', label: 'Breakfast', icon: EggFried, color: colors.warm },
-  { tag: 'lunch', label: 'Lunch', icon: Salad, color: colors.success },
-  { tag: 'dinner', label: 'Dinner', icon: CookingPot, color: colors.accent },
-  { tag: 'snack', label: 'Snack', icon: Apple, color: colors.lilac },
-];
+const MEAL_EMBLEMS = {
+  breakfast: { label: MEALS.breakfast, icon: EggFried, color: colors.warm },
+  lunch: { label: MEALS.lunch, icon: Salad, color: colors.success },
+  dinner: { label: MEALS.dinner, icon: CookingPot, color: colors.accent },
+  snack: { label: MEALS.snack, icon: Apple, color: colors.lilac },
+};
 
 const ANY_MEAL = { label: 'Recipe', icon: Utensils, color: colors.accent };
 
@@ -24,7 +24,6 @@ const GUIDE_EMBLEMS = {
   template: { icon: ClipboardList, color: colors.lilac },
 };
 
-export const recipeEmblem = ({ tags }) =>
-  MEAL_EMBLEMS.find(({ tag }) => tags.includes(tag)) ?? ANY_MEAL;
+export const recipeEmblem = (recipe) => MEAL_EMBLEMS[mealOf(recipe)] ?? ANY_MEAL;
 
 export const guideEmblem = ({ kind }) => ({ ...GUIDE_EMBLEMS[kind], label: GUIDE_KINDS[kind] });

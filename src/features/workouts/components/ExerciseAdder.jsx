@@ -1,3 +1,4 @@
+import { createSearch } from '@fourte/rules/search/search';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
@@ -6,7 +7,6 @@ import { SearchField } from '@/shared/components/forms/SearchField';
 import { useMoves } from '@/shared/state/useCatalog';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, text } from '@/shared/theme';
-import { createWordSearch } from '@/shared/utils/wordSearch';
 
 const MOVES_OFFERED = 6;
 const UNTRIED = { kg: 0, reps: 10 };
@@ -16,11 +16,7 @@ export function ExerciseAdder({ takenIds, onAdd }) {
   const histories = useExerciseHistories();
   const [typed, setTyped] = useState(null);
   const search = useMemo(
-    () =>
-      createWordSearch(
-        moves.map((move) => ({ ...move, title: move.name })),
-        () => [],
-      ),
+    () => createSearch(moves.map((move) => ({ ...move, title: move.name }))),
     [moves],
   );
 
@@ -38,7 +34,7 @@ export function ExerciseAdder({ takenIds, onAdd }) {
     onAdd({ exercise: id, kg, reps, targetReps: null });
   }
 
-  const offered = [...search(typed).keys()]
+  const offered = [...search(typed).scores.keys()]
     .filter(({ id }) => !takenIds.includes(id))
     .slice(0, MOVES_OFFERED);
   return (

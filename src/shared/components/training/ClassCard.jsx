@@ -1,5 +1,5 @@
 import { judgeFit } from '@fourte/rules/classes/fit';
-import { describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
+import { CATEGORIES, describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -40,9 +40,11 @@ export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
       <View style={tile ? styles.wordsBelow : styles.wordsBeside}>
         <Text style={text.subheading}>{lesson.title}</Text>
         <Text style={text.caption}>
-          {joinFacts(`${lesson.durationMin} min`, describeLevel(lesson))}
+          {joinFacts(`${lesson.durationMin} min`, CATEGORIES[lesson.category])}
         </Text>
-        <Text style={text.caption}>{describeEquipment(lesson.equipment)}</Text>
+        <Text style={text.caption}>
+          {joinFacts(describeLevel(lesson), describeEquipment(lesson.equipment))}
+        </Text>
         <FitNote brief fit={judgeFit(lesson, viewer.profile)} />
       </View>
     </Card>

@@ -1,0 +1,30 @@
+import { lifeStageOf } from '../profile/lifeStage.js';
+import { TAGS } from '../vocabulary.js';
+import { classesOfDay } from './recommend.js';
+
+/** `classes`, with only her own version of each of the method's workouts. */
+export function inHerVersions(classes, programs, profile, classesById) {
+  const workouts = programs.flatMap(({ blockNumber, days }) =>
+    days.filter(({ versions }) => blockNumber && versions),
+  );
+  const others = new Set(workouts.flatMap(({ versions }) => Object.values(versions)));
+  for (const workout of workouts) {
+    const [hers] = classesOfDay(workout, profile, classesById);
+    for (const id of hers ? [hers.id] : Object.values(workout.versions)) others.delete(id);
+  }
+  return classes.filter(({ id }) => !others.has(id));
+}
+
+/** `{tag, cover}` for each collection that has a class, hers first. No two share a cover if they can help it. */
+export function collectionsOf(classes, profile) {
+  const herTag = lifeStageOf(profile).tag;
+  const covers = new Set();
+  return Object.keys(TAGS)
+    .sort((a, b) => (b === herTag) - (a === herTag))
+    .flatMap((tag) => {
+      const tagged = classes.filter(({ tags }) => tags.includes(tag));
+      const cover = tagged.find((lesson) => !covers.has(lesson)) ?? tagged[0];
+      covers.add(cover);
+      return cover ? { tag, cover } : [];
+    });
+}

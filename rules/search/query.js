@@ -1,0 +1,132 @@
+import { singularOf } from './words.js';
+
+const LONGEST_PHRASE = 5;
+
+const RULES_OUT_NEXT = 'no non not without avoid except dont cant cannot allergic'.split(' ');
+const RULES_OUT_LAST = ['free', 'allergy', 'intolerant', 'intolerance'];
+const JOINERS = ['and', 'or', 'nor'];
+
+const NUMBERS = { five: 5, seven: 7, ten: 10, fifteen: 15, twenty: 20, thirty: 30, forty: 40 };
+const HOURS = { 'half an hour': 30, 'half hour': 30, '1 hour': 60, 'one hour': 60, 'an hour': 60 };
+const SPELLED_OUT = { ...HOURS, 'twenty five': 25, 'forty five': 45, ...NUMBERS };
+
+const NUMBER = `${Object.keys(SPELLED_OUT).join('|')}|\\d+`;
+const AT_MOST = 'under|below|less than|no more than|up to|within|max';
+const AT_LEAST = 'over|more than|longer than|at least';
+const AMOUNT = new RegExp(
+  `^(?:(${AT_MOST}) |(${AT_LEAST}) )?(${NUMBER})(?: (?:to |or )?(${NUMBER}))?(?= |$)`,
+);
+
+/** The words that shape a search without naming anything. */
+export const GRAMMAR = [
+  ...RULES_OUT_NEXT,
+  ...RULES_OUT_LAST,
+  ...JOINERS,
+  ...`${AT_MOST}|${AT_LEAST}|${Object.keys(SPELLED_OUT).join('|')}`.split(/[| ]/),
+];
+
+/** Reads "20 min", "under 400 calories" or "15-20 minutes or less". A bare number takes the first measure. */
+function readAmount(words, measures) {
+  const match = AMOUNT.exec(words.join(' '));
+  if (!match || measures.length === 0) return null;
+  const [said, atMost, atLeast, ...numbers] = match;
+  const [first, second] = numbers.map((number) => SPELLED_OUT[number] ?? Number(number));
+  let { length } = said.split(' ');
+
+  const unit = singularOf(words[length] ?? '?');
+  const named = measures.find(({ units }) => units.some((name) => name.startsWith(unit)));
+  if (named) length += 1;
+  const isOrLess = /^or (less|under)$/.test(words.slice(length, length + 2).join(' '));
+  if (isOrLess) length += 2;
+
+  const { valueOf, nearness } = named ?? measures[0];
+  function applies(item) {
+    const value = valueOf(item);
+    if (!value) return false;
+    if (atMost || isOrLess) return value <= (second || first);
+    if (atLeast) return value >= first;
+    return second ? value >= first && value <= second : nearness(value, first);
+  }
+  return { length, meanings: [{ applies }] };
+}
+
+/** How many of the first `words` make one term, and what they mean. The longest reading wins. */
+function readTerm(words, { meanings, synonyms, filler, measures, isName }) {
+  const amount = readAmount(words, measures);
+  for (let length = Math.min(words.length, LONGEST_PHRASE); length > 0; length -= 1) {
+    const phrase = words.slice(0, length).map(singularOf).join(' ');
+    if (meanings.has(phrase)) return { length, meanings: [meanings.get(phrase)] };
+    if (amount?.length >= length) return amount;
+    if (synonyms.has(phrase) || filler.includes(phrase)) return { length };
+    if (length > 1 && isName(phrase)) return { length };
+    if (length === words.length) {
+      const typed = words.join(' ');
+      const begun = [...meanings].filter(([name]) => name.startsWith(typed));
+      if (begun.length > 0) return { length, guesses: [...new Set(begun.map(([, one]) => one))] };
+    }
+  }
+  return { length: 1 };
+}
+
+function splitIntoTerms(words, language) {
+  const terms = [];
+  for (let start = 0; start < words.length;) {
+    const { length, meanings = [], guesses = [] } = readTerm(words.slice(start), language);
+    const typed = words.slice(start, start + length);
+    start += length;
+    terms.push({
+      phrase: typed.map(singularOf).join(' '),
+      beginning: start === words.length ? typed.join(' ') : null,
+      meanings,
+      guesses,
+    });
+  }
+  return terms;
+}
+
+/** The terms from `start` that are joined like "squats or lunges", reading forward or backward by `step`. */
+function listFrom(terms, start, step) {
+  if (!terms[start]) return [];
+  const goesOn = JOINERS.includes(terms[start + step]?.phrase);
+  return [terms[start], ...(goesOn ? listFrom(terms, start + 2 * step, step) : [])];
+}
+
+/** What the term at `index` rules out, as "no" and "free" do. */
+function ruledOutBy(terms, index, { namesSomething, isInTitle }) {
+  const [term, next] = [terms[index], terms[index + 1]];
+  if (RULES_OUT_LAST.includes(term.phrase)) return listFrom(terms, index - 1, -1);
+  if (!RULES_OUT_NEXT.includes(term.phrase) || !next) return [];
+  // "No-Bake Cookies" and "Legs Without Limits" rule nothing out.
+  const isUnderstood =
+    next.meanings.length + next.guesses.length > 0 ||
+    (namesSomething(next) && !isInTitle(`${term.phrase} ${next.beginning ?? next.phrase}`));
+  return isUnderstood ? listFrom(terms, index + 1, 1) : [];
+}
+
+/**
+ * What she asked for, as lists of terms. One term of each list must hold: "yoga or barre" is one list.
+ * A term has its `phrase`, the `meanings` that it names, and `isRuledOut`. She may still be typing the
+ * last, so that also has its `beginning`, and `guesses` at its meaning.
+ */
+export function readQuery(words, language) {
+  const terms = splitIntoTerms(words, language).filter(
+    ({ phrase }) => !language.filler.includes(phrase),
+  );
+  const ruledOut = terms.map((_, index) => ruledOutBy(terms, index, language));
+
+  function isGrammar({ phrase, meanings }, index) {
+    if (ruledOut[index].length > 0) return true;
+    if (RULES_OUT_NEXT.includes(phrase)) return index === terms.length - 1;
+    return GRAMMAR.includes(phrase) && meanings.length === 0;
+  }
+
+  const lists = [];
+  for (const [index, term] of terms.entries()) {
+    if (isGrammar(term, index)) continue;
+    const isRuledOut = ruledOut.flat().includes(term);
+    const isAlternative = terms[index - 1]?.phrase === 'or' && !isRuledOut && lists.length > 0;
+    if (!isAlternative) lists.push([]);
+    lists.at(-1).push({ ...term, isRuledOut });
+  }
+  return lists;
+}
