@@ -65,9 +65,21 @@ export function isFreeOf(lesson, demand) {
   return !demands.includes(demand) && !unknownDemands.includes(demand);
 }
 
+const needsByProfile = new WeakMap();
+
+/** What her profile asks of every class. It is worked out once, because thousands are judged in a row. */
+function needsOf(profile) {
+  if (!needsByProfile.has(profile)) {
+    const stage = lifeStageOf(profile);
+    const goal = stage.kind === 'menopause' ? 'strength' : goalOf(profile);
+    needsByProfile.set(profile, { stage, goal, avoided: avoidedDemands(profile) });
+  }
+  return needsByProfile.get(profile);
+}
+
 /** What a class does with the demands that she avoids. It picks swaps as `personalMove` does. */
 function meetDemands(lesson, profile) {
-  const avoided = avoidedDemands(profile);
+  const { avoided } = needsOf(profile);
   const isAvoided = (demand) => avoided.includes(demand);
   const suitsHer = ({ demands = [], equipment = [] }) =>
     !demands.some(isAvoided) && equipment.every((item) => profile.equipment.includes(item));
@@ -123,7 +135,7 @@ function verdictOn(obstacles, { met, unchecked, swapCount }, stageNote) {
  */
 export function judgeFit(preview, profile) {
   const lesson = withDemandSummary(preview);
-  const stage = lifeStageOf(profile);
+  const { stage, goal } = needsOf(profile);
   const missing = lesson.equipment.filter((item) => !profile.equipment.includes(item));
   const stepsUp = stepsUpFrom(profile.level, lesson);
   const demands = meetDemands(lesson, profile);
@@ -144,7 +156,6 @@ export function judgeFit(preview, profile) {
     demands,
     isForHerStage ? STAGE_NOTES[stage.tag] : null,
   );
-  const goal = stage.kind === 'menopause' ? 'strength' : goalOf(profile);
   return {
     verdict,
     fits: verdict === 'fits' || verdict === 'adapted',
@@ -157,7 +168,7 @@ export function judgeFit(preview, profile) {
       COSTS.obstacle * bodyObstacles.length +
       COSTS.unchecked * (demands.unchecked.length > 0) +
       COSTS.otherStage * isForOtherStage +
-      COSTS.notHerStage * (stage.tag !== null && !isForHerStage) +
+      COSTS.notHerStage * (stage.tag !== null && stage.phase !== 'later' && !isForHerStage) +
       COSTS.swap * demands.swapCount +
       COSTS.tiring * (isLowDay(profile) && !lesson.tags.includes('recovery')) +
       COSTS.offGoal * !GOAL_CATEGORIES[goal]?.includes(lesson.category),

@@ -1,5 +1,6 @@
+import { SHORTER_LENGTHS } from '../profile/answers.js';
 import { personalMove } from './personalMove.js';
-import { secondsOf, shorterLengthsOf, shorterVersion } from './shorterVersion.js';
+import { secondsOf, shorterVersion } from './shorterVersion.js';
 import { lengthSecOf, sectionsOf } from './timeline.js';
 
 /** The second of the video that plays at `clockSec` on her clock. */
@@ -18,6 +19,14 @@ export const toClockSec = ({ parts }, videoSec) =>
     (total, { startSec, endSec }) => total + Math.max(0, Math.min(videoSec, endSec) - startSec),
     0,
   );
+
+function versionWithin(lesson, limit) {
+  for (const minutes of SHORTER_LENGTHS.filter((length) => limit && length >= limit)) {
+    const parts = shorterVersion(lesson, minutes);
+    if (parts) return { minutes, parts };
+  }
+  return { minutes: null, parts: [{ startSec: 0, endSec: lengthSecOf(lesson) }] };
+}
 
 function personalSteps({ moves: steps, isLighter = false }, parts, profile) {
   const isKept = (step) =>
@@ -52,11 +61,7 @@ function sectionsOnHerClock(lesson, parts) {
  *   she gets the next longer one. The result's `minutes` is the limit that held, or null.
  */
 export function personalClass(lesson, profile, limit = profile.minutes) {
-  const videoLengthSec = lengthSecOf(lesson);
-  const minutes = (limit && shorterLengthsOf(lesson).find((length) => length >= limit)) || null;
-  const parts = minutes
-    ? shorterVersion(lesson, minutes)
-    : [{ startSec: 0, endSec: videoLengthSec }];
+  const { minutes, parts } = versionWithin(lesson, limit);
   const moves = personalSteps(lesson, parts, profile);
   const exercises = (lesson.exercises ?? [])
     .map((move) => personalMove(move, profile))
@@ -70,6 +75,6 @@ export function personalClass(lesson, profile, limit = profile.minutes) {
     minutes,
     durationMin: minutes ? Math.round(secondsOf(parts) / 60) : lesson.durationMin,
     lengthSec: secondsOf(parts),
-    videoLengthSec,
+    videoLengthSec: lengthSecOf(lesson),
   };
 }

@@ -31,8 +31,7 @@ const SWAP_REASONS = {
 };
 
 /** The ways to do a filmed move that are open to her, as `{kind, move}`: easiest to hardest, then the swaps. */
-function optionsFor(filmed, profile) {
-  const avoided = avoidedDemands(profile);
+function optionsFor(filmed, avoided, profile) {
   const isFreeOf = (demands) => !demands.some((demand) => avoided.includes(demand));
   const owns = (equipment) => equipment.every((item) => profile.equipment.includes(item));
   const mayGoHarder = !isPregnant(profile);
@@ -50,10 +49,10 @@ function optionsFor(filmed, profile) {
   );
 }
 
-function pickMove(filmed, options, profile) {
+function pickMove(filmed, options, avoided, profile) {
   const ofKind = (wanted) => options.filter(({ kind }) => kind === wanted).map(({ move }) => move);
   const easier = ofKind('easier').at(-1);
-  const avoided = filmed.demands.find((demand) => avoidedDemands(profile).includes(demand));
+  const avoidedDemand = filmed.demands.find((demand) => avoided.includes(demand));
   const chosen = options.find(({ move }) => move.id === profile.moveChoices?.[filmed.id]);
   // What she chose on a better day gives way, unless it was a way to spare herself.
   const easesOff =
@@ -64,9 +63,9 @@ function pickMove(filmed, options, profile) {
   if (chosen && chosen.move !== filmed && !easesOff) {
     return { move: chosen.move, change: 'chosen', note: `Your choice, instead of ${filmed.name}.` };
   }
-  if (avoided) {
+  if (avoidedDemand) {
     const swap = ofKind('swap')[0] ?? easier;
-    const reason = SWAP_REASONS[avoided];
+    const reason = SWAP_REASONS[avoidedDemand];
     return swap
       ? { move: swap, change: 'swap', note: `Instead of ${filmed.name}, ${reason}.` }
       : { move: REST, change: 'rest', note: `Sit this one out, ${reason}.` };
@@ -86,13 +85,15 @@ function pickMove(filmed, options, profile) {
  */
 export function personalMove(filmedMove, profile) {
   const filmed = asLinkedMove(filmedMove);
-  const open = optionsFor(filmed, profile);
-  const picked = pickMove(filmed, open, profile);
+  const avoided = avoidedDemands(profile);
+  const open = optionsFor(filmed, avoided, profile);
+  const picked = pickMove(filmed, open, avoided, profile);
   // One move can be both the easier option and a swap.
   const options = open.filter(
     (option) => option === open.find(({ move }) => move.id === option.move.id),
   );
   const ladder = options.filter(({ kind }) => kind !== 'swap').map(({ move }) => move);
   const rung = ladder.findIndex(({ id }) => id === picked.move.id);
-  return { ...picked, filmed, options, harder: rung === -1 ? null : (ladder[rung + 1] ?? null) };
+  const harder = rung === -1 || isPregnant(profile) ? null : (ladder[rung + 1] ?? null);
+  return { ...picked, filmed, options, harder };
 }

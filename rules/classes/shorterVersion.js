@@ -47,11 +47,14 @@ function piecesOf(lesson) {
 /** The warm-up and cool-down go by their names, or else are the first and last sections, if done once through. */
 function splitClass(lesson) {
   const sections = sectionsOf(lesson);
-  const named = (pattern) => sections.filter(({ name }) => pattern.test(name));
+  const isWarmUp = (section) => section && /\bwarm/i.test(section.name);
+  const isCoolDown = ({ name }) => /\bcool/i.test(name);
   const ifOnceThrough = (section) =>
     sections.length > 2 && section.steps.every(({ round }) => !round) ? section : undefined;
-  const warmUp = named(/\bwarm/i).at(-1) ?? ifOnceThrough(sections[0]);
-  const coolDown = named(/\bcool/i)[0] ?? ifOnceThrough(sections.at(-1));
+  const warmUp =
+    sections.find((section, index) => isWarmUp(section) && !isWarmUp(sections[index + 1])) ??
+    ifOnceThrough(sections[0]);
+  const coolDown = sections.filter(isCoolDown).at(-1) ?? ifOnceThrough(sections.at(-1));
   const workStartSec = warmUp ? endOf(warmUp.steps.at(-1)) : 0;
   const workEndSec = coolDown?.startSec ?? Infinity;
 
@@ -113,8 +116,9 @@ function joinPieces(pieces) {
 /** The parts that make a class last `minutes`. Null if it is that short already, or can't be cut by the rules. */
 export function shorterVersion(lesson, minutes) {
   const limitSec = minutes * 60;
-  if (lesson.moves.length === 0 || lengthSecOf(lesson) <= limitSec) return null;
-  const split = splitClass(lesson);
+  const moves = lesson.moves.filter(({ startSec }) => startSec < lengthSecOf(lesson));
+  if (moves.length === 0 || lengthSecOf(lesson) <= limitSec) return null;
+  const split = splitClass({ ...lesson, moves });
   const frames = framesOf(split);
   for (const work of workChoicesOf(split.work)) {
     const freeSec = limitSec - secondsOf(work);

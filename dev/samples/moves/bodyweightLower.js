@@ -190,6 +190,7 @@ export const BODYWEIGHT_LOWER_MOVES = {
     ],
     bodyParts: ['legs'],
     baseReps: 12,
+    swaps: ['quarter-squat'],
     easier: ['Easy-pace calf raise', 'Rest for a breath between reps'],
     harder: ['Slow calf raise', 'Take four counts to lower'],
   },

@@ -116,6 +116,7 @@ export const CORE_MOVES = {
     bodyParts: ['core'],
     baseReps: 10,
     isOneSided: true,
+    swaps: ['standing-bird-dog'],
     easier: ['Easy-pace side crunch', 'Stand for a breath between reps'],
     harder: ['Pause side crunch', 'Balance for two counts at the top'],
   },

@@ -166,6 +166,7 @@ export const DUMBBELL_LOWER_MOVES = {
       'Don’t let the weights pull you sideways.',
     ],
     bodyParts: ['core', 'legs'],
+    swaps: ['power-march'],
     easier: ['Easy farmer march', 'Stand for a breath between steps'],
     harder: ['Pause farmer march', 'Hold each knee up for three counts'],
   },

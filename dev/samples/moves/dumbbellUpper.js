@@ -108,6 +108,7 @@ export const DUMBBELL_UPPER_MOVES = {
     ],
     bodyParts: ['arms'],
     baseReps: 10,
+    swaps: ['band-curl', 'standing-back-squeeze'],
     easier: ['Easy-pace curl', 'Rest for a breath between reps'],
     harder: ['Slow curl', 'Take four counts to lower'],
   },
