@@ -3,20 +3,21 @@ import { createLog } from '@fourte/server/services/log';
 import { createSmtpMailer } from '@fourte/server/services/smtpMailer';
 import { readSettings } from '@fourte/server/settings';
 import { serveSampleStream } from './standIns/liveStream.js';
-import { printingMailer } from './standIns/printingMailer.js';
+import { createMailbox } from './standIns/mailbox.js';
 import { createSampleMedia } from './standIns/sampleMedia.js';
-import { createSandboxVerifier } from './standIns/sandboxVerifier.js';
+import { createSandboxStore } from './standIns/sandboxStore.js';
 
 /** The real server, with stand-ins for its outside parts. `parts` replaces any of them. */
 export function createDevServer(environment, { now = Date.now, webApp = [], ...parts } = {}) {
   const { SMTP_URL, MAIL_FROM = 'Fourte <hello@fourte.test>', MEDIA_DIR } = environment;
+  const mailbox = createMailbox();
   return createServer({
-    settings: readSettings(environment),
+    settings: readSettings({ ...environment, MAIL_FROM }),
     log: createLog({ level: 'warn' }),
-    mailer: SMTP_URL ? createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM }) : printingMailer,
+    mailer: SMTP_URL ? createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM }) : mailbox,
     media: createSampleMedia(MEDIA_DIR),
-    verifyReceipt: createSandboxVerifier(now),
-    webApp: [serveSampleStream(now), webApp],
+    verifyReceipt: createSandboxStore(now).verifyReceipt,
+    webApp: [serveSampleStream(now), mailbox.serve, webApp],
     now,
     ...parts,
   });

@@ -13,7 +13,7 @@ import { openSignals } from './services/signals.js';
  * @param parts.log - A pino logger.
  * @param parts.mailer - `send({to, subject, text})`.
  * @param parts.media - See `createMediaFolder`.
- * @param [parts.verifyReceipt] - See `purchaseRoutes`. Without one, nothing can be bought.
+ * @param [parts.verifyReceipt] - See `createReceipts`. Without one, nothing can be bought.
  * @param [parts.now] - The clock, in milliseconds.
  */
 export async function createContext({ now = Date.now, ...parts }) {

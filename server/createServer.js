@@ -4,6 +4,7 @@ import { createContext } from './createContext.js';
 import { startChat } from './features/messages/chat.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { SetupError } from './settings.js';
+import { startUpkeep } from './upkeep.js';
 
 const SHUTDOWN_GRACE_MS = 3000;
 const IDLE_SWEEP_MS = 50;
@@ -22,8 +23,10 @@ export async function createServer({ webApp, ...parts }) {
     createHttpApp(context, webApp),
   );
   const chat = await startChat(httpServer, context);
+  const stopUpkeep = startUpkeep(context);
 
   async function close() {
+    stopUpkeep();
     const drained = new Promise((resolve) => httpServer.close(resolve));
     // Requests under way may finish, but a paused video would hold its connection for ever.
     const cutOff = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);

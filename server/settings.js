@@ -8,6 +8,7 @@ const MIN_SECRET_LENGTH = 32;
 export class SetupError extends Error {}
 
 const isAddress = (pattern) => (value) => pattern.test(value) && URL.canParse(value);
+const addressIn = (sender) => sender?.match(/[^\s<>"]+@[^\s<>"]+/g)?.at(-1) ?? null;
 const isWholeUpTo = (max) => (value) => /^\d+$/.test(value) && Number(value) <= max;
 
 // DATABASE_URL is checked where it is opened.
@@ -28,6 +29,14 @@ const FORMS = {
     holds: (value) => /\S@\S/.test(value),
     form: 'a sender like "Fourte <hello@fourte.example>"',
   },
+  SUPPORT_EMAIL: {
+    holds: (value) => value === addressIn(value),
+    form: 'an address like help@fourte.example',
+  },
+  JOIN_URL: {
+    holds: isAddress(/^https?:\/\/./i),
+    form: 'an address like https://fourte.example/join',
+  },
   PORT: { holds: isWholeUpTo(65_535), form: 'a whole number up to 65535' },
   PROXY_HOPS: { holds: isWholeUpTo(10), form: 'a whole number up to 10' },
 };
@@ -44,7 +53,9 @@ export const SERVER_VARIABLES = ['DATABASE_URL', 'PUBLIC_URL', 'TOKEN_SECRET'];
 /** Refuses at once every `required` variable that is missing or malformed, and never shows a value. */
 export function readSettings(environment, required = SERVER_VARIABLES) {
   const missing = required.filter((name) => !environment[name]);
-  const faults = [...new Set([...required, 'PUBLIC_URL', 'PORT', 'PROXY_HOPS'])]
+  const faults = [
+    ...new Set([...required, 'PUBLIC_URL', 'PORT', 'PROXY_HOPS', 'SUPPORT_EMAIL', 'JOIN_URL']),
+  ]
     .filter((name) => environment[name] && FORMS[name]?.holds(environment[name]) === false)
     .map((name) => `${name} must be ${FORMS[name].form}.`);
   if (missing.length > 0) {
@@ -59,6 +70,8 @@ export function readSettings(environment, required = SERVER_VARIABLES) {
     publicUrl: PUBLIC_URL && new URL(PUBLIC_URL).origin,
     port: Number(PORT),
     proxyHops: Number(PROXY_HOPS),
+    supportEmail: environment.SUPPORT_EMAIL ?? addressIn(environment.MAIL_FROM),
+    joinUrl: environment.JOIN_URL ?? null,
     ffmpegPath: environment.FFMPEG_PATH && path.resolve(environment.FFMPEG_PATH),
   };
 }

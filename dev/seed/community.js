@@ -14,7 +14,7 @@ async function addMembers({ db, now }, loginIds) {
   const ids = { ...loginIds };
   for (const [key, displayName] of Object.entries(SAMPLE_MEMBERS)) {
     const member = { email: `${key}@fourte.test`, displayName, passwordHash, createdAt: now() };
-    ids[key] = (await db.Member.create(member)).id;
+    ids[key] = (await db.Member.create({ ...member, emailConfirmed: true })).id;
   }
   await db.Purchase.bulkCreate(
     Object.keys(SAMPLE_MEMBERS).map((key) => ({

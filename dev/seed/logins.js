@@ -63,6 +63,7 @@ export async function seedTestLogins(context, catalog) {
         email,
         displayName,
         password: TEST_PASSWORD,
+        emailConfirmed: true,
         ...story?.profile,
       })
     ).id;

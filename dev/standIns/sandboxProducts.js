@@ -32,19 +32,15 @@ export const SANDBOX_PRODUCTS = [
 
 export const findProduct = (productId) => SANDBOX_PRODUCTS.find(({ id }) => id === productId);
 
-/** What a product bought at `boughtAt` gives. The sandbox store and its verifier must agree on it. */
-export function termsOf({ id, source, days, trialDays = 0 }, boughtAt, renewals = 0) {
+/** What a product gives once every renewal up to `time` is paid. Both sides of the sandbox must agree on it. */
+export function termsAt(time, { id, source, days, trialDays = 0 }, boughtAt) {
   const after = (count) => new Date(boughtAt + count * DAY_MS).toISOString();
+  const paidDays = Math.max(0, (time - boughtAt) / DAY_MS - trialDays);
+  const renewals = source === 'subscription' ? Math.floor(paidDays / days) : 0;
   return {
     productId: id,
     source,
     expiresAt: days ? after(trialDays + days * (1 + renewals)) : null,
     trialEndsAt: trialDays ? after(trialDays) : null,
   };
-}
-
-/** How often a product has renewed by `now`. A sandbox subscription is never cancelled. */
-export function renewalsBy(now, { source, days, trialDays = 0 }, boughtAt) {
-  if (source !== 'subscription') return 0;
-  return Math.max(0, Math.floor(((now - boughtAt) / DAY_MS - trialDays) / days));
 }

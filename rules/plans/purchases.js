@@ -1,14 +1,18 @@
-const endOf = ({ expiresAt }) => (expiresAt === null ? Infinity : Date.parse(expiresAt));
-
 /**
- * Whether the store holds time that the server hasn't heard of: a renewal of her plan, or the product
- * that she set out to buy. Anything else may be another member's, since a store account is the device's.
+ * A store account is the device's, so it can hold another member's purchase.
+ * One made in the store itself, such as with a gift code, names no account and goes to whoever is signed in.
  */
-export function isUnreported(storePurchase, entitlement, wantedProductId) {
-  if (!storePurchase?.active) return false;
-  if (storePurchase.productId === wantedProductId) return true;
-  return (
-    storePurchase.productId === entitlement.productId && endOf(storePurchase) > endOf(entitlement)
+export function mayBeHers(storePurchase, memberId) {
+  if (!storePurchase) return false;
+  return !storePurchase.accountId || storePurchase.accountId.toLowerCase() === memberId;
+}
+
+/** With a plan, she is offered the others only when she asks to change it, and none if hers has no end. */
+export function productsOnOffer(products, entitlement, isChangingPlan) {
+  if (!entitlement?.active) return products;
+  if (!isChangingPlan || entitlement.expiresAt === null) return [];
+  return products.filter(
+    ({ id }) => id !== entitlement.productId && id !== entitlement.renewingProductId,
   );
 }
 

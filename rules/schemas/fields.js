@@ -4,6 +4,9 @@ import { countCharacters } from '../basics/text.js';
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+// Zero-width and filler characters draw nothing, and neither does the blank braille cell.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 // A character takes one or two units, so only text near the limit needs counting.
 export const atMostCharacters = (max) =>
   v.check(
@@ -16,7 +19,7 @@ export const text = (max, whenEmpty) =>
   v.pipe(
     v.string(whenEmpty ?? 'Enter some text.'),
     v.trim(),
-    v.minLength(whenEmpty ? 1 : 0, whenEmpty),
+    v.check((value) => !whenEmpty || VISIBLE.test(value), whenEmpty),
     v.check((value) => !UNSTORABLE.test(value), 'This has a character that can’t be saved.'),
     atMostCharacters(max),
   );

@@ -1,3 +1,4 @@
+import { codeRequestSchema } from '@fourte/rules/schemas/account';
 import { check } from '@fourte/rules/schemas/check';
 import { InvalidArgumentError } from 'commander';
 import { openDatabase } from '../db/openDatabase.js';
@@ -6,7 +7,7 @@ import { createLog } from '../services/log.js';
 import { createMediaFolder } from '../services/mediaFolder.js';
 import { createMediaLinks } from '../services/mediaLinks.js';
 import { openSignals } from '../services/signals.js';
-import { readEnvironment, readMediaDir, readSettings } from '../settings.js';
+import { readEnvironment, readMediaDir, readSettings, SetupError } from '../settings.js';
 
 /** A commander parser that cleans an argument as the server's own `schema` does. */
 export const parsedBy = (schema) => (argument) => {
@@ -14,6 +15,17 @@ export const parsedBy = (schema) => (argument) => {
   if (problems) throw new InvalidArgumentError(problems[0].message);
   return value;
 };
+
+export const parseEmail = parsedBy(codeRequestSchema.entries.email);
+
+/** The argument that names a member. */
+export const EMAIL = ['<email>', 'the email that she signs in with', parseEmail];
+
+export async function findMember({ db }, email) {
+  const member = await db.Member.findOne({ where: { email }, raw: true });
+  if (!member) throw new SetupError(`No member has the email ${email}.`);
+  return member;
+}
 
 /**
  * A commander action that prints what `work(context, ...arguments)` resolves to. Beyond the database,

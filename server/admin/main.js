@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { runCommand } from '../lifecycle.js';
+import { addConfirmCommand } from './confirmCommand.js';
 import { addImportCommand } from './importCommand.js';
 import { addLiveCommands } from './liveCommands.js';
 import { addModerationCommands } from './moderationCommands.js';
@@ -14,5 +15,6 @@ addImportCommand(program);
 addLiveCommands(program);
 addModerationCommands(program);
 addPlanCommands(program);
+addConfirmCommand(program);
 
 await runCommand(() => program.parseAsync());

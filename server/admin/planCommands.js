@@ -1,26 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@fourte/rules/basics/days';
-import { codeRequestSchema } from '@fourte/rules/schemas/account';
 import { wholeBetween } from '@fourte/rules/schemas/fields';
-import { SetupError } from '../settings.js';
-import { parsedBy, withContext } from './commandParts.js';
-
-const EMAIL = [
-  '<email>',
-  'the email that she signs in with',
-  parsedBy(codeRequestSchema.entries.email),
-];
+import { EMAIL, findMember, parsedBy, withContext } from './commandParts.js';
 
 const parseDays = (argument) => parsedBy(wholeBetween(1, 3660))(Number(argument));
 
-async function findMemberId({ db }, email) {
-  const member = await db.Member.findOne({ attributes: ['id'], where: { email } });
-  if (!member) throw new SetupError(`No member has the email ${email}.`);
-  return member.id;
-}
-
 async function grant(context, email, { days }) {
-  const { expiresAt } = await context.entitlements.record(await findMemberId(context, email), {
+  const member = await findMember(context, email);
+  const { expiresAt } = await context.entitlements.record(member.id, {
     id: `grant-${randomUUID()}`,
     productId: 'grant',
     source: 'one_time',
@@ -30,7 +17,7 @@ async function grant(context, email, { days }) {
 }
 
 async function revoke(context, email) {
-  const memberId = await findMemberId(context, email);
+  const { id: memberId } = await findMember(context, email);
   const { active, source } = await context.entitlements.read(memberId);
   if (!active) return `${email} has no plan to end.`;
   await context.entitlements.revoke(memberId);

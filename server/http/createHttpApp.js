@@ -5,6 +5,7 @@ import { accountRoutes } from '../features/account/routes.js';
 import { authRoutes } from '../features/auth/routes.js';
 import { classRoutes } from '../features/classes/routes.js';
 import { communityRoutes } from '../features/community/routes.js';
+import { contactRoutes } from '../features/contact/routes.js';
 import { crashRoutes } from '../features/crashes/routes.js';
 import { healthRoutes } from '../features/health/routes.js';
 import { liveRoutes } from '../features/live/routes.js';
@@ -21,7 +22,7 @@ import { sendErrors } from './errors.js';
 import { securityHeaders } from './securityHeaders.js';
 
 // Each feature gives a table from "METHOD /path" to its handler, or to a list of handlers.
-export const OPEN_FEATURES = [mediaRoutes, authRoutes, healthRoutes, crashRoutes];
+export const OPEN_FEATURES = [mediaRoutes, authRoutes, contactRoutes, healthRoutes, crashRoutes];
 export const MEMBER_FEATURES = [
   classRoutes,
   syncRoutes,
@@ -45,16 +46,17 @@ const compressReply = compression({
 
 const BEARER = 'Bearer ';
 
-/** Refuses anyone who isn't signed in, and sets `request.memberId`. */
+/** Refuses anyone who isn't signed in, and sets `request.memberId` and `request.sessionId`. */
 function requireMember({ sessions, rateLimits }) {
   const writes = rateLimits.local({ count: 3000, seconds: 60 });
 
   return async (request, response, next) => {
     const { authorization } = request.headers;
     if (!authorization?.startsWith(BEARER)) throw signedOut();
-    const { memberId } = await sessions.identify(authorization.slice(BEARER.length));
+    const { memberId, sessionId } = await sessions.identify(authorization.slice(BEARER.length));
     if (request.method !== 'GET') await writes.spend(memberId);
     request.memberId = memberId;
+    request.sessionId = sessionId;
     response.setHeader('Cache-Control', 'no-store');
     next();
   };

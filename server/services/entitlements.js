@@ -1,29 +1,50 @@
-import { LICENSE_MS } from '@fourte/rules/plans/entitlement';
+import { entitlementOf, isOpen } from '@fourte/rules/plans/standing';
+import { check } from '@fourte/rules/schemas/check';
+import { uuid } from '@fourte/rules/schemas/fields';
+import { createReceipts } from './receipts.js';
 import { planNeeded, Refusal } from './refusal.js';
+import { withTombstones } from './tombstones.js';
 
-/** Her entitlement is whichever of her purchases lasts longest. */
-export function createEntitlements({ db, now }) {
-  const isAhead = (time) => time?.getTime() > now();
+const purchaseTaken = () =>
+  new Refusal(409, 'purchase_taken', 'This purchase belongs to another Fourte account.');
+
+/** Members' purchases, and what they unlock. */
+export function createEntitlements(context) {
+  const { db, now } = context;
+  const receipts = createReceipts(context);
+
+  const revokedNow = () => ({
+    revoked: true,
+    expiresAt: new Date(now()),
+    willRenew: false,
+    checkAt: null,
+  });
+
+  const purchasesOf = (memberId) =>
+    db.Purchase.findAll({ attributes: { exclude: ['receipt'] }, where: { memberId }, raw: true });
 
   async function read(memberId) {
-    const [purchase] = await db.query(
-      'SELECT * FROM purchases WHERE member_id = $1 ORDER BY expires_at DESC NULLS FIRST LIMIT 1',
-      [memberId],
-    );
-    const active = purchase?.expires_at === null || isAhead(purchase?.expires_at);
-    return {
-      userId: memberId,
-      active,
-      productId: purchase?.product_id ?? null,
-      source: purchase?.source ?? null,
-      expiresAt: purchase?.expires_at ?? null,
-      inTrial: active && isAhead(purchase.trial_ends_at),
-      licenseExpiresAt: active ? new Date(now() + LICENSE_MS) : null,
-    };
+    let purchases = await purchasesOf(memberId);
+    // The server's own rounds nearly always get there first, but not right after it has been down.
+    if (purchases.some(({ checkAt }) => checkAt?.getTime() <= now())) {
+      await receipts.recheckDue({ memberId });
+      purchases = await purchasesOf(memberId);
+    }
+    return { userId: memberId, ...entitlementOf(purchases, now()) };
+  }
+
+  /** One purchase unlocks one account, and a revoked one stays ended, also for a later account. */
+  async function store(memberId, { id, ...terms }) {
+    const [wasRevoked] = await withTombstones(db, [id]);
+    const purchase = { id, memberId, ...terms, ...(wasRevoked && revokedNow()) };
+    await db.Purchase.bulkCreate([purchase], { ignoreDuplicates: true });
+    if (!(await db.Purchase.count({ where: { id, memberId } }))) throw purchaseTaken();
+    await db.Purchase.update(terms, { where: { id, revoked: false } });
   }
 
   return {
     read,
+    recheckDue: receipts.recheckDue,
 
     mayOpen: async (memberId, content) => !content.premium || (await read(memberId)).active,
 
@@ -33,34 +54,28 @@ export function createEntitlements({ db, now }) {
       return entitlement;
     },
 
-    /** Stores a purchase, or its renewal. One purchase unlocks one account, and a revoked one stays ended. */
-    async record(memberId, { id, productId, source, expiresAt = null, trialEndsAt = null }) {
-      const [stored] = await db.query(
-        `INSERT INTO purchases (id, member_id, product_id, source, expires_at, trial_ends_at)
-         VALUES ($1, $2, $3, $4, $5, $6)
-         ON CONFLICT (id) DO UPDATE
-         SET expires_at = CASE WHEN purchases.revoked THEN purchases.expires_at ELSE excluded.expires_at END,
-             trial_ends_at = excluded.trial_ends_at
-         WHERE purchases.member_id = excluded.member_id
-         RETURNING id`,
-        [id, memberId, productId, source, expiresAt, trialEndsAt],
-      );
-      if (!stored) {
-        throw new Refusal(
-          409,
-          'purchase_taken',
-          'This purchase belongs to another Fourte account.',
-        );
+    /** Gives her a plan that no store sold: `{id, productId, source, expiresAt}`. */
+    async record(memberId, purchase) {
+      await store(memberId, purchase);
+      return read(memberId);
+    },
+
+    /** Takes a store's receipt. The purchase goes to the account that began it, for as long as that exists. */
+    async redeem(memberId, claim) {
+      const verified = await receipts.verify(claim);
+      if (!verified) {
+        throw new Refusal(402, 'receipt_refused', 'The store didn’t confirm this purchase.');
       }
+      const { accountId, ...purchase } = verified;
+      const buyer = await db.Member.findByPk(check(uuid, accountId).value, { attributes: ['id'] });
+      await store(buyer?.id ?? memberId, purchase);
+      if (buyer && buyer.id !== memberId) throw purchaseTaken();
       return read(memberId);
     },
 
     async revoke(memberId) {
-      await db.query(
-        `UPDATE purchases SET revoked = true, expires_at = $2
-         WHERE member_id = $1 AND (expires_at IS NULL OR expires_at > $2)`,
-        [memberId, new Date(now())],
-      );
+      const open = (await purchasesOf(memberId)).filter((purchase) => isOpen(purchase, now()));
+      await db.Purchase.update(revokedNow(), { where: { id: open.map(({ id }) => id) } });
     },
   };
 }

@@ -20,6 +20,7 @@ function allowance(limiter, toKey) {
         throw outcome instanceof RateLimiterRes ? tooMany(outcome) : outcome;
       }
     },
+    refund: (subject) => limiter.reward(toKey(subject)),
     reset: (subject) => limiter.delete(toKey(subject)),
   };
 }

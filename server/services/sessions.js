@@ -95,16 +95,16 @@ export function createSessions({ db, settings, signals, now }) {
     },
 
     async end(refreshToken) {
-      const [ended] = await db.query(
-        `DELETE FROM sessions USING refresh_tokens WHERE hash = $1 AND id = session_id
-         RETURNING id AS "sessionId", member_id AS "memberId"`,
-        [digest(refreshToken)],
-      );
-      if (ended) await signals.send('sessionsEnded', ended);
+      const token = await db.RefreshToken.findByPk(digest(refreshToken));
+      const session = await db.Session.findByPk(token?.sessionId);
+      if (!session) return;
+      await session.destroy();
+      await signals.send('sessionsEnded', { memberId: session.memberId, sessionId: session.id });
     },
 
-    async endAll(memberId) {
-      await db.Session.destroy({ where: { memberId } });
+    /** The kept session's socket is closed with the others, and connects again by itself. */
+    async endAll(memberId, keptSessionId = null) {
+      await db.Session.destroy({ where: { memberId, id: { [Op.ne]: keptSessionId } } });
       await signals.send('sessionsEnded', { memberId });
     },
   };

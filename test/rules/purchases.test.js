@@ -1,27 +1,47 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { describeOffer, isUnreported } from '@fourte/rules/plans/purchases';
+import { DAY_MS, HOUR_MS } from '@fourte/rules/basics/days';
+import { describeOffer, mayBeHers, productsOnOffer } from '@fourte/rules/plans/purchases';
+import { entitlementOf, nextCheckAt } from '@fourte/rules/plans/standing';
 import { SANDBOX_PRODUCTS } from '../../dev/standIns/sandboxProducts.js';
 
-const noPlan = { active: false, productId: null, expiresAt: null };
-const january = { active: true, productId: 'monthly', expiresAt: '2027-02-01T00:00:00.000Z' };
-const february = { ...january, expiresAt: '2027-03-01T00:00:00.000Z' };
+const END = Date.UTC(2027, 1, 1);
+const renewing = { productId: 'monthly', expiresAt: new Date(END), willRenew: true };
 
-test('a renewal is reported until the server has it', () => {
-  assert.equal(isUnreported(february, january), true);
-  assert.equal(isUnreported(february, { ...january, active: false }), true);
-  assert.equal(isUnreported(february, february), false);
+test('only a subscription that means to renew has three days of grace', () => {
+  const isActive = (purchase, daysLate) =>
+    entitlementOf([purchase], END + daysLate * DAY_MS).active;
+  assert.deepEqual([isActive(renewing, 2.9), isActive(renewing, 3)], [true, false]);
+  assert.equal(isActive({ ...renewing, willRenew: false }, 0), false);
 });
 
-test('a first purchase is reported only for the member who set out to buy it', () => {
-  assert.equal(isUnreported(january, noPlan, 'monthly'), true);
-  assert.equal(isUnreported(january, noPlan, 'lifetime'), false);
-  assert.equal(isUnreported(january, noPlan), false);
+test('a receipt is checked daily, at its end, hourly in its grace, and for 60 days after', () => {
+  const hoursToNext = (daysLate) => {
+    const now = END + daysLate * DAY_MS;
+    const next = nextCheckAt(renewing, now);
+    return next && (next - now) / HOUR_MS;
+  };
+  assert.deepEqual([-20, -0.25, 0, 3, 59, 60].map(hoursToNext), [24, 6, 1, 24, 24, null]);
 });
 
-test('a purchase that is missing or has ended is never reported', () => {
-  assert.equal(isUnreported(null, january, 'monthly'), false);
-  assert.equal(isUnreported({ ...february, active: false }, january, 'monthly'), false);
+test('a store’s purchase is hers unless it names another account', () => {
+  const purchases = [{ accountId: 'A1' }, { accountId: null }, { accountId: 'b2' }, null];
+  assert.deepEqual(
+    purchases.map((purchase) => mayBeHers(purchase, 'a1')),
+    [true, true, false, false],
+  );
+});
+
+test('she is never offered a plan that she has, nor any beside one with no end', () => {
+  const offered = (purchases, isChangingPlan) =>
+    productsOnOffer(SANDBOX_PRODUCTS, entitlementOf(purchases, END - DAY_MS), isChangingPlan).map(
+      ({ id }) => id,
+    );
+  const grant = { productId: 'grant', expiresAt: new Date(END + 30 * DAY_MS) };
+  assert.deepEqual(offered([], false), ['monthly', 'twelve_weeks', 'lifetime']);
+  assert.deepEqual(offered([renewing], false), []);
+  assert.deepEqual(offered([renewing, grant], true), ['twelve_weeks', 'lifetime']);
+  assert.deepEqual(offered([renewing, { productId: 'lifetime', expiresAt: null }], true), []);
 });
 
 test('an offer states its trial, price, length and whether it renews', () => {

@@ -26,6 +26,7 @@ const guess = {
     password: 'just a guess',
     code: '123456',
     refreshToken: 'a guess',
+    newPassword: 'mine from now on',
   },
 };
 
@@ -41,6 +42,15 @@ const ROUTES = [
   ['POST /auth/code/signin', 401, 401, 401, guess],
   ['POST /auth/refresh', 401, 401, 401, guess],
   ['POST /auth/signout', 204, 204, 204, guess],
+  ['POST /auth/deleted', 200, 200, 200],
+  ['GET /contact', 200, 200, 200],
+  ['POST /account/email/code', 401, 400, 400, guess],
+  ['PUT /account/email', 401, 400, 400],
+  ['PUT /account/password', 401, 400, 400, guess],
+  ['DELETE /account/other-sessions', 401, 204, 204],
+  ['GET /account/export', 401, 200, 200],
+  ['GET /account/export/workouts.csv', 401, 200, 200],
+  ['GET /account/export/measurements.csv', 401, 200, 200],
   ['GET /classes', 401, 200, 200],
   ['GET /classes/:id', 401, 200, 200],
   ['GET /classes/:id/download', 401, 200, 403],
@@ -90,10 +100,10 @@ const ROUTES = [
   ['DELETE /account', 401, 204, 204],
 ];
 
-// Limits count refused calls too, and a refresh token names its member only through its session.
+// Limits count refused calls too, and neither a refresh token nor a tombstone names its member.
 const tables = await context.db.query(
   `SELECT tablename FROM pg_tables
-   WHERE schemaname = 'public' AND tablename NOT IN ('rate_limits', 'refresh_tokens')`,
+   WHERE schemaname = 'public' AND tablename NOT IN ('rate_limits', 'refresh_tokens', 'tombstones')`,
 );
 const EVERY_ROW = tables
   .map(({ tablename }) => `SELECT t::text AS line FROM ${tablename} t`)

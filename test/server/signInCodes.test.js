@@ -24,6 +24,7 @@ const askForCode = (email = member.email) => server.call('POST /auth/code', { em
 const newCode = () => askForCode().then(() => inbox.takeCode(member.email));
 const redeem = (code, more) =>
   server.call('POST /auth/code/signin', { email: member.email, code, ...more });
+const storedCodes = () => server.context.db.SignInCode.findAll({ where: { memberId: member.id } });
 const statusOfSignIn = async (password) =>
   (await server.call('POST /auth/signin', { email: member.email, password })).status;
 
@@ -32,7 +33,8 @@ test('a mailed code signs her in once, typed with spaces too', async () => {
   const { from, subject, text } = await inbox.takeMail(member.email);
   assert.deepEqual([from.address, subject], ['hello@fourte.test', 'Your Fourte sign-in code']);
   const [code] = text.match(/\d{6}/);
-  assert.ok(!(await server.context.db.SignInCode.findByPk(member.id)).hash.includes(code));
+  const [{ hash }] = await storedCodes();
+  assert.ok(!hash.includes(code));
 
   const typed = ` ${code.slice(0, 3)} ${code.slice(3)}`;
   const replies = await Promise.all([redeem(typed), redeem(typed)]);
@@ -99,8 +101,29 @@ test('a code gets her in after wrong passwords have locked her account', async (
   assert.equal(await statusOfSignIn(member.password), 200);
 });
 
-test('a mail server that is down is logged, and changes no reply', async (t) => {
-  t.mock.method(inbox.mailer, 'send', () => Promise.reject(new Error('Greeting never received')));
-  assert.equal((await askForCode()).status, 202);
-  await eventually(() => assert.match(logLines.join(''), /Greeting never received/));
+const failedMails = () => logLines.filter((line) => line.includes('wasn’t sent'));
+
+test('asking again while mail is down keeps her code, and isn’t counted', async (t) => {
+  const code = await newCode();
+  const outage = t.mock.method(inbox.mailer, 'send', () =>
+    Promise.reject(new Error('Greeting never received')),
+  );
+  for (let count = 1; count <= 6; count += 1) {
+    assert.equal((await askForCode()).status, 202);
+    await eventually(() => assert.equal(failedMails().length, count));
+  }
+  assert.match(failedMails()[0], /Greeting never received/);
+
+  outage.mock.restore();
+  const later = await newCode();
+  assert.equal((await redeem(code)).status, 200);
+  assert.equal((await redeem(later)).status, 401);
+});
+
+test('a mail server’s refusal reaches the log without her address', async () => {
+  const details = { email: 'unknown.ana.ruiz@fourte.test', password: 'long enough' };
+  await server.ask('POST /auth/signup', { ...details, displayName: 'Ana' });
+  await askForCode(details.email);
+  await eventually(() => assert.match(failedMails().at(-1), /answered RCPT TO with 550/));
+  assert.doesNotMatch(logLines.join(''), /ruiz/);
 });

@@ -13,8 +13,12 @@ export const USUAL_ANSWERS = {
   units: 'metric',
 };
 
-/** Calls the server at `url` over HTTP. A route is written like "POST /sync". */
-export function createClient(url) {
+/**
+ * Calls the server at `url` over HTTP. A route is written like "POST /sync".
+ *
+ * @param [confirmEmail] - Takes a member's id, and spares `signUp` the mailed code.
+ */
+export function createClient(url, confirmEmail) {
   async function call(route, body, { token, headers } = {}) {
     const [method, path] = route.split(' ');
     const isJson = body !== undefined && !(body instanceof FormData);
@@ -31,7 +35,9 @@ export function createClient(url) {
     return {
       status: response.status,
       headers: response.headers,
-      body: text ? JSON.parse(text) : null,
+      body: response.headers.get('Content-Type')?.includes('json')
+        ? JSON.parse(text)
+        : text || null,
     };
   }
 
@@ -63,8 +69,8 @@ export function createClient(url) {
       return asMember({ email, password }, await ask('POST /auth/signin', { email, password }));
     },
 
-    /** A new member who has finished onboarding, unless `answers` is null. */
-    async signUp({ displayName = 'Ana', subscribed = false, answers = {} } = {}) {
+    /** A new member who has confirmed her email and finished onboarding, unless `answers` is null. */
+    async signUp({ displayName = 'Ana', subscribed = false, confirmed = true, answers = {} } = {}) {
       const credentials = {
         email: `${randomUUID().slice(0, 13)}@fourte.test`,
         password: TEST_PASSWORD,
@@ -73,6 +79,7 @@ export function createClient(url) {
         credentials,
         await ask('POST /auth/signup', { ...credentials, displayName }),
       );
+      if (confirmed) await confirmEmail(member.id);
       if (answers) await member.ask('PATCH /profile', { ...USUAL_ANSWERS, ...answers });
       if (subscribed) {
         await member.ask('POST /purchases', {

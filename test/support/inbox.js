@@ -5,12 +5,16 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './eventually.js';
 
-/** A local SMTP server, and the production mailer pointed at it. */
+/** A local SMTP server, and the production mailer pointed at it. It refuses addresses that start with "unknown". */
 export async function startInbox() {
   const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    onRcptTo({ address }, session, done) {
+      const refusal = Object.assign(new Error(`<${address}>: no such user`), { responseCode: 550 });
+      done(address.startsWith('unknown') ? refusal : null);
+    },
     async onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       mails.push({ ...(await PostalMime.parse(await buffer(stream))), recipients });

@@ -27,3 +27,16 @@ export async function signInAs(page, { email, password }) {
   await seeNo(field(page, 'Password'));
   await see(page.getByRole('heading', { level: 1 }));
 }
+
+/** Confirms her address with the code in the dev server's mailbox. */
+export async function confirmEmail(page) {
+  await button(page, 'Fill in the code').click();
+  await button(page, 'Confirm email').click();
+}
+
+/** Signs out from Settings, and waits for Welcome. */
+export async function signOut(page) {
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await see(button(page, 'Create account'));
+}

@@ -1,7 +1,6 @@
-import { createClient } from './client.js';
 import { runScript, untilPrinted } from './commands.js';
 import { startInbox } from './inbox.js';
-import { createScratch } from './server.js';
+import { clientOf, createScratch } from './server.js';
 
 /** What `npm start` runs, as a process on an empty database. It serves whatever is in dist/. */
 export async function startProduction() {
@@ -25,5 +24,5 @@ export async function startProduction() {
     await close();
     throw error;
   });
-  return { ...createClient(environment.PUBLIC_URL), environment, inbox, close };
+  return { ...clientOf(environment), environment, inbox, close };
 }

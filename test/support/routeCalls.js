@@ -10,6 +10,10 @@ export const routesOf = ({ context }) =>
 
 const newEmail = () => `${randomUUID()}@fourte.test`;
 const newMember = (world) => world.signUp({ answers: null });
+const asNewMember = (bodyFor) => async (world) => {
+  const caller = await newMember(world);
+  return { caller, body: bodyFor?.(caller) };
+};
 const herSession = async (world) => ({
   body: { refreshToken: (await world.signIn(world.ana)).refreshToken },
 });
@@ -23,10 +27,17 @@ async function herVideo({ ana }) {
 }
 
 async function mailedCode(world) {
-  const { email } = await newMember(world);
+  const caller = await newMember(world);
+  const { email } = caller;
   await world.ask('POST /auth/code', { email });
   const code = await eventually(() => world.lastMailTo.get(email).match(/\d{6}/)[0]);
-  return { body: { email, code, newPassword: '' } };
+  return { caller, body: { email, code, newPassword: '' } };
+}
+
+async function blockSomeone(world) {
+  const { id } = await newMember(world);
+  await world.ana.ask('POST /blocks', { memberId: id });
+  return { id };
 }
 
 // What a route needs beyond its path: the `id` in it, a `body`, or a `caller` other than Ana.
@@ -44,6 +55,13 @@ const NEEDS = {
   'POST /auth/code/signin': mailedCode,
   'POST /auth/refresh': herSession,
   'POST /auth/signout': herSession,
+  'POST /auth/deleted': ({ ana }) => ({ body: { memberIds: [ana.id] } }),
+  'POST /account/email/code': asNewMember(({ password }) => ({ email: newEmail(), password })),
+  'PUT /account/email': mailedCode,
+  'PUT /account/password': asNewMember(({ password }) => ({ password, newPassword: password })),
+  'DELETE /account/other-sessions': asNewMember(),
+  // Her export reads a list only if it has rows, and a small world gives her no blocks.
+  'GET /account/export': async (world) => void (await blockSomeone(world)),
   'GET /classes/:id': () => ({ id: 'class-0' }),
   'GET /classes/:id/download': () => ({ id: 'class-0' }),
   'POST /sync': ({ logId }) => ({
@@ -55,7 +73,7 @@ const NEEDS = {
     return { body };
   },
   'PATCH /profile': () => ({ body: { ...USUAL_ANSWERS, displayName: 'Ana', birthYear: 1987 } }),
-  'DELETE /account': async (world) => ({ caller: await newMember(world) }),
+  'DELETE /account': asNewMember(),
   'POST /media': async () => ({ body: formOf(await pictureOf().jpeg().toBuffer()) }),
   'PUT /profile/avatar': async ({ ana }) => ({ body: { photoUrl: await uploadPhoto(ana) } }),
   'GET /live/:id': () => ({ id: 'live-0' }),
@@ -84,11 +102,7 @@ const NEEDS = {
     body: { messageId },
   }),
   'POST /blocks': async (world) => ({ body: { memberId: (await newMember(world)).id } }),
-  'DELETE /blocks/:id': async (world) => {
-    const { id } = await newMember(world);
-    await world.ana.ask('POST /blocks', { memberId: id });
-    return { id };
-  },
+  'DELETE /blocks/:id': blockSomeone,
 };
 
 /** Sets up, in a world from `startWorld`, a call of `route` that succeeds: `{caller, id, body}`. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { connect } from '@fourte/server/db/connection';
 import getPort from 'get-port';
 import { createDevServer } from '../../dev/createDevServer.js';
 import { createDatabaseIfMissing, dropDatabase, siblingUrl } from '../../dev/databases.js';
@@ -13,6 +14,16 @@ export async function freeAddress() {
   const port = await getPort();
   return { PORT: String(port), PUBLIC_URL: `http://localhost:${port}` };
 }
+
+const confirmEmailIn = (sequelize, memberId) =>
+  sequelize.query('UPDATE members SET email_confirmed = true WHERE id = $1', { bind: [memberId] });
+
+/** A client for a server that runs in another process with these settings. */
+export const clientOf = ({ PUBLIC_URL, DATABASE_URL }) =>
+  createClient(PUBLIC_URL, async (memberId) => {
+    const sequelize = await connect(DATABASE_URL);
+    await confirmEmailIn(sequelize, memberId).finally(() => sequelize.close());
+  });
 
 /** Settings for a server with a throw-away database and media folder. */
 export async function createScratch() {
@@ -56,7 +67,7 @@ export async function startServer({ samples, content, ...parts } = {}) {
     throw error;
   }
   return {
-    ...createClient(environment.PUBLIC_URL),
+    ...createClient(environment.PUBLIC_URL, (id) => confirmEmailIn(context.db.sequelize, id)),
     environment,
     context,
     publish: (more) => publish(context, more),

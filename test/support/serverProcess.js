@@ -1,5 +1,5 @@
 import { execaNode } from 'execa';
-import { createClient } from './client.js';
+import { clientOf } from './server.js';
 
 /**
  * Runs a module in its own process, which gets `input` as its first message and sends one back when ready.
@@ -26,7 +26,7 @@ export async function startProcess(module, input) {
 export async function startServerProcess(environment, { withWebApp = false } = {}) {
   const module = new URL('serverChild.js', import.meta.url);
   return {
-    ...createClient(environment.PUBLIC_URL),
+    ...clientOf(environment),
     ...(await startProcess(module, { environment, withWebApp })),
     environment,
   };

@@ -1,6 +1,7 @@
 import {
   codeRequestSchema,
   codeSignInSchema,
+  deletedAccountsSchema,
   refreshSchema,
   signInSchema,
   signUpSchema,
@@ -8,19 +9,21 @@ import {
 import cookieParser from 'cookie-parser';
 import { jsonBody } from '../../http/jsonBody.js';
 import { validate } from '../../services/refusal.js';
+import { withTombstones } from '../../services/tombstones.js';
 import { readProfile } from '../profile/profiles.js';
-import { checkCredentials, createMember, replacePassword } from './credentials.js';
+import { signInByCode } from './codeSignIn.js';
+import { createMember, findByEmail, limitWrongPasswords, signInByPassword } from './credentials.js';
+import { createMailedCodes } from './mailedCodes.js';
 import { createRefreshCookie } from './refreshCookie.js';
-import { mailSignInCode, redeemSignInCode } from './signInCodes.js';
 
 export function authRoutes(context) {
-  const { sessions, rateLimits, settings, log } = context;
+  const { db, sessions, rateLimits, settings, log } = context;
   const cookie = createRefreshCookie(settings);
+  const codes = createMailedCodes(context);
 
   // The tight limits follow the account. A household or a campus shares the loose one.
   const callsByAddress = rateLimits.shared('auth', { count: 1000, seconds: 15 * 60 });
-  const wrongPasswords = rateLimits.shared('password', { count: 20, seconds: 15 * 60 });
-  const codesMailed = rateLimits.shared('code', { count: 5, seconds: 60 * 60 });
+  const wrongPasswords = limitWrongPasswords(context);
   const refreshesByAddress = rateLimits.local({ count: 3000, seconds: 60 });
 
   const limitedBy = (allowance) => async (request, response, next) => {
@@ -47,6 +50,11 @@ export function authRoutes(context) {
     cookie.write(response, refreshToken).json({ accessToken, profile });
   }
 
+  async function mailSignInCode(email) {
+    const member = await findByEmail(context, email);
+    if (member) await codes.mail(member.id, { email, subject: 'Your Fourte sign-in code' });
+  }
+
   return {
     'POST /auth/signup': withCredentials(async (request, response) => {
       const member = await createMember(context, validate(signUpSchema, request.body));
@@ -56,25 +64,22 @@ export function authRoutes(context) {
     'POST /auth/signin': withCredentials(async (request, response) => {
       const credentials = validate(signInSchema, request.body);
       await wrongPasswords.spend(credentials.email);
-      const member = await checkCredentials(context, credentials);
+      const tokens = await signInByPassword(context, credentials);
       await wrongPasswords.reset(credentials.email);
-      await sendTokens(request, response, await sessions.start(member.id));
+      await sendTokens(request, response, tokens);
     }),
 
     'POST /auth/code': withCredentials(async (request, response) => {
       const { email } = validate(codeRequestSchema, request.body);
-      await codesMailed.spend(email);
+      await codes.countRequest(email);
       // The reply goes first, so that neither it nor its timing tells who has an account.
       response.status(202).json({});
-      await mailSignInCode(context, email).catch((err) =>
-        log.error({ err }, 'A sign-in code wasn’t sent'),
-      );
+      await mailSignInCode(email).catch((err) => log.error({ err }, 'A sign-in code wasn’t sent'));
     }),
 
     'POST /auth/code/signin': withCredentials(async (request, response) => {
-      const { newPassword, ...attempt } = validate(codeSignInSchema, request.body);
-      const memberId = await redeemSignInCode(context, attempt);
-      if (newPassword) await replacePassword(context, memberId, newPassword);
+      const attempt = validate(codeSignInSchema, request.body);
+      const memberId = await signInByCode(context, codes, attempt);
       await wrongPasswords.reset(attempt.email);
       await sendTokens(request, response, await sessions.start(memberId));
     }),
@@ -88,5 +93,14 @@ export function authRoutes(context) {
       if (cookie.isWanted(request)) cookie.clear(response);
       response.status(204).end();
     }),
+
+    'POST /auth/deleted': [
+      limitedBy(refreshesByAddress),
+      jsonBody,
+      async ({ body }, response) => {
+        const { memberIds } = validate(deletedAccountsSchema, body);
+        response.json({ memberIds: await withTombstones(db, memberIds) });
+      },
+    ],
   };
 }

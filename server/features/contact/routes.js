@@ -1,0 +1,3 @@
+export const contactRoutes = ({ settings: { supportEmail, joinUrl } }) => ({
+  'GET /contact': (request, response) => response.json({ supportEmail, joinUrl }),
+});
