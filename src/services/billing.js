@@ -6,10 +6,20 @@ import { Platform } from 'react-native';
  *
  * @typedef {object} Billing
  * @property {() => Promise<Product[]>} getProducts
- * @property {(productId: string) => Promise<StorePurchase | null>} purchase - Null if she backs out, or
- *   if payment awaits approval. A refusal throws a ReadableError.
+ * @property {(productId: string, options: PurchaseOptions) => Promise<StorePurchase | null>} purchase - Null if
+ *   she backs out, or if payment awaits approval. A refusal throws a ReadableError. It leaves the purchase unfinished.
+ * @property {(purchase: StorePurchase) => Promise<void>} finish - Called once the server has confirmed a purchase,
+ *   and maybe again later. It acknowledges the purchase, which Google Play would refund after three days,
+ *   and consumes a pass, so that she can buy another.
+ * @property {() => Promise<StorePurchase[]>} getUnfinished - What is paid for and not yet finished, with no prompt.
  * @property {() => Promise<StorePurchase | null>} restore - Her store account's last purchase. It may prompt her.
  * @property {() => Promise<StorePurchase | null>} getEntitlement - The same as the device knows it, with no prompt.
+ * @property {(listener: () => void) => () => void} subscribe - Tells of any change in the store: a purchase
+ *   approved or made there, a renewal, a cancellation or a refund.
+ *
+ * @typedef {object} PurchaseOptions
+ * @property {string} accountId - Her member id, for Apple's `appAccountToken` or Google's `obfuscatedAccountId`.
+ * @property {string | null} replaces - The product id of the subscription that this one takes over from.
  *
  * @typedef {object} Product
  * @property {string} id
@@ -21,7 +31,8 @@ import { Platform } from 'react-native';
  *
  * @typedef {object} StorePurchase
  * @property {string} productId
- * @property {string} receipt - What `POST /purchases` takes. A renewal brings a new one.
+ * @property {string} receipt - What `POST /purchases` takes.
+ * @property {string | null} accountId - As given to `purchase`. Null if she bought it in the store itself.
  * @property {boolean} active
  * @property {string | null} expiresAt
  */

@@ -11,7 +11,7 @@ import { useSecondLoad } from './later';
 import { stackAt } from './linking';
 import { MainTabs } from './MainTabs';
 import { Navigation } from './Navigation';
-import { MEMBER_ROUTES, ONBOARDING_ROUTES, TAB_ROUTES } from './routes';
+import { CONFIRMING_ROUTES, MEMBER_ROUTES, ONBOARDING_ROUTES, TAB_ROUTES } from './routes';
 
 const ROUTES = { Tabs: { component: MainTabs, tabs: TAB_ROUTES }, ...MEMBER_ROUTES };
 
@@ -53,7 +53,7 @@ function FirstVisit({ children }) {
 }
 
 export function MemberNavigation({ wantedPath }) {
-  const { goal, level, daysPerWeek } = useProfile().profile;
+  const { emailConfirmed, goal, level, daysPerWeek } = useProfile().profile;
   const isOnboarded = Boolean(goal && level && daysPerWeek);
   const { entitled } = useEntitlement();
   const [wasOnboarded] = useState(isOnboarded);
@@ -64,6 +64,7 @@ export function MemberNavigation({ wantedPath }) {
   );
   const BackgroundWork = useSecondLoad().data?.BackgroundWork;
 
+  if (!isOnboarded && !emailConfirmed) return <Navigation key="email" routes={CONFIRMING_ROUTES} />;
   if (!isOnboarded) return <Navigation key="onboarding" routes={ONBOARDING_ROUTES} />;
   return (
     <FirstVisit>

@@ -11,6 +11,7 @@ import { tokenVault } from '@/storage/tokenVault';
  *
  * @param [adapters.billing] - A store's Billing. Without one, plans can't be bought in the app.
  * @param [adapters.myzone] - Myzone's HeartRateSource. Without one, a belt can't be linked.
+ * @param [adapters.MailPreview] - Stands under a code's field, and is given `email` and `onCode(code)` to fill it.
  * @param [adapters.chat] - What carries private messages; see `createChat`.
  * @param [adapters.send] - What carries requests to the server; see `createHttpClient`.
  */

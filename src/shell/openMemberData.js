@@ -1,12 +1,12 @@
 import { PROFILE_PATH } from '@/shared/state/useProfile';
-import { openRecordStore } from '@/storage/recordStore';
+import { openMemberStore } from '@/storage/memberStorage';
 import { keepSyncing } from '@/sync/keepSyncing';
 import { openRecords } from '@/sync/openRecords';
 import { openQueryCache } from '@/sync/queryCache';
 
 /** Opens a member's own store, without the network, and starts syncing it. */
 export async function openMemberData({ memberId, profile }, { api, clock }) {
-  const store = await openRecordStore(`fourte-${memberId}`);
+  const store = await openMemberStore(memberId);
   const [{ records, values, sync }, cache] = await Promise.all([
     openRecords(store, { api: api.onlyAs(memberId), clock }),
     openQueryCache(store),
@@ -17,7 +17,6 @@ export async function openMemberData({ memberId, profile }, { api, clock }) {
   }
 
   const stopSyncing = keepSyncing(sync, records);
-  let closeStore = store.close;
 
   return {
     memberId,
@@ -26,14 +25,10 @@ export async function openMemberData({ memberId, profile }, { api, clock }) {
     sync,
     queryClient,
     forgetReplies: cache.forgetReplies,
-    /** Makes the coming sign-out delete her store instead of keeping it for her return. */
-    eraseAtSignOut() {
-      closeStore = store.erase;
-    },
     async close() {
       stopSyncing();
       cache.close();
-      await closeStore();
+      await store.close();
     },
   };
 }

@@ -30,6 +30,14 @@ export const GUEST_ROUTES = {
   },
 };
 
+export const CONFIRMING_ROUTES = {
+  ConfirmEmail: {
+    path: 'confirm-email',
+    title: 'Confirm your email',
+    component: later((screens) => screens.ConfirmEmailScreen),
+  },
+};
+
 export const ONBOARDING_ROUTES = {
   Onboarding: {
     path: 'onboarding',
@@ -220,6 +228,37 @@ export const MEMBER_ROUTES = {
     title: 'Notifications',
     parent: 'Settings',
     component: later((screens) => screens.RemindersScreen),
+  },
+  ChangePlan: {
+    path: 'settings/plan',
+    title: 'Change your plan',
+    parent: 'Settings',
+    component: later((screens) => screens.PaywallScreen),
+    ...overTabs,
+  },
+  Email: {
+    path: 'settings/email',
+    title: 'Your email',
+    parent: 'Settings',
+    component: later((screens) => screens.EmailScreen),
+  },
+  Password: {
+    path: 'settings/password',
+    title: 'Your password',
+    parent: 'Settings',
+    component: later((screens) => screens.PasswordScreen),
+  },
+  YourData: {
+    path: 'settings/data',
+    title: 'Download your data',
+    parent: 'Settings',
+    component: later((screens) => screens.YourDataScreen),
+  },
+  DeleteAccount: {
+    path: 'settings/delete',
+    title: 'Delete your account',
+    parent: 'Settings',
+    component: later((screens) => screens.DeleteAccountScreen),
   },
   BlockedMembers: {
     path: 'settings/blocked',

@@ -1,7 +1,12 @@
 // All that Welcome and Today don't need. It is one chunk, because whatever two chunks share loads first.
+export { ConfirmEmailScreen } from '@/features/account/screens/ConfirmEmailScreen';
+export { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
 export { EmailCodeScreen } from '@/features/account/screens/EmailCodeScreen';
+export { EmailScreen } from '@/features/account/screens/EmailScreen';
+export { PasswordScreen } from '@/features/account/screens/PasswordScreen';
 export { SignInScreen } from '@/features/account/screens/SignInScreen';
 export { SignUpScreen } from '@/features/account/screens/SignUpScreen';
+export { YourDataScreen } from '@/features/account/screens/YourDataScreen';
 export { CommunityScreen } from '@/features/community/screens/CommunityScreen';
 export { MemberScreen } from '@/features/community/screens/MemberScreen';
 export { PostScreen } from '@/features/community/screens/PostScreen';

@@ -1,8 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { hideHistory } from '@/services/device/hideHistory';
 import { watchPresence } from '@/services/device/presence';
+import { forgetSavedFiles } from '@/services/device/saveFile';
 import { reportProblem } from '@/services/reportProblem';
 import { useServices } from '@/shared/state/useServices';
+import { clearLeftovers, inStoreTurn } from '@/sync/leftovers';
 import { openMemberData } from './openMemberData';
 
 /** The signed-in member's data; null when signed out, and undefined while the device is being read. */
@@ -21,12 +24,21 @@ export function useSignedInMember() {
 
   useEffect(() => {
     if (!member) return undefined;
-    const opening = openMemberData(member, services);
+    const opening = inStoreTurn(() => openMemberData(member, services));
     opening.then((data) => setOpened({ member, data }), setFailure);
     return () => {
-      opening.then((data) => data.close()).catch(reportProblem);
+      inStoreTurn(async () => (await opening).close()).catch(reportProblem);
+      hideHistory();
+      forgetSavedFiles();
     };
   }, [member, services]);
+
+  useEffect(() => {
+    if (member === undefined) return undefined;
+    const clear = () => clearLeftovers(auth).catch(reportProblem);
+    clear();
+    return onlineManager.subscribe((online) => online && clear());
+  }, [member, auth]);
 
   // A store that can't be read is left as it is, and the error boundary offers another try.
   if (failure) throw failure;

@@ -1,6 +1,6 @@
 import { awaitsUpload, redatedEntry, settledEntry } from '@fourte/rules/sync';
 
-const PROGRESS_KEY = 'sync';
+export const PROGRESS_KEY = 'sync';
 const NO_PROGRESS = { cursor: null, clockOffset: 0 };
 
 // Small enough that a batch of the largest records fits the server's body limit.

@@ -3,7 +3,7 @@ import { after, afterEach, beforeEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { startInbox } from '../support/inbox.js';
-import { button, byRole, field, fill, see, seeNo, signInAs } from '../support/page.js';
+import { button, byRole, field, fill, see, seeNo, signInAs, signOut } from '../support/page.js';
 import { storedRecords } from '../support/records.js';
 import { chooseWholeClass, finishAndLog, playClass } from '../support/training.js';
 import { openWithWorker } from '../support/worker.js';
@@ -61,12 +61,7 @@ async function credentialsOf(request) {
   );
 }
 
-async function signOut(page) {
-  await page.goto('/app/settings');
-  await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
-  await seeWelcome(page);
-}
+const signOutFromAnywhere = (page) => page.goto('/app/settings').then(() => signOut(page));
 
 test('she signs in with an emailed code and a new password, and no token is in web storage', async () => {
   const page = await app.open({ path: '/sign-in' });
@@ -165,7 +160,7 @@ test('her pending measurement is neither shown to nor uploaded by the next membe
   await fill(page, { 'Weight (kg)': '64.2' });
   await button(page, 'Save measurement').click();
   await seeNo(button(page, 'Save measurement'));
-  await signOut(page);
+  await signOutFromAnywhere(page);
   await page.unroute('**/sync');
 
   await Promise.all([page.waitForResponse('**/sync'), signInAs(page, other)]);
@@ -175,7 +170,7 @@ test('her pending measurement is neither shown to nor uploaded by the next membe
     assert.deepEqual(await storedRecords(owner, 'measurement'), []);
   }
 
-  await signOut(page);
+  await signOutFromAnywhere(page);
   await signInAs(page, member);
   await eventually(async () =>
     assert.equal((await storedRecords(member, 'measurement'))[0].weightKg, 64.2),

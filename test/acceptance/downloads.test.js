@@ -188,6 +188,7 @@ test('deleting her account deletes her downloads', async () => {
   await downloadClass(page, CLASS_ID);
   await page.goto('/app/settings');
   await button(page, 'Delete account').click();
+  await page.getByLabel('Type DELETE').fill('DELETE');
   await button(page, 'Delete my account').click();
   await see(button(page, 'Create account'));
   await seeNoFiles(page);

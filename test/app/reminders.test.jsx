@@ -5,7 +5,7 @@ import { liveSessionOf } from '../support/live';
 import { changeOf, logOf } from '../support/records';
 import { anyPasswordServer } from './support/anyPasswordServer';
 import { notificationCenter } from './support/native/notifications';
-import { openApp, tap } from './support/openApp';
+import { fill, openApp, tap } from './support/openApp';
 import { phone } from './support/phone';
 
 const triggers = () => [...notificationCenter.scheduled.values()].map(({ trigger }) => trigger);
@@ -79,13 +79,14 @@ test('a denial links to the system’s settings, and allowing them there sets th
 });
 
 test.each([
-  ['Sign out', 'Sign out'],
-  ['Delete account', 'Delete my account'],
-])('%s cancels her reminders', async (action, confirmation) => {
+  ['Sign out', {}, 'Sign out'],
+  ['Delete account', { 'Type DELETE': 'DELETE' }, 'Delete my account'],
+])('%s cancels her reminders', async (action, typed, confirmation) => {
   await turnRemindersOn(anyPasswordServer({ replies: { 'DELETE /account': null } }));
   await expectTriggers(HER_DAYS);
   await tap('Back');
   await tap(action);
+  await fill(typed);
   await fireEventAsync.press(screen.getAllByRole('button', { name: confirmation }).at(-1));
   await screen.findByRole('button', { name: 'Create account' });
   await expectTriggers([]);

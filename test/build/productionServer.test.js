@@ -125,8 +125,11 @@ test('from an empty server to a logged workout, with no error in the browser', a
   await button(page, 'Create account').click();
   await fill(page, { Name: 'Ana', Email: ana.email, Password: ana.password });
   await button(page, 'Create account').click();
+  await fill(page, { Code: await server.inbox.takeCode(ana.email) });
+  await button(page, 'Confirm email').click();
   await answerOnboarding(page);
   await see(page, 'Plans can’t be bought here yet');
+  await see(page, 'coach@fourte.test');
   await button(page, 'Close').click();
 
   for (const [tab, emptyText] of Object.entries(EMPTY_TABS)) {

@@ -21,4 +21,17 @@ export async function tour(app, visit) {
   await button(page, 'Email me a code').click();
   await see(page, 'Check your email');
   await visit(page, 'code');
+
+  const newcomer = await app.open({
+    member: await app.signUp({ answers: null, confirmed: false }),
+  });
+  await see(button(newcomer, 'Fill in the code'));
+  await visit(newcomer, 'confirm-email');
+  await button(newcomer, 'That isn’t my email').click();
+  await see(newcomer, 'Correct your email');
+  await visit(newcomer, 'correct-email');
+
+  const earlyMember = await app.open({ member: await app.signUp({ confirmed: false }) });
+  await see(earlyMember, 'your email?');
+  await visit(earlyMember, 'asked-to-confirm');
 }

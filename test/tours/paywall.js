@@ -26,4 +26,12 @@ export async function tour(app, visit) {
   await page.reload();
   await see(page, 'You’re all set');
   await visit(page, 'all-set');
+
+  await page.goto('/app/settings/plan');
+  await button(page, 'Start free trial').click();
+  await see(page, 'Your subscription still renews');
+  await visit(page, 'two-plans');
+  await button(page, 'Change plan').click();
+  await see(page, 'doesn’t end your subscription');
+  await visit(page, 'change-plan');
 }

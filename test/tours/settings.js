@@ -19,9 +19,22 @@ export async function tour(app, visit) {
   await visit(page, 'notifications');
   await button(page, 'Back').click();
 
+  for (const [row, state, title] of [
+    ['Download your data', 'data', 'For a spreadsheet'],
+    ['Change email', 'email', 'Change your email'],
+    ['Change password', 'password', 'Change your password'],
+  ]) {
+    await button(page, row).click();
+    await see(page, title);
+    await visit(page, state);
+    await button(page, 'Back').click();
+  }
+  await visit(page, 'account');
+
   await page.context().setOffline(true);
   await button(page, 'Delete account').click();
+  await fill(page, { 'Type DELETE': 'DELETE' });
   await button(page, 'Delete my account').click();
-  await see(page, 'We can’t reach Fourte.');
+  await see(page, 'nothing was deleted');
   await visit(page, 'delete-offline');
 }

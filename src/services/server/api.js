@@ -1,3 +1,13 @@
+import { MINUTE_MS } from '@fourte/rules/basics/days';
+
+const AS_BYTES = {
+  responseType: 'arraybuffer',
+  timeout: 5 * MINUTE_MS,
+  // A refusal still comes as JSON.
+  transformResponse: (bytes, headers, status) =>
+    status < 300 ? bytes : JSON.parse(new TextDecoder().decode(bytes)),
+};
+
 /** Calls as the signed-in member. A 401 leads to one refresh and one more try. */
 export function createApi(send, auth, onlyMemberId) {
   async function request(config) {
@@ -17,6 +27,8 @@ export function createApi(send, auth, onlyMemberId) {
   const withBody = (method) => (url, data, config) => request({ method, url, data, ...config });
   return {
     get: (url, params) => request({ url, params }),
+    getFile: (url) => request({ url, ...AS_BYTES }),
+    getAsGuest: (url) => send({ url }),
     post: withBody('post'),
     put: withBody('put'),
     patch: withBody('patch'),

@@ -81,6 +81,7 @@ export function createAuth(send, vault) {
     signIn: signInAt('/auth/signin'),
     signInWithCode: signInAt('/auth/code/signin'),
     requestCode: (details) => post('/auth/code', details),
+    findDeleted: async (memberIds) => (await post('/auth/deleted', { memberIds })).memberIds,
 
     async signOut() {
       await keep({ isSignOutPending: true, refreshToken: tokens.refreshToken });

@@ -19,15 +19,19 @@ export const legalPages = {
     title: 'Privacy',
     paragraphs: {
       'What we keep':
-        'Your email, name and photo; your training answers, including anything you go easy on; your workouts, measurements and lists; your posts and messages; and which plan you have. If you link a heart rate monitor, we also keep its identifier, your birth year, and each workout’s average heart rate and effort points.',
+        'Your email, name and photo; your training and food answers, including anything you go easy on; your workouts, with how each move and day felt and any break you note; your measurements and lists; your posts and messages; and your plan, with the store’s receipt. If you link a heart rate monitor, we also keep its identifier, your birth year, and each workout’s average heart rate and effort points.',
+      'Pregnancy, birth and menopause':
+        'If you choose to tell us, we keep that you’re pregnant and your due date; when you gave birth, whether by cesarean, whether you’ve had your check and whether you’ve brought jumping back; or that you’re in perimenopause or menopause. We use this only to fit classes, weights and recipes to you. You can remove it in one step in your training profile, and we won’t ask why.',
       'What it’s for':
-        'To fit classes to you, show your progress and keep your devices in step. Fourte has no ads and no trackers. Card details stay with the store, and we email you only when you ask for a sign-in code.',
+        'To fit classes to you, show your progress and keep your devices in step. Fourte has no ads and no trackers. Card details stay with the store. We email you only a code that was asked for, or to say that your email was changed.',
       'What others see':
-        'Other members see your name, your photo, and what you post or comment. Your training answers, workouts and measurements are never shown to them. Messages are stored by Fourte and shown only to you and the member you write to.',
+        'Other members see your name, your photo, and what you post or comment. Your answers, workouts and measurements are never shown to them. Messages are stored by Fourte and shown only to you and the member you write to.',
       'On your device':
-        'Fourte asks for photos, Bluetooth or notifications only when you use something that needs them. Location data is removed from the photos you share. Reminders are set on your device.',
+        'Fourte asks for Bluetooth or notifications only when you use something that needs them, and sees only the photos that you pick. Location data is removed from the photos you share. Signing out clears your history and messages from the device, and leaves your downloads and anything not yet sent.',
+      'Taking it with you':
+        'Download your data, in Settings, gives you a copy of all of it, and your workouts and measurements as spreadsheets.',
       'Deleting it all':
-        'Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone.',
+        'Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone. Your other devices clear themselves when they next connect. For that we keep a hash of your account’s id: a scrambled form that says nothing about you. If we ever revoked a purchase of yours, we keep a hash of its id too, so that it stays revoked.',
     },
   },
 };

@@ -5,13 +5,22 @@ export const settingsCopy = {
   signOut: {
     title: 'Sign out?',
     message:
-      'Reminders on this device will stop. Anything that hasn’t synced yet stays here until you sign in again.',
+      'Your history, messages and reminders leave this device. Downloads, and anything that hasn’t been sent yet, stay here until you sign in again.',
     confirmLabel: 'Sign out',
   },
-  deleteAccount: {
-    title: 'Delete your account?',
+  signOutOthers: {
+    title: 'Sign out your other devices?',
     message:
-      'This removes your profile, workouts, measurements, photos, posts and messages for good, and your plan stops working. It doesn’t cancel a subscription: the store keeps billing you until you cancel there.',
-    confirmLabel: 'Delete my account',
+      'You stay signed in here. If someone else knows your password, change it as well, or they can sign in again.',
+    confirmLabel: 'Sign them out',
+  },
+  deleteAccount: {
+    intro:
+      'This removes your profile, workouts, measurements, photos, posts and messages, and your plan stops working. It can’t be undone.',
+    billing:
+      'It doesn’t cancel a subscription: the store keeps billing you until you cancel there.',
+    offline: 'You’re offline, so nothing was deleted. Connect and try again.',
+    unanswered:
+      'Fourte didn’t answer, so your account may or may not be deleted. Try again to be sure.',
   },
 };

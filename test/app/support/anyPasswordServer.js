@@ -5,6 +5,7 @@ import { USUAL_ANSWERS } from '../../support/client';
 const PROFILE = {
   id: '7b1f6c1e-5a55-4d0e-9a53-0c6a1f0d2b11',
   email: 'ana@fourte.test',
+  emailConfirmed: true,
   displayName: 'Ana',
   avatarUrl: null,
   birthYear: null,

@@ -1,4 +1,5 @@
 import { FormField } from '@/shared/components/forms/FormField';
+import { useServices } from '@/shared/state/useServices';
 
 export function EmailField(props) {
   return (
@@ -27,5 +28,24 @@ export function PasswordField({ isNew, ...props }) {
       enterKeyHint="go"
       {...props}
     />
+  );
+}
+
+/** The `code` of a `useSchemaForm` form, for the one that was mailed to `email`. */
+export function CodeField({ form, email }) {
+  const { MailPreview } = useServices();
+  const fillIn = (code) => form.setValue('code', code, { shouldValidate: true });
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submit}
+      />
+      {MailPreview && <MailPreview email={email} onCode={fillIn} />}
+    </>
   );
 }

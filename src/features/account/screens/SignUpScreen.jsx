@@ -1,9 +1,11 @@
 import { signUpSchema } from '@fourte/rules/schemas/account';
+import { StyleSheet, Text } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { FormField } from '@/shared/components/forms/FormField';
 import { LegalLinks } from '@/shared/components/plans/LegalLinks';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useServices } from '@/shared/state/useServices';
+import { text } from '@/shared/theme';
 import { AccountForm } from '../components/AccountForm';
 import { EmailField, PasswordField } from '../components/CredentialFields';
 
@@ -23,12 +25,13 @@ export function SignUpScreen({ navigation }) {
       submitLabel="Create account"
       after={
         <>
+          <Text style={styles.terms}>By creating an account, you agree to the Terms.</Text>
+          <LegalLinks />
           <Button
             label="I already have an account"
             variant="quiet"
             onPress={() => navigation.replace('SignIn')}
           />
-          <LegalLinks />
         </>
       }
     >
@@ -44,3 +47,7 @@ export function SignUpScreen({ navigation }) {
     </AccountForm>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { ...text.caption, textAlign: 'center' },
+});

@@ -19,6 +19,7 @@ import { useApiQuery } from '@/shared/state/useApiQuery';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { spacing, text } from '@/shared/theme';
 import { ReportSheet } from '../components/ReportSheet';
+import { useShownMember } from '../hooks/useShownMember';
 
 function MemberActions({ member: { id, displayName, isBlocked } }) {
   const conversation = useStartConversation(id);
@@ -68,6 +69,7 @@ function MemberActions({ member: { id, displayName, isBlocked } }) {
 export function MemberScreen({ route, navigation }) {
   const { memberId } = useMemberData();
   const query = useApiQuery(`/members/${encodeURIComponent(route.params.memberId)}`);
+  const member = useShownMember(query.data);
 
   return (
     <Page back width="form">
@@ -75,7 +77,7 @@ export function MemberScreen({ route, navigation }) {
         <EmptyCard {...communityCopy.memberGone} />
       ) : (
         <Loaded query={query}>
-          {(member) => (
+          {() => (
             <>
               <View style={styles.portrait}>
                 <Avatar member={member} size={120} />

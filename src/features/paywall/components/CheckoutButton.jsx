@@ -21,11 +21,7 @@ export function CheckoutButton({ checkout, product }) {
       {checkout.failure && <Notice tone="error" message={checkout.failure} />}
       {offer && (
         <>
-          <Button
-            label={offer.action}
-            busy={checkout.busy}
-            onPress={() => checkout.buy(product.id)}
-          />
+          <Button label={offer.action} busy={checkout.busy} onPress={() => checkout.buy(product)} />
           <Text style={styles.terms}>{offer.terms}</Text>
         </>
       )}

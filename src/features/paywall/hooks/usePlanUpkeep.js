@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@fourte/rules/basics/days';
-import { isUnreported } from '@fourte/rules/plans/purchases';
+import { mayBeHers } from '@fourte/rules/plans/purchases';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement';
+import { useMemberData } from '@/shared/state/useMemberData';
 import { useServices } from '@/shared/state/useServices';
 import { useReceipts } from './useReceipts';
 
@@ -14,29 +15,34 @@ const isOtherReply = (query) => query.queryKey[0] !== ENTITLEMENT_PATH;
 /** Keeps the store, the server and the cached replies in step about her plan. */
 export function usePlanUpkeep() {
   const { billing } = useServices();
+  const { memberId } = useMemberData();
   const queryClient = useQueryClient();
   const { openPurchase, confirm } = useReceipts();
   const { entitlement, entitled } = useEntitlement();
   const isDue = useServerNow(MINUTE_MS) > Date.parse(entitlement?.expiresAt) && entitled;
 
-  const compareWithStore = useEffectEvent(async (checked) => {
-    if (!billing || !checked) return;
-    const purchase = openPurchase?.receipt ? openPurchase : await billing.getEntitlement();
-    if (isUnreported(purchase, checked, openPurchase?.productId)) await confirm(purchase);
+  const reportPurchases = useEffectEvent(async (options) => {
+    if (!billing) return;
+    const inStore = [...(await billing.getUnfinished()), await billing.getEntitlement()];
+    const hers = [openPurchase, ...inStore].filter((purchase) => mayBeHers(purchase, memberId));
+    await Promise.all(hers.map((purchase) => confirm(purchase, options)));
   });
 
+  useEffect(() => billing?.subscribe(() => reportPurchases().catch(reportProblem)), [billing]);
+
   useEffect(() => {
+    const reportUnsent = () => reportPurchases({ unlessSent: true }).catch(reportProblem);
     let last = queryClient.getQueryData(queryKey);
-    compareWithStore(last).catch(reportProblem);
+    reportUnsent();
     return queryClient.getQueryCache().subscribe(({ action, query }) => {
       if (action?.type !== 'success' || isOtherReply(query)) return;
-      // The answer to a receipt is put in the cache by hand; any other comes from a check.
-      const answersReceipt = action.manual;
-      const hasFlipped = last ? last.active !== query.state.data.active : answersReceipt;
+      // Checkout puts its answers in the cache by hand; any other comes from a routine check.
+      const isFromCheckout = action.manual;
+      const hasFlipped = last ? last.active !== query.state.data.active : isFromCheckout;
       last = query.state.data;
       // Many replies hold more with a plan than without.
       if (hasFlipped) queryClient.invalidateQueries({ predicate: isOtherReply });
-      if (!answersReceipt) compareWithStore(last).catch(reportProblem);
+      if (!isFromCheckout) reportUnsent();
     });
   }, [queryClient]);
 

@@ -3,6 +3,7 @@ import { Page } from '@/shared/components/layout/Page';
 import { Section } from '@/shared/components/layout/Section';
 import { legalPages } from '@/shared/copy/legal';
 import { text } from '@/shared/theme';
+import { ContactRow } from '../components/ContactRow';
 
 export function LegalScreen({ route }) {
   const { title, paragraphs } = legalPages[route.params.page === 'privacy' ? 'privacy' : 'terms'];
@@ -13,6 +14,7 @@ export function LegalScreen({ route }) {
           <Text style={text.body}>{paragraph}</Text>
         </Section>
       ))}
+      <ContactRow />
     </Page>
   );
 }

@@ -1,9 +1,9 @@
-import { describeOffer } from '@fourte/rules/plans/purchases';
+import { describeOffer, productsOnOffer } from '@fourte/rules/plans/purchases';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Store from 'lucide-react-native/icons/store';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Linking, Platform, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { OptionRow } from '@/shared/components/controls/OptionRow';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
@@ -13,13 +13,16 @@ import { PageTitle } from '@/shared/components/layout/PageTitle';
 import { LegalLinks } from '@/shared/components/plans/LegalLinks';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { Notice } from '@/shared/components/status/Notice';
 import { paywallCopy } from '@/shared/copy/paywall';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useGoBack } from '@/shared/hooks/useGoBack';
+import { useContact } from '@/shared/state/useContact';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useServices } from '@/shared/state/useServices';
 import { arrange, spacing, text } from '@/shared/theme';
 import { CheckoutButton } from '../components/CheckoutButton';
+import { ContactRow } from '../components/ContactRow';
 import { PlanBenefits } from '../components/PlanBenefits';
 import { useCheckout } from '../hooks/useCheckout';
 import { useProducts } from '../hooks/useProducts';
@@ -52,17 +55,40 @@ function PlanChoice({ products, chosen, onChoose }) {
   );
 }
 
-export function PaywallScreen({ navigation }) {
+/** The phone stores forbid a link to buy elsewhere, so only a browser gets one. */
+function WithoutStore() {
+  const { joinUrl } = useContact();
+  const card =
+    joinUrl && Platform.OS === 'web'
+      ? {
+          ...paywallCopy.soldElsewhere,
+          action: { label: 'See plans and prices', onPress: () => Linking.openURL(joinUrl) },
+        }
+      : paywallCopy.noStore;
+  return <EmptyCard icon={Store} {...card} />;
+}
+
+export function PaywallScreen({ navigation, route }) {
+  const isChangingPlan = route.name === 'ChangePlan';
   const { isPhone } = useFormFactor();
   const { billing } = useServices();
   const { entitlement, entitled } = useEntitlement();
   const close = useGoBack();
-  const checkout = useCheckout(() => navigation.isFocused() && close());
+  const checkout = useCheckout({
+    isChangingPlan,
+    onUnlocked: () => navigation.isFocused() && close(),
+  });
   const productsQuery = useProducts();
   const [chosenId, setChosenId] = useState(null);
 
-  const chosen = findChosen(productsQuery.data ?? [], chosenId);
-  const isAllSet = entitled && !checkout.busy;
+  // The list stays as it is until the screen closes, also once her purchase has gone through.
+  const [planBefore, setPlanBefore] = useState(entitlement);
+  if (!checkout.busy && planBefore !== entitlement) setPlanBefore(entitlement);
+  const offered = productsOnOffer(productsQuery.data ?? [], planBefore, isChangingPlan);
+  const chosen = findChosen(offered, chosenId);
+  const isAllSet = entitled && !checkout.busy && (!isChangingPlan || !entitlement.expiresAt);
+  const keepsRenewing = Boolean(entitlement?.renewingProductId) && chosen?.source === 'one_time';
+  const cannotSell = !billing || productsQuery.isError || productsQuery.data?.length === 0;
   const isSelling = Boolean(billing) && !isAllSet;
   const mainButton = isSelling && <CheckoutButton checkout={checkout} product={chosen} />;
   const closeButton = <RoundButton icon={X} label="Close" onPress={close} />;
@@ -73,7 +99,7 @@ export function PaywallScreen({ navigation }) {
         <View style={arrange.fill}>
           <PageTitle
             eyebrow="Fourte membership"
-            title="Get stronger in less time"
+            title={isChangingPlan ? 'Change your plan' : 'Get stronger in less time'}
             intro={entitlement?.productId && !entitlement.active && paywallCopy.ended}
           />
         </View>
@@ -84,13 +110,18 @@ export function PaywallScreen({ navigation }) {
   );
   const offer = (
     <>
+      {isAllSet && checkout.failure === paywallCopy.alreadyHers && (
+        <Notice message={checkout.failure} />
+      )}
       {isAllSet && <EmptyCard icon={BadgeCheck} {...paywallCopy.allSet} />}
-      {!isAllSet && !billing && <EmptyCard icon={Store} {...paywallCopy.noStore} />}
+      {!isAllSet && !billing && <WithoutStore />}
       {isSelling && (
         <Loaded query={productsQuery}>
-          {(products) => <PlanChoice products={products} chosen={chosen} onChoose={setChosenId} />}
+          {() => <PlanChoice products={offered} chosen={chosen} onChoose={setChosenId} />}
         </Loaded>
       )}
+      {keepsRenewing && <Notice tone="warning" message={paywallCopy.cancelAfterBuying} />}
+      {!isAllSet && cannotSell && <ContactRow />}
       {!isPhone && mainButton}
       <LegalLinks>
         {isSelling && <Button variant="quiet" label="Restore" onPress={checkout.restore} />}

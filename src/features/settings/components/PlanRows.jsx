@@ -1,4 +1,5 @@
-import { localDay } from '@fourte/rules/basics/days';
+import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
+import { productsOnOffer } from '@fourte/rules/plans/purchases';
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -9,40 +10,61 @@ import { STORE_PAGES } from '@/services/billing';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Row } from '@/shared/components/controls/Row';
 import { FieldError } from '@/shared/components/forms/FieldError';
+import { Notice } from '@/shared/components/status/Notice';
+import { paywallCopy } from '@/shared/copy/paywall';
 import { useAction } from '@/shared/hooks/useAction';
+import { useServerNow } from '@/shared/hooks/useServerNow';
 import { arrange, colors } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
 
-function describeStanding({ active, inTrial, expiresAt }) {
-  const lastDay = expiresAt && formatDay(localDay(expiresAt), 'year');
-  if (!active) return lastDay ? `Your plan ended on ${lastDay}` : 'Unlock every class and recipe';
-  if (inTrial) return 'In your free trial';
-  return lastDay ? `Active through ${lastDay}` : 'Active, with no end date';
+const dateOf = (time) => formatDay(localDay(time), 'year');
+
+function describeStanding(entitlement, now) {
+  const { active, productId, renewingProductId, trialEndsAt, expiresAt } = entitlement;
+  if (!active) {
+    return expiresAt ? `Your plan ended on ${dateOf(expiresAt)}` : 'Unlock every class and recipe';
+  }
+  if (trialEndsAt) return `In your free trial, which ends on ${dateOf(trialEndsAt)}`;
+  if (!expiresAt) return 'Active, with no end date';
+  if (renewingProductId !== productId) return `Active through ${dateOf(expiresAt)}`;
+  return Date.parse(expiresAt) > now
+    ? `Renews on ${dateOf(expiresAt)}`
+    : 'The store hasn’t renewed it yet. Check your payment method there.';
 }
 
 export function PlanRows({ entitlement }) {
   const navigation = useNavigation();
-  const product = useProducts().data?.find(({ id }) => id === entitlement.productId);
+  const now = useServerNow(MINUTE_MS);
+  const products = useProducts().data ?? [];
   const openPage = useAction((url) => Linking.openURL(url));
-  // A one-time plan counts too, since a subscription that she still has to cancel may run beside it.
-  const isFromStore = entitlement.source === 'subscription' || product !== undefined;
-  const standing = entitlement.active
-    ? { icon: BadgeCheck, iconColor: colors.success, title: product?.title ?? 'Fourte membership' }
+
+  const { active, productId, renewingProductId, source } = entitlement;
+  const title = products.find(({ id }) => id === productId)?.title ?? 'Fourte membership';
+  const standing = active
+    ? { icon: BadgeCheck, iconColor: colors.success, title }
     : { icon: Sparkles, title: 'See plans', onPress: () => navigation.navigate('Paywall') };
+  const mayChange = active && productsOnOffer(products, entitlement, true).length > 0;
+  const hasSubscription = source === 'subscription' || Boolean(renewingProductId);
+  const paysBesideHerPlan = Boolean(renewingProductId) && renewingProductId !== productId;
 
   return (
     <>
-      <Row {...standing} detail={describeStanding(entitlement)} />
-      {isFromStore && (
+      <Row {...standing} detail={describeStanding(entitlement, now)} />
+      {paysBesideHerPlan && <Notice tone="warning" message={paywallCopy.stillRenewing} />}
+      {(mayChange || hasSubscription) && (
         <View style={arrange.wrap}>
-          {STORE_PAGES.map(({ name, url }) => (
-            <Chip
-              key={url}
-              label={`Manage on ${name}`}
-              trailingIcon={ExternalLink}
-              onPress={() => openPage.run(url)}
-            />
-          ))}
+          {mayChange && (
+            <Chip label="Change plan" onPress={() => navigation.navigate('ChangePlan')} />
+          )}
+          {hasSubscription &&
+            STORE_PAGES.map(({ name, url }) => (
+              <Chip
+                key={url}
+                label={`Manage on ${name}`}
+                trailingIcon={ExternalLink}
+                onPress={() => openPage.run(url)}
+              />
+            ))}
         </View>
       )}
       <FieldError message={openPage.failure} />

@@ -1,7 +1,7 @@
 import { UNIT_SYSTEMS } from '@fourte/rules/basics/units';
 import { profileChangeSchema } from '@fourte/rules/schemas/profile';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 import { AvatarPicker } from '@/features/community/components/AvatarPicker';
@@ -22,13 +22,22 @@ export function EditProfileScreen() {
     schema: profileChangeSchema,
     defaultValues: { displayName: profile.displayName, units: profile.units },
     async onSubmit(values) {
-      await changeProfile(values);
+      // A field that she left alone may have changed on another device since the form opened.
+      const edited = Object.entries(values).filter(([name]) => dirtyFields[name]);
+      await changeProfile(Object.fromEntries(edited));
       form.reset(values);
       setHasSaved(true);
     },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   const { field: units } = useController({ control: form.control, name: 'units' });
+
+  const { reset } = form;
+  useEffect(
+    () =>
+      reset({ displayName: profile.displayName, units: profile.units }, { keepDirtyValues: true }),
+    [reset, profile.displayName, profile.units],
+  );
 
   return (
     <Page

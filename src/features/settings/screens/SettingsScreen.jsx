@@ -2,10 +2,12 @@ import { GOALS, LEVELS } from '@fourte/rules/vocabulary';
 import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Shield from 'lucide-react-native/icons/shield';
 import UserX from 'lucide-react-native/icons/user-x';
+import { ContactRow } from '@/features/paywall/components/ContactRow';
 import { Row } from '@/shared/components/controls/Row';
 import { Avatar } from '@/shared/components/display/Avatar';
 import { Columns } from '@/shared/components/layout/Columns';
@@ -16,8 +18,9 @@ import { useApiQuery } from '@/shared/state/useApiQuery';
 import { ENTITLEMENT_PATH } from '@/shared/state/useEntitlement';
 import { useProfile } from '@/shared/state/useProfile';
 import { joinFacts } from '@/shared/utils/format';
-import { AccountButtons } from '../components/AccountButtons';
+import { AccountRows } from '../components/AccountRows';
 import { PlanRows } from '../components/PlanRows';
+import { VideoRows } from '../components/VideoRows';
 
 export function SettingsScreen({ navigation }) {
   const { profile } = useProfile();
@@ -50,18 +53,21 @@ export function SettingsScreen({ navigation }) {
         <Row icon={Bell} title="Notifications" onPress={opens('Reminders')} />
         <Row icon={HeartPulse} title="Heart rate monitors" onPress={opens('Monitors')} />
         <Row icon={Download} title="Downloads" onPress={opens('Downloads')} />
+        <VideoRows />
       </Section>
     </>
   );
   const aboutTheAccount = (
     <>
-      <Section title="Privacy and terms">
+      <Section title="Privacy and help">
         <Row icon={UserX} title="Blocked members" onPress={opens('BlockedMembers')} />
+        <Row icon={FileDown} title="Download your data" onPress={opens('YourData')} />
         <Row icon={Shield} title="Privacy" onPress={opens('Legal', { page: 'privacy' })} />
         <Row icon={FileText} title="Terms of use" onPress={opens('Legal', { page: 'terms' })} />
+        <ContactRow />
       </Section>
       <Section title="Account">
-        <AccountButtons />
+        <AccountRows />
       </Section>
     </>
   );

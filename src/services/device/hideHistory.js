@@ -1,0 +1,2 @@
+/** On a phone, the screens that she visited go with her navigator. */
+export function hideHistory() {}

@@ -1,0 +1,1 @@
+export const listStoreNames = async () => (await indexedDB.databases()).map(({ name }) => name);
