@@ -21,7 +21,7 @@ export async function startApp({ size: usualSize = 'phone', flags, ...options } 
   const browser = await launchChromium(flags);
   const crashes = [];
 
-  /** Fails if any page threw an error that nothing caught. */
+  /** Fails if any screen crashed, or any page threw an error that nothing caught. */
   async function closePages() {
     await Promise.all(browser.contexts().map((device) => device.close()));
     assert.deepEqual(crashes.splice(0), []);
@@ -43,6 +43,9 @@ export async function startApp({ size: usualSize = 'phone', flags, ...options } 
         ...deviceOptions,
       });
       device.on('weberror', (crash) => crashes.push(crash.error().stack || crash.error().message));
+      device.on('request', (request) => {
+        if (request.url() === `${server.url}/crashes`) crashes.push(request.postData());
+      });
       const page = await device.newPage();
       if (member) {
         await page.goto('/app/');

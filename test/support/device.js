@@ -6,6 +6,7 @@ export const appCode = await importPhoneCode(
   ...['api', 'auth', 'httpClient', 'serverClock'].map((name) => `src/services/server/${name}`),
   'src/lib/ReadableError',
   'src/storage/recordStore',
+  'test/support/sqlite',
   ...['keepSyncing', 'openRecords', 'queryCache'].map((name) => `src/sync/${name}`),
 );
 
@@ -31,7 +32,7 @@ export async function startDevice(url, { member, now = Date.now } = {}) {
   async function openHerStore() {
     const { memberId } = device.auth.current();
     const clock = appCode.createServerClock(() => now() + device.clockErrorMs);
-    const store = await appCode.openRecordStore(`${serial}-${memberId}`);
+    const store = await appCode.openRecordStore(device.storeNameOf(memberId));
     Object.assign(
       device,
       await appCode.openRecords(store, { api: device.api.onlyAs(memberId), clock }),
@@ -43,6 +44,7 @@ export async function startDevice(url, { member, now = Date.now } = {}) {
     clockErrorMs: 0,
     calls: [],
     keychain: {},
+    storeNameOf: (memberId) => `${serial}-${memberId}`,
 
     /** Starts the app, which then knows only what it had stored. */
     async launch() {

@@ -48,11 +48,13 @@ export async function createScratch() {
 /**
  * The real server in this process, on a throw-away database, with a clock that a test can move.
  *
+ * @param [options.prepare] - Given the settings, fills the database and media folder before the server starts.
  * @param [options.samples] - Seeds what `npm run dev` seeds.
  * @param [options.content] - `{kind: records}` to publish. Other options go to `createDevServer`.
  */
-export async function startServer({ samples, content, ...parts } = {}) {
+export async function startServer({ samples, content, prepare, ...parts } = {}) {
   const { environment, remove } = await createScratch();
+  await prepare?.(environment);
   let clockShift = 0;
   const { context, close } = await createDevServer(environment, {
     now: () => Date.now() + clockShift,
