@@ -1,111 +1,90 @@
-import { byBestFit, judgeFit, stepsUpFrom } from './fit.js';
+import { judgeFit, stepsUpFrom } from './fit.js';
 
-const isShortWorkout = ({ durationMin }, longest) =>
-  durationMin >= 10 && durationMin <= Math.min(20, longest);
+const SHORTEST_WORKOUT_MIN = 10;
+const LONGEST_SHORT_CLASS_MIN = 20;
+const STAND_IN_COUNT = 3;
 
-const PICK_COUNT = 4;
+// What counts against a stand-in, where 1 is the worth of sharing every body part.
+const STAND_IN_COSTS = { levelDown: 0.35, otherKind: 0.5, adapted: 0.25 };
 
-// A swap has to save enough time to be worth it.
-const MINUTES_SAVED_BY_SWAP = 5;
+export const STRENGTH_CATEGORIES = ['strength', 'sculpt', 'toning', 'band'];
 
-// What counts against a swap, where 1 is the worth of sharing every body part.
-const SWAP_COSTS = { levelUp: 1.5, levelDown: 0.35, otherKind: 0.5 };
-
-const KINDS_OF_WORK = [
-  ['strength', 'sculpt', 'toning', 'band'],
-  ['cardio', 'hiit'],
-  ['pilates', 'barre', 'yoga'],
-];
+const KINDS_OF_WORK = [STRENGTH_CATEGORIES, ['cardio', 'hiit'], ['pilates', 'barre', 'yoga']];
 
 const isSameKind = (...lessons) =>
   KINDS_OF_WORK.some((kind) => lessons.every(({ category }) => kind.includes(category)));
 
-/** The version of a workout that makes most of what she owns. */
-function versionFor(versions, profile, classesById) {
-  const lessons = [versions.dumbbells, versions.bands].flatMap((id) => classesById.get(id) ?? []);
-  return lessons.find((lesson) => judgeFit(lesson, profile).hasEquipment)?.id ?? versions.none;
+export const isGentle = ({ tags, category, level }) =>
+  tags.includes('recovery') || (category === 'yoga' && level === 'beginner');
+
+/** The version of a workout that makes most of what she has, among those that fit her if any does. */
+function versionFor({ dumbbells, bands, none }, profile, classesById) {
+  const usable = [dumbbells, bands, none]
+    .flatMap((id) => classesById.get(id) ?? [])
+    .map((lesson) => ({ lesson, ...judgeFit(lesson, profile) }))
+    .filter(({ lesson, hasEquipment }) => hasEquipment || lesson.id === none);
+  return (usable.find(({ fits }) => fits) ?? usable[0])?.lesson;
 }
 
 /** Her class for each of a program day's slots; undefined where the catalog lacks it. */
 export function classesOfDay({ versions, classIds }, profile, classesById) {
-  return (versions ? [versionFor(versions, profile, classesById)] : classIds).map((id) =>
-    classesById.get(id),
+  if (versions) return [versionFor(versions, profile, classesById)];
+  return classIds.map((id) => classesById.get(id));
+}
+
+/**
+ * The classes that fit her, as `{lesson, ...fit}`: those that she hasn't done first, then by rank.
+ * If she avoids jumping, a class that is filmed with it isn't offered, even with swaps.
+ */
+function fittingAmong(classes, profile, doneIds = new Set()) {
+  const isDone = ({ lesson }) => Number(doneIds.has(lesson.id));
+  return classes
+    .map((lesson) => ({ lesson, ...judgeFit(lesson, profile) }))
+    .filter(({ fits, avoided }) => fits && !avoided.includes('jumping'))
+    .sort((a, b) => isDone(a) - isDone(b) || a.rank - b.rank);
+}
+
+const lastingUpTo = (minutes, classes) =>
+  classes.filter(
+    ({ durationMin }) => durationMin >= SHORTEST_WORKOUT_MIN && durationMin <= minutes,
   );
-}
 
-/** What she has the equipment for. Classes that she has done are a `tier` behind the others that fit. */
-function candidatesFor(classes, profile, doneIds = new Set()) {
-  return classes.flatMap((lesson, place) => {
-    const { hasEquipment, fits, rank } = judgeFit(lesson, profile);
-    const tier = fits ? Number(doneIds.has(lesson.id)) : 2;
-    return hasEquipment ? { lesson, tier, rank, place } : [];
-  });
-}
+const ANY_WORKOUT = { category: 'strength', bodyParts: ['full_body'], durationMin: 30 };
 
-const byPreference = (a, b) => a.tier - b.tier || a.rank - b.rank || a.place - b.place;
-
-const bestFirst = (candidates) => candidates.sort(byPreference).map(({ lesson }) => lesson);
-
-const recommendClasses = (classes, profile, doneIds) =>
-  bestFirst(candidatesFor(classes, profile, doneIds));
-
-/** A shorter Express class for the same body parts as `lesson`, as near her level as there is one; or undefined. */
-export function expressSwapFor(lesson, classes, profile) {
-  const longest = lesson.durationMin - MINUTES_SAVED_BY_SWAP;
-  const sharedParts = (other) =>
-    other.bodyParts.filter((part) => lesson.bodyParts.includes(part)).length;
-  function likeness(other) {
-    const stepsUp = stepsUpFrom(profile.level, other);
-    const overlap = sharedParts(other) / Math.max(lesson.bodyParts.length, other.bodyParts.length);
-    const levelCost = stepsUp > 0 ? stepsUp * SWAP_COSTS.levelUp : -stepsUp * SWAP_COSTS.levelDown;
-    return overlap - levelCost - (isSameKind(lesson, other) ? 0 : SWAP_COSTS.otherKind);
+/**
+ * A few classes that fit her and today's minutes, the most alike first. They stand in for one that
+ * can't be shortened, that she lacks the equipment for, or that has left the catalog.
+ */
+export function standInsFor(lesson = ANY_WORKOUT, classes, profile) {
+  function likeness({ lesson: other, verdict }) {
+    const shared = other.bodyParts.filter((part) => lesson.bodyParts.includes(part)).length;
+    return (
+      shared / Math.max(lesson.bodyParts.length, other.bodyParts.length) +
+      STAND_IN_COSTS.levelDown * stepsUpFrom(profile.level, other) -
+      STAND_IN_COSTS.otherKind * !isSameKind(lesson, other) -
+      STAND_IN_COSTS.adapted * (verdict === 'adapted')
+    );
   }
-  const candidates = classes.filter(
-    (other) => isShortWorkout(other, longest) && sharedParts(other) > 0,
-  );
-  return recommendClasses(candidates, profile).sort((a, b) => likeness(b) - likeness(a))[0];
+  return fittingAmong(lastingUpTo(profile.minutes ?? lesson.durationMin, classes), profile)
+    .sort((a, b) => likeness(b) - likeness(a))
+    .slice(0, STAND_IN_COUNT)
+    .map((standIn) => standIn.lesson);
+}
+
+/** Stand-ins for a class that she picked herself and that can't be shortened. None if it is short enough already. */
+export function shortAlternativesTo(lesson, classes, profile) {
+  const minutes = profile.minutes ?? LONGEST_SHORT_CLASS_MIN;
+  return lesson.durationMin > minutes ? standInsFor(lesson, classes, { ...profile, minutes }) : [];
 }
 
 /** The optional fifth class of her week, chosen by her goal. */
 export function shortClassFor(minutesFree, classes, profile, doneIds) {
-  return recommendClasses(
-    classes.filter((lesson) => isShortWorkout(lesson, minutesFree)),
-    profile,
-    doneIds,
-  )[0];
+  const longest = Math.min(minutesFree, profile.minutes ?? Infinity, LONGEST_SHORT_CLASS_MIN);
+  return fittingAmong(lastingUpTo(longest, classes), profile, doneIds)[0]?.lesson;
 }
 
-/** A program fits her as its least fitting class does. Among those that fit alike, her goal and level decide. */
-export function judgeProgramFit(program, profile, classesById) {
-  const lessons = program.days
-    .flatMap((day) => classesOfDay(day, profile, classesById))
-    .filter(Boolean);
-  const hardest = byBestFit(lessons, profile).at(-1);
-  if (!hardest) return null;
-  const fit = judgeFit(hardest, profile);
-  const isOnlyPartly = !fit.fits && lessons.some((lesson) => judgeFit(lesson, profile).fits);
-  const isOffLevel = program.level !== null && program.level !== profile.level;
-  return {
-    ...fit,
-    reasons: isOnlyPartly
-      ? fit.reasons.map((reason) => `Some days: ${reason.toLowerCase()}`)
-      : fit.reasons,
-    lessons,
-    rank:
-      8 * !fit.hasEquipment +
-      4 * isOffLevel +
-      2 * !program.goals.includes(profile.goal) +
-      !fit.fits,
-  };
-}
-
-/** A few classes for her, each from a different category. */
-export function picksFor(classes, profile, doneIds) {
-  const bestByCategory = new Map();
-  for (const candidate of candidatesFor(classes, profile, doneIds)) {
-    const { category } = candidate.lesson;
-    const best = bestByCategory.get(category);
-    if (!best || byPreference(candidate, best) < 0) bestByCategory.set(category, candidate);
-  }
-  return bestFirst([...bestByCategory.values()]).slice(0, PICK_COUNT);
+/** The class to offer beside her workout when she is low on energy or sore. */
+export function gentleClassFor(classes, profile) {
+  const gentle = lastingUpTo(profile.minutes ?? LONGEST_SHORT_CLASS_MIN, classes.filter(isGentle));
+  return fittingAmong(gentle, profile)[0]?.lesson;
 }

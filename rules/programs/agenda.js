@@ -1,57 +1,92 @@
+import { addDays, mondayOf } from '../basics/days.js';
 import { sumOf } from '../basics/numbers.js';
 import { classesOfDay, shortClassFor } from '../classes/recommend.js';
-import { currentEnrollment, datesDone } from './enrollments.js';
-import { fifthDay, scheduleWorkouts } from './schedule.js';
+import { minutesWithin } from '../classes/shorterVersion.js';
+import { profileOn } from './adjustment.js';
+import { isDayOff } from './breaks.js';
+import { currentEnrollment } from './enrollments.js';
+import { datesDone } from './progress.js';
+import { scheduleWorkouts } from './schedule.js';
+import { fifthDay, weekStanding } from './week.js';
+
+const DAYS_TO_MOVE_WITHIN = 7;
 
 /**
- * Each of a day's slots with the `lesson` that she will do, or did.
- *
- * @param [chosenId] - A class that she chose for this day's next open slot, in place of her usual one.
+ * Each of a day's slots as `{isDone, lesson, minutes}`: what she did and logged, or what she will do,
+ * at her length. `lesson` is undefined for a class that has left the catalog.
  */
-export function lessonsOfDay(day, { profile, classesById }, chosenId) {
+export function lessonsOfDay(day, profile, classesById) {
   const usualClasses = classesOfDay(day, profile, classesById);
-  const nextOpen = day.slots.find(({ log }) => !log);
-  return day.slots.map((slot, index) => ({
-    isDone: Boolean(slot.log),
-    lesson:
-      classesById.get(slot === nextOpen ? chosenId : slot.log?.classId) ?? usualClasses[index],
-  }));
+  return day.slots.map(({ log }, index) => {
+    const lesson = classesById.get(log?.classId) ?? usualClasses[index];
+    const minutes = log?.minutes ?? (lesson ? minutesWithin(lesson, profile.minutes) : 0);
+    return { isDone: Boolean(log), lesson, minutes };
+  });
 }
 
-/**
- * Where she stands: her current `enrollment` and, while it is active, its `schedule` and this week's optional `extra`.
- *
- * @param enrollments - From `followEnrollments`.
- * @param [member.chosenIdOf] - `(enrollment, day)` to the class that she chose for that day.
- */
-export function agendaOf(enrollments, { chosenIdOf = () => undefined, ...member }) {
-  const enrollment = currentEnrollment(enrollments);
-  if (enrollment?.state !== 'active') return { enrollment, schedule: [], extra: null };
+// Time beyond a class's own length is extra, and nothing extra moves a workout.
+const plannedMinutesOf = (lessons) =>
+  sumOf(lessons, ({ lesson, minutes }) => Math.min(minutes, lesson?.durationMin ?? 0));
 
-  const minutesOf = (day) =>
-    sumOf(lessonsOfDay(day, member, chosenIdOf(enrollment, day)), ({ isDone, lesson }) =>
-      isDone || !lesson ? 0 : lesson.durationMin,
-    );
-  const methodDates = enrollments
-    .filter(({ program }) => program.blockNumber)
-    .flatMap(({ days }) => datesDone(days));
-  const schedule = scheduleWorkouts(enrollment, { ...member, minutesOf, methodDates });
+/** What `scheduleWorkouts` needs to know about her and her enrollment. */
+function schedulingFacts(enrollment, enrollments, { profile, classesById, movedWorkouts = [] }) {
+  const monday = mondayOf(profile.today);
+  const minutesOf = (day, date) =>
+    plannedMinutesOf(lessonsOfDay(day, profileOn(date, profile), classesById));
+  const isInMethod = (one) => Boolean(one?.program.blockNumber);
+  return {
+    today: profile.today,
+    minutesOf,
+    done: enrollments
+      .filter((other) => other === enrollment || [other, enrollment].every(isInMethod))
+      .flatMap(({ days }) => days.filter(({ doneOn }) => doneOn >= monday))
+      .map((day) => ({ date: day.doneOn, minutes: minutesOf(day, day.doneOn) })),
+    movedWorkouts: movedWorkouts
+      .filter(({ enrollmentId }) => enrollment?.ids.includes(enrollmentId))
+      .sort((a, b) => (a.updatedAt + a.id < b.updatedAt + b.id ? -1 : 1)),
+  };
+}
 
-  const fifth = enrollment.program.blockNumber && fifthDay(schedule, member);
+function optionalClass(schedule, member) {
+  const fifth = fifthDay(schedule, member);
   const lesson =
     fifth &&
     shortClassFor(
       fifth.minutesFree,
       [...member.classesById.values()],
-      member.profile,
+      profileOn(fifth.date, member.profile),
       new Set(member.logs.map(({ classId }) => classId)),
     );
-  return { enrollment, schedule, extra: lesson ? { date: fifth.date, lesson } : null };
+  return lesson ? { date: fifth.date, lesson } : null;
 }
 
-/** The block to offer after this one: the next that she hasn't finished, whether or not it is out yet. */
-export function blockAfter({ blockNumber }, blocks, enrollments) {
-  const isFinished = ({ id }) =>
-    enrollments.some(({ programId, state }) => programId === id && state === 'completed');
-  return blocks.find((block) => block.blockNumber > blockNumber && !isFinished(block));
+/**
+ * Where she stands: her current `enrollment`, her `week` and, while the enrollment is active, its
+ * `schedule` and this week's optional `extra` class.
+ *
+ * @param enrollments - From `followEnrollments`.
+ * @param known - Her training `profile`, `logs` and `movedWorkouts`, and `classesById`.
+ */
+export function agendaOf(enrollments, known) {
+  const enrollment = currentEnrollment(enrollments);
+  const member = { ...known, ...schedulingFacts(enrollment, enrollments, known) };
+  const isActive = enrollment?.state === 'active';
+  const schedule = isActive ? scheduleWorkouts(enrollment, member) : [];
+  return {
+    enrollment,
+    schedule,
+    extra: isActive && enrollment.program.blockNumber ? optionalClass(schedule, member) : null,
+    week: weekStanding(enrollment, schedule, member),
+  };
+}
+
+/** The dates that a scheduled workout can move to, each with the `other` entry that would make way for it. */
+export function datesToMoveTo(entry, { enrollment, schedule }, { today, breaks }) {
+  const threeDaysEarlier = addDays(entry.date, -3);
+  const first = threeDaysEarlier > today ? threeDaysEarlier : today;
+  const closed = [entry.date, ...datesDone(enrollment.days)];
+  return Array.from({ length: DAYS_TO_MOVE_WITHIN }, (_, offset) => addDays(first, offset))
+    .filter((date) => !closed.includes(date) && !isDayOff(breaks, date))
+    .map((date) => ({ date, other: schedule.find((each) => each.date === date) }))
+    .filter(({ other }) => !other?.freedDates);
 }

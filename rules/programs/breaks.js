@@ -5,9 +5,11 @@ export const BREAK_REASONS = { ill: 'Ill', away: 'Away', resting: 'Resting' };
 
 export const LONGEST_BREAK_DAYS = 366;
 
-/** The break that covers a date. Where two do, being ill or resting outweighs being away. */
-export function breakOn(breaks, date) {
-  const covering = breaks.filter(({ from, to }) => from <= date && date <= to);
+/** The break that covers a date. Where two do, being ill or resting outweighs being away, and then the one saved last. */
+export function breakOn(breaks = [], date) {
+  const covering = breaks
+    .filter(({ from, to }) => from <= date && date <= to)
+    .sort((a, b) => (a.updatedAt + a.id < b.updatedAt + b.id ? 1 : -1));
   return covering.find(({ reason }) => reason !== 'away') ?? covering[0];
 }
 

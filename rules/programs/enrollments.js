@@ -1,98 +1,130 @@
 import { daysBetween } from '../basics/days.js';
+import { datesDone, daysWithProgress, finishedAt, latestOf } from './progress.js';
 
-// A stored enrollment says only when she started, resumed and left. Its progress is derived from her logs,
-// so two devices can never overwrite each other's days, and deleting a log reopens its day.
+// A stored enrollment says only when she started, resumed and left. The rest is derived from her logs.
 
 const IDLE_DAYS_TO_PAUSE = 14;
 
-/** What a day asks for: one list of acceptable classes for each class that she has to do. */
-export const slotsOf = ({ versions, classIds }) =>
-  versions ? [Object.values(versions)] : classIds.map((id) => [id]);
+const byTime = (a, b) => (a.at + a.id < b.at + b.id ? -1 : 1);
 
-export const datesDone = (days) => days.flatMap(({ doneOn }) => doneOn ?? []);
-
-const latestOf = (days) => days.reduce((latest, day) => (day > latest ? day : latest));
-
-/** Gives each log to at most one slot, and returns the days as `{…, slots: [{classIds, log}], isDone, doneOn}`. */
-function fillDays(program, logs) {
-  const days = program.days.map((day) => ({
-    ...day,
-    slots: slotsOf(day).map((classIds) => ({ classIds, log: null })),
-  }));
-  const allSlots = days.flatMap(({ slots }) => slots);
-
+/** Each stored enrollment's logs. A class that she picked freely goes to the one that she had last started. */
+function logsByEnrollment(records, logs) {
+  const startsLatestFirst = records
+    .flatMap(({ id, starts }) => starts.map(({ at }) => ({ at, id })))
+    .sort(byTime)
+    .reverse();
+  const logsById = new Map(records.map(({ id }) => [id, []]));
   for (const log of logs) {
-    const takesIt = (slot) => !slot.log && slot.classIds.includes(log.classId);
-    const aimedAt = days[log.dayIndex - 1]?.slots ?? [];
-    const isSwap = !aimedAt.some(({ classIds }) => classIds.includes(log.classId));
-    const slot = aimedAt.find(isSwap ? (each) => !each.log : takesIt) ?? allSlots.find(takesIt);
-    if (slot) slot.log = log;
+    const id = log.enrollmentId ?? startsLatestFirst.find(({ at }) => at <= log.startedAt)?.id;
+    logsById.get(id)?.push(log);
   }
-
-  let isAllDoneSoFar = true;
-  return days.map((day) => {
-    const isDone = day.restDay
-      ? isAllDoneSoFar
-      : day.slots.length > 0 && day.slots.every(({ log }) => log);
-    isAllDoneSoFar &&= isDone;
-    return {
-      ...day,
-      isDone,
-      doneOn: isDone && !day.restDay ? latestOf(day.slots.map(({ log }) => log.day)) : null,
-    };
-  });
-}
-
-/** The days of a program that she hasn't started. */
-export const untouchedDays = (program) => fillDays(program, []);
-
-function stateOf(enrollment, days, { isLatest, today }) {
-  if (enrollment.state === 'abandoned') return 'abandoned';
-  if (days.every(({ isDone }) => isDone)) return 'completed';
-  const lastActiveOn = latestOf([enrollment.starts.at(-1).day, ...datesDone(days)]);
-  return isLatest && daysBetween(lastActiveOn, today) < IDLE_DAYS_TO_PAUSE ? 'active' : 'paused';
+  return logsById;
 }
 
 /**
- * Her enrollments, the one that she last started or resumed first, each with its `program`, `days`,
- * `completedDays` and true `state`. Logs are oldest first.
+ * Her times through one program. A record that was made on a device that hadn't heard of the one
+ * under way joins that one, and `ids` then lists both.
  */
-export function followEnrollments({ enrollments, programs, logs, today }) {
-  const startsLatestFirst = enrollments
-    .flatMap((enrollment) => enrollment.starts.map(({ at }) => ({ at, enrollment })))
-    .sort((a, b) => (a.at + a.enrollment.id < b.at + b.enrollment.id ? 1 : -1));
-
-  const logsByEnrollment = new Map(enrollments.map(({ id }) => [id, []]));
-  for (const log of logs) {
-    const ownerId =
-      log.enrollmentId ?? startsLatestFirst.find(({ at }) => at <= log.startedAt)?.enrollment.id;
-    logsByEnrollment.get(ownerId)?.push(log);
+function roundsOf(program, records, logsOf) {
+  const withDays = (round) => ({
+    ...round,
+    program,
+    days: daysWithProgress(program, logsOf(round.ids), round),
+  });
+  const firstStartOf = ({ id, starts }) => ({ id, at: starts[0].at });
+  const oldestFirst = records.sort((a, b) => byTime(firstStartOf(a), firstStartOf(b)));
+  const rounds = [];
+  for (const [earlierCount, record] of oldestFirst.entries()) {
+    const last = rounds.at(-1);
+    const isSameRound =
+      Boolean(record.round) &&
+      record.round <= earlierCount &&
+      [last, record].every(({ state }) => state === 'active') &&
+      (finishedAt(last.days) ?? record.starts[0].at) >= record.starts[0].at;
+    if (isSameRound) {
+      const starts = new Map([...last.starts, ...record.starts].map((start) => [start.at, start]));
+      const ids = [...rounds.pop().ids, record.id];
+      rounds.push(withDays({ ...last, ids, starts: [...starts.values()].sort(byTime) }));
+    } else rounds.push(withDays({ ...record, ids: [record.id] }));
   }
-
-  return [...new Set(startsLatestFirst.map(({ enrollment }) => enrollment))].flatMap(
-    (enrollment, index) => {
-      const program = programs.find(({ id }) => id === enrollment.programId);
-      if (!program) return [];
-      const days = fillDays(program, logsByEnrollment.get(enrollment.id));
-      return {
-        ...enrollment,
-        program,
-        days,
-        completedDays: days.filter(({ isDone }) => isDone).map(({ dayIndex }) => dayIndex),
-        state: stateOf(enrollment, days, { isLatest: index === 0, today }),
-      };
-    },
-  );
+  return rounds;
 }
 
-/** The enrollment that Today shows: her latest, or a paused one if she has left that. */
+function stateOf({ state, program, days, starts }, { isLatest, today }) {
+  if (state === 'abandoned') return 'abandoned';
+  if (program.released === false) return 'unavailable';
+  if (finishedAt(days)) return 'completed';
+  const lastActiveOn = latestOf([starts.at(-1).day, ...datesDone(days)]);
+  return isLatest && daysBetween(lastActiveOn, today) < IDLE_DAYS_TO_PAUSE ? 'active' : 'paused';
+}
+
+const withdrawnProgram = (id) => ({ id, title: 'Your program', released: false, days: [] });
+
+/**
+ * Her enrollments, the one that she last started or resumed first, each with its `program`, `days`,
+ * `completedDays` and true `state`. That is 'unavailable' while the instructor has taken the program
+ * back. Logs are oldest first.
+ */
+export function followEnrollments({ enrollments: records, programs, logs, today }) {
+  const logsById = logsByEnrollment(records, logs);
+  function logsOf(ids) {
+    if (ids.length === 1) return logsById.get(ids[0]);
+    const theirs = new Set(ids.flatMap((id) => logsById.get(id)));
+    return logs.filter((log) => theirs.has(log));
+  }
+
+  const lastStartOf = ({ id, starts }) => ({ id, at: starts.at(-1).at });
+  return [...new Set(records.map(({ programId }) => programId))]
+    .flatMap((id) =>
+      roundsOf(
+        programs.find((program) => program.id === id) ?? withdrawnProgram(id),
+        records.filter(({ programId }) => programId === id),
+        logsOf,
+      ),
+    )
+    .sort((a, b) => byTime(lastStartOf(b), lastStartOf(a)))
+    .map((enrollment, index) => ({
+      ...enrollment,
+      completedDays: enrollment.days.filter(({ isDone }) => isDone).map(({ dayIndex }) => dayIndex),
+      state: stateOf(enrollment, { isLatest: index === 0, today }),
+    }));
+}
+
+/** Her latest enrollment in a program, among those that she didn't leave. */
+export const enrollmentIn = ({ id }, enrollments) =>
+  enrollments.find(({ programId, state }) => programId === id && state !== 'abandoned');
+
+export const isUnderWay = (enrollment) => ['active', 'paused'].includes(enrollment?.state);
+
+/** The enrollment that Today shows: her latest. If she left that, the time that she finished it, or a paused one. */
 export function currentEnrollment([latest, ...earlier]) {
-  return latest?.state === 'abandoned' ? earlier.find(({ state }) => state === 'paused') : latest;
+  if (latest?.state !== 'abandoned') return latest;
+  const before = enrollmentIn(latest.program, earlier);
+  return before?.state === 'completed' ? before : earlier.find(({ state }) => state === 'paused');
 }
 
 /** The record to store when she starts or resumes. Its start is later than every other, whatever the clock says. */
-export function startedEnrollment({ id, programId, starts = [] }, { enrollments, now, today }) {
+export function startedEnrollment({ id, programId, round, starts }, { enrollments, now, today }) {
   const at = Math.max(now, ...enrollments.map((other) => Date.parse(other.starts.at(-1).at) + 1));
-  const allStarts = [...starts, { at: new Date(at).toISOString(), day: today }];
-  return { id, programId, startDate: allStarts[0].day, starts: allStarts, state: 'active' };
+  const allStarts = [...(starts ?? []), { at: new Date(at).toISOString(), day: today }];
+  const nextRound = 1 + enrollments.filter((other) => other.programId === programId).length;
+  return {
+    id,
+    programId,
+    round: starts ? (round ?? null) : nextRound,
+    startDate: allStarts[0].day,
+    starts: allStarts,
+    state: 'active',
+  };
+}
+
+/** What a log needs to count toward this day, and no other. */
+export const programDayOf = (enrollment, day) =>
+  enrollment ? { enrollmentId: enrollment.id, dayIndex: day.dayIndex, dayId: day.id } : {};
+
+/** The day that a freely picked class counts toward. Saved with its log, it holds whatever later happens to other days. */
+export function programDayOfLog(log, enrollments) {
+  const dayIn = ({ days }) => days.find(({ slots }) => slots.some((slot) => slot.log === log));
+  const enrollment = enrollments.find(dayIn);
+  return programDayOf(enrollment, enrollment && dayIn(enrollment));
 }

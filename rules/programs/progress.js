@@ -76,15 +76,12 @@ export function daysWithProgress(program, logs = [], enrollment = {}) {
   }
 
   let isAllDoneSoFar = true;
-  return days.map((day) => {
-    const isDone = day.restDay ? isAllDoneSoFar : day.slots.length > 0 && !day.slots.some(isOpen);
-    isAllDoneSoFar &&= isDone;
-    return {
-      ...day,
-      isDone,
-      doneOn: isDone && !day.restDay ? latestOf(day.slots.map(({ log }) => log.day)) : null,
-    };
-  });
+  for (const day of days) {
+    day.isDone = day.restDay ? isAllDoneSoFar : day.slots.length > 0 && !day.slots.some(isOpen);
+    day.doneOn = day.isDone && !day.restDay ? latestOf(day.slots.map(({ log }) => log.day)) : null;
+    isAllDoneSoFar &&= day.isDone;
+  }
+  return days;
 }
 
 /** When she began the workout that finished the program, or null. A day added since doesn't reopen it. */

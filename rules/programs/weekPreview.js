@@ -1,26 +1,32 @@
 import { sumOf } from '../basics/numbers.js';
 import { classesOfDay, shortClassFor } from '../classes/recommend.js';
+import { minutesWithin } from '../classes/shorterVersion.js';
 import { METHOD_WORKOUTS } from '../vocabulary.js';
 import { minutesFreeAfter } from '../workouts/activity.js';
 
 /** What a first week of the method would be with these answers. Without a `block`, its days have no `lesson`. */
-export function previewWeek(profile, block, classesById) {
+export function previewWeek(answers, block, classesById) {
+  const profile = { ...answers, minutes: answers.usualMinutes };
+  const withMinutes = (lesson) => ({
+    lesson,
+    minutes: lesson ? minutesWithin(lesson, profile.minutes) : 0,
+  });
   const weekdays = [...profile.weekdays].sort();
   const workouts = METHOD_WORKOUTS.slice(0, weekdays.length).map(({ title }, index) => ({
     weekday: weekdays[index],
     title,
-    lesson: block && classesOfDay(block.days[index], profile, classesById)[0],
+    ...withMinutes(block && classesOfDay(block.days[index], profile, classesById)[0]),
   }));
   if (weekdays.length === workouts.length) return workouts;
 
-  const minutesFree = minutesFreeAfter(sumOf(workouts, ({ lesson }) => lesson?.durationMin ?? 0));
+  const minutesFree = minutesFreeAfter(sumOf(workouts, ({ minutes }) => minutes));
   const extra = shortClassFor(minutesFree, [...classesById.values()], profile);
   return [
     ...workouts,
     {
       weekday: weekdays.at(-1),
       title: extra?.title ?? 'A short class',
-      lesson: extra,
+      ...withMinutes(extra),
       isOptional: true,
     },
   ];

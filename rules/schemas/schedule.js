@@ -3,8 +3,9 @@ import { daysBetween } from '../basics/days.js';
 import { SHORTER_LENGTHS } from '../profile/answers.js';
 import { BREAK_REASONS, LONGEST_BREAK_DAYS } from '../programs/breaks.js';
 import { EQUIPMENT } from '../vocabulary.js';
-import { ENERGY_LEVELS } from '../workouts/logAnswers.js';
+import { ACTIVITIES, ENERGY_LEVELS } from '../workouts/logAnswers.js';
 import { day, flag, oneOf, optional, ruleAt, setUpTo, uuid, wholeBetween } from './fields.js';
+import { workoutLogSchema } from './workoutLog.js';
 
 const equipment = setUpTo(2, oneOf(EQUIPMENT));
 
@@ -45,4 +46,11 @@ export const movedWorkoutSchema = v.object({
   dayId: wholeBetween(1, 1_000_000),
   from: day,
   to: day,
+});
+
+/** What she fills in to log a walk, a run or a class elsewhere. */
+export const activitySchema = v.object({
+  activity: oneOf(ACTIVITIES),
+  minutes: workoutLogSchema.entries.minutes,
+  day,
 });

@@ -20,13 +20,21 @@ export function logsOfWeek(logs, today) {
 
 export const weeklyMinutes = (logs, today) => sumOf(logsOfWeek(logs, today), (log) => log.minutes);
 
-/** Consecutive weeks with a workout. The week under way counts once it has one, and never breaks the run. */
-export function weekStreak(logs, today) {
+/**
+ * Consecutive weeks with a workout. A week that a break touches never ends the run, and nor does the
+ * week under way; each adds to it once it has a workout.
+ */
+export function weekStreak(logs, today, breaks = []) {
   const trainedWeeks = new Set(logs.map(({ day }) => weekNumberOf(day)));
   const thisWeek = weekNumberOf(today);
-  let earlierWeeks = 0;
-  while (trainedWeeks.has(thisWeek - earlierWeeks - 1)) earlierWeeks += 1;
-  return earlierWeeks + Number(trainedWeeks.has(thisWeek));
+  const isExcused = (week) =>
+    week === thisWeek ||
+    breaks.some(({ from, to }) => weekNumberOf(from) <= week && week <= weekNumberOf(to));
+  let streak = 0;
+  for (let week = thisWeek; trainedWeeks.has(week) || isExcused(week); week -= 1) {
+    streak += Number(trainedWeeks.has(week));
+  }
+  return streak;
 }
 
 /** More weight, or the same weight for more reps. */

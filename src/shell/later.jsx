@@ -48,3 +48,9 @@ export const later = (pickScreen) =>
       </Page>
     );
   };
+
+/** A route's component for a first-load screen that has parts in the second, which it gets as `secondLoad`. */
+export const withSecondLoad = (Screen) =>
+  function ScreenWithSecondLoad(props) {
+    return <Screen {...props} secondLoad={useSecondLoad()} />;
+  };

@@ -36,6 +36,7 @@ export { ProgressScreen } from '@/features/progress/screens/ProgressScreen';
 export { EditProfileScreen } from '@/features/settings/screens/EditProfileScreen';
 export { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';
 export { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+export { TodaySheets } from '@/features/today/components/TodaySheets';
 export { ExerciseProgressScreen } from '@/features/workouts/screens/ExerciseProgressScreen';
 export { WorkoutHistoryScreen } from '@/features/workouts/screens/WorkoutHistoryScreen';
 export { WorkoutRecapScreen } from '@/features/workouts/screens/WorkoutRecapScreen';

@@ -1,176 +1,188 @@
+// MEMBERS=300 node --test test/rules/methodSimulation.test.js runs the full simulation.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, mondayOf } from '@fourte/rules/basics/days';
+import { addDays, mondayOf, weekdayOf } from '@fourte/rules/basics/days';
 import { sumOf } from '@fourte/rules/basics/numbers';
-import { LEVEL_ORDER } from '@fourte/rules/classes/fit';
-import { expressSwapFor } from '@fourte/rules/classes/recommend';
-import { countedMoves } from '@fourte/rules/classes/timeline';
-import { historiesByExercise, loadToLog, prescribeLoad } from '@fourte/rules/loads/overload';
-import { blockAfter, lessonsOfDay, agendaOf } from '@fourte/rules/programs/agenda';
-import { followEnrollments, startedEnrollment } from '@fourte/rules/programs/enrollments';
-import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
-import { weeklyMinutes } from '@fourte/rules/workouts/activity';
-import fc from 'fast-check';
+import { datesToMoveTo, lessonsOfDay } from '@fourte/rules/programs/agenda';
+import { isDayOff } from '@fourte/rules/programs/breaks';
+import { suggestedProgram } from '@fourte/rules/programs/choose';
+import { isUnderWay, programDayOf } from '@fourte/rules/programs/enrollments';
+import { nextOpenDay, workoutsOf } from '@fourte/rules/programs/progress';
+import { inWeekOf } from '@fourte/rules/programs/schedule';
+import { weekStreak } from '@fourte/rules/workouts/activity';
 import { viewOfSamples } from '../support/catalogView.js';
-import { logOf } from '../support/records.js';
+import { createTwoDeviceMember } from '../support/twoDeviceMember.js';
 
+const MEMBERS = Number(process.env.MEMBERS ?? 4);
 const FIRST_DAY = '2027-01-04';
-const DAYS = 12 * 7;
-const PROFILE_CHANGES_ON = 66;
-const isOnBreak = (offset) => offset >= 40 && offset < 55;
-const EQUIPMENT_SETS = [[], ['bands'], ['dumbbells'], ['bands', 'dumbbells']];
 
-const { classes, classesById, programs, blocks } = viewOfSamples(Date.parse(FIRST_DAY));
+const catalog = viewOfSamples(Date.parse(FIRST_DAY));
+const { classes, classesById, programs } = catalog;
 
-const profileOf = (level, equipment, daysPerWeek) => ({
-  goal: 'tone',
-  goEasyOn: [],
-  units: 'metric',
-  dumbbellsKg: [2, 3, 4],
-  level,
-  equipment,
-  daysPerWeek,
-  weekdays: USUAL_WEEKDAYS[daysPerWeek],
-});
+const datesOf = ({ schedule }) => new Map(schedule.map(({ day, date }) => [day.id, date]));
 
-const assertSheOwns = (profile, lesson) =>
+const doneOf = ({ enrollments }) =>
+  enrollments.flatMap(({ ids, days }) =>
+    days.filter(({ doneOn }) => doneOn).flatMap((day) => ids.map((id) => `${id}/${day.id}`)),
+  );
+
+function checkSchedule({ enrollment, schedule, week, profile }) {
+  const open = workoutsOf(enrollment.days).filter(({ isDone }) => !isDone);
+  assert.equal(new Set(schedule.map(({ day }) => day)).size, open.length, 'nothing is skipped');
+  assert.equal(new Set(schedule.map(({ date }) => date)).size, open.length, 'one workout a day');
+  for (const { date, freedDates } of schedule) {
+    assert.ok(date >= profile.today && !isDayOff(profile.breaks, date));
+    const isHerDay =
+      profile.weekdays.includes(weekdayOf(date)) || date === enrollment.starts.at(-1).day;
+    assert.ok(isHerDay || freedDates || !enrollment.program.blockNumber);
+    const unmoved = inWeekOf(date, schedule).filter((entry) => !entry.freedDates);
+    assert.ok(sumOf(unmoved, ({ minutes }) => minutes) < 180);
+  }
+  const left = inWeekOf(profile.today, schedule).length;
+  assert.ok(
+    left === 0 || week.daysDone + left <= week.plannedDays,
+    'the week counts what it shows',
+  );
+}
+
+/** Things that happen on a day, each with its chance in a hundred. Each checks its own outcome. */
+const EVENTS = {
+  'falls ill or travels': [
+    2,
+    (member) => {
+      const from = addDays(member.today, member.roll(7) - 3);
+      const trainsOn = member.roll(3) === 0;
+      member.save('break', {
+        reason: trainsOn ? 'away' : member.choose(['ill', 'away', 'resting']),
+        from,
+        to: addDays(from, member.roll(18)),
+        trainsOn,
+        equipment: trainsOn ? member.choose([[], ['bands']]) : null,
+      });
+    },
+  ],
+  'moves a workout': [
+    6,
+    (member, before) => {
+      const entry = member.choose(before.schedule.slice(0, 3));
+      const target = member.choose(datesToMoveTo(entry, before, before.profile));
+      if (!target) return;
+      const { enrollmentId, dayId } = programDayOf(before.enrollment, entry.day);
+      member.save('movedWorkout', { enrollmentId, dayId, from: entry.date, to: target.date });
+      const after = datesOf(member.look());
+      assert.equal(after.get(dayId), target.date);
+      assert.ok(![...after.values()].includes(entry.date), 'the day that she freed stays free');
+    },
+  ],
+  'does something extra': [
+    12,
+    (member, before) => {
+      const nextIds = nextOpenDay(before.enrollment.days).slots.flatMap(({ classIds }) => classIds);
+      const lesson = member.choose(classes.filter(({ id }) => !nextIds.includes(id)));
+      const doneDay = before.enrollment.days.find(({ doneOn }) => doneOn);
+      const repeat = doneDay && {
+        classId: doneDay.slots[0].log.classId,
+        ...programDayOf(before.enrollment, doneDay),
+      };
+      member.log({
+        minutes: 90,
+        ...(member.choose([{ classId: lesson.id }, repeat, null]) ?? { activity: 'run' }),
+      });
+      const after = member.look();
+      assert.deepEqual(datesOf(after), datesOf(before));
+      assert.deepEqual(after.enrollment.completedDays, before.enrollment.completedDays);
+    },
+  ],
+  'starts a challenge': [
+    1,
+    (member, { enrollment }) => {
+      member.join(
+        member.choose(programs.filter((each) => !each.blockNumber && each !== enrollment.program)),
+      );
+    },
+  ],
+};
+
+function syncDevices(member) {
+  const doneApart = [member.look(), member.switchDevice().look()].flatMap(doneOf);
+  member.sync();
+  const [one, other] = [member.look(), member.switchDevice().look()];
+  const done = new Set(doneOf(one));
   assert.deepEqual(
-    lesson.equipment.filter((item) => !profile.equipment.includes(item)),
+    doneApart.filter((day) => !done.has(day)),
     [],
+    'no done day is lost',
   );
+  assert.deepEqual([datesOf(one), one.week], [datesOf(other), other.week]);
+}
 
-function checkAgenda({ enrollment, schedule, extra }, member) {
-  assert.deepEqual(
-    schedule.map(({ day }) => day.dayIndex),
-    enrollment.days.filter(({ isDone }) => !isDone).map(({ dayIndex }) => dayIndex),
-  );
-  const planned = [
-    ...schedule.map(({ day, date }) => ({ date, lesson: lessonsOfDay(day, member)[0].lesson })),
-    ...(extra ? [extra] : []),
-  ];
-  for (const { lesson } of planned) assertSheOwns(member.profile, lesson);
-  for (const monday of new Set(planned.map(({ date }) => mondayOf(date)))) {
-    const thatWeek = planned.filter(({ date }) => mondayOf(date) === monday);
-    assert.ok(
-      weeklyMinutes(member.logs, monday) + sumOf(thatWeek, ({ lesson }) => lesson.durationMin) <
-        180,
-    );
-    assert.ok(thatWeek.length <= member.profile.daysPerWeek);
+function trainIfPlanned(member, { enrollment, schedule: [{ day, date }], profile }) {
+  if (date !== member.today || member.roll(100) < 12) return;
+  for (const { lesson, minutes, isDone } of lessonsOfDay(day, profile, classesById)) {
+    assert.ok(!day.versions || lesson.equipment.every((item) => profile.equipment.includes(item)));
+    if (!isDone) member.log({ classId: lesson.id, minutes, ...programDayOf(enrollment, day) });
   }
 }
 
-function train({ logs, profile, today }, lesson, programDay) {
-  assertSheOwns(profile, lesson);
-  const histories = historiesByExercise(logs);
-  const loads = countedMoves(lesson.moves).map((step) =>
-    loadToLog(step, prescribeLoad(step, histories, { ...profile, today })),
-  );
-  logs.push(
-    logOf({ classId: lesson.id, day: today, minutes: lesson.durationMin, loads, ...programDay }),
-  );
-}
-
-function simulate(firstProfile, seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat(99)), { seed, numRuns: DAYS });
-  const member = { profile: firstProfile, classesById, logs: [] };
-  const stored = new Map();
-  const followed = () =>
-    followEnrollments({ enrollments: [...stored.values()], programs, ...member });
-  const start = (enrollment) =>
-    stored.set(
-      enrollment.id,
-      startedEnrollment(enrollment, {
-        enrollments: [...stored.values()],
-        now: Date.parse(`${member.today}T08:00Z`),
-        today: member.today,
-      }),
-    );
-  let pauses = 0;
-
-  for (const [offset, roll] of rolls.entries()) {
+function liveOneYear(seed, tally) {
+  const member = createTwoDeviceMember(seed, catalog);
+  let streak = 0;
+  for (let offset = 0; offset < 364; offset += 1) {
     member.today = addDays(FIRST_DAY, offset);
-    if (offset === PROFILE_CHANGES_ON) {
-      member.profile = profileOf(
-        LEVEL_ORDER[roll % 3],
-        EQUIPMENT_SETS[roll % 4],
-        2 + (Math.floor(roll / 4) % 4),
+    if (offset === 120 && seed % 5 === 0) member.answers.goEasyOn = ['pregnancy'];
+    if (member.roll(100) < 10) member.switchDevice();
+
+    let agenda = member.look();
+    if (agenda.enrollment?.state !== 'active') {
+      tally(agenda.enrollment?.state ?? 'new');
+      member.join(
+        isUnderWay(agenda.enrollment)
+          ? agenda.enrollment.program
+          : suggestedProgram(programs, agenda),
       );
+      agenda = member.look();
     }
-    if (isOnBreak(offset)) continue;
+    for (const [name, [chance, happen]] of Object.entries(EVENTS)) {
+      if (member.roll(100) >= chance) continue;
+      tally(name);
+      happen(member, agenda);
+      agenda = member.look();
+    }
+    checkSchedule(agenda);
+    trainIfPlanned(member, agenda);
 
-    const [current] = followed();
-    if (current?.state === 'paused') {
-      pauses += 1;
-      start(current);
-    } else if (current?.state !== 'active') {
-      start({
-        id: `enrollment-${stored.size}`,
-        programId: (current ? blockAfter(current.program, blocks, followed()) : blocks[0]).id,
-      });
-    }
-    const agenda = agendaOf(followed(), member);
-    checkAgenda(agenda, member);
-
-    const [{ day, date }] = agenda.schedule;
-    const [{ lesson }] = lessonsOfDay(day, member);
-    const [missesIt, isShortOnTime] = [roll < 15, roll >= 92];
-    if (missesIt) continue;
-    if (date === member.today) {
-      train(member, isShortOnTime ? expressSwapFor(lesson, classes, member.profile) : lesson, {
-        enrollmentId: agenda.enrollment.id,
-        dayIndex: day.dayIndex,
-      });
-    }
-    if (agenda.extra?.date === member.today) train(member, agenda.extra.lesson);
+    if (weekdayOf(member.today) !== 7) continue;
+    syncDevices(member);
+    const { logs, profile, week } = member.look();
+    const monday = mondayOf(member.today);
+    const hasTrained = logs.some(({ day }) => day >= monday);
+    const isExcused = profile.breaks.some(({ from, to }) => from <= member.today && to >= monday);
+    const lowest = hasTrained || isExcused ? streak + Number(hasTrained) : 0;
+    streak = weekStreak(logs, addDays(member.today, 1), profile.breaks);
+    assert.ok(streak >= lowest, 'a week with a workout or a break keeps her streak');
+    if (week.isComplete) tally('complete week');
   }
-  return { logs: member.logs, enrollments: followed(), pauses };
+  const { enrollments } = member.look();
+  if (enrollments.some(({ ids }) => ids.length > 1)) tally('started on both devices');
 }
 
-test('twelve weeks of the method hold for every level, equipment and number of days', () => {
-  const profiles = LEVEL_ORDER.flatMap((level) =>
-    EQUIPMENT_SETS.flatMap((equipment) =>
-      [2, 3, 4, 5].map((days) => profileOf(level, equipment, days)),
-    ),
-  );
-  let allPauses = 0;
-  for (const [seed, profile] of profiles.entries()) {
-    const { logs, enrollments, pauses } = simulate(profile, seed);
-    allPauses += pauses;
-    assert.ok(enrollments.some(({ state }) => state === 'completed'));
-    for (const { id, completedDays } of enrollments) {
-      const loggedDays = logs
-        .filter(({ enrollmentId }) => enrollmentId === id)
-        .map(({ dayIndex }) => dayIndex);
-      assert.deepEqual(
-        loggedDays,
-        loggedDays.map((_, index) => index + 1),
-      );
-      assert.deepEqual(completedDays, loggedDays);
+test(`a year of schedules holds for ${MEMBERS} members with two devices each`, (context) => {
+  const counts = {};
+  for (let seed = 0; seed < MEMBERS; seed += 1) {
+    try {
+      liveOneYear(seed, (name) => (counts[name] = (counts[name] ?? 0) + 1));
+    } catch (cause) {
+      throw new Error(`Member ${seed}: ${cause.message}`, { cause });
     }
   }
-  assert.ok(allPauses > profiles.length / 2);
-});
-
-test('a beginner with 2, 3 and 4 kg dumbbells moves up through them', () => {
-  const weightsUsed = (days) =>
-    [
-      ...new Set(
-        simulate(profileOf('beginner', ['dumbbells'], days), days).logs.flatMap(({ loads }) =>
-          loads.map(({ kg }) => kg),
-        ),
-      ),
-    ].filter(Boolean);
-  for (const days of [2, 3]) assert.deepEqual(weightsUsed(days).slice(0, 2), [2, 3]);
-  for (const days of [4, 5]) assert.deepEqual(weightsUsed(days), [2, 3, 4]);
-});
-
-test('every method workout has an Express swap for the same body parts', () => {
-  for (const [version, classId] of blocks
-    .flatMap(({ days }) => days)
-    .flatMap(({ versions }) => Object.entries(versions))) {
-    const lesson = classesById.get(classId);
-    const swap = expressSwapFor(lesson, classes, profileOf('beginner', [version], 4));
-    assert.ok(swap.durationMin < Math.min(30, lesson.durationMin));
-    assert.ok(swap.bodyParts.some((part) => lesson.bodyParts.includes(part)));
+  context.diagnostic(JSON.stringify(counts));
+  for (const name of [
+    ...Object.keys(EVENTS),
+    'paused',
+    'completed',
+    'complete week',
+    'started on both devices',
+  ]) {
+    assert.ok(counts[name] >= MEMBERS / 2, name);
   }
 });

@@ -1,52 +1,144 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expressSwapFor, judgeProgramFit, picksFor } from '@fourte/rules/classes/recommend';
+import { picksFor } from '@fourte/rules/classes/picks';
+import { gentleClassFor, standInsFor } from '@fourte/rules/classes/recommend';
+import { judgeProgramFit, programsInOrder, suggestedProgram } from '@fourte/rules/programs/choose';
+import { adviseLevel } from '@fourte/rules/workouts/levelAdvice';
+import { lessonOf, viewOfSamples } from '../support/catalogView.js';
 import { USUAL_ANSWERS } from '../support/client.js';
-import { classOf } from '../support/content.js';
+import { did, jan, programOf } from '../support/programs.js';
 
-const lessonOf = (level, fields) =>
-  classOf({ id: level, level, durationMin: 15, moveDemands: [], ...fields });
-const profileOf = (level) => ({ ...USUAL_ANSWERS, level });
+const PREGNANT = { goEasyOn: ['pregnancy'] };
+const samples = viewOfSamples(Date.parse(jan(4)));
 
-test('a short swap keeps to her level and the kind of work, before it matches every body part', () => {
-  const bodyParts = ['legs', 'glutes'];
-  const usual = lessonOf('beginner', { durationMin: 35, bodyParts });
-  for (const [level, other] of [
-    ['beginner', 'advanced'],
-    ['advanced', 'beginner'],
-  ]) {
-    const classes = [lessonOf(other, { bodyParts }), lessonOf(level)];
-    assert.equal(expressSwapFor(usual, classes, profileOf(level)).level, level);
-  }
-  const kinds = ['yoga', 'sculpt'].map((category) => lessonOf('beginner', { category }));
-  assert.equal(
-    expressSwapFor(usual, kinds, { ...profileOf('beginner'), goal: null }).category,
-    'sculpt',
-  );
-  assert.equal(
-    expressSwapFor(usual, [lessonOf('beginner', { bodyParts: ['arms'] })], profileOf('beginner')),
-    undefined,
+const classOf = (id, fields) => lessonOf({ id, durationMin: 15, ...fields });
+const profileOf = (answers) => ({ ...USUAL_ANSWERS, level: 'beginner', today: jan(5), ...answers });
+const byId = (classes) => new Map(classes.map((lesson) => [lesson.id, lesson]));
+const idsOf = (records) => records.map(({ id }) => id);
+
+test('stand-ins fit her, her minutes and what she has with her, the most alike first', () => {
+  const usual = classOf('usual', { durationMin: 35, bodyParts: ['legs', 'glutes'] });
+  const classes = [
+    classOf('arms', { bodyParts: ['arms'], equipment: [] }),
+    classOf('too-hard', { level: 'advanced' }),
+    classOf('too-long', { durationMin: 21 }),
+    classOf('legs'),
+  ];
+  const standIns = (answers) =>
+    idsOf(standInsFor(usual, classes, profileOf({ minutes: 20, ...answers })));
+  assert.deepEqual(standIns(), ['legs', 'arms']);
+  assert.deepEqual(standIns({ equipment: [] }), ['arms']);
+});
+
+test('a pregnant member’s stand-ins and gentle class have no jumping', () => {
+  const profile = profileOf({ ...PREGNANT, level: 'advanced', minutes: 20, energy: 'low' });
+  const hiit = samples.classes.find(({ category }) => category === 'hiit');
+  const offered = [
+    ...standInsFor(hiit, samples.classes, profile),
+    gentleClassFor(samples.classes, profile),
+  ];
+  assert.deepEqual(
+    offered.map(({ demands }) => demands.includes('jumping')),
+    [false, false, false, false],
   );
 });
 
-test('picks are her best of each category, with what she hasn’t done first', () => {
-  const classes = ['yoga 1', 'strength 1', 'strength 2', 'strength 3', 'barre 1'].map((id) =>
-    lessonOf('beginner', { id, category: id.split(' ')[0] }),
+const library = byId([
+  classOf('legs'),
+  classOf('glutes', { category: 'band', bodyParts: ['glutes'] }),
+  classOf('arms', { category: 'barre', bodyParts: ['arms'] }),
+  classOf('everything', { category: 'hiit', bodyParts: ['full_body'] }),
+  classOf('stretch', { category: 'yoga', bodyParts: ['full_body'], tags: ['recovery'] }),
+  classOf('bump', { category: 'pilates', bodyParts: ['back'], tags: ['pregnancy'] }),
+]);
+const picks = (answers, logs = [], more = {}) =>
+  picksFor({ classesById: library, programs: [], profile: profileOf(answers), logs, ...more });
+const lead = (...facts) => picks(...facts).map(({ lesson, why }) => `${lesson.id}: ${why}`)[0];
+
+test('her first pick rests what she trained yesterday, and says so', () => {
+  assert.match(lead({}, [did('glutes', 3)]), /^legs/);
+  assert.equal(
+    lead({}, [did('legs', 4)]),
+    'arms: You trained your lower body yesterday, so here is one for your upper body.',
   );
-  const picks = picksFor(classes, profileOf('beginner'), new Set(['yoga 1', 'strength 1']));
-  assert.deepEqual(
-    picks.map(({ id }) => id),
-    ['strength 2', 'barre 1', 'yoga 1'],
+  assert.equal(
+    lead({}, [did('everything', 4)]),
+    'stretch: You trained your whole body yesterday, so here is something gentle.',
   );
+  assert.match(lead({}, [did(null, 4, { activity: 'run' })]), /^arms/);
+});
+
+test('picks follow her life stage and how she feels', () => {
+  assert.match(lead(PREGNANT), /^bump: Made for pregnancy/);
+  assert.match(lead({ goal: 'lose_fat' }), /^everything/);
+  assert.match(lead({ goal: 'lose_fat', inMenopause: true }), /^legs: Strength comes first/);
+  assert.match(lead({ energy: 'sore' }), /^stretch: Something gentle/);
+});
+
+test('picks leave out the method’s classes, and locked ones while she has others', () => {
+  const ids = (more) => picks({}, [], more).map(({ lesson }) => lesson.id);
+  const block = { blockNumber: 1, days: [{ classIds: ['legs'] }] };
+  assert.deepEqual(ids({ programs: [block] }), ['glutes', 'arms', 'everything', 'stretch']);
+  assert.deepEqual(ids({ isLocked: ({ id }) => id !== 'arms' }), ['arms']);
+  assert.equal(ids({ isLocked: () => true }).length, 4);
 });
 
 test('a program says when only some of its days don’t fit her', () => {
-  const classesById = new Map(['beginner', 'intermediate'].map((id) => [id, lessonOf(id)]));
-  function reasons(...ids) {
-    const program = { level: null, goals: [], days: ids.map((id) => ({ classIds: [id] })) };
-    return judgeProgramFit(program, profileOf('beginner'), classesById).reasons;
-  }
-  assert.deepEqual(reasons('beginner'), ['Fits you']);
-  assert.deepEqual(reasons('intermediate'), ['A step up from your level']);
-  assert.deepEqual(reasons('beginner', 'intermediate'), ['Some days: a step up from your level']);
+  const classesById = byId([classOf('a'), classOf('b', { level: 'intermediate' })]);
+  const reasons = (days) =>
+    judgeProgramFit(programOf('p', [...days]), profileOf(), classesById).reasons;
+  assert.deepEqual(reasons('a'), ['Fits you']);
+  assert.deepEqual(reasons('b'), ['A step up from your level']);
+  assert.deepEqual(reasons('ab'), ['Some days: a step up from your level']);
+});
+
+test('a pregnant beginner is told first that every day of Strong Core has moves that she avoids', () => {
+  const program = samples.programs.find(({ id }) => id === 'core-program');
+  const { fits, reasons } = judgeProgramFit(program, profileOf(PREGNANT), samples.classesById);
+  assert.deepEqual([fits, reasons[0]], [false, 'Every day has moves that you avoid']);
+});
+
+test('the method comes first, from block 1, after only the program for her life stage', () => {
+  const blocks = [3, 2, 1].map((blockNumber) =>
+    programOf(`block-${blockNumber}`, ['a'], { blockNumber, released: blockNumber < 3 }),
+  );
+  const [bump, bones] = ['pregnancy', 'menopause'].map((lifeStage) =>
+    programOf(lifeStage, ['a'], { lifeStage }),
+  );
+  const programs = [...blocks, bump, bones, programOf('challenge', ['a'], { goals: ['strength'] })];
+  const memberOf = (answers, ...finished) => ({
+    profile: profileOf(answers),
+    classesById: byId([classOf('a')]),
+    enrollments: finished.map((program) => ({
+      program,
+      programId: program.id,
+      state: 'completed',
+    })),
+  });
+  const suggested = (...facts) => suggestedProgram(programs, memberOf(...facts)).id;
+  const order = (answers) =>
+    programsInOrder(programs, memberOf(answers)).map(({ program }) => program.id);
+
+  assert.deepEqual(order({}), ['block-1', 'challenge', 'menopause', 'pregnancy']);
+  assert.deepEqual(order(PREGNANT), ['pregnancy', 'block-1', 'challenge', 'menopause']);
+  assert.equal(suggested({}), 'block-1');
+  assert.equal(suggested({}, blocks[2]), 'block-2');
+  assert.equal(suggested({}, blocks[1]), 'block-1');
+  assert.equal(suggested(PREGNANT, bump), 'pregnancy');
+  assert.equal(suggested({ inMenopause: true }), 'menopause');
+  assert.equal(suggested({ inMenopause: true }, bones), 'block-1');
+});
+
+test('no step up in level is offered in pregnancy or soon after a birth, but a step down is', () => {
+  const classesById = byId([classOf('a', { allLevels: true })]);
+  const offer = (rpe, answers) =>
+    adviseLevel(
+      Array(6).fill(did('a', 4, { rpe })),
+      profileOf({ level: 'intermediate', ...answers }),
+      classesById,
+    )?.level;
+  assert.equal(offer(4), 'advanced');
+  assert.equal(offer(4, PREGNANT), undefined);
+  assert.equal(offer(4, { birthDate: '2026-11-20' }), undefined);
+  assert.equal(offer(9, PREGNANT), 'beginner');
 });

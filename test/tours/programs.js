@@ -1,5 +1,56 @@
+import { addDays, localDay, weekdayOf } from '@fourte/rules/basics/days';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { button, see, words } from '../support/page.js';
+import { button, byRole, see, words } from '../support/page.js';
+import { enrollmentOf, logOf, storeRecords } from '../support/records.js';
+
+async function tourToday(app, visit) {
+  const today = localDay(Date.now());
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({ member });
+  await see(button(page, 'Start the four-day method'));
+  await visit(page, 'today-new');
+  await storeRecords(member, 'workoutLog', [logOf({ day: addDays(today, -1) })]);
+  await page.reload();
+  await see(page, 'Today’s pick');
+  await visit(page, 'today-pick');
+
+  await button(page, 'Start the four-day method').click();
+  await see(button(page, 'See program'));
+  await button(page, 'Adjust today').click();
+  await byRole(page, 'radio', '20 min').click();
+  await byRole(page, 'radio', 'Low on energy').click();
+  await see(page, /a little lighter/);
+  await visit(page, 'adjust');
+  await button(page, 'Move to another day').click();
+  await see(page, 'Move it to');
+  await visit(page, 'move');
+  await button(page, 'Close').click();
+  await button(page, 'Log activity').click();
+  await visit(page, 'activity');
+  await button(page, 'Save activity').click();
+  await button(page, 'Take a break').click();
+  await byRole(page, 'radio', 'Away').click();
+  await byRole(page, 'checkbox', /^Keep training/).click();
+  await visit(page, 'break');
+  await byRole(page, 'radio', 'Ill').click();
+  await button(page, 'Save break').click();
+  await words(page, 'Rest and get well').scrollIntoViewIfNeeded();
+  await visit(page, 'today-break');
+
+  const weekdays = [...new Set([weekdayOf(today), 1, 2])].slice(0, 2);
+  const finisher = await app.signUp({ subscribed: true, answers: { daysPerWeek: 2, weekdays } });
+  const [enrollmentId] = await storeRecords(finisher, 'enrollment', [
+    enrollmentOf('method-block-1', addDays(today, -7)),
+  ]);
+  await storeRecords(
+    finisher,
+    'workoutLog',
+    [1, 2].map((dayIndex) => logOf({ enrollmentId, dayIndex })),
+  );
+  const finished = await app.open({ member: finisher });
+  await see(finished, 'Week complete');
+  await visit(finished, 'today-complete');
+}
 
 export async function tour(app, visit) {
   const page = await app.open({ member: await app.signIn(TEST_LOGINS.subscriber) });
@@ -9,8 +60,8 @@ export async function tour(app, visit) {
   for (const [state, path, sign] of [
     ['list', 'programs', 'Fits you'],
     ['block', 'programs/method-block-5', /Week 1 · \d\d/],
-    ['recap', 'programs/method-block-3', 'Lifts rose'],
-    ['method', 'method', 'It bends'],
+    ['recap', 'programs/method-block-3', 'Stronger lifts'],
+    ['method', 'method', 'Room for real life'],
   ]) {
     await page.goto(`/app/${path}`);
     await see(page, sign);
@@ -35,6 +86,8 @@ export async function tour(app, visit) {
   await button(starter, /Conditioning/)
     .first()
     .click();
-  await see(starter, 'For this day only');
+  await see(button(starter, 'Move to another day'));
   await visit(starter, 'day');
+
+  await tourToday(app, visit);
 }

@@ -3,19 +3,18 @@ import { isLocked } from '@fourte/rules/plans/entitlement';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useEntitlement } from '../state/useEntitlement';
-import { useProfile } from '../state/useProfile';
+import { useTrainingProfile } from '../state/useTrainingProfile';
 import { useDoneClassIds } from '../state/useWorkoutLogs';
-import { useToday } from './useToday';
 
 const NEW_FOR_DAYS = 14;
 
 /** What a ClassCard needs to know about her. */
 export function useClassViewer() {
   const navigation = useNavigation();
-  const { profile } = useProfile();
+  const profile = useTrainingProfile();
   const { entitled } = useEntitlement();
   const doneIds = useDoneClassIds();
-  const newSince = addDays(useToday(), 1 - NEW_FOR_DAYS);
+  const newSince = addDays(profile.today, 1 - NEW_FOR_DAYS);
   return useMemo(
     () => ({
       profile,

@@ -1,4 +1,4 @@
-import { shortAlternativesTo } from '@fourte/rules/classes/shortAlternatives';
+import { shortAlternativesTo } from '@fourte/rules/classes/recommend';
 import { shorterLengthsOf } from '@fourte/rules/classes/shorterVersion';
 import { useMemo } from 'react';
 import { Text } from 'react-native';

@@ -20,6 +20,7 @@ import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { Notice } from '@/shared/components/status/Notice';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useProgramDayOfLog } from '@/shared/state/useProgramDayOfLog';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
 import { formatSeconds } from '@/shared/utils/format';
@@ -30,6 +31,7 @@ const NO_SETS = new Map();
 function useLogForm(draft, sets) {
   const navigation = useNavigation();
   const { logs, save } = useWorkoutLogs();
+  const programDayOf = useProgramDayOfLog();
   const { classId, liveSessionId, day } = draft.current();
   // Rejoining a live class continues its log. Any other log is a new one, so that no tab or device overwrites another's.
   const [rejoined] = useState(
@@ -47,7 +49,7 @@ function useLogForm(draft, sets) {
     schema: logFormSchema,
     defaultValues: offered,
     async onSubmit({ extent, ...log }) {
-      await save({ ...log, id: logId, note: log.note || null });
+      await save({ ...log, ...programDayOf(log), id: logId, note: log.note || null });
       navigation.replace('WorkoutRecap', { logId });
       await draft.remove();
     },

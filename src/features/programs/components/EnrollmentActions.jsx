@@ -9,9 +9,7 @@ import { nameOf } from '../utils/programWords';
 export function EnrollmentActions({ enrollment, days, agenda }) {
   const [isLeaving, setIsLeaving] = useState(false);
   const weekAhead = days.filter(({ isDone, date }) => !isDone && date < addDays(agenda.today, 7));
-  const classIds = [
-    ...new Set(weekAhead.flatMap(({ lessons }) => lessons.map(({ lesson }) => lesson.id))),
-  ];
+  const classIds = [...new Set(weekAhead.flatMap(({ lessons }) => lessons.map(({ id }) => id)))];
   const leaveButton = (
     <Button label="Leave this program" variant="danger" onPress={() => setIsLeaving(true)} />
   );

@@ -11,18 +11,18 @@ import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { colors } from '@/shared/theme';
 import { formatLoad } from '@/shared/utils/format';
 
-export function EnrollmentRecap({ enrollment }) {
+export function EnrollmentRecap({ title, enrollment }) {
   const navigation = useNavigation();
   const { units } = useProfile().profile;
   const nameOfMove = useMoveName();
   const { workouts, minutes, risenLifts } = recapEnrollment(enrollment, useWorkoutLogs().logs);
   return (
-    <Section title="What you did">
+    <Section title={title}>
       <FigureTiles
         figures={[
           { value: workouts, label: 'Workouts' },
           { value: minutes, label: 'Minutes' },
-          { value: risenLifts.length, label: 'Lifts rose' },
+          { value: risenLifts.length, label: 'Stronger lifts' },
         ]}
       />
       <Grid>

@@ -5,12 +5,19 @@ import { Section } from '@/shared/components/layout/Section';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { colors } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
-import { describeWhen, methodWeekOf, workoutNumberOf } from '../utils/programWords';
+import {
+  describeMinutes,
+  describeWhen,
+  methodWeekOf,
+  workoutNumberOf,
+} from '../utils/programWords';
 
-function MethodWeek({ title, week, days, today, onOpen }) {
+function MethodWeek({ week, days, today, onOpen }) {
   const itsDays = days.filter((day) => methodWeekOf(day) === week);
   return (
-    <Section title={joinFacts(title, `${sumOf(itsDays, ({ minutes }) => minutes)} min`)}>
+    <Section
+      title={joinFacts(`Week ${week}`, describeMinutes(sumOf(itsDays, ({ minutes }) => minutes)))}
+    >
       {itsDays.map((day) => (
         <TrainingDayRow
           key={day.dayIndex}
@@ -18,7 +25,7 @@ function MethodWeek({ title, week, days, today, onOpen }) {
           title={day.title}
           detail={joinFacts(
             day.date && describeWhen(day.date, today),
-            `${day.minutes} min`,
+            describeMinutes(day.minutes),
             day.isDone && 'Done',
           )}
           isNext={day.status === 'next'}
@@ -33,8 +40,8 @@ function MethodWeek({ title, week, days, today, onOpen }) {
 export function MethodWeeks(props) {
   return (
     <Columns
-      first={<MethodWeek week={1} title="Week 1" {...props} />}
-      second={<MethodWeek week={2} title="Week 2, a little heavier" {...props} />}
+      first={<MethodWeek week={1} {...props} />}
+      second={<MethodWeek week={2} {...props} />}
     />
   );
 }

@@ -1,28 +1,28 @@
-import { EQUIPMENT_CHOICES } from '@fourte/rules/vocabulary';
+import { lessonsOfDay } from '@fourte/rules/programs/agenda';
+import { isUnderWay, programDayOf } from '@fourte/rules/programs/enrollments';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { ChipChoice } from '@/shared/components/controls/ChipChoice';
-import { FieldError } from '@/shared/components/forms/FieldError';
-import { Section } from '@/shared/components/layout/Section';
+import { Chip } from '@/shared/components/controls/Chip';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { ClassCard } from '@/shared/components/training/ClassCard';
 import { PlayButton } from '@/shared/components/training/PlayButton';
-import { useAction } from '@/shared/hooks/useAction';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { arrange, text } from '@/shared/theme';
-import { useDayChoices } from '../hooks/useDayChoices';
-import { describeDay, programDayOf } from '../utils/programWords';
-import { ShortOnTimeChip } from './ShortOnTimeChip';
+import { describeDay } from '../utils/programWords';
+import { StandIns } from './OtherClasses';
+import { WorkoutSheets } from './WorkoutSheets';
 
-/** A day's classes. While she is enrolled, she can start it out of order, or change its class for this once. */
-export function ProgramDaySheet({ program, enrollment, day, onClose }) {
+/** A day's classes. While her program is active or paused, she can start it out of order, or adjust it. */
+export function ProgramDaySheet({ program, enrollment, day, agenda, onClose }) {
   const navigation = useNavigation();
   const viewer = useClassViewer();
   const play = usePlayClass();
-  const choose = useAction(useDayChoices().choose);
+  const [sheet, setSheet] = useState(null);
   const programDay = programDayOf(enrollment, day);
-  const next = enrollment?.state === 'active' ? day.nextLesson : undefined;
+  const isOpen = isUnderWay(enrollment) && !day.restDay && !day.isDone;
+  const next = isOpen ? agenda.nextLessonOf(day) : undefined;
 
   function open({ id }) {
     onClose();
@@ -34,6 +34,16 @@ export function ProgramDaySheet({ program, enrollment, day, onClose }) {
     play(next, programDay);
   }
 
+  if (sheet) {
+    return (
+      <WorkoutSheets
+        sheet={sheet}
+        workout={{ lesson: next, enrollment, day }}
+        agenda={agenda}
+        onChange={(other) => (other ? setSheet(other) : onClose())}
+      />
+    );
+  }
   return (
     <Sheet
       title={day.title ?? describeDay(program, day)}
@@ -44,26 +54,27 @@ export function ProgramDaySheet({ program, enrollment, day, onClose }) {
       {day.restDay && (
         <Text style={text.secondary}>No workout on this day. Rest is when you get stronger.</Text>
       )}
-      {day.lessons.map(({ lesson, isDone }, slot) => (
-        <ClassCard key={slot} lesson={lesson} viewer={{ ...viewer, open, isDone: () => isDone }} />
-      ))}
+      {lessonsOfDay(day, agenda.profile, agenda.classesById).map(({ lesson, isDone }, slot) =>
+        lesson ? (
+          <ClassCard
+            key={slot}
+            lesson={lesson}
+            viewer={{ ...viewer, open, isDone: () => isDone }}
+          />
+        ) : (
+          <Text key={slot} style={text.secondary}>
+            This class isn’t available just now.
+          </Text>
+        ),
+      )}
+      {isOpen && !next && <StandIns programDay={programDay} onLeave={onClose} />}
       {next && (
-        <Section title="For this day only">
-          {day.versions && (
-            <ChipChoice
-              label="Version"
-              options={EQUIPMENT_CHOICES}
-              value={Object.keys(EQUIPMENT_CHOICES).find(
-                (version) => day.versions[version] === next.id,
-              )}
-              onChange={(version) => choose.run(enrollment, day, day.versions[version])}
-            />
+        <View style={arrange.wrap}>
+          <Chip label="Adjust today" onPress={() => setSheet('adjust')} />
+          {agenda.schedule.some((entry) => entry.day === day) && (
+            <Chip label="Move to another day" onPress={() => setSheet('move')} />
           )}
-          <FieldError message={choose.failure} />
-          <View style={arrange.wrap}>
-            <ShortOnTimeChip enrollment={enrollment} day={day} lesson={next} />
-          </View>
-        </Section>
+        </View>
       )}
     </Sheet>
   );

@@ -1,81 +1,94 @@
-import { blockAfter } from '@fourte/rules/programs/agenda';
+import { blockAfter } from '@fourte/rules/programs/choose';
+import { enrollmentIn, programDayOf } from '@fourte/rules/programs/enrollments';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { PlayButton } from '@/shared/components/training/PlayButton';
-import { useAction } from '@/shared/hooks/useAction';
-import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
-import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
-import { nameOf, numberOfDay, programDayOf } from '../utils/programWords';
+import { useProgramGate } from '../hooks/useProgramGate';
+import { nameOf, numberOfDay } from '../utils/programWords';
 
-/** Starts or resumes a program: past the Paywall if it is locked, and after asking if that pauses another. */
+/** What to ask before she joins, if that repeats a program or pauses another. */
+function questionBeforeJoining(program, { enrollment: current, enrollments }) {
+  const toPause = current?.state === 'active' && nameOf(current.program);
+  if (enrollmentIn(program, enrollments)?.state === 'completed') {
+    const pause = toPause ? ` ${toPause} pauses, and keeps its progress.` : '';
+    return {
+      title: `Start ${nameOf(program)} again?`,
+      message: `You’ll begin at day 1, and the recap of your last time stays.${pause}`,
+      confirmLabel: 'Start from day 1',
+    };
+  }
+  if (!toPause) return null;
+  return {
+    title: `Pause ${toPause}?`,
+    message:
+      'You follow one program at a time. Its progress is kept, and you can resume it whenever you like.',
+    confirmLabel: 'Pause it and switch',
+  };
+}
+
+/** Starts or resumes a program. */
 function JoinButton({ program, agenda, onJoined, ...button }) {
-  const navigation = useNavigation();
-  const { isLocked } = useClassViewer();
-  const { classesById } = useClasses();
-  const [programToPause, setProgramToPause] = useState(null);
+  const [question, setQuestion] = useState(null);
 
   async function join() {
-    const enrollment = agenda.enrollmentIn(program);
-    await (enrollment?.state === 'paused' ? agenda.resume(enrollment) : agenda.enroll(program));
+    await agenda.join(program);
     onJoined?.();
   }
 
-  const press = useAction(async () => {
-    const lessons = program.days.flatMap(({ classIds }) =>
-      classIds.flatMap((id) => classesById.get(id) ?? []),
-    );
-    if (lessons.some(isLocked)) navigation.navigate('Paywall');
-    else if (agenda.enrollment?.state === 'active') setProgramToPause(agenda.enrollment.program);
-    else await join();
+  const press = useProgramGate(program, () => {
+    const asked = questionBeforeJoining(program, agenda);
+    return asked ? setQuestion(asked) : join();
   });
 
   return (
     <>
       <FieldError message={press.failure} />
       <Button {...button} onPress={press.run} />
-      {programToPause && (
-        <ConfirmSheet
-          title={`Pause ${nameOf(programToPause)}?`}
-          message="You follow one program at a time. Its progress is kept, and you can resume it whenever you like."
-          confirmLabel="Pause it and switch"
-          onConfirm={join}
-          onClose={() => setProgramToPause(null)}
-        />
+      {question && (
+        <ConfirmSheet {...question} onConfirm={join} onClose={() => setQuestion(null)} />
       )}
     </>
   );
 }
 
+function NextBlockButton({ block, agenda }) {
+  const navigation = useNavigation();
+  const open = () => navigation.setParams({ programId: block.id });
+  const name = `block ${block.blockNumber}`;
+  if (enrollmentIn(block, agenda.enrollments)) {
+    return <Button label={`Go to ${name}`} onPress={open} />;
+  }
+  return <JoinButton program={block} agenda={agenda} label={`Start ${name}`} onJoined={open} />;
+}
+
 /** The one next thing to do with a program. */
 export function ProgramFooter({ program, enrollment, nextDay, agenda }) {
-  const navigation = useNavigation();
   const play = usePlayClass();
   const { blocks } = usePrograms();
+  const joining = { program, agenda };
 
   if (!enrollment) {
     return (
       <JoinButton
-        program={program}
-        agenda={agenda}
+        {...joining}
         label={program.blockNumber ? 'Start this block' : 'Start this program'}
       />
     );
   }
-  if (enrollment.state === 'paused') {
-    return <JoinButton program={program} agenda={agenda} label="Resume" />;
-  }
+  if (enrollment.state === 'paused') return <JoinButton {...joining} label="Resume" />;
   if (enrollment.state === 'active') {
+    const lesson = agenda.nextLessonOf(nextDay);
     return (
-      nextDay.nextLesson && (
+      lesson && (
         <PlayButton
-          lesson={nextDay.nextLesson}
+          lesson={lesson}
           label={`Start day ${numberOfDay(program, nextDay)}`}
-          onPress={() => play(nextDay.nextLesson, programDayOf(enrollment, nextDay))}
+          onPress={() => play(lesson, programDayOf(enrollment, nextDay))}
         />
       )
     );
@@ -84,17 +97,9 @@ export function ProgramFooter({ program, enrollment, nextDay, agenda }) {
   const nextBlock = program.blockNumber && blockAfter(program, blocks, agenda.enrollments);
   return (
     <>
-      {nextBlock?.released && (
-        <JoinButton
-          program={nextBlock}
-          agenda={agenda}
-          label={`Start block ${nextBlock.blockNumber}`}
-          onJoined={() => navigation.setParams({ programId: nextBlock.id })}
-        />
-      )}
+      {nextBlock?.released && <NextBlockButton block={nextBlock} agenda={agenda} />}
       <JoinButton
-        program={program}
-        agenda={agenda}
+        {...joining}
         label="Start again"
         variant={nextBlock?.released ? 'quiet' : 'main'}
       />

@@ -1,15 +1,18 @@
-import { lessonsOfDay, agendaOf } from '@fourte/rules/programs/agenda';
-import { followEnrollments, startedEnrollment } from '@fourte/rules/programs/enrollments';
+import { agendaOf, lessonsOfDay } from '@fourte/rules/programs/agenda';
+import {
+  enrollmentIn,
+  followEnrollments,
+  startedEnrollment,
+} from '@fourte/rules/programs/enrollments';
 import { useMemo } from 'react';
 import { newId } from '@/lib/newId';
 import { useToday } from '@/shared/hooks/useToday';
 import { useClasses } from '@/shared/state/useCatalog';
-import { useProfile } from '@/shared/state/useProfile';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useRecords } from '@/shared/state/useRecords';
 import { useServices } from '@/shared/state/useServices';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
-import { useDayChoices } from './useDayChoices';
 
 /** Her enrollments with their progress, the latest first. */
 function useEnrollments() {
@@ -23,40 +26,45 @@ function useEnrollments() {
     [stored, programs, logs, today],
   );
 
-  const resume = (enrollment) =>
-    save(startedEnrollment(enrollment, { enrollments: stored, now: clock.now(), today }));
   return {
     enrollments,
-    resume,
-    enroll: (program) => resume({ id: newId(), programId: program.id }),
-    leave: ({ id }) =>
-      save({ ...stored.find((enrollment) => enrollment.id === id), state: 'abandoned' }),
+    /** Resumes a paused program, and otherwise starts it from its first day. */
+    join(program) {
+      const known = enrollmentIn(program, enrollments);
+      const enrollment = known?.state === 'paused' ? known : { id: newId(), programId: program.id };
+      return save(startedEnrollment(enrollment, { enrollments: stored, now: clock.now(), today }));
+    },
+    leave: ({ ids }) =>
+      save(
+        ...stored
+          .filter(({ id }) => ids.includes(id))
+          .map((record) => ({ ...record, state: 'abandoned' })),
+      ),
   };
 }
 
-/** Her enrollments and their verbs, with what `agendaOf` makes of them and `lessonsOf(enrollment, day)`. */
+/** Her enrollments and what `agendaOf` makes of them, with her training `profile` and the verbs that change them. */
 export function useAgenda() {
   const { enrollments, ...verbs } = useEnrollments();
-  const { profile } = useProfile();
+  const profile = useTrainingProfile();
   const { classesById } = useClasses();
   const { logs } = useWorkoutLogs();
-  const { chosenIdOf } = useDayChoices();
-  const today = useToday();
-  const ahead = useMemo(
-    () => agendaOf(enrollments, { profile, classesById, logs, today, chosenIdOf }),
-    [enrollments, profile, classesById, logs, today, chosenIdOf],
+  const { items: movedWorkouts, save: saveMove } = useRecords('movedWorkout');
+  const agenda = useMemo(
+    () => agendaOf(enrollments, { profile, classesById, logs, movedWorkouts }),
+    [enrollments, profile, classesById, logs, movedWorkouts],
   );
   return {
     ...verbs,
-    ...ahead,
+    ...agenda,
     enrollments,
-    today,
-    lessonsOf: (enrollment, day) =>
-      lessonsOfDay(day, { profile, classesById }, chosenIdOf(enrollment, day)),
-    /** Her latest enrollment in a program, unless she left it. */
-    enrollmentIn({ id }) {
-      const latest = enrollments.find(({ programId }) => programId === id);
-      return latest?.state === 'abandoned' ? undefined : latest;
-    },
+    profile,
+    classesById,
+    today: profile.today,
+    /** The class that she would do for this day now. Undefined if it has left the catalog, or the day is done. */
+    nextLessonOf: (day) =>
+      lessonsOfDay(day, profile, classesById).find(({ isDone }) => !isDone)?.lesson,
+    move: ({ day, date }, to) =>
+      saveMove({ id: newId(), enrollmentId: agenda.enrollment.id, dayId: day.id, from: date, to }),
   };
 }

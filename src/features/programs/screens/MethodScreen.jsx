@@ -8,13 +8,13 @@ import { text } from '@/shared/theme';
 
 const IDEAS = {
   'Two weeks a block':
-    'Week one teaches you the four workouts. Week two repeats them, a little heavier. A new block arrives every two weeks, and waits until you finish the one you’re in.',
+    'You begin at block 1. Week one teaches you its four workouts, and week two repeats them so that you can do a little more. Each block has its own focus. A new one arrives every two weeks, and waits until you’re ready.',
   'A little more each time':
     'After a workout, you say how it felt. When you finish every rep with some to spare, we suggest more reps or the next weight that you own. Your loads carry over from block to block.',
   'Made to fit you':
     'Each workout comes with no equipment, with bands and with dumbbells. Your level sets the reps, and anything you go easy on gets a swap.',
-  'It bends':
-    'With two or three days, you take the same workouts over more weeks. A fifth day adds an optional short class. A missed day waits, any order works, and “Short on time” swaps in an Express class. No week is planned at three hours.',
+  'Room for real life':
+    'With two or three days, you take the same workouts over more weeks. A fifth day adds an optional short class. “Adjust today” fits a workout to your time, energy and equipment, or moves it to another day. A missed day waits, and a break keeps your streak when you’re ill or away.',
 };
 
 export function MethodScreen() {

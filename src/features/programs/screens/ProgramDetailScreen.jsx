@@ -1,14 +1,22 @@
 import { sumOf } from '@fourte/rules/basics/numbers';
-import { untouchedDays } from '@fourte/rules/programs/enrollments';
+import { profileOn } from '@fourte/rules/programs/adjustment';
+import { lessonsOfDay } from '@fourte/rules/programs/agenda';
+import { judgeProgramFit } from '@fourte/rules/programs/choose';
+import { enrollmentIn, isUnderWay } from '@fourte/rules/programs/enrollments';
+import { daysWithProgress, nextOpenDay } from '@fourte/rules/programs/progress';
 import { describeLevel } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { Notice } from '@/shared/components/status/Notice';
+import { FitNote } from '@/shared/components/training/FitNote';
 import { trainingCopy } from '@/shared/copy/training';
+import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { joinFacts } from '@/shared/utils/format';
 import { BlockList } from '../components/BlockList';
@@ -29,33 +37,37 @@ function statusOf(day, nextDay) {
   return day === nextDay ? 'next' : 'later';
 }
 
-/** A program's days with her classes, their minutes, a status and, where there is one, a date. */
-function daysToShow(program, enrollment, agenda) {
-  const days = enrollment?.days ?? untouchedDays(program);
-  const nextDay = days.find(({ isDone, restDay }) => !isDone && !restDay);
-  return days.map((day) => {
-    const lessons = agenda.lessonsOf(enrollment, day).filter(({ lesson }) => lesson);
-    return {
-      ...day,
-      lessons,
-      nextLesson: lessons.find(({ isDone }) => !isDone)?.lesson,
-      minutes: sumOf(lessons, ({ lesson }) => lesson.durationMin),
-      status: statusOf(day, nextDay),
-      date: day.doneOn ?? agenda.schedule.find((entry) => entry.day === day)?.date,
-    };
-  });
+/** A day with her classes, their minutes, a status and, where there is one, a date. */
+function dayToShow(day, nextDay, { schedule, profile, classesById }) {
+  const date = day.doneOn ?? schedule.find((entry) => entry.day === day)?.date;
+  const lessons = lessonsOfDay(day, profileOn(date, profile), classesById);
+  return {
+    ...day,
+    date,
+    lessons: lessons.flatMap(({ lesson }) => lesson ?? []),
+    minutes: sumOf(lessons, ({ minutes }) => minutes),
+    status: statusOf(day, nextDay),
+  };
 }
 
 function ProgramPage({ program }) {
   const navigation = useNavigation();
   const agenda = useAgenda();
   const { blocks } = usePrograms();
-  const [openIndex, setOpenIndex] = useState(null);
-  const enrollment = agenda.enrollmentIn(program);
-  const days = daysToShow(program, enrollment, agenda);
-  const nextDay = days.find(({ status }) => status === 'next');
-  const open = ({ dayIndex }) => setOpenIndex(dayIndex);
+  const [openDayId, setOpenDayId] = useState(null);
+  const enrollment = enrollmentIn(program, agenda.enrollments);
+  const finished = agenda.enrollments.find(
+    ({ programId, state }) => programId === program.id && state === 'completed',
+  );
+  const programDays = enrollment?.days ?? daysWithProgress(program);
+  const nextDay =
+    enrollment?.state === 'active' ? agenda.schedule[0].day : nextOpenDay(programDays);
+  const days = programDays.map((day) => dayToShow(day, nextDay, agenda));
+  const openDay = programDays.find(({ id }) => id === openDayId);
+  const open = ({ id }) => setOpenDayId(id);
+  const fit = judgeProgramFit(program, agenda.profile, agenda.classesById);
   const isBlock = program.blockNumber !== null;
+  const standing = { program, enrollment, agenda };
 
   return (
     <Page
@@ -70,16 +82,15 @@ function ProgramPage({ program }) {
       actions={
         isBlock && <Chip label="How it works" onPress={() => navigation.navigate('Method')} />
       }
-      footer={
-        <ProgramFooter
-          program={program}
-          enrollment={enrollment}
-          nextDay={nextDay}
-          agenda={agenda}
-        />
-      }
+      footer={<ProgramFooter {...standing} nextDay={nextDay} />}
     >
-      {enrollment?.state === 'completed' && <EnrollmentRecap enrollment={enrollment} />}
+      {fit && <FitNote fit={fit} />}
+      {Boolean(program.whatsNew) && (
+        <Notice icon={Sparkles} message={`What’s new: ${program.whatsNew}`} />
+      )}
+      {finished && !isUnderWay(enrollment) && (
+        <EnrollmentRecap title="What you did" enrollment={finished} />
+      )}
       {isBlock ? (
         <>
           <MethodWeeks days={days} today={agenda.today} onOpen={open} />
@@ -96,15 +107,18 @@ function ProgramPage({ program }) {
           second={<ProgramSummary days={days} today={agenda.today} onOpen={open} />}
         />
       )}
-      {enrollment && enrollment.state !== 'completed' && (
-        <EnrollmentActions enrollment={enrollment} days={days} agenda={agenda} />
+      {isUnderWay(enrollment) && (
+        <>
+          <EnrollmentActions enrollment={enrollment} days={days} agenda={agenda} />
+          {finished && <EnrollmentRecap title="What you did last time" enrollment={finished} />}
+        </>
       )}
-      {openIndex !== null && (
+      {openDay && (
         <ProgramDaySheet
-          program={program}
-          enrollment={enrollment}
-          day={days[openIndex - 1]}
-          onClose={() => setOpenIndex(null)}
+          key={openDayId}
+          {...standing}
+          day={openDay}
+          onClose={() => setOpenDayId(null)}
         />
       )}
     </Page>
@@ -113,8 +127,16 @@ function ProgramPage({ program }) {
 
 export function ProgramDetailScreen({ route, navigation }) {
   const { query, programs } = usePrograms();
+  const { query: classesQuery } = useClasses();
   const program = programs.find(({ id }) => id === route.params.programId);
-  if (program?.released) return <ProgramPage key={program.id} program={program} />;
+  if (program?.released) {
+    if (classesQuery.data) return <ProgramPage key={program.id} program={program} />;
+    return (
+      <Page back width="page" title={nameOf(program)} intro={program.description}>
+        <Loaded query={classesQuery} />
+      </Page>
+    );
+  }
 
   const seeOthers = { label: 'See programs', onPress: () => navigation.popTo('Programs') };
   return (

@@ -1,5 +1,6 @@
 import { countOf } from '@fourte/rules/basics/text';
-import { judgeProgramFit } from '@fourte/rules/classes/recommend';
+import { programsInOrder } from '@fourte/rules/programs/choose';
+import { workoutsOf } from '@fourte/rules/programs/progress';
 import { describeLevel } from '@fourte/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -14,17 +15,12 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { FitNote } from '@/shared/components/training/FitNote';
 import { trainingCopy } from '@/shared/copy/training';
-import { useClasses } from '@/shared/state/useCatalog';
-import { useProfile } from '@/shared/state/useProfile';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { BlockList } from '../components/BlockList';
 import { useAgenda } from '../hooks/useAgenda';
-import { describeStanding, METHOD_NAME, nameOf, workoutsOf } from '../utils/programWords';
-
-// What she is already in comes before anything that only suits her.
-const STATE_RANKS = { active: -2, paused: -1 };
+import { describeStanding, METHOD_NAME, nameOf } from '../utils/programWords';
 
 /** @param {number} props.place - Its place in the list, which picks its picture, so that neighbors differ. */
 function ProgramCard({ program, fit, enrollment, place }) {
@@ -53,28 +49,13 @@ function ProgramCard({ program, fit, enrollment, place }) {
 }
 
 export function ProgramsScreen({ navigation }) {
-  const { query, programs, blocks, latestBlock } = usePrograms();
-  const { classesById } = useClasses();
-  const { profile } = useProfile();
+  const { query, programs, blocks } = usePrograms();
   const agenda = useAgenda();
-
-  const herBlock =
-    agenda.enrollments.find(({ program, state }) => program.blockNumber && state in STATE_RANKS)
-      ?.program ?? latestBlock;
-  const otherBlocks = blocks.filter((block) => block !== herBlock).reverse();
-  const rankOf = ({ enrollment, fit }) => STATE_RANKS[enrollment?.state] ?? fit?.rank ?? 0;
-  const cards = programs
-    .filter((program) => !program.blockNumber || program === herBlock)
-    .map((program) => ({
-      program,
-      enrollment: agenda.enrollmentIn(program),
-      fit: judgeProgramFit(program, profile, classesById),
-    }))
-    .reverse()
-    .sort((a, b) => rankOf(a) - rankOf(b));
+  const cards = programsInOrder(programs, agenda);
+  const otherBlocks = blocks.filter((block) => !cards.some(({ program }) => program === block));
 
   return (
-    <Page back width="page" eyebrow="What suits you first" title="Programs">
+    <Page back width="page" eyebrow="Know what to do each day" title="Programs">
       <Loaded query={query}>
         {() =>
           programs.length === 0 && <EmptyCard icon={CalendarDays} {...trainingCopy.noPrograms} />

@@ -1,6 +1,7 @@
 import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
+import { workoutsOf } from '@fourte/rules/programs/progress';
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
-import { joinFacts, formatDay } from '@/shared/utils/format';
+import { formatFarDay, joinFacts, nameNearDay } from '@/shared/utils/format';
 
 export const METHOD_NAME = 'Four-day method';
 
@@ -9,8 +10,6 @@ export const STATE_LABELS = { active: 'Active', paused: 'Paused', completed: 'Co
 export const nameOf = ({ blockNumber, title }) =>
   blockNumber ? `Block ${blockNumber}: ${title}` : title;
 
-export const workoutsOf = (days) => days.filter(({ restDay }) => !restDay);
-
 export const methodWeekOf = ({ dayIndex }) => Math.ceil(dayIndex / METHOD_WORKOUTS.length);
 
 /** A method day's number within its week. */
@@ -18,6 +17,8 @@ export const workoutNumberOf = ({ dayIndex }) => ((dayIndex - 1) % METHOD_WORKOU
 
 export const numberOfDay = (program, day) =>
   program.blockNumber ? workoutNumberOf(day) : day.dayIndex;
+
+export const titleOfDay = ({ title, dayIndex }) => title ?? `Day ${dayIndex}`;
 
 export const describeDay = (program, day) =>
   program.blockNumber
@@ -32,15 +33,14 @@ export function describeProgress({ days }) {
 export const describeStanding = (enrollment) =>
   joinFacts(STATE_LABELS[enrollment.state], describeProgress(enrollment));
 
-/** "Today", "Tomorrow", a weekday within a week either way, or a date. */
+/** Nothing where the length isn't known, as for a class that has left the catalog. */
+export const describeMinutes = (minutes) => minutes > 0 && `${minutes} min`;
+
+/** A weekday alone always means the coming one, so a past day has its date. */
 export function describeWhen(date, today) {
-  const distance = daysBetween(today, date);
+  const isComingSoon = date > today && daysBetween(today, date) < 7;
   return (
-    ['Today', 'Tomorrow'][distance] ??
-    (Math.abs(distance) < 7 ? WEEKDAYS[weekdayOf(date)] : formatDay(date))
+    nameNearDay(date, today) ??
+    (isComingSoon ? WEEKDAYS[weekdayOf(date)] : formatFarDay(date, today, 'short'))
   );
 }
-
-/** What the Player needs so that a log counts toward this day. */
-export const programDayOf = (enrollment, { dayIndex }) =>
-  enrollment?.state === 'active' ? { enrollmentId: enrollment.id, dayIndex } : {};

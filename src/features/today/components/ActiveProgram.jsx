@@ -1,107 +1,110 @@
-import { countOf } from '@fourte/rules/basics/text';
-import { judgeFit } from '@fourte/rules/classes/fit';
-import { countRises } from '@fourte/rules/loads/overload';
-import { describeEquipment } from '@fourte/rules/vocabulary';
-import { useNavigation } from '@react-navigation/native';
+import { programDayOf } from '@fourte/rules/programs/enrollments';
+import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { View } from 'react-native';
-import { ShortOnTimeChip } from '@/features/programs/components/ShortOnTimeChip';
+import { GentleClass, StandIns } from '@/features/programs/components/OtherClasses';
 import {
   describeDay,
+  describeMinutes,
   describeWhen,
   nameOf,
-  programDayOf,
+  titleOfDay,
 } from '@/features/programs/utils/programWords';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Loaded } from '@/shared/components/status/Loaded';
-import { FitNote } from '@/shared/components/training/FitNote';
-import { PlayButton } from '@/shared/components/training/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
-import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
-import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { useClasses } from '@/shared/state/useCatalog';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
-import { nextLessonOf } from '../utils/scheduledLessons';
+import { scheduledWorkoutOf } from '../utils/scheduledLessons';
 import { TodayCard } from './TodayCard';
+import { WorkoutCard } from './WorkoutCard';
 
-/** A class that one tap starts. */
-function WorkoutCard({ lesson, programDay, children, ...card }) {
-  const navigation = useNavigation();
+function explainRest({ week, schedule: [next], schedule, today }) {
+  if (week.isComplete) return 'That’s every workout for this week. Well done.';
+  if (schedule.some(({ freedDates }) => freedDates?.includes(today))) {
+    return 'You moved today’s workout.';
+  }
+  if (next.waitsForNextWeek) return 'Your next workout waits, to keep this week under three hours.';
+  return 'Rest is when you get stronger.';
+}
+
+function RestCard({ agenda, workout: { lesson, enrollment, day }, onOpenSheet, children }) {
+  const { today, schedule } = agenda;
   const play = usePlayClass();
-  const profile = useTrainingProfile();
-  const histories = useExerciseHistories();
-  // Fetching its moves here also means that Start has the video's address at hand.
-  const rises = countRises(useClassQuery(lesson.id).data?.moves ?? [], histories, profile);
+  const hasTrained = useWorkoutLogs().logs.some((log) => log.day === today && !log.activity);
+  const [{ date, minutes }] = schedule;
+  const next = [day.title ?? lesson?.title ?? titleOfDay(day), describeMinutes(minutes)];
   return (
     <TodayCard
-      {...card}
-      picture={lesson.thumbUrl}
-      title={lesson.title}
-      detail={joinFacts(
-        `${lesson.durationMin} min`,
-        describeEquipment(lesson.equipment),
-        rises > 0 && countOf(rises, 'move goes up', 'moves go up'),
-      )}
-      note={<FitNote fit={judgeFit(lesson, profile)} />}
-      onOpen={() => navigation.navigate('ClassDetail', { classId: lesson.id, ...programDay })}
+      color={colors.success}
+      eyebrow={nameOf(enrollment.program)}
+      title={hasTrained ? 'Done for today' : 'Rest day'}
+      detail={`${explainRest(agenda)}\n${describeWhen(date, today)}: ${next.filter(Boolean).join(', ')}.`}
     >
-      <PlayButton lesson={lesson} label="Start workout" onPress={() => play(lesson, programDay)} />
-      {children}
+      <View style={arrange.wrap}>
+        {lesson && (
+          <Chip label="Train anyway" onPress={() => play(lesson, programDayOf(enrollment, day))} />
+        )}
+        {children}
+        <Chip label="Move next workout" onPress={() => onOpenSheet('move')} />
+      </View>
     </TodayCard>
   );
 }
 
 /** What her active program holds for today: its next workout, the optional class, or rest. */
-export function ActiveProgram({ agenda, onOpenProgram }) {
-  const { enrollment, schedule, extra, today } = agenda;
-  const { logs } = useWorkoutLogs();
-  const play = usePlayClass();
+export function ActiveProgram({ agenda, onOpenProgram, onOpenSheet }) {
   const { query } = useClasses();
-  const { program } = enrollment;
-  const [{ day, date }] = schedule;
-  const lesson = nextLessonOf(agenda);
-  if (!lesson) return <Loaded query={query} />;
+  if (!query.data) return <Loaded query={query} />;
 
-  const programDay = programDayOf(enrollment, day);
+  const workout = scheduledWorkoutOf(agenda);
+  const { lesson, enrollment, day, isToday } = workout;
   const programChip = <Chip label="See program" onPress={onOpenProgram} />;
-  if (date === today) {
+  const adjust = () => onOpenSheet('adjust');
+  if (!isToday) {
     return (
-      <WorkoutCard
-        lesson={lesson}
-        programDay={programDay}
-        color={colorOfWorkout(day.dayIndex)}
-        eyebrow={joinFacts(
-          program.blockNumber ? `Block ${program.blockNumber}` : program.title,
-          describeDay(program, day),
-        )}
-      >
-        <View style={arrange.wrap}>
-          <ShortOnTimeChip enrollment={enrollment} day={day} lesson={lesson} />
-          {programChip}
-        </View>
-      </WorkoutCard>
+      <RestCard agenda={agenda} workout={workout} onOpenSheet={onOpenSheet}>
+        {programChip}
+      </RestCard>
     );
   }
-  if (extra?.date === today) {
+  if (!day) {
     return (
-      <WorkoutCard lesson={extra.lesson} eyebrow="Your optional fifth day">
-        <View style={arrange.wrap}>{programChip}</View>
+      <WorkoutCard workout={workout} eyebrow="Your optional fifth day" onAdjust={adjust}>
+        {programChip}
       </WorkoutCard>
     );
   }
 
-  const hasTrained = logs.some((log) => log.day === today);
+  const { program } = enrollment;
+  const heading = {
+    color: colorOfWorkout(day.dayIndex),
+    eyebrow: joinFacts(
+      program.blockNumber ? `Block ${program.blockNumber}` : program.title,
+      describeDay(program, day),
+    ),
+  };
+  if (!lesson) {
+    return (
+      <>
+        <TodayCard
+          {...heading}
+          title="Today’s class isn’t available"
+          detail="The instructor has taken it down for now."
+        >
+          <View style={arrange.wrap}>{programChip}</View>
+        </TodayCard>
+        <StandIns programDay={programDayOf(enrollment, day)} />
+      </>
+    );
+  }
   return (
-    <TodayCard
-      color={colors.success}
-      eyebrow={nameOf(program)}
-      title={hasTrained ? 'Done for today' : 'Rest day'}
-      detail={`Rest is when you get stronger.\n${describeWhen(date, today)}: ${day.title ?? lesson.title}, ${lesson.durationMin} min.`}
-    >
-      <View style={arrange.wrap}>
-        <Chip label="Train anyway" onPress={() => play(lesson, programDay)} />
+    <>
+      <WorkoutCard {...heading} workout={workout} onAdjust={adjust}>
         {programChip}
-      </View>
-    </TodayCard>
+      </WorkoutCard>
+      {isLowDay(agenda.profile) && <GentleClass />}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { FieldError } from '@/shared/components/forms/FieldError';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors } from '@/shared/theme';
 import { TodayCard } from './TodayCard';
@@ -21,7 +22,8 @@ const STEP_DOWN = {
 };
 
 export function LevelOffer() {
-  const { profile, changeProfile } = useProfile();
+  const { changeProfile } = useProfile();
+  const profile = useTrainingProfile();
   const { logs } = useWorkoutLogs();
   const { classesById } = useClasses();
   const advice = useMemo(

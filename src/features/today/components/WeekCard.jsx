@@ -1,5 +1,7 @@
 import { weekdayOf, WEEKDAYS, weekOf } from '@fourte/rules/basics/days';
 import { sumOf } from '@fourte/rules/basics/numbers';
+import { countOf } from '@fourte/rules/basics/text';
+import { isDayOff } from '@fourte/rules/programs/breaks';
 import {
   logsOfWeek,
   WEEKLY_TARGET_MINUTES,
@@ -8,16 +10,18 @@ import {
 } from '@fourte/rules/workouts/activity';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
+import Pause from 'lucide-react-native/icons/pause';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { Chip } from '@/shared/components/controls/Chip';
+import { Disc } from '@/shared/components/display/Disc';
 import { Card } from '@/shared/components/layout/Card';
-import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
-import { arrange, colorOfWorkout, colors, radius, spacing, text } from '@/shared/theme';
+import { arrange, colorOfWorkout, colors, highlight, radius, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 
 /** Filled in its workout's color once she has trained, and outlined where a workout is planned. */
-function WeekdayMark({ date, logs, planned, isToday }) {
+function WeekdayMark({ date, logs, planned, isOff, isToday }) {
   const name = WEEKDAYS[weekdayOf(date)];
   const minutes = sumOf(logs, (log) => log.minutes);
   const shown = minutes > 0 ? logs.find(({ dayIndex }) => dayIndex) : planned?.day;
@@ -30,6 +34,7 @@ function WeekdayMark({ date, logs, planned, isToday }) {
         name,
         minutes > 0 && `${minutes} minutes`,
         planned && 'workout planned',
+        isOff && 'on a break',
       )}
       style={styles.weekday}
     >
@@ -41,6 +46,7 @@ function WeekdayMark({ date, logs, planned, isToday }) {
         ]}
       >
         {minutes > 0 && <Check size={16} strokeWidth={3} color={colors.onColor} />}
+        {minutes === 0 && isOff && <Pause size={14} color={colors.textSecondary} />}
       </View>
       <Text style={isToday ? text.captionStrong : text.caption}>{name[0]}</Text>
       {isToday && <View style={styles.todayDot} />}
@@ -48,15 +54,39 @@ function WeekdayMark({ date, logs, planned, isToday }) {
   );
 }
 
-export function WeekCard({ agenda: { schedule, extra, today } }) {
+function describeDays({ week: { daysDone, plannedDays }, schedule }) {
+  if (plannedDays === 0 || daysDone > plannedDays) return countOf(daysDone, 'day');
+  return `${daysDone} of ${countOf(plannedDays, schedule.length > 0 ? 'planned day' : 'day')}`;
+}
+
+function WeekComplete({ plannedDays }) {
+  const days = ['your planned day', 'both of your planned days'][plannedDays - 1];
+  return (
+    <View style={styles.complete}>
+      <Disc icon={Check} color={colors.success} />
+      <View style={arrange.fill}>
+        <Text style={text.heading}>Week complete</Text>
+        <Text style={text.secondary}>You did {days ?? `all ${plannedDays} planned days`}.</Text>
+      </View>
+    </View>
+  );
+}
+
+export function WeekCard({ agenda, onOpenSheet }) {
+  const {
+    schedule,
+    extra,
+    week,
+    today,
+    profile: { breaks },
+  } = agenda;
   const { logs } = useWorkoutLogs();
-  const { daysPerWeek } = useProfile().profile;
   const weekLogs = useMemo(() => logsOfWeek(logs, today), [logs, today]);
-  const streak = useMemo(() => weekStreak(logs, today), [logs, today]);
-  const daysTrained = new Set(weekLogs.map(({ day }) => day)).size;
+  const streak = useMemo(() => weekStreak(logs, today, breaks), [logs, today, breaks]);
 
   return (
-    <Card>
+    <Card style={week.isComplete && highlight(colors.success)}>
+      {week.isComplete && <WeekComplete plannedDays={week.plannedDays} />}
       <View style={arrange.spread}>
         <Text style={text.secondary}>
           <Text style={text.figure}>{weeklyMinutes(weekLogs, today)}</Text> /{' '}
@@ -69,9 +99,9 @@ export function WeekCard({ agenda: { schedule, extra, today } }) {
               <Text style={text.label}>{streak}-week streak</Text>
             </View>
           )}
-          <Text style={text.caption}>
-            {daysTrained > daysPerWeek ? daysTrained : `${daysTrained} of ${daysPerWeek}`} days
-          </Text>
+          {week.plannedDays + week.daysDone > 0 && (
+            <Text style={text.caption}>{describeDays(agenda)}</Text>
+          )}
         </View>
       </View>
       <View style={styles.week}>
@@ -80,16 +110,23 @@ export function WeekCard({ agenda: { schedule, extra, today } }) {
             key={date}
             date={date}
             isToday={date === today}
+            isOff={isDayOff(breaks, date)}
             logs={weekLogs.filter(({ day }) => day === date)}
             planned={[...schedule, extra].find((entry) => entry?.date === date)}
           />
         ))}
+      </View>
+      <View style={styles.actions}>
+        <Chip label="Log activity" onPress={() => onOpenSheet('activity')} />
+        <Chip label="Take a break" onPress={() => onOpenSheet('break')} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  complete: { ...arrange.row, gap: spacing.md },
+  actions: { ...arrange.wrap, marginTop: spacing.xs },
   streak: { alignItems: 'flex-end' },
   flame: { ...arrange.row, gap: spacing.xs },
   week: { flexDirection: 'row', gap: spacing.sm },

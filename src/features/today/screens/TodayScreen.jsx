@@ -1,19 +1,27 @@
+import { breakOn, isDayOff } from '@fourte/rules/programs/breaks';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
-import { useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { NextLiveRow } from '@/features/live/components/NextLiveRow';
 import { useAgenda } from '@/features/programs/hooks/useAgenda';
-import { describeWhen, numberOfDay } from '@/features/programs/utils/programWords';
+import {
+  describeMinutes,
+  describeWhen,
+  numberOfDay,
+  titleOfDay,
+} from '@/features/programs/utils/programWords';
 import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { Section } from '@/shared/components/layout/Section';
+import { Loaded } from '@/shared/components/status/Loaded';
 import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { SyncProblems } from '@/shared/components/status/SyncProblems';
@@ -22,15 +30,19 @@ import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
+import { BreakCard } from '../components/BreakCard';
 import { LevelOffer } from '../components/LevelOffer';
 import { PickedClasses } from '../components/PickedClasses';
 import { ResumeRows } from '../components/ResumeRows';
+import { StageProgramRow } from '../components/StageProgramRow';
 import { TodaysProgram } from '../components/TodaysProgram';
 import { WeekCard } from '../components/WeekCard';
+import { WorkoutCard } from '../components/WorkoutCard';
+import { usePicks } from '../hooks/usePicks';
+import { scheduledWorkoutOf } from '../utils/scheduledLessons';
 
-// Wider screens have these in the side rail.
-const CORNER_LINKS = { Progress: ChartLine, Settings };
-const CHIP_LINKS = { Programs: CalendarDays, Downloads: Download };
+const CORNER_LINKS = { Downloads: Download, Settings };
+const NAMED_LINKS = { Programs: CalendarDays, Progress: ChartLine };
 
 function describeOffline({ entitlement, entitled }) {
   if (entitled) return 'Offline. Downloads still play, and what you log syncs later.';
@@ -70,8 +82,8 @@ function ComingUp({ agenda: { enrollment, schedule, today } }) {
           key={day.dayIndex}
           compact
           number={numberOfDay(enrollment.program, day)}
-          title={day.title ?? `Day ${day.dayIndex}`}
-          detail={joinFacts(describeWhen(date, today), `${minutes} min`)}
+          title={titleOfDay(day)}
+          detail={joinFacts(describeWhen(date, today), describeMinutes(minutes))}
           onPress={() => navigation.navigate('ProgramDetail', { programId: enrollment.programId })}
         />
       ))}
@@ -79,46 +91,105 @@ function ComingUp({ agenda: { enrollment, schedule, today } }) {
   );
 }
 
-export function TodayScreen({ navigation }) {
+/** Wider screens have these in the side rail. */
+function PhoneLinks() {
+  const navigation = useNavigation();
+  return (
+    <View style={arrange.wrap}>
+      {Object.entries(NAMED_LINKS).map(([name, icon]) => (
+        <Chip
+          key={name}
+          icon={icon}
+          label={name}
+          style={styles.link}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** @param props.secondLoad - The rest of the app, as a query. It brings this screen's sheets. */
+export function TodayScreen({ navigation, secondLoad }) {
   const { isPhone } = useFormFactor();
   const agenda = useAgenda();
-  // The picks judge the whole catalog, so they wait until her workout is on the screen.
-  const hasDrawnWorkout = useDeferredValue(true, false);
-  const linksAs = (Link, icons) =>
-    Object.entries(icons).map(([name, icon]) => (
-      <Link key={name} icon={icon} label={name} onPress={() => navigation.navigate(name)} />
-    ));
+  const { lead, others } = usePicks(agenda);
+  const [sheet, setSheet] = useState(null);
+  const { profile, today } = agenda;
+  const currentBreak = breakOn(profile.breaks, today);
 
   return (
     <Page
       width="page"
-      eyebrow={formatDay(agenda.today, 'weekday')}
+      eyebrow={formatDay(today, 'weekday')}
       title="Today"
-      actions={isPhone && linksAs(RoundButton, CORNER_LINKS)}
+      actions={
+        isPhone &&
+        Object.entries(CORNER_LINKS).map(([name, icon]) => (
+          <RoundButton
+            key={name}
+            icon={icon}
+            label={name}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))
+      }
     >
+      {isPhone && <PhoneLinks />}
       <AccessNotices hasProgram={Boolean(agenda.enrollment)} />
       <SyncProblems />
+      <ConfirmEmailNotice />
       <Columns
         first={
           <>
             <ResumeRows agenda={agenda} />
-            <TodaysProgram agenda={agenda} />
+            {currentBreak && (
+              <BreakCard
+                current={currentBreak}
+                today={today}
+                onEdit={() => setSheet('currentBreak')}
+              />
+            )}
+            <StageProgramRow agenda={agenda} />
+            {lead && (
+              <WorkoutCard
+                workout={lead}
+                eyebrow="Today’s pick"
+                onAdjust={() => setSheet('adjust')}
+              />
+            )}
+            {!isDayOff(profile.breaks, today) && (
+              <TodaysProgram agenda={agenda} leads={!lead} onOpenSheet={setSheet} />
+            )}
             <LevelOffer />
           </>
         }
         second={
           <>
-            <WeekCard agenda={agenda} />
+            <WeekCard agenda={agenda} onOpenSheet={setSheet} />
             <NextLiveRow />
-            {isPhone ? (
-              <View style={arrange.wrap}>{linksAs(Chip, CHIP_LINKS)}</View>
-            ) : (
-              <ComingUp agenda={agenda} />
-            )}
+            {!isPhone && <ComingUp agenda={agenda} />}
           </>
         }
       />
-      {hasDrawnWorkout && <PickedClasses />}
+      {sheet && (
+        <Loaded query={secondLoad}>
+          {({ TodaySheets }) => (
+            <TodaySheets
+              sheet={sheet}
+              workout={lead ?? scheduledWorkoutOf(agenda)}
+              currentBreak={currentBreak}
+              agenda={agenda}
+              onChange={setSheet}
+            />
+          )}
+        </Loaded>
+      )}
+      <PickedClasses picks={others} why={!lead && others[0]?.why} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1 },
+});

@@ -1,9 +1,17 @@
-/** The class that her active program has next. */
-export const nextLessonOf = ({ enrollment, schedule: [{ day }], lessonsOf }) =>
-  lessonsOf(enrollment, day).find(({ isDone }) => !isDone).lesson;
+/** What her active program has for today, as `{lesson, enrollment?, day?}`; on a rest day, its next workout. */
+export function scheduledWorkoutOf({ enrollment, schedule: [next], extra, today, nextLessonOf }) {
+  if (!next) return undefined;
+  if (next.date !== today && extra?.date === today) return { lesson: extra.lesson, isToday: true };
+  return {
+    lesson: nextLessonOf(next.day),
+    enrollment,
+    day: next.day,
+    isToday: next.date === today,
+  };
+}
 
-/** The class on Today's main card, if it has one. */
+/** The class that her program puts on Today's main card, if it has one. */
 export function todaysLessonOf(agenda) {
-  if (agenda.schedule[0]?.date === agenda.today) return nextLessonOf(agenda);
-  return agenda.extra?.date === agenda.today ? agenda.extra.lesson : undefined;
+  const workout = scheduledWorkoutOf(agenda);
+  return workout?.isToday ? workout.lesson : undefined;
 }
