@@ -52,6 +52,7 @@ export function createSampleMedia(folder) {
 
   return {
     ...media,
+    has: async (key) => makers.has(key) || media.has(key),
     async locate(key) {
       if (makers.has(key) && !made.has(key)) made.set(key, make(key));
       await made.get(key);

@@ -9,3 +9,16 @@ export const uuidKey = () => ({
 export const textKey = () => ({ type: DataTypes.TEXT, primaryKey: true });
 
 export const TEXT_LIST = DataTypes.ARRAY(DataTypes.TEXT);
+
+/**
+ * The options of a model whose rows the instructor can withdraw. Queries leave withdrawn rows out unless
+ * they say `paranoid: false`, and the columns about it unless they are `unscoped()`.
+ */
+export const withdrawable = () => ({
+  timestamps: true,
+  paranoid: true,
+  createdAt: false,
+  updatedAt: false,
+  deletedAt: 'withdrawnAt',
+  defaultScope: { attributes: { exclude: ['withdrawnAt', 'replacementId'] } },
+});

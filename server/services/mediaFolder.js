@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -11,7 +12,12 @@ export function createMediaFolder(folder) {
   const pathOf = (key) => path.join(root, path.join('/', key));
 
   return {
+    root,
+
     locate: async (key) => pathOf(key),
+
+    /** An empty file counts as lost. */
+    has: async (key) => statSync(pathOf(key), { throwIfNoEntry: false })?.size > 0,
 
     /** `write(file)` makes a temporary file or folder, so that nobody is served half of one. */
     async save(key, write) {

@@ -22,7 +22,7 @@ after(app.close);
 afterEach(async () => {
   app.shiftClock(0);
   await app.closePages();
-  await app.context.db.LiveSession.destroy({ where: {} });
+  await app.context.db.LiveSession.destroy({ where: {}, force: true });
 });
 
 test('the waiting screen starts the stream by itself, and a lapse doesn’t stop her logging it', async () => {

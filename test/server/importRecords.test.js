@@ -99,7 +99,7 @@ test('an unreadable file of records is never passed over', async (t) => {
 test('a folder as Windows or a Mac saves it gives the same class', async (t) => {
   await importFolder(context, await folderOf(t, ONE_CLASS));
   const clean = await context.db.Class.findAll({ raw: true });
-  await context.db.Class.destroy({ where: {} });
+  await context.db.Class.destroy({ where: {}, force: true });
   const typed = filmedClassOf({
     id: 'Squat-School ',
     category: 'Strength',

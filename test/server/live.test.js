@@ -31,7 +31,7 @@ const subscriber = await server.signUp({ subscribed: true });
 after(server.close);
 beforeEach(async () => {
   server.shiftClock(0);
-  await context.db.LiveSession.destroy({ where: {} });
+  await context.db.LiveSession.destroy({ where: {}, force: true });
   await server.publish({ liveSessions: [liveSessionOf('Barre', 5)] });
 });
 
@@ -215,7 +215,7 @@ test('the schedule holds the last 20 and next 50 classes, and the rest open by i
 });
 
 test('the sample schedule always has a replay, one class playing and more to come', async (t) => {
-  await context.db.LiveSession.destroy({ where: {} });
+  await context.db.LiveSession.destroy({ where: {}, force: true });
   const timer = t.mock.method(globalThis, 'setInterval', () => ({ unref() {} }));
   await keepLiveScheduleCurrent(context);
   const [tick] = timer.mock.calls.at(-1).arguments;

@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { TEXT_LIST, textKey } from '../columns.js';
+import { TEXT_LIST, textKey, withdrawable } from '../columns.js';
 
 const { BOOLEAN, DATE, INTEGER, JSONB, TEXT } = DataTypes;
 
@@ -19,28 +19,33 @@ export function define(sequelize) {
     clip: TEXT,
     howTo: TEXT_LIST,
   });
-  sequelize.define('Class', {
-    id: textKey(),
-    title: TEXT,
-    description: TEXT,
-    category: TEXT,
-    level: TEXT,
-    allLevels: BOOLEAN,
-    durationMin: INTEGER,
-    bodyParts: TEXT_LIST,
-    equipment: TEXT_LIST,
-    tags: TEXT_LIST,
-    isReplay: BOOLEAN,
-    isLighter: BOOLEAN,
-    premium: BOOLEAN,
-    publishedAt: DATE,
-    video: TEXT,
-    thumbnail: TEXT,
-    captions: TEXT,
-    moveIds: TEXT_LIST,
-    moves: DataTypes.JSON,
-    demands: TEXT_LIST,
-    shorterMin: JSONB,
-    exercises: TEXT_LIST,
-  });
+  sequelize.define(
+    'Class',
+    {
+      id: textKey(),
+      title: TEXT,
+      description: TEXT,
+      category: TEXT,
+      level: TEXT,
+      allLevels: BOOLEAN,
+      durationMin: INTEGER,
+      bodyParts: TEXT_LIST,
+      equipment: TEXT_LIST,
+      tags: TEXT_LIST,
+      isReplay: BOOLEAN,
+      isLighter: BOOLEAN,
+      premium: BOOLEAN,
+      publishedAt: DATE,
+      video: TEXT,
+      thumbnail: TEXT,
+      captions: TEXT,
+      moveIds: TEXT_LIST,
+      moves: DataTypes.JSON,
+      demands: TEXT_LIST,
+      shorterMin: JSONB,
+      exercises: TEXT_LIST,
+      replacementId: TEXT,
+    },
+    withdrawable(),
+  );
 }

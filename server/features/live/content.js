@@ -6,6 +6,8 @@ const toRow = ({ startsAt, durationMin, ...session }) => ({
   importedMin: durationMin,
 });
 
+const fromRow = (row) => ({ ...row, startsAt: row.importedStartsAt, durationMin: row.importedMin });
+
 export const liveContent = {
-  liveSessions: { model: 'LiveSession', schema: liveSessionSchema, toRow },
+  liveSessions: { model: 'LiveSession', schema: liveSessionSchema, toRow, fromRow },
 };

@@ -18,7 +18,7 @@ const previewMealPlan = (plan) => ({
   locked: true,
 });
 
-const readAll = (model, order) => model.findAll({ order: [order, 'id'], raw: true });
+const readAll = (model, ...order) => model.findAll({ order: [...order, 'id'], raw: true });
 
 export function nutritionRoutes({ db, contentCache, entitlements, mediaLinks, now }) {
   // Whom a recipe suits is worked out here, because a preview comes without its ingredients.
@@ -41,7 +41,8 @@ export function nutritionRoutes({ db, contentCache, entitlements, mediaLinks, no
 
   const listGuides = async () => ({ items: await readAll(db.Guide, 'title') });
 
-  const listMealPlans = async () => ({ items: await readAll(db.MealPlan, 'month') });
+  // A month's meal plan without goals comes first, so it is the one for members whom no other suits.
+  const listMealPlans = async () => ({ items: await readAll(db.MealPlan, 'month', 'goals') });
 
   /** Packs a list twice: whole, and with previews in place of its premium records. */
   function listRoute(list, toPreview) {
