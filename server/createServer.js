@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createContext } from './createContext.js';
+import { startLiveMail } from './features/live/reminders.js';
 import { startChat } from './features/messages/chat.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { SetupError } from './settings.js';
@@ -23,6 +24,7 @@ export async function createServer({ webApp, ...parts }) {
     createHttpApp(context, webApp),
   );
   const chat = await startChat(httpServer, context);
+  const closeLiveMail = startLiveMail(context);
   const stopUpkeep = startUpkeep(context);
 
   async function close() {
@@ -31,7 +33,7 @@ export async function createServer({ webApp, ...parts }) {
     // Requests under way may finish, but a paused video would hold its connection for ever.
     const cutOff = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
     const sweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_MS);
-    await Promise.all([chat.close(), drained]);
+    await Promise.all([chat.close(), closeLiveMail(), drained]);
     clearInterval(sweep);
     clearTimeout(cutOff);
     await context.close();

@@ -77,6 +77,10 @@ const NEEDS = {
   'POST /media': async () => ({ body: formOf(await pictureOf().jpeg().toBuffer()) }),
   'PUT /profile/avatar': async ({ ana }) => ({ body: { photoUrl: await uploadPhoto(ana) } }),
   'GET /live/:id': () => ({ id: 'live-0' }),
+  'PUT /live/:id/presence': () => ({ id: 'live-0' }),
+  'DELETE /live/:id/presence': () => ({ id: 'live-0' }),
+  'PUT /live/:id/reminder': () => ({ id: 'live-0', body: { timeZone: 'Europe/Lisbon' } }),
+  'DELETE /live/:id/reminder': () => ({ id: 'live-0' }),
   'POST /posts': async ({ ana }) => ({
     body: { id: null, text: 'Day two', photoUrl: await uploadPhoto(ana) },
   }),

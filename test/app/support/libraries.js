@@ -33,6 +33,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: require('../../../app.config').default, executionEnvironment: 'bare' },
 }));
+jest.mock('react-native-blob-util', () => ({ ios: { async excludeFromBackupKey() {} } }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-notifications', () => require('./native/notifications').notifications);
