@@ -29,7 +29,7 @@ function placeOf(interval, units) {
 }
 
 /**
- * Where she is (`place`), her move's `name` and `side`, her `load`, a `badge` for the picture,
+ * Where she is (`place`), her move's `name`, `side` and `tempo`, her `load`, a `badge` for the picture,
  * and `notes` on it, the weightiest first.
  */
 export function describeInterval(interval, units) {
@@ -39,6 +39,7 @@ export function describeInterval(interval, units) {
     place: placeOf(interval, units).filter(Boolean).join(' · '),
     name: step.move.name,
     side: SIDES[step.side],
+    tempo: set && step.tempo,
     load: set && (set.advice?.instruction ?? formatLoad(set.load, units)),
     badge: kind === 'rest' ? 'Up next' : BADGES[step.change],
     notes: [step.note, set?.advice?.reason, step.move.cue].filter(Boolean),

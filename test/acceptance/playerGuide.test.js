@@ -6,7 +6,7 @@ import { startApp } from '../support/app.js';
 import { recordCues, takeCues } from '../support/cues.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, field, fill, see, seeNo, words } from '../support/page.js';
-import { storedRecords } from '../support/records.js';
+import { storedRecords, storeRecords } from '../support/records.js';
 import {
   classVideo,
   finishAndLog,
@@ -192,4 +192,56 @@ test('her shorter version skips what it leaves out, and ends where it ends', asy
   await eventually(async () =>
     assert.equal(await field(page, 'Minutes').inputValue(), String(Math.round(lengthSec / 60))),
   );
+});
+
+const PREGNANT = { goEasyOn: ['pregnancy'], birthYear: 1992 };
+const bridge = lesson.moves.find(({ move }) => move.id === 'weighted-bridge');
+
+test('in pregnancy her own move plays over the class, with no zone, and the stop signs are a tap away', async () => {
+  const { page, member } = await play(PREGNANT);
+  await storeRecords(member, 'device', [
+    { kind: 'myzone', externalId: 'belt', linkedAt: new Date().toISOString() },
+  ]);
+  await byRole(page, 'switch', 'Captions').click();
+  await seekVideo(page, bridge.startSec);
+  const clip = byRole(page, 'img', 'Standing glute squeeze, demonstrated').locator('video');
+  await eventually(async () => assert.ok(await clip.evaluate((video) => video.currentTime > 0)));
+  await videoPasses(page, (await videoTime(page)) + 0.5);
+  await see(page, 'Adapted for you');
+  await seeNo(page.getByTestId('captions'));
+  assert.doesNotMatch((await takeCues(page)).map(({ cue }) => cue).join(), /bridge/i);
+
+  await button(page, 'Stop signs').click();
+  await see(page.getByRole('dialog'), /bleeding/i);
+  await button(page, 'Close').click();
+  await see(byRole(page, 'img', /^Heart rate, \d+$/));
+});
+
+test('where her clip can’t play, her move’s name and cue cover the picture', async () => {
+  const member = await app.signUp({ subscribed: true, answers: PREGNANT });
+  const page = await app.open({ member, path: CLASS_PATH });
+  await page.route('**/media/clips/**', (clip) => clip.abort());
+  await playClass(page);
+  await seekVideo(page, bridge.startSec);
+  await see(page, bridge.move.swaps.find(({ id }) => id === 'standing-glute-squeeze').cue);
+});
+
+test('a class without timings offers short classes, plays by its chapters and logs its exercises', async () => {
+  const member = await app.signUp({ subscribed: true });
+  const { chapters, exercises } = await member.ask('GET /classes/strong-together-replay');
+  const page = await app.open({ member, path: '/classes/strong-together-replay' });
+  await see(page, 'Less time today?');
+  assert.equal(await byRole(page, 'radio', '15 min').count(), 0);
+  await playClass(page);
+  await button(page, 'Next section').click();
+  await see(page.getByRole('heading', { name: chapters[1].name }));
+  await videoPasses(page, chapters[1].startSec);
+  await finishAndLog(page);
+  await eventually(async () => {
+    const [{ loads }] = await storedRecords(member, 'workoutLog');
+    assert.deepEqual(
+      loads.map(({ name }) => name),
+      exercises.map(({ name }) => name),
+    );
+  });
 });

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { addDays, localDay } from '@fourte/rules/basics/days';
+import { goLive } from '@fourte/server/features/live/liveSessions';
 import { startApp } from '../support/app.js';
 import { addBluetoothStrap } from '../support/bluetoothStrap.js';
 import { eventually } from '../support/eventually.js';
+import { liveSessionOf } from '../support/live.js';
 import { button, byRole, field, fill, see, seeNo } from '../support/page.js';
 import { storedRecords, storeRecords } from '../support/records.js';
 import { finishAndLog, playClass, seekVideo, videoPasses, videoTime } from '../support/training.js';
@@ -155,4 +157,47 @@ test('her heart rate shows during a pause, but counts only while the class plays
   await finishAndLog(page);
   const [{ avgHr, myzoneEffortPts }] = await recordsOf(member, 'workoutLog', 1);
   assert.deepEqual([avgHr, myzoneEffortPts], [100, 0]);
+});
+
+test('after a few seconds of a live class she is asked what to log, and rejoining continues that log', async () => {
+  await app.publish({ liveSessions: [liveSessionOf('Barre', -1)] });
+  await goLive(app.context, 'barre', `${app.url}/sample-live/stream.m3u8`);
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({
+    member,
+    path: '/live/barre',
+    viewport: { width: 390, height: 844 },
+  });
+  await videoPasses(page, 0);
+  await button(page, 'Finish').click();
+  await see(page, /^You played 0:\d\d of 30:00/);
+  await eventually(async () => {
+    const { y, height } = await button(page, 'Save workout').boundingBox();
+    assert.ok(y + height > 820 && y + height < 844, 'the sheet sits on the bottom edge');
+  });
+  await byRole(page, 'radio', 'What I played').click();
+  await fill(page, { Note: 'Door bell' });
+  await saveLog(page);
+  assert.equal((await recordsOf(member, 'workoutLog', 1))[0].minutes, 1);
+
+  await page.goto('/app/live/barre');
+  await finishAndLog(page, { rpe: 7 });
+  await eventually(async () => {
+    const logs = await storedRecords(member, 'workoutLog');
+    assert.deepEqual(
+      logs.map(({ minutes, note }) => [minutes, note]),
+      [[30, 'Door bell']],
+    );
+  });
+});
+
+test('a kept workout can be logged after its class is gone', async () => {
+  const member = await app.signUp({ subscribed: true });
+  const kept = { ...draftAfter([0, 600]), classId: 'withdrawn', title: 'Old Favorite', day: today };
+  await storeRecords(member, 'workoutDraft', [kept]);
+  const page = await app.open({ member });
+  await button(page, /^Resume Old Favorite/).click();
+  await button(page, 'Log it').click();
+  await saveLog(page);
+  assert.equal((await recordsOf(member, 'workoutLog', 1))[0].minutes, 10);
 });

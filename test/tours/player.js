@@ -2,6 +2,7 @@ import { addDays, localDay } from '@fourte/rules/basics/days';
 import { button, byRole, see } from '../support/page.js';
 import { logOf, storeRecords } from '../support/records.js';
 import { chooseWholeClass, playClass, videoPasses, videoTime } from '../support/training.js';
+import { draftAfter } from '../support/workouts.js';
 
 export async function tour(app, visit) {
   const member = await app.signUp({ subscribed: true });
@@ -65,6 +66,32 @@ export async function tour(app, visit) {
     .last()
     .click();
   await visit(page, 'edit-log');
+
+  const expecting = await app.signUp({ subscribed: true, answers: { goEasyOn: ['pregnancy'] } });
+  const yesterday = addDays(localDay(Date.now()), -1);
+  await storeRecords(expecting, 'workoutDraft', [
+    { ...draftAfter([0, 70]), positionSec: 70, day: yesterday },
+  ]);
+  const hers = await app.open({ member: expecting, path: '/classes/squat-school' });
+  await button(hers, /^\d+ Goblet squat/).click();
+  await visit(hers, 'move-sheet');
+  await button(hers, 'Close').click();
+  await button(hers, /^Resume at/).click();
+  await see(button(hers, 'Start over'));
+  await visit(hers, 'kept');
+  await button(hers, 'Start over').click();
+  await button(hers, 'Move list').click();
+  await button(hers, /^Standing glute squeeze/)
+    .first()
+    .click();
+  await see(hers, 'Adapted for you');
+  await visit(hers, 'swap');
+  await button(hers, 'Stop signs').click();
+  await visit(hers, 'stop-signs');
+  await hers.goto('/app/classes/strong-together-replay');
+  await playClass(hers);
+  await visit(hers, 'untimed');
+  await hers.close();
 
   const guest = await app.open({ member: await app.signUp(), path: '/classes/squat-school/play' });
   await see(button(guest, 'See plans'));

@@ -6,6 +6,9 @@ const LENGTH_SEC = 0.18;
 /** Web Audio, because an audio element starts late, and on a phone takes the sound from her music. */
 export function openCountdownSound() {
   const audio = new AudioContext();
+  // Safari lets sound start only from a tap.
+  const wake = () => audio.resume().catch(reportProblem);
+  document.addEventListener('click', wake, true);
   return {
     async play() {
       // Until she has touched the page, a beat would wait and then sound at the wrong time.
@@ -18,6 +21,9 @@ export function openCountdownSound() {
       tone.start();
       return tone.stop(end);
     },
-    close: () => audio.close().catch(reportProblem),
+    close() {
+      document.removeEventListener('click', wake, true);
+      audio.close().catch(reportProblem);
+    },
   };
 }

@@ -57,7 +57,12 @@ function MoveRow({ step, isTimed, number, color }) {
             <Text style={styles.link}>How to</Text>
           </View>
           <Text style={text.secondary}>
-            {joinFacts(isTimed && !reps && `${step.lengthSec} sec`, side && 'Each side', move.cue)}
+            {joinFacts(
+              isTimed && !reps && `${step.lengthSec} sec`,
+              side && 'Each side',
+              reps && step.tempo,
+              move.cue,
+            )}
           </Text>
           {note && <Text style={styles.note}>{note}</Text>}
           {reps && <LoadAdvice step={step} onlyWithHistory={!isTimed} />}

@@ -67,6 +67,7 @@ export function FullScreenGuide({ player }) {
               <Text style={[scaled(text.figureLarge, scale), { color }]}>{words.load}</Text>
             )}
             {words.side && <Text style={small}>{words.side}</Text>}
+            {Boolean(words.tempo) && <Text style={scaled(text.label, scale)}>{words.tempo}</Text>}
           </View>
           <Countdown clock={clock} interval={interval} color={color} size={140 * scale} />
         </View>

@@ -15,6 +15,7 @@ function Headline({ player, words }) {
   const { clock, guide, color, size } = player;
   const { scale, isRoomy } = size;
   const amount = words.load ?? words.side;
+  const manner = words.load && joinFacts(words.side, words.tempo);
   const nameScale = words.name.length > LONG_NAME ? 0.7 : 0.88;
   const bigScale = isRoomy ? 1.4 * scale : scale;
   return (
@@ -36,9 +37,7 @@ function Headline({ player, words }) {
             {amount}
           </Text>
         )}
-        {words.load && words.side && (
-          <Text style={scaled(text.subheading, scale)}>{words.side}</Text>
-        )}
+        {Boolean(manner) && <Text style={scaled(text.captionStrong, bigScale)}>{manner}</Text>}
       </View>
       <Countdown clock={clock} interval={guide.interval} color={color} size={96 * bigScale} />
     </View>

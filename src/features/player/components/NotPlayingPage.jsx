@@ -38,13 +38,14 @@ function Reason({ lesson, lock, query }) {
 }
 
 /** In place of the Player, for a class that is locked, out of reach or still loading. */
-export function NotPlayingPage({ classId, query }) {
+export function NotPlayingPage({ classId, query, children }) {
   const { classesById } = useClasses();
   const download = useDownloadedClass(classId);
   const lesson = query.data ?? download?.lesson ?? classesById.get(classId);
   return (
     <Page back title={lesson?.title ?? 'Class'}>
       <Reason lesson={lesson} lock={download?.lock} query={query} />
+      {children}
     </Page>
   );
 }

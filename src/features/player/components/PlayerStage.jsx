@@ -16,6 +16,7 @@ import { arrange, colors, radius, scaled, sizes, spacing, text, tint } from '@/s
 import { usePlaybackValue } from '../hooks/usePlayback';
 import { FullScreenGuide } from './FullScreenGuide';
 import { MovePicture } from './MovePicture';
+import { RestChips } from './RestControls';
 import { VideoStage } from './VideoStage';
 
 function Badge({ interval, units, scale }) {
@@ -56,6 +57,9 @@ export function PlayerStage({ player }) {
   const { isFilled } = size;
   const { profile } = useProfile();
   const isMuted = usePlaybackValue(clock, (state) => state.isMuted);
+  const hasRestChips = isFilled && size.isSideways && guide?.interval.kind === 'rest';
+  // In full screen, captions keep above whatever else lies along the bottom.
+  const isFootTaken = hasRestChips || (isFilled && !size.isSideways);
   const overlay = guide && (
     <>
       <MovePicture player={player} />
@@ -83,12 +87,13 @@ export function PlayerStage({ player }) {
       contentFit={size.contentFit}
       large={size.scale >= 1.3}
       hideCaptions={Boolean(guide) && hidesCaptions(guide.interval)}
-      captionInset={isFilled && !size.isSideways ? '25%' : spacing.sm}
+      captionInset={isFootTaken ? '22%' : spacing.sm}
       style={arrange.fill}
     >
       <View style={[styles.corner, isFilled ? styles.bottomLeft : styles.topLeft]}>
         <HeartRate player={player} />
         {isPregnant(profile) && <Chip label="Stop signs" onPress={pauseFor('stopSigns')} />}
+        {hasRestChips && <RestChips player={player} />}
         {guide && !isFilled && (
           <Badge interval={guide.interval} units={profile.units} scale={size.scale} />
         )}
@@ -133,7 +138,7 @@ const styles = StyleSheet.create({
   corner: { ...arrange.row, position: 'absolute', gap: spacing.xs, pointerEvents: 'box-none' },
   column: { flexDirection: 'column' },
   topLeft: { top: spacing.sm, left: spacing.sm, flexDirection: 'column', alignItems: 'flex-start' },
-  bottomLeft: { bottom: spacing.sm, left: spacing.sm },
+  bottomLeft: { bottom: spacing.sm, left: spacing.sm, right: 156, flexWrap: 'wrap-reverse' },
   bottomRight: { bottom: spacing.sm, right: spacing.sm },
   opaque: { backgroundColor: colors.surface },
 });

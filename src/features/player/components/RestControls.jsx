@@ -2,6 +2,7 @@ import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
 import { withSet } from '@fourte/rules/workouts/sets';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, Text, View } from 'react-native';
+import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { useProfile } from '@/shared/state/useProfile';
@@ -9,10 +10,12 @@ import { arrange, colors, radius, scaled, sizes, spacing, surfaces, text } from 
 import { formatLoad, joinFacts } from '@/shared/utils/format';
 import { EXTRA_REST_SEC } from '../utils/classClock';
 
+const EXTRA_REST_LABEL = `+${EXTRA_REST_SEC} s rest`;
+
 export function ExtraRestButton({ clock }) {
   return (
     <Tappable repeats style={styles.extraRest} onPress={clock.addRest}>
-      <Text style={styles.extraRestLabel}>{`+${EXTRA_REST_SEC} s rest`}</Text>
+      <Text style={styles.extraRestLabel}>{EXTRA_REST_LABEL}</Text>
     </Tappable>
   );
 }
@@ -41,15 +44,11 @@ function describeNextRound(sets, step, load) {
   return later?.advice && `Next round: ${later.advice.instruction}`;
 }
 
-/** During a rest: how the set before it felt, and a way to correct it. */
-export function SetQuestion({ player }) {
-  const { clock, guide, draft, size, openSheet } = player;
-  const { units } = useProfile().profile;
+/** The set before this rest, as she did it, and `answer(felt)` to say how it felt. */
+function lastSetOf({ clock, guide, draft, openSheet }) {
   const { step, set } = guide.interval.previous;
   // She may have changed the move since, and this is about the one that she did.
-  const noted = draft.current().sets[step.startSec];
-  const load = noted ?? { ...set.load, felt: null };
-  const effect = load.felt && describeNextRound(guide.sets, step, load);
+  const load = draft.current().sets[step.startSec] ?? { ...set.load, felt: null };
 
   function answer(felt) {
     draft.change(withSet(draft.current(), step, { ...load, felt }));
@@ -57,6 +56,44 @@ export function SetQuestion({ player }) {
     clock.pause();
     openSheet({ name: 'change', step, set, hasHurt: true });
   }
+
+  return { step, set, load, answer };
+}
+
+/** How her last set felt, and extra rest, as a row of chips for full screen. */
+export function RestChips({ player }) {
+  const lastSet = player.guide.interval.previous?.set && lastSetOf(player);
+  return (
+    <>
+      {lastSet && (
+        <View
+          role="radiogroup"
+          aria-label={`How ${lastSet.load.name} felt`}
+          style={styles.question}
+        >
+          {Object.entries(FEELINGS).map(([felt, label]) => (
+            <Chip
+              key={felt}
+              role="radio"
+              label={label}
+              selected={felt === lastSet.load.felt}
+              style={styles.chip}
+              onPress={() => lastSet.answer(felt)}
+            />
+          ))}
+        </View>
+      )}
+      <Chip repeats label={EXTRA_REST_LABEL} style={styles.chip} onPress={player.clock.addRest} />
+    </>
+  );
+}
+
+/** During a rest: how the set before it felt, and a way to correct it. */
+export function SetQuestion({ player }) {
+  const { clock, guide, size, openSheet } = player;
+  const { units } = useProfile().profile;
+  const { step, set, load, answer } = lastSetOf(player);
+  const effect = load.felt && describeNextRound(guide.sets, step, load);
 
   return (
     <>
@@ -91,6 +128,7 @@ export function SetQuestion({ player }) {
 
 const styles = StyleSheet.create({
   question: { ...arrange.row, gap: spacing.xs },
+  chip: { paddingHorizontal: 10 },
   extraRest: {
     ...arrange.center,
     minHeight: sizes.target,

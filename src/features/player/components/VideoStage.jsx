@@ -15,9 +15,9 @@ import { Captions } from './Captions';
 // Most starts and seeks are over sooner, and a sign that only flashes is a distraction.
 const BUFFERING_SIGN_MS = 400;
 
-function Sign({ message, isWaiting, action }) {
+function Sign({ message, isWaiting, action, style }) {
   return (
-    <View role="status" style={styles.sign}>
+    <View role="status" style={[styles.sign, style]}>
       {isWaiting && <ActivityIndicator aria-hidden color={colors.text} />}
       <Text style={styles.message}>{message}</Text>
       {action && <Chip {...action} />}
@@ -53,7 +53,7 @@ function StageSign({ playback, source }) {
   const isBuffering = usePlaybackValue(playback, (state) => state.isBuffering);
   const isPlaying = usePlaybackValue(playback, (state) => state.isPlaying);
 
-  if (castingTo) return <Sign message={`Playing on ${castingTo}`} />;
+  if (castingTo) return <Sign message={`Playing on ${castingTo}`} style={styles.corner} />;
   if (failure) {
     return <FailureSign failure={failure} isLive={source.isLive} onRetry={playback.retry} />;
   }
@@ -126,6 +126,14 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.lg,
     backgroundColor: colors.background,
+  },
+  // Clear of her move, which the phone goes on showing.
+  corner: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    maxWidth: '40%',
+    padding: spacing.sm,
   },
   message: { ...text.label, textAlign: 'center' },
 });

@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
-import { FieldError } from '@/shared/components/forms/FieldError';
 import { Page } from '@/shared/components/layout/Page';
-import { useAction } from '@/shared/hooks/useAction';
-import { useGoBack } from '@/shared/hooks/useGoBack';
-import { LogSheet } from '../components/LogSheet';
-import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
+import { useMemberData } from '@/shared/state/useMemberData';
+import { readDrafts } from '@/shared/state/useWorkoutDrafts';
+import { LogOrDiscard } from '../components/LogOrDiscard';
 
 /** A live class that she kept for later. It may be over by now, so she logs it without the video. */
 export function LiveLogScreen({ route, navigation }) {
   const { liveSessionId } = route.params;
-  const goBack = useGoBack();
-  const draft = useWorkoutDraft({ classId: null, liveSessionId });
-  const [isLogging, setIsLogging] = useState(false);
-  const discard = useAction(() => draft.remove().then(goBack));
-  const { title } = draft.current();
+  const memberData = useMemberData();
+  const [kept] = useState(() =>
+    readDrafts(memberData).find((draft) => draft.liveSessionId === liveSessionId),
+  );
 
-  if (!title) {
+  if (!kept) {
     return (
       <Page
         back
@@ -31,18 +28,15 @@ export function LiveLogScreen({ route, navigation }) {
       back
       width="form"
       eyebrow="Live class"
-      title={title}
+      title={kept.title}
       intro="You joined this class and haven’t logged it yet."
     >
-      <FieldError message={discard.failure} />
-      <Button label="Log it" onPress={() => setIsLogging(true)} />
+      <LogOrDiscard liveSessionId={liveSessionId} />
       <Button
         label="Go to the class"
-        variant="secondary"
+        variant="quiet"
         onPress={() => navigation.replace('LiveClass', { liveSessionId })}
       />
-      <Button label="Discard" variant="danger" onPress={discard.run} />
-      {isLogging && <LogSheet draft={draft} onClose={() => setIsLogging(false)} />}
     </Page>
   );
 }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { Section } from '@/shared/components/layout/Section';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { keptWorkoutOf } from '@/shared/state/useWorkoutDrafts';
 import { KeptWorkoutPage } from '../components/KeptWorkoutPage';
+import { LogOrDiscard } from '../components/LogOrDiscard';
 import { NotPlayingPage } from '../components/NotPlayingPage';
 import { WorkoutPlayer } from '../components/WorkoutPlayer';
 import { useAdmission } from '../hooks/useAdmission';
@@ -52,6 +54,18 @@ function AdmittedClass({ lesson, download, params }) {
 export function PlayerScreen({ route: { params } }) {
   const { classId } = params;
   const { lesson, download, query, isAdmitted } = useAdmission(classId);
-  if (!isAdmitted) return <NotPlayingPage classId={classId} query={query} />;
+  const memberData = useMemberData();
+  if (!isAdmitted) {
+    const isStranded = (query.isError || query.isPaused) && keptWorkoutOf(memberData, classId);
+    return (
+      <NotPlayingPage classId={classId} query={query}>
+        {isStranded && (
+          <Section title="Your unfinished workout">
+            <LogOrDiscard classId={classId} />
+          </Section>
+        )}
+      </NotPlayingPage>
+    );
+  }
   return <AdmittedClass key={classId} lesson={lesson} download={download} params={params} />;
 }
