@@ -4,6 +4,8 @@ import { WEIGHT_UNITS } from '../basics/units.js';
 // Less than any two dumbbells differ by, and more than a change of units shifts one.
 const SAME_KG = 0.06;
 
+const LIGHT_KG = 2.5;
+
 const BIG_MUSCLES = ['legs', 'glutes', 'back', 'chest'];
 
 const SOLD_SIZES = {
@@ -35,8 +37,9 @@ export function roundWeight(kg, units) {
 export function sizeOfStep(fromKg, toKg, move) {
   const isWithin = (limitKg) => toKg <= limitKg + 1e-9;
   const nearKg = worksBigMuscles(move) ? Math.max(fromKg * 1.35, fromKg + 2) : fromKg * 1.25;
-  // From no weight at all, her lightest dumbbell is where anyone would start.
-  if (fromKg === 0 || isWithin(nearKg)) return 'near';
+  // No share of nothing is a limit, and her lightest dumbbell must stay within reach.
+  if (fromKg === 0) return worksBigMuscles(move) || isWithin(LIGHT_KG) ? 'near' : 'far';
+  if (isWithin(nearKg)) return 'near';
   return isWithin(Math.min(fromKg * 1.7, fromKg + 4)) ? 'far' : 'tooFar';
 }
 

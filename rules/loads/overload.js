@@ -1,6 +1,6 @@
 import { countedMoves } from '../classes/timeline.js';
 import { isPregnant, lifeStageOf } from '../profile/lifeStage.js';
-import { isHeavier, isListed, isSameWeight, worksBigMuscles } from './dumbbells.js';
+import { isHeavier, isListed, isSameWeight, sizeOfStep, worksBigMuscles } from './dumbbells.js';
 import { beats, entriesToBuildOn, sinceBirth, wasDuringBreak, wasEasy } from './history.js';
 import { reasonToHold } from './holds.js';
 import { liftOf, stepDown, stepUp, withInstruction } from './steps.js';
@@ -37,28 +37,28 @@ function firstLoad(lift, { isSwap, isRestart }, profile) {
 }
 
 /** She last lifted a weight that she has declined, or has since taken off her list. */
-function withHerOwnDumbbells(last, { ownedKg, targetReps, mostReps, format }) {
+function withHerOwnDumbbells(last, { move, ownedKg, targetReps, mostReps, format }, mayRise) {
   if (ownedKg.length === 0 || last.kg === 0 || isListed(last.kg, ownedKg)) return null;
-  const lighterKg = ownedKg.filter((kg) => kg < last.kg).at(-1);
-  const kg = lighterKg ?? ownedKg[0];
+  const canStepUp = mayRise && wasEasy(last) && sizeOfStep(last.kg, ownedKg[0], move) === 'near';
+  const kg = ownedKg.filter((owned) => owned < last.kg).at(-1) ?? (canStepUp ? ownedKg[0] : 0);
   return {
     kg,
-    reps: Math.min(last.reps, lighterKg ? mostReps : Math.ceil(targetReps / 2)),
-    reason: `Your last weight isn’t among your dumbbells, so take ${format(kg)}.`,
+    reps: Math.min(last.reps, kg < last.kg ? mostReps : Math.ceil(targetReps / 2)),
+    reason: `Your last weight isn’t among your dumbbells, so ${kg > 0 ? `take ${format(kg)}` : 'go without'}.`,
   };
 }
 
 /** The lightest of the loads that the reasons to go lower call for, if there is any such reason. */
-function lowerLoad(entries, lift, timeOff) {
+function lowerLoad(entries, lift, { hold, timeOff }) {
   const last = entries.at(-1);
   const tookAllTwice = last.effort === 10 && entries.at(-2)?.effort === 10;
-  const replacement = withHerOwnDumbbells(last, lift);
+  const replacement = withHerOwnDumbbells(last, lift, !hold && !timeOff && last.felt !== 'hurt');
   return [
     timeOff?.share < 1 && easeBackIn(last, lift, timeOff),
     tookAllTwice && stepDown(last, lift, 'The last two took all you had'),
-    replacement,
   ]
-    .filter((load) => load && (!replacement || isListed(load.kg, lift.ownedKg)))
+    .filter((load) => load && !(replacement && load.kg === last.kg))
+    .concat(replacement ?? [])
     .sort((a, b) => a.kg - b.kg || a.reps - b.reps)[0];
 }
 
@@ -75,7 +75,7 @@ function followEffort(last, lift) {
 
 function nextLoad(entries, lift, { hold, timeOff }) {
   const last = entries.at(-1);
-  const lower = lowerLoad(entries, lift, timeOff);
+  const lower = lowerLoad(entries, lift, { hold, timeOff });
   const steady = { kg: last.kg, reps: Math.min(last.reps, lift.mostReps) };
   const withNoMoreReps = lower && { ...lower, reps: Math.min(lower.reps, last.reps) };
 

@@ -24,7 +24,7 @@ export function formatLoad({ kg, reps }, units) {
 // A member who never said that she has dumbbells may still log a weight, and is taken at her word.
 function goesWithoutDumbbells(profile) {
   if (lifeStageOf(profile).phase === 'recovery') return true;
-  const hadThem = profile.dumbbellsKg.length > 0 || profile.usualEquipment?.includes('dumbbells');
+  const hadThem = profile.dumbbellsKg.length > 0 || profile.ownEquipment?.includes('dumbbells');
   return Boolean(hadThem) && !usesDumbbells(profile);
 }
 
