@@ -1,43 +1,49 @@
 import { daysBetween } from '@fourte/rules/basics/days';
-import { bestLoads } from '@fourte/rules/workouts/activity';
+import { bestOf } from '@fourte/rules/loads/bests';
 import { useNavigation } from '@react-navigation/native';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useMemo } from 'react';
+import { StrengthGain } from '@/features/workouts/components/StrengthGain';
+import { useExerciseName } from '@/features/workouts/hooks/useExerciseName';
 import { Row } from '@/shared/components/controls/Row';
 import { FirstFew } from '@/shared/components/layout/FirstFew';
 import { Grid } from '@/shared/components/layout/Grid';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { progressCopy } from '@/shared/copy/progress';
-import { useMoveName } from '@/shared/state/useCatalog';
-import { colors } from '@/shared/theme';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
 
 const FIRST_SHOWN = 6;
 
-/** Her best load for each exercise, the most recent first. */
-export function PersonalBests({ logs, units }) {
+/** How much stronger she has become, and her best load for each exercise, the most recent first. */
+export function PersonalBests({ units }) {
   const navigation = useNavigation();
-  const nameOf = useMoveName();
+  const histories = useExerciseHistories();
+  const nameOf = useExerciseName();
   const bests = useMemo(
-    () => [...bestLoads(logs).values()].sort((a, b) => daysBetween(a.day, b.day)),
-    [logs],
+    () =>
+      [...histories]
+        .map(([exercise, history]) => ({ ...bestOf(history), exercise }))
+        .sort((a, b) => daysBetween(a.day, b.day) || b.kg - a.kg),
+    [histories],
   );
 
   const rowOf = (best) => (
     <Row
       key={best.exercise}
-      icon={Trophy}
-      iconColor={colors.warm}
       title={nameOf(best.exercise)}
       detail={joinFacts(formatLoad(best, units), formatDay(best.day, 'year'))}
       onPress={() => navigation.navigate('ExerciseProgress', { moveId: best.exercise })}
     />
   );
 
-  if (bests.length === 0) return <EmptyCard icon={Trophy} {...progressCopy.noBests} />;
+  if (bests.length === 0) return <EmptyCard icon={Dumbbell} {...progressCopy.noBests} />;
   return (
-    <FirstFew items={bests} count={FIRST_SHOWN}>
-      {(shown) => <Grid desktopColumns={2}>{shown.map(rowOf)}</Grid>}
-    </FirstFew>
+    <>
+      <StrengthGain />
+      <FirstFew items={bests} count={FIRST_SHOWN}>
+        {(shown) => <Grid desktopColumns={2}>{shown.map(rowOf)}</Grid>}
+      </FirstFew>
+    </>
   );
 }

@@ -105,7 +105,7 @@ export function ProgressScreen({ navigation }) {
         </Grid>
       </Section>
       <Section title="Personal bests">
-        <PersonalBests logs={logs} units={units} />
+        <PersonalBests units={units} />
       </Section>
     </Page>
   );

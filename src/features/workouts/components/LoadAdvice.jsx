@@ -1,34 +1,55 @@
+import { avoidedDemands, describeDemands } from '@fourte/rules/classes/demands';
 import { prescribeLoad } from '@fourte/rules/loads/overload';
 import { StyleSheet, Text, View } from 'react-native';
-import { useProfile } from '@/shared/state/useProfile';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { colors, spacing, text } from '@/shared/theme';
 import { formatLoad } from '@/shared/utils/format';
+import { useStepOfLoad } from '../hooks/useStepOfLoad';
 
-/**
- * The one instruction for a move, with last time's load beside it and the reason beneath.
- *
- * @param {boolean} [props.large] - Readable from the mat.
- * @param {boolean} [props.nextTime] - For a later day, which today's energy and equipment don't touch.
- */
-export function LoadAdvice({ step, large, onlyWithHistory, nextTime }) {
-  const today = useTrainingProfile();
-  const { equipment } = useProfile().profile;
-  const profile = nextTime ? { ...today, energy: 'good', equipment } : today;
-  const { instruction, reason, last } = prescribeLoad(step, useExerciseHistories(), profile);
-  if (onlyWithHistory && !last) return null;
+function Advice({ instruction, reason, beside, large }) {
   return (
     <View style={styles.advice}>
       <View style={styles.loads}>
         <Text style={[large ? text.figure : text.subheading, styles.instruction]}>
           {instruction}
         </Text>
-        {last && <Text style={text.caption}>{`Last time ${formatLoad(last, profile.units)}`}</Text>}
+        {beside && <Text style={text.caption}>{beside}</Text>}
       </View>
       <Text style={large ? text.secondary : text.caption}>{reason}</Text>
     </View>
   );
+}
+
+/**
+ * Today's one instruction for a step, with last time's load beside it and the reason beneath.
+ *
+ * @param {boolean} [props.large] - Readable from the mat.
+ */
+export function LoadAdvice({ step, large, onlyWithHistory }) {
+  const profile = useTrainingProfile();
+  const { instruction, reason, last } = prescribeLoad(step, useExerciseHistories(), profile);
+  if (onlyWithHistory && !last) return null;
+  const beside = last && `Last time ${formatLoad(last, profile.units)}`;
+  return <Advice large={large} instruction={instruction} reason={reason} beside={beside} />;
+}
+
+/** The same for the next time that she does a logged `load`, which today's energy and equipment don't touch. */
+export function NextTimeAdvice({ load, large }) {
+  const today = useTrainingProfile();
+  const histories = useExerciseHistories();
+  const step = useStepOfLoad()(load);
+  const avoided = avoidedDemands(today).filter((demand) => step.move.demands?.includes(demand));
+  if (avoided.length > 0) {
+    return (
+      <Text style={text.secondary}>
+        {`While you avoid ${describeDemands(avoided, 'and')}, classes give you another move instead.`}
+      </Text>
+    );
+  }
+  const profile = { ...today, energy: 'good', equipment: today.ownEquipment };
+  const { instruction, reason } = prescribeLoad(step, histories, profile);
+  return <Advice large={large} instruction={instruction} reason={reason} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,40 +1,55 @@
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { bestOf } from '@fourte/rules/loads/bests';
+import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { Text } from 'react-native';
 import { LineChart } from '@/shared/components/charts/LineChart';
 import { Row } from '@/shared/components/controls/Row';
+import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Card } from '@/shared/components/layout/Card';
 import { ListPage } from '@/shared/components/layout/ListPage';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
-import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
-import { text } from '@/shared/theme';
+import { arrange, text } from '@/shared/theme';
 import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
-import { LoadAdvice } from '../components/LoadAdvice';
-import { useStepOfLoad } from '../hooks/useStepOfLoad';
+import { NextTimeAdvice } from '../components/LoadAdvice';
+import { useExerciseName } from '../hooks/useExerciseName';
 
-function ExerciseSummary({ history }) {
-  const { show, symbol } = WEIGHT_UNITS[useProfile().profile.units];
-  const stepOf = useStepOfLoad();
-  const isWeighted = history.some(({ kg }) => kg > 0);
-  const points = history.map(({ day, kg, reps }) => ({ day, value: isWeighted ? show(kg) : reps }));
+function ExerciseSummary({ exercise, history, units }) {
+  const { show, symbol } = WEIGHT_UNITS[units];
+  // While her weight hasn't changed, her progress is all in the reps.
+  const chartsWeight = history.some(({ kg }) => kg !== history[0].kg);
+  const points = history.map(({ day, kg, reps }) => ({
+    day,
+    value: chartsWeight ? show(kg) : reps,
+  }));
   return (
     <>
-      <Card>
-        <LoadAdvice large step={stepOf(history.at(-1))} />
+      <Card style={arrange.tight}>
+        <Text style={text.eyebrow}>Next time</Text>
+        <NextTimeAdvice large load={{ ...history.at(-1), exercise }} />
       </Card>
-      <Card>
-        <Text style={text.eyebrow}>
-          {isWeighted ? `Weight per dumbbell, in ${symbol}` : 'Reps'}
-        </Text>
-        <LineChart
-          points={points}
-          label={isWeighted ? 'Weight' : 'Reps'}
-          unit={isWeighted ? symbol : 'reps'}
-        />
-      </Card>
+      <FigureTiles
+        figures={[
+          { value: formatLoad(history[0], units), label: 'First' },
+          { value: formatLoad(bestOf(history), units), label: 'Best' },
+          { value: history.length, label: history.length === 1 ? 'Workout' : 'Workouts' },
+        ]}
+      />
+      {history.length > 1 && (
+        <Card>
+          <Text style={text.eyebrow}>
+            {chartsWeight ? `Weight per dumbbell, in ${symbol}` : 'Reps'}
+          </Text>
+          <LineChart
+            points={points}
+            label={chartsWeight ? 'Weight' : 'Reps'}
+            unit={chartsWeight ? symbol : 'reps'}
+          />
+        </Card>
+      )}
     </>
   );
 }
@@ -42,23 +57,27 @@ function ExerciseSummary({ history }) {
 export function ExerciseProgressScreen({ route }) {
   const { moveId } = route.params;
   const { units } = useProfile().profile;
-  const nameOf = useMoveName();
+  const name = useExerciseName()(moveId);
   const history = useExerciseHistories().get(moveId) ?? [];
   return (
     <ListPage
       back
       eyebrow="Your history"
-      title={nameOf(moveId)}
+      title={name}
       items={[...history].reverse()}
       renderItem={(entry) => (
         <Row
           title={formatLoad(entry, units)}
-          detail={joinFacts(formatDay(entry.day, 'year'), `RPE ${entry.rpe}`)}
+          detail={joinFacts(
+            formatDay(entry.day, 'year'),
+            FEELINGS[entry.felt] ?? `Effort ${entry.effort}/10`,
+            entry.name && entry.name !== name && `As ${entry.name}`,
+          )}
         />
       )}
       empty={<EmptyCard icon={Dumbbell} {...trainingCopy.noExerciseHistory} />}
     >
-      {history.length > 0 && <ExerciseSummary history={history} />}
+      {history.length > 0 && <ExerciseSummary exercise={moveId} history={history} units={units} />}
     </ListPage>
   );
 }

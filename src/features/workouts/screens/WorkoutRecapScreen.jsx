@@ -1,8 +1,10 @@
 import { mondayOf } from '@fourte/rules/basics/days';
-import { newBestsIn } from '@fourte/rules/programs/recap';
+import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { firstsIn } from '@fourte/rules/loads/bests';
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { StyleSheet, Text } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { ReminderOffer } from '@/features/reminders/components/ReminderOffer';
 import { Button } from '@/shared/components/controls/Button';
 import { Row } from '@/shared/components/controls/Row';
@@ -13,16 +15,16 @@ import { Page } from '@/shared/components/layout/Page';
 import { Section } from '@/shared/components/layout/Section';
 import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { useToday } from '@/shared/hooks/useToday';
-import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, text } from '@/shared/theme';
 import { formatDay, formatLoad } from '@/shared/utils/format';
-import { LoadAdvice } from '../components/LoadAdvice';
+import { AddedWeightsNotice } from '../components/AddedWeightsNotice';
+import { NextTimeAdvice } from '../components/LoadAdvice';
+import { useExerciseName } from '../hooks/useExerciseName';
 import { useLogTitle } from '../hooks/useLogTitle';
-import { useStepOfLoad } from '../hooks/useStepOfLoad';
 
-/** The week that a workout on `day` counts toward, which is an earlier one if she resumed it late. */
+/** The week that a workout on `day` counts toward, which is an earlier one if she logged it late. */
 function RecapWeek({ day, logs }) {
   const today = useToday();
   const minutes = weeklyMinutes(logs, day);
@@ -30,9 +32,7 @@ function RecapWeek({ day, logs }) {
   return (
     <Card>
       {day !== today && (
-        <Text style={text.body}>
-          {`This counts on ${formatDay(day, 'weekday')}, when you started it.`}
-        </Text>
+        <Text style={text.body}>{`This counts on ${formatDay(day, 'weekday')}.`}</Text>
       )}
       <Text style={text.secondary}>
         <Text style={text.figure}>{minutes}</Text> of {WEEKLY_TARGET_MINUTES} minutes {week}
@@ -46,14 +46,62 @@ function RecapWeek({ day, logs }) {
   );
 }
 
-function RecapBody({ log, logs }) {
+function Firsts({ log, logs }) {
+  const { format } = WEIGHT_UNITS[useProfile().profile.units];
+  const nameOf = useExerciseName();
+  const { workoutNumber, loads } = useMemo(() => firstsIn(log, logs), [log, logs]);
+  const firsts = loads.map(({ exercise, kg }) => ({
+    title: nameOf(exercise),
+    detail: `Your first time with ${format(kg)}`,
+  }));
+  if (workoutNumber) {
+    firsts.unshift({
+      title: `Your ${workoutNumber === 1 ? 'first' : `${workoutNumber}th`} workout`,
+    });
+  }
+  if (firsts.length === 0) return null;
+  return (
+    <Section title="Firsts">
+      <Grid desktopColumns={2}>
+        {firsts.map((first) => (
+          <Row
+            key={first.title}
+            icon={Trophy}
+            iconColor={colors.warm}
+            style={styles.cell}
+            {...first}
+          />
+        ))}
+      </Grid>
+    </Section>
+  );
+}
+
+function NextTime({ loads }) {
   const { units } = useProfile().profile;
-  const nameOf = useMoveName();
-  const stepOf = useStepOfLoad();
-  const bests = newBestsIn(log, logs);
+  const nameOf = useExerciseName();
+  return (
+    <Section title="Next time">
+      <Grid desktopColumns={2}>
+        {loads.map((load) => (
+          <Card key={load.exercise} style={[arrange.tight, styles.cell]}>
+            <View style={styles.lift}>
+              <Text style={text.label}>{nameOf(load.exercise)}</Text>
+              <Text style={text.caption}>{`You did ${formatLoad(load, units)}`}</Text>
+            </View>
+            <NextTimeAdvice load={load} />
+          </Card>
+        ))}
+      </Grid>
+    </Section>
+  );
+}
+
+function RecapBody({ log, logs }) {
+  const lifted = log.loads.filter(({ reps }) => reps > 0);
   const figures = [
-    { value: log.minutes, label: 'Minutes' },
-    { value: log.rpe, label: 'RPE' },
+    { value: log.minutes, label: log.minutes === 1 ? 'Minute' : 'Minutes' },
+    { value: log.rpe && `${log.rpe}/10`, label: 'Effort' },
     { value: log.avgHr, label: 'Average bpm' },
     { value: log.myzoneEffortPts, label: 'Effort points' },
   ];
@@ -61,35 +109,11 @@ function RecapBody({ log, logs }) {
   return (
     <>
       <FigureTiles figures={figures.filter(({ value }) => value !== null)} />
+      <AddedWeightsNotice logId={log.id} />
       <RecapWeek day={log.day} logs={logs} />
+      <Firsts log={log} logs={logs} />
       <ReminderOffer />
-      {bests.length > 0 && (
-        <Section title="Personal bests">
-          <Grid desktopColumns={2}>
-            {bests.map((load) => (
-              <Row
-                key={load.exercise}
-                icon={Trophy}
-                iconColor={colors.warm}
-                title={nameOf(load.exercise)}
-                detail={formatLoad(load, units)}
-              />
-            ))}
-          </Grid>
-        </Section>
-      )}
-      {log.loads.length > 0 && (
-        <Section title="Next time">
-          <Grid desktopColumns={2}>
-            {log.loads.map((load) => (
-              <Card key={load.exercise} style={styles.nextLoad}>
-                <Text style={text.subheading}>{nameOf(load.exercise)}</Text>
-                <LoadAdvice step={stepOf(load)} />
-              </Card>
-            ))}
-          </Grid>
-        </Section>
-      )}
+      {lifted.length > 0 && <NextTime loads={lifted} />}
     </>
   );
 }
@@ -119,5 +143,6 @@ export function WorkoutRecapScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  nextLoad: { ...arrange.tight, flexGrow: 1 },
+  cell: { flexGrow: 1 },
+  lift: { ...arrange.spread, rowGap: 0 },
 });

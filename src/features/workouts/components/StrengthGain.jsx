@@ -1,0 +1,47 @@
+import { countOf } from '@fourte/rules/basics/text';
+import { strengthGain } from '@fourte/rules/loads/bests';
+import { useMemo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card } from '@/shared/components/layout/Card';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { colors, text } from '@/shared/theme';
+import { formatLoad } from '@/shared/utils/format';
+import { useExerciseName } from '../hooks/useExerciseName';
+
+const LIFTS_SHOWN = 3;
+
+function GainCard({ gain: { percent, weeks, count, lifts }, units }) {
+  const nameOf = useExerciseName();
+  return (
+    <Card>
+      <Text style={text.secondary}>
+        <Text style={styles.percent}>{`${percent}% stronger`}</Text>
+        {` than ${weeks} weeks ago`}
+      </Text>
+      {lifts.slice(0, LIFTS_SHOWN).map(({ exercise, from, to }) => (
+        <View key={exercise}>
+          <Text style={text.label}>{nameOf(exercise)}</Text>
+          <Text style={text.secondary}>
+            {`From ${formatLoad(from, units)} to ${formatLoad(to, units)}`}
+          </Text>
+        </View>
+      ))}
+      <Text style={text.caption}>
+        {`Estimated from the weights and reps of ${countOf(count, 'move')} that you did then and now.`}
+      </Text>
+    </Card>
+  );
+}
+
+/** How much stronger she is than eight weeks ago. Nothing, while there is no gain to tell of. */
+export function StrengthGain() {
+  const profile = useTrainingProfile();
+  const histories = useExerciseHistories();
+  const gain = useMemo(() => strengthGain(histories, profile), [histories, profile]);
+  return gain && <GainCard gain={gain} units={profile.units} />;
+}
+
+const styles = StyleSheet.create({
+  percent: { ...text.figure, color: colors.success },
+});
