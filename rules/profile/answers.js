@@ -17,3 +17,6 @@ export const LIFE_STAGES = {
   after_birth: 'After a birth',
   menopause: 'Perimenopause or menopause',
 };
+
+/** Enough for every setting of the finest adjustable pair. */
+export const MOST_DUMBBELLS = 100;

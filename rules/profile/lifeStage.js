@@ -58,6 +58,14 @@ export const awaitsBirthAnswer = (profile) =>
   !profile.answeredLifeStage &&
   lifeStageOf(profile).kind === null;
 
+/** What she can answer next: 'recentBirth', 'postnatalCheck', 'symptomCheck' or null. */
+export function openLifeStageQuestion(profile) {
+  if (awaitsBirthAnswer(profile)) return 'recentBirth';
+  const { phase, weeks } = lifeStageOf(profile);
+  if (phase === 'recovery' && weeks >= POSTNATAL_CHECK_WEEKS) return 'postnatalCheck';
+  return phase === 'later' && !profile.resumedImpact ? 'symptomCheck' : null;
+}
+
 /** The goal that orders her classes and recipes. Fat loss waits while she is pregnant. */
 export const goalOf = (profile) =>
   profile.goal === 'lose_fat' && isPregnant(profile) ? 'strength' : profile.goal;

@@ -1,12 +1,20 @@
 import * as v from 'valibot';
 import { parseDecimal } from '../basics/numbers.js';
 import { UNIT_SYSTEMS } from '../basics/units.js';
-import { DIETS, MOST_PEOPLE_COOKED_FOR, SHORTER_LENGTHS } from '../profile/answers.js';
+import { settingsOf } from '../loads/dumbbells.js';
+import {
+  DIETS,
+  LIFE_STAGES,
+  MOST_DUMBBELLS,
+  MOST_PEOPLE_COOKED_FOR,
+  SHORTER_LENGTHS,
+} from '../profile/answers.js';
 import { EQUIPMENT_CHOICES, GO_EASY_CHOICES, GOALS, LEVELS } from '../vocabulary.js';
 import { displayName } from './account.js';
 import { day, numberBetween, oneOf, ruleAt, setUpTo, wholeBetween } from './fields.js';
 
-const dumbbellKg = numberBetween(0.2, 100, 'A dumbbell weighs 0.25 to 100 kg (0.5 to 220 lb).');
+const NOT_A_DUMBBELL = 'A dumbbell weighs 0.25 to 100 kg (0.5 to 220 lb).';
+const dumbbellKg = numberBetween(0.2, 100, NOT_A_DUMBBELL);
 
 const ascending = v.transform((numbers) => [...numbers].sort((a, b) => a - b));
 
@@ -17,11 +25,14 @@ const trainingAnswers = {
     setUpTo(3, oneOf(EQUIPMENT_CHOICES, 'Choose bands, dumbbells or no equipment.')),
     v.filterItems((item) => item !== 'none'),
   ),
-  dumbbellsKg: v.pipe(setUpTo(40, dumbbellKg), ascending),
+  dumbbellsKg: v.pipe(setUpTo(MOST_DUMBBELLS, dumbbellKg), ascending),
   units: oneOf(UNIT_SYSTEMS),
   daysPerWeek: wholeBetween(2, 5, 'Choose two to five days a week.'),
   weekdays: v.pipe(setUpTo(7, wholeBetween(1, 7, 'Choose days from Monday to Sunday.')), ascending),
   goEasyOn: setUpTo(Object.keys(GO_EASY_CHOICES).length, oneOf(GO_EASY_CHOICES)),
+  usualMinutes: v.nullable(
+    v.picklist(SHORTER_LENGTHS, 'Choose 15, 20 or 30 minutes, or the whole class.'),
+  ),
 };
 
 const yesOrNo = v.boolean('Give true or false.');
@@ -33,8 +44,6 @@ const lifeStageAnswers = {
   hadCesarean: yesOrNo,
   hadPostnatalCheck: yesOrNo,
   resumedImpact: yesOrNo,
-  inMenopause: yesOrNo,
-  answeredLifeStage: yesOrNo,
 };
 
 const weekdaysMatch = ruleAt(
@@ -43,17 +52,35 @@ const weekdaysMatch = ruleAt(
   'Pick one weekday for each day that you train.',
 );
 
-export const trainingAnswersSchema = v.pipe(v.object(trainingAnswers), weekdaysMatch);
+/** Onboarding's and the training profile's form; see `storedAnswers`. */
+export const trainingAnswersSchema = v.pipe(
+  v.object({
+    ...trainingAnswers,
+    ...lifeStageAnswers,
+    lifeStage: oneOf({ ...LIFE_STAGES, none: 'None' }),
+  }),
+  weekdaysMatch,
+  ruleAt(
+    'birthDate',
+    ({ lifeStage, birthDate }) => lifeStage !== 'after_birth' || birthDate,
+    'Choose the day, or one close to it.',
+  ),
+);
 
-/** Any part of her profile; what is left out stays as it is. */
+const listItems = v.partial(
+  v.object({ goEasyOn: trainingAnswers.goEasyOn, dumbbellsKg: trainingAnswers.dumbbellsKg }),
+);
+
+/** Any part of her profile; what is left out stays as it is. `added` and `removed` change a list item by item. */
 export const profileChangeSchema = v.pipe(
   v.partial(
     v.object({
       ...trainingAnswers,
       ...lifeStageAnswers,
-      usualMinutes: v.nullable(
-        v.picklist(SHORTER_LENGTHS, 'Choose 15, 20 or 30 minutes, or the whole class.'),
-      ),
+      inMenopause: yesOrNo,
+      answeredLifeStage: yesOrNo,
+      added: listItems,
+      removed: listItems,
       diet: oneOf(DIETS),
       cooksFor: wholeBetween(1, MOST_PEOPLE_COOKED_FOR),
       displayName,
@@ -63,12 +90,33 @@ export const profileChangeSchema = v.pipe(
   weekdaysMatch,
 );
 
-/** A dumbbell's `weight` as she types it in her unit, cleaned to kg. */
+const typedWeight = (unit, message = NOT_A_DUMBBELL) =>
+  v.pipe(
+    v.string(),
+    v.transform(parseDecimal),
+    v.check((weight) => v.is(dumbbellKg, unit.store(weight)), message),
+  );
+
+/** A dumbbell's `weight` as she types it in her unit, which gives `{weightsKg}`. */
 export const typedDumbbellSchema = (unit) =>
-  v.object({
-    weight: v.pipe(
-      v.string(),
-      v.transform((typed) => unit.store(parseDecimal(typed))),
-      dumbbellKg,
+  v.pipe(
+    v.object({ weight: typedWeight(unit) }),
+    v.transform(({ weight }) => ({ weightsKg: [unit.store(weight)] })),
+  );
+
+/** The same for an adjustable pair, typed as `from`, `to` and `step`. */
+export const adjustableDumbbellSchema = (unit) =>
+  v.pipe(
+    v.object({
+      from: typedWeight(unit),
+      to: typedWeight(unit),
+      step: typedWeight(unit, 'Enter the weight between two settings, like 2.5.'),
+    }),
+    ruleAt('to', ({ from, to }) => to > from, 'This must be heavier than the lightest setting.'),
+    ruleAt(
+      'step',
+      (range) => settingsOf(range).length <= MOST_DUMBBELLS,
+      `That makes more than ${MOST_DUMBBELLS} settings. Enter a bigger step.`,
     ),
-  });
+    v.transform((range) => ({ weightsKg: settingsOf(range).map(unit.store) })),
+  );

@@ -21,6 +21,7 @@ test('checks 1, 2, 3 and 6: she signs up, buys a plan, plays a class and logs it
     ['checkbox', /^Dumbbells/],
     ['radio', '3 days'],
     ['checkbox', /^Wrists/],
+    ['radio', 'None of these'],
   ]) {
     await byRole(page, role, answer).click();
     await button(page, 'Continue').click();
@@ -118,8 +119,8 @@ test('the keyboard alone completes the main job', async () => {
     await press(byRole(page, 'radio', answer), 'Space');
     await press(button(page, 'Continue'));
   }
-  for (const step of [3, 4, 5]) {
-    await see(page, `Step ${step} of 5`);
+  for (const step of [3, 4, 5, 6]) {
+    await see(page, `Step ${step} of 6`);
     await press(button(page, 'Continue'));
   }
   await press(button(page, 'Looks good'));

@@ -63,7 +63,9 @@ test('she signs up, answers, subscribes, finds a class, plays it, logs it and se
   await tap('Continue');
   await tap('4 days', 'radio');
   await tap('Continue');
-  await tap(/^Postpartum/, 'checkbox');
+  await tap(/^Pelvic floor/, 'checkbox');
+  await tap('Continue');
+  await tap(/^Perimenopause/, 'radio');
   await tap('Continue');
   await tap('Looks good');
 

@@ -73,6 +73,7 @@ async function answerOnboarding(page) {
     ['checkbox', /^Bands/],
     ['radio', '3 days'],
     ['checkbox', /^Wrists/],
+    ['radio', 'None of these'],
   ];
   for (const [role, name] of answers) {
     await byRole(page, role, name).click();

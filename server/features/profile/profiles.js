@@ -1,4 +1,4 @@
-import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
+import { changedProfile } from '@fourte/rules/profile/changes';
 import { signedOut } from '../../services/refusal.js';
 
 /** Her own profile, private answers included. */
@@ -12,14 +12,14 @@ export async function readProfile({ db, mediaLinks }, memberId) {
   return { ...profile, avatarUrl: avatar && mediaLinks.urlOf(avatar) };
 }
 
-export async function changeProfile(context, memberId, answers) {
-  const before = await readProfile(context, memberId);
-  const changes = { ...answers };
-  // Choosing a level again, even the same one, answers any offer to change it.
-  if (answers.level && before.level) changes.levelReviewedAt = new Date(context.now());
-  if (answers.daysPerWeek && answers.daysPerWeek !== before.weekdays.length) {
-    changes.weekdays ??= USUAL_WEEKDAYS[answers.daysPerWeek];
-  }
-  await context.db.Member.update(changes, { where: { id: memberId } });
+export async function changeProfile(context, memberId, change) {
+  const { db } = context;
+  await db.transaction(async (transaction) => {
+    // Locked, so that two devices that each add to a list both get their way.
+    const member = await db.Member.findByPk(memberId, { transaction, lock: true });
+    if (!member) throw signedOut();
+    const now = new Date(context.now()).toISOString();
+    await member.update(changedProfile(member.get(), change, now), { transaction });
+  });
   return readProfile(context, memberId);
 }

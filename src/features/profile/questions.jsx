@@ -1,5 +1,6 @@
 import { WEEKDAYS } from '@fourte/rules/basics/days';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { goalOf } from '@fourte/rules/profile/lifeStage';
 import { describeEquipment, GO_EASY_CHOICES, GOALS, LEVELS } from '@fourte/rules/vocabulary';
 import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
 import Flame from 'lucide-react-native/icons/flame';
@@ -11,27 +12,36 @@ import { joinFacts } from '@/shared/utils/format';
 import { AnswerList } from './components/AnswerList';
 import { DaysQuestion } from './components/DaysQuestion';
 import { EquipmentQuestion } from './components/EquipmentQuestion';
-import { GoEasyQuestion } from './components/GoEasyQuestion';
+import { GoEasyQuestion, PelvicFloorNote } from './components/GoEasyQuestion';
+import { LifeStageNote, LifeStageQuestion } from './components/LifeStageQuestion';
+
+const MOST_WEIGHTS_LISTED = 7;
 
 function describeDumbbells({ equipment, dumbbellsKg, units }) {
   if (!equipment.includes('dumbbells') || dumbbellsKg.length === 0) return null;
   const { show, symbol } = WEIGHT_UNITS[units];
-  return `${dumbbellsKg.map(show).join(', ')} ${symbol}`;
+  const weights = dumbbellsKg.map(show);
+  return weights.length > MOST_WEIGHTS_LISTED
+    ? `${weights.length} weights, ${weights[0]} to ${weights.at(-1)} ${symbol}`
+    : `${weights.join(', ')} ${symbol}`;
 }
 
 const GOAL_DETAILS = {
   lose_fat: { icon: Flame, detail: 'More HIIT and cardio, with strength' },
   tone: { icon: Sparkles, detail: 'More sculpt, Pilates and barre' },
-  strength: { icon: BicepsFlexed, detail: 'More lifting, a little heavier each week' },
+  strength: { icon: BicepsFlexed, detail: 'More lifting, with weights that follow your effort' },
 };
 
+const { lose_fat, ...GOALS_IN_PREGNANCY } = GOALS;
+
 function GoalQuestion({ form }) {
+  const isPregnant = form.getValues('lifeStage') === 'pregnant';
   return (
     <AnswerList
       control={form.control}
       name="goal"
       label="Goal"
-      titles={GOALS}
+      titles={isPregnant ? GOALS_IN_PREGNANCY : GOALS}
       details={GOAL_DETAILS}
     />
   );
@@ -55,6 +65,17 @@ function LevelQuestion({ form }) {
   );
 }
 
+export const LIFE_STAGE_QUESTION = {
+  label: 'Life stage',
+  title: 'Is one of these you right now?',
+  intro: 'Optional, and only you see it. You can remove it any time.',
+  fields: ['lifeStage', 'dueDate', 'birthDate'],
+  Answers: LifeStageQuestion,
+  Note: LifeStageNote,
+  // Once she has one, it is shown in full in place of this.
+  summarize: () => 'Not set',
+};
+
 /** Onboarding asks these in order, and her training profile edits them one at a time. */
 export const QUESTIONS = [
   {
@@ -63,7 +84,7 @@ export const QUESTIONS = [
     intro: 'It decides which classes we show you first.',
     fields: ['goal'],
     Answers: GoalQuestion,
-    summarize: ({ goal }) => GOALS[goal],
+    summarize: (profile) => GOALS[goalOf(profile)],
   },
   {
     label: 'Level',
@@ -86,19 +107,26 @@ export const QUESTIONS = [
     label: 'Training days',
     title: 'How many days a week?',
     intro: 'Pick what you can keep up. A missed day waits for you.',
-    fields: ['daysPerWeek', 'weekdays'],
+    fields: ['daysPerWeek', 'weekdays', 'usualMinutes'],
     Answers: DaysQuestion,
-    summarize: ({ weekdays }) =>
-      weekdays.map((weekday) => WEEKDAYS[weekday].slice(0, 3)).join(', '),
+    summarize: ({ weekdays, usualMinutes }) =>
+      joinFacts(
+        weekdays.map((weekday) => WEEKDAYS[weekday].slice(0, 3)).join(', '),
+        usualMinutes ? `${usualMinutes} min` : 'Whole classes',
+      ),
   },
   {
     label: 'Go easy on',
     title: 'Anything to go easy on?',
-    intro:
-      'Optional, and only you see it. We’ll say what a class contains and offer the easier option.',
+    intro: 'Optional, and only you see it. We’ll give you other moves where you need them.',
     fields: ['goEasyOn'],
     Answers: GoEasyQuestion,
+    Note: PelvicFloorNote,
     summarize: ({ goEasyOn }) =>
-      goEasyOn.map((choice) => GO_EASY_CHOICES[choice]).join(', ') || 'Nothing',
+      goEasyOn
+        .filter((choice) => choice !== 'pregnancy')
+        .map((choice) => GO_EASY_CHOICES[choice])
+        .join(', ') || 'Nothing',
   },
+  LIFE_STAGE_QUESTION,
 ];

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { toggled } from '@/lib/lists';
@@ -6,8 +7,12 @@ import { Disc } from '@/shared/components/display/Disc';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { arrange } from '@/shared/theme';
 
-/** One field's options. A field that holds a list takes several, and there `none` stands for the empty list. */
-export function AnswerList({ control, name, label, titles, details }) {
+/**
+ * One field's options. A field that holds a list takes several, and there `none` stands for the empty list.
+ *
+ * @param [props.followUps] - What to ask beneath an option while it is chosen.
+ */
+export function AnswerList({ control, name, label, titles, details, followUps }) {
   const { field, fieldState } = useController({ control, name });
   const takesSeveral = Array.isArray(field.value);
 
@@ -23,15 +28,17 @@ export function AnswerList({ control, name, label, titles, details }) {
         const { selected, next } = stateOf(option);
         const { icon, detail } = details[option];
         return (
-          <OptionRow
-            key={option}
-            role={takesSeveral ? 'checkbox' : 'radio'}
-            title={title}
-            detail={detail}
-            leading={icon && <Disc icon={icon} />}
-            selected={selected}
-            onPress={() => field.onChange(next)}
-          />
+          <Fragment key={option}>
+            <OptionRow
+              role={takesSeveral ? 'checkbox' : 'radio'}
+              title={title}
+              detail={detail}
+              leading={icon && <Disc icon={icon} />}
+              selected={selected}
+              onPress={() => field.onChange(next)}
+            />
+            {selected && followUps?.[option]}
+          </Fragment>
         );
       })}
       <FieldError message={fieldState.error?.message} />

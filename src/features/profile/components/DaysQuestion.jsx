@@ -1,13 +1,15 @@
 import { WEEKDAYS } from '@fourte/rules/basics/days';
+import { SHORTER_LENGTHS } from '@fourte/rules/profile/answers';
 import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 import { toggled } from '@/lib/lists';
-import { Chip } from '@/shared/components/controls/Chip';
+import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { Tile } from '@/shared/components/controls/Tile';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Section } from '@/shared/components/layout/Section';
 import { arrange, text } from '@/shared/theme';
+import { CheckChip } from './CheckChip';
 
 const PACES = {
   2: 'The method’s four workouts, in order, over two weeks.',
@@ -15,6 +17,30 @@ const PACES = {
   4: 'The method as written: all four workouts each week.',
   5: 'All four workouts, and an optional short class for your goal.',
 };
+
+const LENGTHS = {
+  ...Object.fromEntries(SHORTER_LENGTHS.map((minutes) => [minutes, `${minutes} min`])),
+  whole: 'The whole class',
+};
+
+function UsualLength({ control }) {
+  const { field } = useController({ control, name: 'usualMinutes' });
+  return (
+    <Section title="How long do you usually have?">
+      <ChipChoice
+        label="Workout length"
+        options={LENGTHS}
+        value={String(field.value ?? 'whole')}
+        onChange={(length) => field.onChange(length === 'whole' ? null : Number(length))}
+      />
+      {field.value && (
+        <Text style={text.secondary}>
+          Program workouts skip their later rounds to fit, and keep the warm-up and cool-down.
+        </Text>
+      )}
+    </Section>
+  );
+}
 
 /** The count and the weekdays follow each other, so that she can answer with either. */
 export function DaysQuestion({ form: { control } }) {
@@ -42,7 +68,7 @@ export function DaysQuestion({ form: { control } }) {
       <Section title="Which days?">
         <View style={arrange.wrap}>
           {Object.values(WEEKDAYS).map((name, index) => (
-            <Chip
+            <CheckChip
               key={name}
               label={name.slice(0, 3)}
               spokenLabel={name}
@@ -54,6 +80,7 @@ export function DaysQuestion({ form: { control } }) {
       </Section>
       <FieldError message={fieldState.error?.message} />
       <Text style={text.secondary}>{PACES[count.value]}</Text>
+      <UsualLength control={control} />
     </>
   );
 }

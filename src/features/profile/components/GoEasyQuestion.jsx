@@ -4,24 +4,29 @@ import { useWatch } from 'react-hook-form';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { AnswerList } from './AnswerList';
 
+// Pregnancy is asked with her life stage.
+const { pregnancy, ...TITLES } = GO_EASY_CHOICES;
+
 const DETAILS = Object.fromEntries(
   Object.entries(DEMANDS_TO_AVOID).map(([choice, demands]) => [
     choice,
-    { detail: `Swaps for ${describeDemands(demands)}` },
+    { detail: `Other moves instead of ${describeDemands(demands, 'and')}` },
   ]),
 );
 
 export function GoEasyQuestion({ form: { control } }) {
   return (
-    <>
-      <AnswerList
-        control={control}
-        name="goEasyOn"
-        label="Go easy on"
-        titles={GO_EASY_CHOICES}
-        details={DETAILS}
-      />
-      <ClinicianNote goEasyOn={useWatch({ control, name: 'goEasyOn' })} />
-    </>
+    <AnswerList
+      control={control}
+      name="goEasyOn"
+      label="Go easy on"
+      titles={TITLES}
+      details={DETAILS}
+    />
   );
+}
+
+/** Stands beside the main button, where she can't miss it however far the answers scroll. */
+export function PelvicFloorNote({ form: { control } }) {
+  return <ClinicianNote answers={{ goEasyOn: useWatch({ control, name: 'goEasyOn' }) }} />;
 }

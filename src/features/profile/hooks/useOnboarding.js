@@ -1,4 +1,5 @@
 import { unitSystemOf } from '@fourte/rules/basics/units';
+import { answersOf, storedAnswers } from '@fourte/rules/profile/trainingAnswers';
 import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { trainingAnswersSchema } from '@fourte/rules/schemas/profile';
 import { getLocales } from 'expo-localization';
@@ -8,7 +9,7 @@ import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { useProfile } from '@/shared/state/useProfile';
 
-const firstAnswers = () => ({
+const emptyProfile = () => ({
   goal: null,
   level: null,
   equipment: [],
@@ -19,6 +20,17 @@ const firstAnswers = () => ({
   goEasyOn: [],
 });
 
+// A draft from before life stages were asked has the shape of a stored profile.
+const answersFrom = (draft) =>
+  draft?.answers.lifeStage ? draft.answers : answersOf({ ...emptyProfile(), ...draft?.answers });
+
+/** The profile that onboarding's answers make. */
+export const firstProfile = (answers) => ({
+  ...storedAnswers(answers),
+  dumbbellsKg: answers.equipment.includes('dumbbells') ? answers.dumbbellsKg : [],
+  answeredLifeStage: true,
+});
+
 /** Her way through `steps`. Her place and her answers stay on the device until the last step saves them. */
 export function useOnboarding(steps) {
   const { changeProfile } = useProfile();
@@ -26,9 +38,9 @@ export function useOnboarding(steps) {
   const [index, setIndex] = useState(draft?.index ?? 0);
   const form = useSchemaForm({
     schema: trainingAnswersSchema,
-    defaultValues: draft?.answers ?? firstAnswers(),
+    defaultValues: answersFrom(draft),
     async onSubmit(answers) {
-      await changeProfile(answers);
+      await changeProfile(firstProfile(answers));
       await setDraft(undefined);
     },
   });

@@ -16,21 +16,23 @@ import { PageTitle } from '@/shared/components/layout/PageTitle';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+import { useToday } from '@/shared/hooks/useToday';
 import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useServices } from '@/shared/state/useServices';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
-import { useOnboarding } from '../hooks/useOnboarding';
+import { firstProfile, useOnboarding } from '../hooks/useOnboarding';
 import { QUESTIONS } from '../questions';
 
 function WeekPreview({ form }) {
   const answers = form.getValues();
-  const week = previewWeek(answers, usePrograms().latestBlock, useClasses().classesById);
+  const profile = { ...firstProfile(answers), minutes: answers.usualMinutes, today: useToday() };
+  const week = previewWeek(profile, usePrograms().blocks[0], useClasses().classesById);
   const minutes = sumOf(week, ({ lesson }) => lesson?.durationMin ?? 0);
   return (
     <>
-      <ClinicianNote goEasyOn={answers.goEasyOn} />
+      <ClinicianNote answers={answers} />
       {minutes > 0 && <Text style={text.eyebrow}>{minutes} minutes in all</Text>}
       {week.map(({ weekday, title, lesson, isOptional }, index) => {
         const detail = joinFacts(
@@ -60,7 +62,7 @@ const STEPS = [
 export function OnboardingScreen() {
   const { auth } = useServices();
   const { form, index, isLast, goOn, goBack } = useOnboarding(STEPS);
-  const { title, intro, Answers } = STEPS[index];
+  const { title, intro, Answers, Note } = STEPS[index];
   useHardwareBack(goBack);
 
   return (
@@ -69,6 +71,7 @@ export function OnboardingScreen() {
       width="form"
       footer={
         <>
+          {Note && <Note form={form} />}
           <FieldError message={form.failure} />
           <Button label={isLast ? 'Looks good' : 'Continue'} busy={form.busy} onPress={goOn} />
         </>

@@ -1,3 +1,6 @@
+import { changeBetween } from '@fourte/rules/profile/changes';
+import { lifeStageOf } from '@fourte/rules/profile/lifeStage';
+import { answersOf, storedAnswers } from '@fourte/rules/profile/trainingAnswers';
 import { trainingAnswersSchema } from '@fourte/rules/schemas/profile';
 import { useState } from 'react';
 import { Text } from 'react-native';
@@ -5,18 +8,28 @@ import { Row } from '@/shared/components/controls/Row';
 import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { Page } from '@/shared/components/layout/Page';
 import { Sheet } from '@/shared/components/sheets/Sheet';
+import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useToday } from '@/shared/hooks/useToday';
 import { useProfile } from '@/shared/state/useProfile';
 import { text } from '@/shared/theme';
-import { QUESTIONS } from '../questions';
+import { LifeStageCard } from '../components/LifeStageCard';
+import { SymptomCheckSheet } from '../components/SymptomCheckSheet';
+import { LIFE_STAGE_QUESTION, QUESTIONS } from '../questions';
 
-function AnswerSheet({ question: { title, intro, fields, Answers }, onClose }) {
-  const { profile, changeProfile } = useProfile();
+/** Saves only what she changed since it opened, so that a change from another device holds. */
+function AnswerSheet({ profile, question, preset, onClose }) {
+  const { title, intro, Answers, Note } = question;
+  const { changeProfile } = useProfile();
+  const [opened] = useState(() => answersOf(profile));
   const form = useSchemaForm({
     schema: trainingAnswersSchema,
-    defaultValues: profile,
+    defaultValues: { ...opened, ...preset },
     async onSubmit(answers) {
-      await changeProfile(Object.fromEntries(fields.map((field) => [field, answers[field]])));
+      await changeProfile({
+        ...changeBetween(storedAnswers(opened, opened), storedAnswers(answers, opened)),
+        ...(question === LIFE_STAGE_QUESTION && { answeredLifeStage: true }),
+      });
       onClose();
     },
   });
@@ -25,7 +38,12 @@ function AnswerSheet({ question: { title, intro, fields, Answers }, onClose }) {
       title={title}
       hasChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={
+        <>
+          {Note && <Note form={form} />}
+          <SubmitButton form={form} label="Save" />
+        </>
+      }
     >
       <Text style={text.secondary}>{intro}</Text>
       <Answers form={form} />
@@ -33,9 +51,22 @@ function AnswerSheet({ question: { title, intro, fields, Answers }, onClose }) {
   );
 }
 
-export function TrainingProfileScreen() {
-  const { profile } = useProfile();
-  const [openQuestion, setOpenQuestion] = useState(null);
+// The sheets that Today's check-in opens, by the route's `sheet`.
+const LINKED_SHEETS = {
+  birth: { question: LIFE_STAGE_QUESTION, preset: { lifeStage: 'after_birth' } },
+  symptoms: { isSymptomCheck: true },
+};
+
+export function TrainingProfileScreen({ route, navigation }) {
+  const profile = { ...useProfile().profile, today: useToday() };
+  const [sheet, setSheet] = useState(LINKED_SHEETS[route.params?.sheet]);
+  const { kind, phase } = lifeStageOf(profile);
+
+  function closeSheet() {
+    setSheet(null);
+    if (route.params?.sheet) navigation.setParams({ sheet: undefined });
+  }
+
   return (
     <Page
       back
@@ -43,17 +74,23 @@ export function TrainingProfileScreen() {
       title="Training profile"
       intro="Your workouts, reps, swaps and suggestions follow these answers."
     >
-      {QUESTIONS.map((question) => (
+      <OfflineNotice message="Offline. Your changes apply now, and sync later." />
+      {kind && (
+        <LifeStageCard
+          onEdit={() => setSheet({ question: LIFE_STAGE_QUESTION })}
+          onSymptomCheck={() => setSheet(LINKED_SHEETS.symptoms)}
+        />
+      )}
+      {QUESTIONS.filter((question) => !kind || question !== LIFE_STAGE_QUESTION).map((question) => (
         <Row
           key={question.label}
           title={question.label}
           detail={question.summarize(profile)}
-          onPress={() => setOpenQuestion(question)}
+          onPress={() => setSheet({ question })}
         />
       ))}
-      {openQuestion && (
-        <AnswerSheet question={openQuestion} onClose={() => setOpenQuestion(null)} />
-      )}
+      {sheet?.question && <AnswerSheet {...sheet} profile={profile} onClose={closeSheet} />}
+      {sheet?.isSymptomCheck && phase === 'later' && <SymptomCheckSheet onClose={closeSheet} />}
     </Page>
   );
 }

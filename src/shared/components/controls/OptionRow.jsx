@@ -1,11 +1,18 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { colors, highlight } from '../../theme';
 import { Row } from './Row';
 
+const MARKS = {
+  radio: { on: CircleCheck, off: Circle },
+  checkbox: { on: SquareCheck, off: Square },
+};
+
 /** A Row that is chosen or not: a radio, or a checkbox by `role`. */
 export function OptionRow({ selected, role = 'radio', ...rest }) {
-  const Mark = selected ? CircleCheck : Circle;
+  const Mark = MARKS[role][selected ? 'on' : 'off'];
   return (
     <Row
       role={role}
