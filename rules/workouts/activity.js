@@ -37,22 +37,6 @@ export function weekStreak(logs, today, breaks = []) {
   return streak;
 }
 
-/** More weight, or the same weight for more reps. */
-export const beats = (load, other) =>
-  load.kg > other.kg || (load.kg === other.kg && load.reps > other.reps);
-
-/** Her best `{exercise, kg, reps, day}` by exercise, from logs that are oldest first. */
-export function bestLoads(logs) {
-  const bests = new Map();
-  for (const { loads, day } of logs) {
-    for (const load of loads) {
-      const best = bests.get(load.exercise);
-      if (load.reps > 0 && (!best || beats(load, best))) bests.set(load.exercise, { ...load, day });
-    }
-  }
-  return bests;
-}
-
 /** `{monday, minutes}` for each of the last `count` weeks, oldest first and ending with this one. */
 export function minutesByWeek(logs, today, count) {
   return Array.from({ length: count }, (_, index) => {

@@ -2,13 +2,15 @@ import { PROFILE_PATH } from '@/shared/state/useProfile';
 import { openMemberStore } from '@/storage/memberStorage';
 import { keepSyncing } from '@/sync/keepSyncing';
 import { openRecords } from '@/sync/openRecords';
+import { createProfileEdits } from '@/sync/profileEdits';
 import { openQueryCache } from '@/sync/queryCache';
 
 /** Opens a member's own store, without the network, and starts syncing it. */
 export async function openMemberData({ memberId, profile }, { api, clock }) {
   const store = await openMemberStore(memberId);
-  const [{ records, values, sync }, cache] = await Promise.all([
-    openRecords(store, { api: api.onlyAs(memberId), clock }),
+  const herApi = api.onlyAs(memberId);
+  const [{ records, values, sync: syncRecords }, cache] = await Promise.all([
+    openRecords(store, { api: herApi, clock }),
     openQueryCache(store),
   ]);
   const { queryClient } = cache;
@@ -16,12 +18,15 @@ export async function openMemberData({ memberId, profile }, { api, clock }) {
     queryClient.setQueryData([PROFILE_PATH], profile, { updatedAt: 1 });
   }
 
-  const stopSyncing = keepSyncing(sync, records);
+  const profileEdits = createProfileEdits({ store, values, queryClient, api: herApi, clock });
+  const sync = () => Promise.all([profileEdits.send(), syncRecords()]);
+  const stopSyncing = keepSyncing(sync, records, profileEdits);
 
   return {
     memberId,
     records,
     values,
+    profileEdits,
     sync,
     queryClient,
     forgetReplies: cache.forgetReplies,

@@ -5,7 +5,7 @@ import { retryDelayMs } from '@/lib/retry';
 import { reportProblem } from '@/services/reportProblem';
 
 /** Syncs now, after each edit, on coming back online or to the app, and every minute. Returns `stop`. */
-export function keepSyncing(sync, records) {
+export function keepSyncing(sync, records, profileEdits) {
   let timer;
   let failures = 0;
   let stopped = false;
@@ -30,12 +30,13 @@ export function keepSyncing(sync, records) {
     // Not on leaving: a tab that is suspended in the middle of an exchange would keep its turn.
     focusManager.subscribe((isFocused) => isFocused && attempt()),
     records.subscribe((changed) => [...changed.values()].some(awaitsUpload) && attempt()),
+    profileEdits?.watch(attempt),
   ];
   attempt();
 
   return () => {
     stopped = true;
     clearTimeout(timer);
-    for (const unsubscribe of subscriptions) unsubscribe();
+    for (const unsubscribe of subscriptions) unsubscribe?.();
   };
 }

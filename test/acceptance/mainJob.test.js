@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
-import { button, byRole, field, fill, see, signInAs } from '../support/page.js';
+import { button, byRole, confirmEmail, field, fill, see, signInAs } from '../support/page.js';
 import { logOf, storedRecords, storeRecords } from '../support/records.js';
 import { classVideo, finishAndLog, playClass, videoPasses } from '../support/training.js';
 
@@ -15,6 +15,7 @@ test('checks 1, 2, 3 and 6: she signs up, buys a plan, plays a class and logs it
   await button(page, 'Create account').click();
   await fill(page, { Name: 'Zoë', Email: ' Zoe@Fourte.test ', Password: 'four days a week' });
   await button(page, 'Create account').click();
+  await confirmEmail(page);
   for (const [role, answer] of [
     ['radio', /^Get stronger/],
     ['radio', /^Intermediate/],
@@ -115,6 +116,8 @@ test('the keyboard alone completes the main job', async () => {
   await type('Name', 'Kim');
   await type('Email', 'kim@fourte.test');
   await type('Password', 'no mouse needed\n');
+  await press(button(page, 'Fill in the code'));
+  await press(button(page, 'Confirm email'));
   for (const answer of [/^Tone/, /^Beginner/]) {
     await press(byRole(page, 'radio', answer), 'Space');
     await press(button(page, 'Continue'));

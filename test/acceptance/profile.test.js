@@ -91,6 +91,48 @@ test('an edited answer changes her fit, reps and swaps at once', async () => {
   await see(button(page, /15 reps.*Instead of Goblet squat/));
 });
 
+test('she edits her profile offline, and a change made meanwhile on another device holds too', async () => {
+  const member = await app.signUp();
+  const page = await app.open({ member, path: '/settings/training' });
+  await see(page, 'Training days');
+  await page.context().setOffline(true);
+  await button(page, /^Go easy on/).click();
+  await byRole(page, 'checkbox', /^Back/).click();
+  await button(page, 'Save').click();
+  await see(button(page, 'Go easy on Back'));
+
+  await button(page, /^Equipment/).click();
+  await button(page, 'Adjustable').click();
+  await fill(page, { 'From, in kg': '2', 'To, in kg': '16', 'Step, in kg': '2' });
+  await button(page, 'Add weights').click();
+  await button(page, 'Save').click();
+  await see(page, 'Dumbbells · 8 weights, 2 to 16 kg');
+
+  await member.ask('PATCH /profile', { level: 'beginner', goEasyOn: ['pregnancy'] });
+  await page.context().setOffline(false);
+  await see(page, 'Pregnant');
+  await see(button(page, 'Level Beginner'));
+  await eventually(async () => {
+    const { goEasyOn, dumbbellsKg } = await member.ask('GET /profile');
+    assert.deepEqual([goEasyOn, dumbbellsKg.length], [['pregnancy', 'back'], 8]);
+  });
+});
+
+test('a change that the server hasn’t got survives a reload, and is sent by itself', async () => {
+  const member = await app.signUp();
+  const page = await app.open({ member, path: '/settings/training' });
+  await page.route('/profile', (route) => route.abort());
+  await button(page, /^Goal/).click();
+  await byRole(page, 'radio', /^Tone/).click();
+  await button(page, 'Save').click();
+  await see(button(page, 'Goal Tone'));
+  await page.reload();
+  await see(button(page, 'Goal Tone'));
+  assert.equal((await member.ask('GET /profile')).goal, 'strength');
+  await page.unroute('/profile');
+  await eventually(async () => assert.equal((await member.ask('GET /profile')).goal, 'tone'));
+});
+
 for (const [choice, level] of [
   ['Move to Intermediate', 'intermediate'],
   ['Not now', 'beginner'],

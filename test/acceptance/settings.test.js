@@ -18,22 +18,22 @@ test('her name and units are saved, and a change is never lost without a questio
 
   await fill(page, { Name: ' Zoë <b> ' });
   await byRole(page, 'radio', 'lb and in').click();
-  await page.route('**/profile', (route) => route.abort());
-  await button(page, 'Save').click();
-  await see(page, 'We can’t reach Fourte.');
   await button(page, 'Back').click();
   await button(page, 'Cancel').click();
   assert.equal(await field(page, 'Name').inputValue(), ' Zoë <b> ');
 
-  await page.unroute('**/profile');
+  await page.route('**/profile', (route) => route.abort());
   await button(page, 'Save').click();
   await see(page, 'Saved');
+  await page.unroute('**/profile');
   await fill(page, { Name: 'Someone else' });
   await button(page, 'Back').click();
   await button(page, 'Discard changes').click();
   await see(page, 'Zoë <b>');
-  const { displayName, units } = await member.ask('GET /profile');
-  assert.deepEqual([displayName, units], ['Zoë <b>', 'imperial']);
+  await eventually(async () => {
+    const { displayName, units } = await member.ask('GET /profile');
+    assert.deepEqual([displayName, units], ['Zoë <b>', 'imperial']);
+  });
 });
 
 test('a rename on one device and new units on another, with its form open, both hold', async () => {

@@ -53,6 +53,11 @@ test('she signs up, answers, subscribes, finds a class, plays it, logs it and se
   await tap('Create account');
   await fill({ Name: 'Ana', Email: 'ana@example.test', Password: TEST_PASSWORD });
   await tap('Create account');
+  const mail = await waitFor(
+    async () => (await server.send({ url: '/dev/mail?to=ana@example.test' })).text,
+  );
+  await fill({ Code: mail.match(/\d{6}/)[0] });
+  await tap('Confirm email');
 
   await tap(/^Tone/, 'radio');
   await tap('Continue');

@@ -88,7 +88,9 @@ function checkAdvice(moment, { entries, daysOff }, rule) {
   const { dumbbellsKg, birthDate, breaks } = profile;
   const hold = holdOn(profile);
   const owns = (kg) =>
-    kg === 0 || dumbbellsKg.length === 0 || dumbbellsKg.some((owned) => Math.abs(owned - kg) < 0.1);
+    kg === 0 ||
+    dumbbellsKg.length === 0 ||
+    dumbbellsKg.some((owned) => Math.abs(owned - kg) < 60 * GRAM);
   rule('her own weight', owns(advice.kg) && (advice.kg === 0 || profile.equipment.length > 0));
   rule('reps in range', advice.reps >= 1 && advice.reps <= advice.targetReps + 4);
   if (birthDate && daysBetween(birthDate, profile.today) < 42) rule('recovery', advice.kg === 0);

@@ -1,4 +1,3 @@
-import { DEMANDS_TO_AVOID, describeDemands } from '@fourte/rules/classes/demands';
 import { GO_EASY_CHOICES } from '@fourte/rules/vocabulary';
 import { useWatch } from 'react-hook-form';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
@@ -7,12 +6,15 @@ import { AnswerList } from './AnswerList';
 // Pregnancy is asked with her life stage.
 const { pregnancy, ...TITLES } = GO_EASY_CHOICES;
 
-const DETAILS = Object.fromEntries(
-  Object.entries(DEMANDS_TO_AVOID).map(([choice, demands]) => [
-    choice,
-    { detail: `Other moves instead of ${describeDemands(demands, 'and')}` },
-  ]),
-);
+const DETAILS = {
+  no_jumping: { detail: 'Your feet stay on the ground' },
+  knees: { detail: 'No jumping, deep bends or kneeling' },
+  wrists: { detail: 'No weight on your hands' },
+  back: { detail: 'No swings, or bending or twisting under load' },
+  shoulders: { detail: 'No overhead work or dips' },
+  floor: { detail: 'Standing or seated moves only' },
+  postpartum: { detail: 'No jumping, swings or strong abdominal work' },
+};
 
 export function GoEasyQuestion({ form: { control } }) {
   return (

@@ -1,3 +1,4 @@
+import { goalOf } from '@fourte/rules/profile/lifeStage';
 import { GOALS, LEVELS } from '@fourte/rules/vocabulary';
 import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
@@ -25,7 +26,7 @@ import { VideoRows } from '../components/VideoRows';
 export function SettingsScreen({ navigation }) {
   const { profile } = useProfile();
   const entitlementQuery = useApiQuery(ENTITLEMENT_PATH);
-  const { displayName, email, goal, level } = profile;
+  const { displayName, email, level } = profile;
   const opens = (screen, params) => () => navigation.navigate(screen, params);
 
   const aboutHer = (
@@ -40,7 +41,7 @@ export function SettingsScreen({ navigation }) {
         <Row
           icon={Dumbbell}
           title="Training profile"
-          detail={joinFacts(GOALS[goal], LEVELS[level])}
+          detail={joinFacts(GOALS[goalOf(profile)], LEVELS[level])}
           onPress={opens('TrainingProfile')}
         />
       </Section>

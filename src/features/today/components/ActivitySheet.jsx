@@ -1,23 +1,16 @@
 import { activitySchema } from '@fourte/rules/schemas/schedule';
 import { ACTIVITIES } from '@fourte/rules/workouts/logAnswers';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
+import { ActivityFields } from '@/features/workouts/components/ActivityFields';
 import { newId } from '@/lib/newId';
-import { ChipChoice } from '@/shared/components/controls/ChipChoice';
-import { FormCounter } from '@/shared/components/forms/FormCounter';
-import { FormDayField } from '@/shared/components/forms/FormDayField';
 import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useServices } from '@/shared/state/useServices';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
-import { arrange, text } from '@/shared/theme';
-
-const MINUTES = { symbol: 'min' };
-
-const byFive = (minutes, direction) => Math.max(5, Math.round(minutes) + 5 * direction);
+import { text } from '@/shared/theme';
 
 /** Logs a walk, a run or a class that she took elsewhere. */
 export function ActivitySheet({ onClose }) {
@@ -34,8 +27,6 @@ export function ActivitySheet({ onClose }) {
       onClose();
     },
   });
-  const { control } = form;
-  const { field: activity } = useController({ control, name: 'activity' });
 
   return (
     <Sheet
@@ -47,25 +38,7 @@ export function ActivitySheet({ onClose }) {
       <Text style={text.secondary}>
         It counts toward your minutes and your streak. Your workouts stay where they are.
       </Text>
-      <ChipChoice
-        label="Activity"
-        options={ACTIVITIES}
-        value={activity.value}
-        onChange={activity.onChange}
-      />
-      <View style={arrange.tight}>
-        <Text style={text.label}>Minutes</Text>
-        <View style={arrange.row}>
-          <FormCounter
-            control={control}
-            name="minutes"
-            label="Minutes"
-            unit={MINUTES}
-            step={byFive}
-          />
-        </View>
-      </View>
-      <FormDayField control={control} name="day" label="Date" latest={today} />
+      <ActivityFields control={form.control} />
     </Sheet>
   );
 }

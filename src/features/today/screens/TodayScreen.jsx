@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { NextLiveRow } from '@/features/live/components/NextLiveRow';
+import { LifeStageCheckIn } from '@/features/profile/components/LifeStageCheckIn';
 import { useAgenda } from '@/features/programs/hooks/useAgenda';
 import {
   describeMinutes,
@@ -143,6 +144,7 @@ export function TodayScreen({ navigation, secondLoad }) {
         first={
           <>
             <ResumeRows agenda={agenda} />
+            <LifeStageCheckIn />
             {currentBreak && (
               <BreakCard
                 current={currentBreak}

@@ -28,10 +28,10 @@ export function ExerciseAdder({ takenIds, onAdd }) {
     );
   }
 
-  function add({ id }) {
+  function add({ id, name }) {
     const { kg, reps } = histories.get(id)?.at(-1) ?? UNTRIED;
     setTyped(null);
-    onAdd({ exercise: id, kg, reps, targetReps: null });
+    onAdd({ exercise: id, name, kg, reps, targetReps: null });
   }
 
   const offered = [...search(typed).scores.keys()]

@@ -1,7 +1,9 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { workoutLogSchema } from '@fourte/rules/schemas/workoutLog';
 import { awaitsUpload } from '@fourte/rules/sync';
+import { ACTIVITIES, ENERGY_LEVELS, isLowDay } from '@fourte/rules/workouts/logAnswers';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Footprints from 'lucide-react-native/icons/footprints';
 import { useMemo, useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { Row } from '@/shared/components/controls/Row';
@@ -13,16 +15,37 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { colors } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
+import { ActivityFields } from '../components/ActivityFields';
+import { AddedWeightsNotice } from '../components/AddedWeightsNotice';
 import { LogFields } from '../components/LogFields';
 import { useLogTitle } from '../hooks/useLogTitle';
+
+const WORKOUT = {
+  row: { icon: Dumbbell },
+  Fields: LogFields,
+  deleteLabel: 'Delete workout',
+  deleteQuestion:
+    'Delete this workout? Its minutes and loads leave your history, and its program day opens again.',
+};
+
+const ACTIVITY = {
+  row: { icon: Footprints, iconColor: colors.success },
+  Fields: ActivityFields,
+  deleteLabel: 'Delete activity',
+  deleteQuestion: 'Delete this activity? Its minutes leave your week.',
+};
+
+const kindOf = (log) => (log.activity ? ACTIVITY : WORKOUT);
 
 function describeLog(log) {
   const { day, minutes, rpe, avgHr, myzoneEffortPts } = log;
   return joinFacts(
     formatDay(day, 'year'),
     `${minutes} min`,
-    `RPE ${rpe}`,
+    rpe && `Effort ${rpe}/10`,
+    isLowDay(log) && ENERGY_LEVELS[log.energy],
     avgHr && `${avgHr} bpm`,
     myzoneEffortPts && countOf(myzoneEffortPts, 'effort point'),
     awaitsUpload(log) && 'Waiting to sync',
@@ -31,12 +54,17 @@ function describeLog(log) {
 
 function EditLogSheet({ log, title, onClose }) {
   const { save, remove } = useWorkoutLogs();
+  const { Fields, deleteLabel, deleteQuestion } = kindOf(log);
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm({
     schema: workoutLogSchema,
     defaultValues: log,
     async onSubmit(corrected) {
-      await save({ ...corrected, id: log.id });
+      await save({
+        ...corrected,
+        id: log.id,
+        title: ACTIVITIES[corrected.activity] ?? corrected.title,
+      });
       onClose();
     },
   });
@@ -48,7 +76,7 @@ function EditLogSheet({ log, title, onClose }) {
       footer={
         isDeleting ? (
           <SheetQuestion
-            question="Delete this workout? Its minutes and loads leave your history, and its program day opens again."
+            question={deleteQuestion}
             cancelLabel="Keep it"
             confirmLabel="Delete"
             onCancel={() => setIsDeleting(false)}
@@ -59,8 +87,8 @@ function EditLogSheet({ log, title, onClose }) {
         )
       }
     >
-      <LogFields control={form.control} />
-      <Button label="Delete workout" variant="danger" onPress={() => setIsDeleting(true)} />
+      <Fields control={form.control} />
+      <Button label={deleteLabel} variant="danger" onPress={() => setIsDeleting(true)} />
     </Sheet>
   );
 }
@@ -69,6 +97,13 @@ export function WorkoutHistoryScreen() {
   const { logs } = useWorkoutLogs();
   const titleOf = useLogTitle();
   const [openLog, setOpenLog] = useState(null);
+  const [lastOpenedId, setLastOpenedId] = useState(null);
+
+  function closeSheet() {
+    setLastOpenedId(openLog.id);
+    setOpenLog(null);
+  }
+
   return (
     <ListPage
       back
@@ -76,13 +111,17 @@ export function WorkoutHistoryScreen() {
       title="Your workouts"
       items={useMemo(() => [...logs].reverse(), [logs])}
       renderItem={(log) => (
-        <Row title={titleOf(log)} detail={describeLog(log)} onPress={() => setOpenLog(log)} />
+        <Row
+          {...kindOf(log).row}
+          title={titleOf(log)}
+          detail={describeLog(log)}
+          onPress={() => setOpenLog(log)}
+        />
       )}
       empty={<EmptyCard icon={Dumbbell} {...trainingCopy.noWorkouts} />}
     >
-      {openLog && (
-        <EditLogSheet log={openLog} title={titleOf(openLog)} onClose={() => setOpenLog(null)} />
-      )}
+      <AddedWeightsNotice logId={lastOpenedId} />
+      {openLog && <EditLogSheet log={openLog} title={titleOf(openLog)} onClose={closeSheet} />}
     </ListPage>
   );
 }
