@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays, daysBetween, weekdayOf } from '@fourte/rules/basics/days';
 import { roundTo } from '@fourte/rules/basics/numbers';
 import { countedMoves } from '@fourte/rules/classes/timeline';
-import { historiesByExercise, loadToLog, prescribeLoad } from '@fourte/rules/loads/overload';
+import { historiesByExercise } from '@fourte/rules/loads/history';
+import { loadToLog, prescribeLoad } from '@fourte/rules/loads/overload';
 
 const EFFORTS = [6, 7, 8, 6, 7, 7, 6, 8, 7];
 
@@ -15,6 +16,7 @@ function loadsFor(lesson, { moves }, earlierLogs, profile) {
   const histories = historiesByExercise(earlierLogs);
   const steps = lesson.moves.map((step) => ({
     ...step,
+    isLighter: lesson.isLighter,
     move: { equipment: [], ...moves.find(({ id }) => id === step.moveId) },
   }));
   return countedMoves(steps).map((step) =>

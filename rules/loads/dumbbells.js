@@ -6,6 +6,9 @@ const SAME_KG = 0.06;
 
 const LIGHT_KG = 2.5;
 
+// For the small muscles. The big ones can start with twice as much.
+const MOST_TO_START_KG = { beginner: 5, intermediate: 7, advanced: 9.5 };
+
 const BIG_MUSCLES = ['legs', 'glutes', 'back', 'chest'];
 
 const SOLD_SIZES = {
@@ -33,12 +36,18 @@ export function roundWeight(kg, units) {
   return store(Math.round((kg / store(1)) * 2 + 1e-9) / 2);
 }
 
-/** How big the step between two dumbbells is for a move: 'near', 'far' or 'tooFar'. */
-export function sizeOfStep(fromKg, toKg, move) {
+/** Whether a dumbbell is too much for a move that she has never done with a weight. */
+export const isTooHeavyToStart = (kg, { move, level }) =>
+  kg > MOST_TO_START_KG[level] * (worksBigMuscles(move) ? 2 : 1);
+
+/** How big the step between two dumbbells is for a `move` at her `level`: 'near', 'far' or 'tooFar'. */
+export function sizeOfStep(fromKg, toKg, { move, level }) {
   const isWithin = (limitKg) => toKg <= limitKg + 1e-9;
+  if (fromKg === 0) {
+    if (isTooHeavyToStart(toKg, { move, level })) return 'tooFar';
+    return worksBigMuscles(move) || isWithin(LIGHT_KG) ? 'near' : 'far';
+  }
   const nearKg = worksBigMuscles(move) ? Math.max(fromKg * 1.35, fromKg + 2) : fromKg * 1.25;
-  // No share of nothing is a limit, and her lightest dumbbell must stay within reach.
-  if (fromKg === 0) return worksBigMuscles(move) || isWithin(LIGHT_KG) ? 'near' : 'far';
   if (isWithin(nearKg)) return 'near';
   return isWithin(Math.min(fromKg * 1.7, fromKg + 4)) ? 'far' : 'tooFar';
 }

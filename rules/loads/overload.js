@@ -1,13 +1,17 @@
 import { countedMoves } from '../classes/timeline.js';
 import { isPregnant, lifeStageOf } from '../profile/lifeStage.js';
-import { isHeavier, isListed, isSameWeight, sizeOfStep, worksBigMuscles } from './dumbbells.js';
+import {
+  isHeavier,
+  isListed,
+  isSameWeight,
+  isTooHeavyToStart,
+  sizeOfStep,
+  worksBigMuscles,
+} from './dumbbells.js';
 import { beats, entriesToBuildOn, sinceBirth, wasDuringBreak, wasEasy } from './history.js';
 import { reasonToHold } from './holds.js';
 import { liftOf, stepDown, stepUp, withInstruction } from './steps.js';
 import { easeBackIn, timeOffSince } from './timeOff.js';
-
-export { usesDumbbells } from './dumbbells.js';
-export { historiesByExercise } from './history.js';
 
 // How far up her dumbbells a first try for the big muscles starts, and the most that it may weigh.
 const FIRST_WEIGHTS = {
@@ -29,17 +33,24 @@ function firstWeight({ move, ownedKg }, isSwap, profile) {
 function firstLoad(lift, { isSwap, isRestart }, profile) {
   const opening = isRestart ? 'A fresh start after the birth' : 'First time';
   const kg = firstWeight(lift, isSwap, profile) ?? 0;
-  const advice =
-    lift.takesDumbbells && kg === 0
-      ? 'pick a light weight that leaves a few reps to spare'
-      : 'stop with a few reps to spare';
-  return { kg, reps: lift.targetReps, reason: `${opening}: ${advice}.` };
+  const start = (weightKg, advice) => ({
+    kg: weightKg,
+    reps: lift.targetReps,
+    reason: `${opening}: ${advice}.`,
+  });
+  if (isTooHeavyToStart(kg, lift)) {
+    return start(0, 'your dumbbells are heavy for this move, so start without');
+  }
+  return lift.takesDumbbells && kg === 0
+    ? start(0, 'pick a light weight that leaves a few reps to spare')
+    : start(kg, 'stop with a few reps to spare');
 }
 
 /** She last lifted a weight that she has declined, or has since taken off her list. */
-function withHerOwnDumbbells(last, { move, ownedKg, targetReps, mostReps, format }, mayRise) {
+function withHerOwnDumbbells(last, lift, mayRise) {
+  const { ownedKg, targetReps, mostReps, format } = lift;
   if (ownedKg.length === 0 || last.kg === 0 || isListed(last.kg, ownedKg)) return null;
-  const canStepUp = mayRise && wasEasy(last) && sizeOfStep(last.kg, ownedKg[0], move) === 'near';
+  const canStepUp = mayRise && wasEasy(last) && sizeOfStep(last.kg, ownedKg[0], lift) === 'near';
   const kg = ownedKg.filter((owned) => owned < last.kg).at(-1) ?? (canStepUp ? ownedKg[0] : 0);
   return {
     kg,

@@ -14,7 +14,8 @@ import {
 export const REPS_STEP = 2;
 const MOST_REPS_OVER_TARGET = 4;
 const REPS_UNDER_TARGET_AFTER_A_STEP = 4;
-const FEWEST_REPS_AFTER_A_STEP = 6;
+const FEWEST_REPS = 6;
+const FIRST_PAIR_OVER_KG = 1.75;
 
 /** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
 export function formatLoad({ kg, reps }, units) {
@@ -35,6 +36,7 @@ export function liftOf({ move, reps, harder }, profile) {
   return {
     move,
     harder,
+    level: profile.level,
     lacksDumbbells,
     takesDumbbells,
     targetReps: reps[profile.level],
@@ -62,7 +64,7 @@ function nextDumbbellAfter(kg, { ownedKg, units }) {
 
 function withoutMoreWeight({ kg }, nextKg, { harder, mostReps, units, format }) {
   const way = harder ? `try the harder option, ${harder.name}` : 'take three counts to lower';
-  const pairKg = kg > 0 && nextSizeAfter(kg, units);
+  const pairKg = (kg > 0 || nextKg) && nextSizeAfter(kg || FIRST_PAIR_OVER_KG, units);
   const sentences = [
     nextKg
       ? `Your ${format(nextKg)} is too big a jump, so ${way}.`
@@ -94,14 +96,14 @@ export function stepUp(last, lift) {
   }
 
   const nextKg = nextDumbbellAfter(last.kg, lift);
-  const size = nextKg && sizeOfStep(last.kg, nextKg, lift.move);
+  const size = nextKg && sizeOfStep(last.kg, nextKg, lift);
   const wasTooEasy = last.felt === 'too_easy';
   const isAtMostReps = last.reps >= mostReps;
   if (size === 'near' && (wasTooEasy || isAtMostReps)) {
     const fewerReps = Math.min(targetReps - REPS_UNDER_TARGET_AFTER_A_STEP, last.reps);
     return suggest({
       kg: nextKg,
-      reps: Math.max(FEWEST_REPS_AFTER_A_STEP, fewerReps),
+      reps: Math.max(FEWEST_REPS, fewerReps),
       reason: `${wasTooEasy ? 'That was too easy' : `You reached ${last.reps} reps`}, so move up to ${format(nextKg)}.`,
     });
   }
@@ -116,7 +118,7 @@ export function stepUp(last, lift) {
     wasTooEasy
       ? {
           kg: nextKg,
-          reps: FEWEST_REPS_AFTER_A_STEP,
+          reps: FEWEST_REPS,
           reason: `That was too easy, so move up to ${format(nextKg)} for a short set.`,
         }
       : {
@@ -145,6 +147,9 @@ export function stepDown(last, lift, because) {
     };
   }
   const reps = Math.max(1, Math.min(last.reps, targetReps) - REPS_STEP);
+  if (last.kg > 0 && reps < FEWEST_REPS - REPS_STEP) {
+    return { kg: 0, reps: targetReps, reason: `${because}, so put the weights down.` };
+  }
   return {
     kg: last.kg,
     reps,

@@ -24,6 +24,13 @@ function phaseAfterBirth(weeks, profile) {
   return isChecked || weeks >= RECOVERY_WEEKS ? 'rebuilding' : 'recovery';
 }
 
+function stageAfterBirth(profile) {
+  const weeks = Math.max(0, Math.floor(daysBetween(profile.birthDate, profile.today) / 7));
+  return { kind: 'after_birth', phase: phaseAfterBirth(weeks, profile), weeks, tag: 'postnatal' };
+}
+
+export const isPregnant = ({ goEasyOn }) => goEasyOn.includes('pregnancy');
+
 /**
  * Her life stage on `profile.today`.
  *
@@ -34,16 +41,16 @@ function phaseAfterBirth(weeks, profile) {
  */
 export function lifeStageOf(profile) {
   const none = { kind: null, phase: null, weeks: null, tag: null };
-  if (profile.goEasyOn.includes('pregnancy')) {
+  if (isPregnant(profile)) {
     return { ...none, kind: 'pregnant', weeks: weeksPregnant(profile), tag: 'pregnancy' };
   }
-  if (profile.inMenopause) return { ...none, kind: 'menopause', tag: 'menopause' };
-  if (!profile.birthDate) return none;
-  const weeks = Math.max(0, Math.floor(daysBetween(profile.birthDate, profile.today) / 7));
-  return { kind: 'after_birth', phase: phaseAfterBirth(weeks, profile), weeks, tag: 'postnatal' };
+  const birth = profile.birthDate ? stageAfterBirth(profile) : none;
+  // Both can be stored, and the first weeks after a birth need the most care.
+  const isSoonAfterBirth = birth.kind && birth.phase !== 'later';
+  return profile.inMenopause && !isSoonAfterBirth
+    ? { ...none, kind: 'menopause', tag: 'menopause' }
+    : birth;
 }
-
-export const isPregnant = (profile) => lifeStageOf(profile).kind === 'pregnant';
 
 /** What she goes easy on. After a birth that includes `postpartum`, until she brings jumping and abdominal work back. */
 export function goEasyChoicesOf(profile) {

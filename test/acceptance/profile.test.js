@@ -71,7 +71,7 @@ test('an edited answer changes her fit, reps and swaps at once', async () => {
     size: 'desktop',
   });
   await see(page, 'Fits you');
-  await see(button(page, /Goblet squat 12 reps/));
+  await see(button(page, /Goblet squat .* 6 kg × 12/));
 
   await byRole(page, 'tab', 'Settings').click();
   await button(page, /^Training profile/).click();
@@ -88,7 +88,7 @@ test('an edited answer changes her fit, reps and swaps at once', async () => {
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await see(page, /Needs dumbbells[^]*\d moves? changed to avoid deep knee bends/);
-  await see(button(page, /15 reps.*Instead of Goblet squat/));
+  await see(button(page, /Instead of Goblet squat.*15 reps/));
 });
 
 test('she edits her profile offline, and a change made meanwhile on another device holds too', async () => {

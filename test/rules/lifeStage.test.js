@@ -42,6 +42,11 @@ test('the return after a birth goes by weeks, her check and a cesarean', () => {
   );
 });
 
+test('menopause never hides the first weeks after a birth', () => {
+  assert.equal(lifeStageOf(afterBirth(30, { inMenopause: true })).phase, 'recovery');
+  assert.equal(lifeStageOf(afterBirth(900, { inMenopause: true })).kind, 'menopause');
+});
+
 test('a due date gives her week, and never becomes a birth', () => {
   assert.equal(lifeStageOf(pregnant({ dueDate: daysAgo(-112) })).weeks, 24);
   assert.deepEqual(lifeStageOf(pregnant({ dueDate: daysAgo(200) })), lifeStageOf(pregnant()));

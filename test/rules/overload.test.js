@@ -140,6 +140,18 @@ test('a first weight follows her level, but not for small muscles or a swap', ()
   assert.match(read([], NO_LIST), /^12 reps \| First time: pick a light weight/);
 });
 
+test('a dumbbell that is too heavy for a move is never her way into it, and she can put it down', () => {
+  const owns = { dumbbellsKg: [10] };
+  assert.match(read([], owns, RAISE), /^12 reps .* so start without\.$/);
+  assert.match(
+    read([lifted(0, 16, { felt: 'too_easy' })], owns, RAISE),
+    /^16 reps \| Your 10 kg is too big a jump.* A pair of 2 kg would be your next step\.$/,
+  );
+  assert.equal(next([lifted(0, 16)], owns), '10 kg × 8');
+  const struggles = [4, 2].map((ago) => lifted(10, 5, { ago, felt: 'too_hard' }));
+  assert.match(read(struggles, owns), /^12 reps .* put the weights down\.$/);
+});
+
 test('loads never pass between a move and its options', () => {
   const option = { move: { id: 'goblet-squat--easier' } };
   assert.equal(adviceAfter([lifted(12, 12)], {}, option).change, 'first');

@@ -1,7 +1,8 @@
 import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
 import { roundTo } from '@fourte/rules/basics/numbers';
-import { countOf } from '@fourte/rules/basics/text';
-import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+
+// The load rules word their own instructions with it.
+export { formatLoad } from '@fourte/rules/loads/steps';
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
@@ -27,11 +28,6 @@ export function formatSeconds(seconds) {
 
 /** Facts on one line, leaving out the missing ones: "28 min · Dumbbells". */
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
-
-/** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
-export function formatLoad({ kg, reps }, units) {
-  return kg > 0 ? `${WEIGHT_UNITS[units].format(kg)} × ${reps}` : countOf(reps, 'rep');
-}
 
 /** "8.4 MB", "412 MB" or "1.2 GB", in the decimal units that phones show their storage in. */
 export function formatBytes(bytes) {

@@ -1,4 +1,4 @@
-import { usesDumbbells } from '@fourte/rules/loads/overload';
+import { usesDumbbells } from '@fourte/rules/loads/dumbbells';
 import { loadSchema } from '@fourte/rules/schemas/workoutLog';
 import { withSet } from '@fourte/rules/workouts/sets';
 import { Text } from 'react-native';

@@ -17,6 +17,7 @@ import {
   numberOfDay,
   titleOfDay,
 } from '@/features/programs/utils/programWords';
+import { StrengthGain } from '@/features/workouts/components/StrengthGain';
 import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Columns } from '@/shared/components/layout/Columns';
@@ -169,6 +170,7 @@ export function TodayScreen({ navigation, secondLoad }) {
         second={
           <>
             <WeekCard agenda={agenda} onOpenSheet={setSheet} />
+            {agenda.week.isComplete && <StrengthGain />}
             <NextLiveRow />
             {!isPhone && <ComingUp agenda={agenda} />}
           </>

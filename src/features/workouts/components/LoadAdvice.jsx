@@ -34,11 +34,14 @@ export function LoadAdvice({ step, large, onlyWithHistory }) {
   return <Advice large={large} instruction={instruction} reason={reason} beside={beside} />;
 }
 
-/** The same for the next time that she does a logged `load`, which today's energy and equipment don't touch. */
-export function NextTimeAdvice({ load, large }) {
+/** The same for the next time that she does a logged `exercise`, which today's energy and equipment don't touch. */
+export function NextTimeAdvice({ exercise, large }) {
   const today = useTrainingProfile();
   const histories = useExerciseHistories();
-  const step = useStepOfLoad()(load);
+  const history = histories.get(exercise);
+  // A lighter class's target isn't the one that she will meet next.
+  const usual = history.filter(({ eased }) => !eased).at(-1) ?? history.at(-1);
+  const step = useStepOfLoad()({ ...usual, exercise, eased: false });
   const avoided = avoidedDemands(today).filter((demand) => step.move.demands?.includes(demand));
   if (avoided.length > 0) {
     return (

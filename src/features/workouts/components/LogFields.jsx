@@ -1,4 +1,4 @@
-import { usesDumbbells } from '@fourte/rules/loads/overload';
+import { usesDumbbells } from '@fourte/rules/loads/dumbbells';
 import { isPregnant } from '@fourte/rules/profile/lifeStage';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';

@@ -13,11 +13,12 @@ export function useStepOfLoad() {
     return personal.change ? null : personal.harder;
   }
 
-  return ({ exercise, name, kg, reps, targetReps }) => {
+  return ({ exercise, name, kg, reps, targetReps, eased }) => {
     const move = movesById.get(exercise);
     return {
       move: move ?? { id: exercise, name, bodyParts: [], equipment: kg === 0 ? [] : ['dumbbells'] },
       harder: move && harderThan(move),
+      isLighter: eased,
       reps: { [profile.level]: targetReps ?? reps },
     };
   };

@@ -29,7 +29,7 @@ function ExerciseSummary({ exercise, history, units }) {
     <>
       <Card style={arrange.tight}>
         <Text style={text.eyebrow}>Next time</Text>
-        <NextTimeAdvice large load={{ ...history.at(-1), exercise }} />
+        <NextTimeAdvice large exercise={exercise} />
       </Card>
       <FigureTiles
         figures={[

@@ -15,6 +15,7 @@ import { Page } from '@/shared/components/layout/Page';
 import { Section } from '@/shared/components/layout/Section';
 import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { useToday } from '@/shared/hooks/useToday';
+import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, text } from '@/shared/theme';
@@ -77,11 +78,12 @@ function Firsts({ log, logs }) {
   );
 }
 
-function NextTime({ loads }) {
+function NextTime({ loads, classId }) {
+  const isLighter = useClasses().classesById.get(classId)?.isLighter;
   const { units } = useProfile().profile;
   const nameOf = useExerciseName();
   return (
-    <Section title="Next time">
+    <Section title={isLighter ? 'In your next full workout' : 'Next time'}>
       <Grid desktopColumns={2}>
         {loads.map((load) => (
           <Card key={load.exercise} style={[arrange.tight, styles.cell]}>
@@ -89,7 +91,7 @@ function NextTime({ loads }) {
               <Text style={text.label}>{nameOf(load.exercise)}</Text>
               <Text style={text.caption}>{`You did ${formatLoad(load, units)}`}</Text>
             </View>
-            <NextTimeAdvice load={load} />
+            <NextTimeAdvice exercise={load.exercise} />
           </Card>
         ))}
       </Grid>
@@ -113,7 +115,7 @@ function RecapBody({ log, logs }) {
       <RecapWeek day={log.day} logs={logs} />
       <Firsts log={log} logs={logs} />
       <ReminderOffer />
-      {lifted.length > 0 && <NextTime loads={lifted} />}
+      {lifted.length > 0 && <NextTime loads={lifted} classId={log.classId} />}
     </>
   );
 }
