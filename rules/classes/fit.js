@@ -3,7 +3,6 @@ import { goalOf, lifeStageOf } from '../profile/lifeStage.js';
 import { LEVELS } from '../vocabulary.js';
 import { isLowDay } from '../workouts/logAnswers.js';
 import { avoidedDemands, describeDemands, NEWER_DEMANDS } from './demands.js';
-import { personalMove } from './personalMove.js';
 
 /** The categories that serve each goal best. */
 const GOAL_CATEGORIES = {
@@ -36,9 +35,6 @@ export const LEVEL_ORDER = Object.keys(LEVELS);
 
 export const needsClinicianNote = ({ goEasyOn }) =>
   goEasyOn.includes('pregnancy') || goEasyOn.includes('postpartum');
-
-export const isSwapped = (move, profile) =>
-  move.demands.some((demand) => avoidedDemands(profile).includes(demand));
 
 export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level === level;
 
@@ -181,17 +177,4 @@ export function byBestFit(classes, profile) {
     .map((lesson) => ({ lesson, rank: judgeFit(lesson, profile).rank }))
     .sort((a, b) => a.rank - b.rank)
     .map(({ lesson }) => lesson);
-}
-
-/** One step of a class as she does it, in the words that a screen shows. */
-export function adaptStep(step, profile) {
-  const { move, note, change, options } = personalMove(step.move, profile);
-  return {
-    name: move.name,
-    cue: move.cue,
-    swapNote: note,
-    options: options
-      .filter(({ kind }) => !change && (kind === 'easier' || kind === 'harder'))
-      .map((option) => ({ kind: option.kind, ...option.move })),
-  };
 }
