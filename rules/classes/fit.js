@@ -93,9 +93,13 @@ function meetDemands(lesson, profile) {
   };
 }
 
+// A class's card has room to name two.
+const describeFew = (demands, conjunction) =>
+  demands.length > 2 ? 'moves that you avoid' : describeDemands(demands, conjunction);
+
 function obstacleOfDemands({ isTimed, moveIds }, { met, swapCount, restCount }) {
   if (met.length === 0) return null;
-  if (!isTimed) return `Includes ${describeDemands(met, 'and')}`;
+  if (!isTimed) return `Includes ${describeFew(met, 'and')}`;
   if (restCount > 0) return `No swap for ${countOf(restCount, 'move')} that you avoid`;
   return swapCount > 1 && swapCount > moveIds.length / 2 ? 'You avoid most of its moves' : null;
 }
@@ -111,7 +115,7 @@ function obstacleAfterBirth(lesson, phase) {
 }
 
 function verdictOn(obstacles, { met, unchecked, swapCount }, stageNote) {
-  const doubts = unchecked.length > 0 ? [`May include ${describeDemands(unchecked)}`] : [];
+  const doubts = unchecked.length > 0 ? [`May include ${describeFew(unchecked, 'or')}`] : [];
   const swapped =
     swapCount > 0
       ? [`${countOf(swapCount, 'move')} changed to avoid ${describeDemands(met, 'and')}`]
