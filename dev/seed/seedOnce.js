@@ -15,15 +15,7 @@ export function publish(context, content) {
   return importContent(context, entries);
 }
 
-export async function seedOnce(context) {
-  if (
-    await context.db.Member.count({
-      where: { email: Object.values(TEST_LOGINS).map(({ email }) => email) },
-    })
-  ) {
-    return;
-  }
-  const catalog = sampleCatalog(context.now());
+async function publishSamples(context, catalog) {
   await publish(context, {
     ...catalog,
     ...sampleNutrition(context.now()),
@@ -37,8 +29,22 @@ export async function seedOnce(context) {
       hasSound: false,
       chapters: chaptersOf(lesson),
     })),
-    { ignoreDuplicates: true },
+    { updateOnDuplicate: ['lengthSec', 'chapters'] },
   );
-  const memberIds = await seedTestLogins(context, catalog);
-  await seedCommunity(context, memberIds);
+}
+
+/** Publishes the samples if the database lacks any of their moves or classes, and adds the test logins if it has none. */
+export async function seedOnce(context) {
+  const { Class, Member, Move } = context.db;
+  const catalog = sampleCatalog(context.now());
+  const holdsAll = async (model, records) =>
+    (await model.count({ where: { id: records.map(({ id }) => id) }, paranoid: false })) ===
+    records.length;
+  const isCurrent =
+    (await holdsAll(Move, catalog.moves)) && (await holdsAll(Class, catalog.classes));
+  if (!isCurrent) await publishSamples(context, catalog);
+
+  const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
+  if (await Member.count({ where: { email: emails } })) return;
+  await seedCommunity(context, await seedTestLogins(context, catalog));
 }

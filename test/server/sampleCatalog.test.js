@@ -6,7 +6,9 @@ import { endOf } from '@fourte/rules/classes/timeline';
 import { BODY_PARTS, CATEGORIES, GO_EASY_CHOICES, LEVELS, TAGS } from '@fourte/rules/vocabulary';
 import fc from 'fast-check';
 import { sampleCatalog } from '../../dev/samples/catalog.js';
+import { seedOnce } from '../../dev/seed/seedOnce.js';
 import { viewOfSamples } from '../support/catalogView.js';
+import { startServer } from '../support/server.js';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 const KITS = [[], ['bands'], ['dumbbells'], ['bands', 'dumbbells']];
@@ -192,5 +194,17 @@ test('at any time block 5 is the latest released, and only the dates differ', ()
       assert.equal(JSON.stringify(undated(later.classes)), JSON.stringify(undated(records)));
     }),
     { seed: 4, numRuns: 5, examples: [[Date.parse('2027-01-11T00:30:00Z') - NOW]] },
+  );
+});
+
+test('a database with older samples gets the current ones, and keeps its members', async (t) => {
+  const { context, close } = await startServer({ samples: true });
+  t.after(close);
+  const memberCount = await context.db.Member.count();
+  await context.db.Class.destroy({ where: { id: 'pelvic-floor-basics' }, force: true });
+  await seedOnce(context);
+  assert.deepEqual(
+    [await context.db.Class.count(), await context.db.Member.count()],
+    [classes.length, memberCount],
   );
 });

@@ -1,3 +1,4 @@
+import { listOf } from '@fourte/rules/basics/text';
 import { EQUIPMENT } from '@fourte/rules/vocabulary';
 import { MOVES } from '../moves/index.js';
 import { slugOf } from '../slugOf.js';
@@ -17,11 +18,10 @@ const LEVEL_NOTES = {
   advanced: 'Take the harder options wherever your form holds.',
 };
 
-const midSentence = ({ name }) => name.replace(/^(?!Romanian)./, (first) => first.toLowerCase());
-
-function describeWork(moves) {
-  const [first, second] = moves.map(midSentence);
-  return `After the warm-up come ${moves.length} moves, starting with ${first} and ${second}.`;
+// It names no move, because a member may have another in its place.
+function describeWork(moves, durationMin) {
+  const parts = listOf(stressedParts(moves)).replace('full_body', 'whole body');
+  return `${durationMin} minutes, with ${moves.length} moves for your ${parts}.`;
 }
 
 /** The two or three parts that the moves stress, or the full body when both halves work hard. */
@@ -65,7 +65,7 @@ export function composeClass({
     id,
     ...lesson,
     allLevels,
-    description: `${about} ${describeWork(workMoves)} ${LEVEL_NOTES[allLevels ? 'all' : level]}`,
+    description: `${about} ${describeWork(workMoves, durationMin)} ${LEVEL_NOTES[allLevels ? 'all' : level]}`,
     bodyParts: stressedParts(workMoves),
     equipment: Object.keys(EQUIPMENT).filter((item) =>
       workMoves.some(({ equipment }) => equipment.includes(item)),

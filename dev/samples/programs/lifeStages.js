@@ -2,11 +2,7 @@ import { byEquipment, day, REST } from './days.js';
 
 const threeADayApart = (first, second, third) => [first, REST, second, REST, third, REST, REST];
 
-/** Weeks end to end, without the rest days after the last workout. */
-function weeks(...eachWeek) {
-  const days = eachWeek.flat();
-  return days.slice(0, days.findLastIndex(({ restDay }) => !restDay) + 1);
-}
+const weeks = (...eachWeek) => eachWeek.flat();
 
 const strengthFor = (stage, title) =>
   byEquipment(title, `${stage}-strength`, `${stage}-band-strength`, `${stage}-dumbbell-strength`);

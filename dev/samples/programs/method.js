@@ -41,7 +41,7 @@ function buildBlock(block, index, now) {
         level: 'beginner',
         allLevels: true,
         premium: true,
-        about: `${workout.focus}: day ${day + 1} of the four-day method, block ${blockNumber}.`,
+        about: `${workout.focus}: day ${day + 1} of the four-day method, block ${blockNumber}, in its ${VERSION_NAMES[version].toLowerCase()} version.`,
         moveIds: [...main, ...extras[index]],
       });
       classes.push({ ...lesson, publishedAt, backdrop: BACKDROPS[day] });
