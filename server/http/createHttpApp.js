@@ -16,13 +16,21 @@ import { photoRoutes } from '../features/photos/routes.js';
 import { profileRoutes } from '../features/profile/routes.js';
 import { programRoutes } from '../features/programs/routes.js';
 import { purchaseRoutes } from '../features/purchases/routes.js';
+import { showcaseRoutes } from '../features/showcase/routes.js';
 import { syncRoutes } from '../features/sync/routes.js';
 import { notFound, signedOut } from '../services/refusal.js';
 import { sendErrors } from './errors.js';
 import { securityHeaders } from './securityHeaders.js';
 
 // Each feature gives a table from "METHOD /path" to its handler, or to a list of handlers.
-export const OPEN_FEATURES = [mediaRoutes, authRoutes, contactRoutes, healthRoutes, crashRoutes];
+export const OPEN_FEATURES = [
+  mediaRoutes,
+  authRoutes,
+  contactRoutes,
+  healthRoutes,
+  crashRoutes,
+  showcaseRoutes,
+];
 export const MEMBER_FEATURES = [
   classRoutes,
   syncRoutes,

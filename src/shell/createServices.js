@@ -20,6 +20,8 @@ export function createServices({ send = createHttpClient(serverUrl), ...adapters
   return {
     auth,
     api: createApi(send, auth),
+    // The one thing that the app reads before she signs in.
+    readShowcase: () => send({ url: '/showcase' }),
     chat: createChat(serverUrl, auth),
     clock: createServerClock(),
     ...adapters,

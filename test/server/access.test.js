@@ -33,6 +33,7 @@ const guess = {
 // Ana's own call, or that call with a change, and its status: signed out, as another member, as a lapsed one.
 const ROUTES = [
   ['GET /health', 200, 200, 200],
+  ['GET /showcase', 200, 200, 200],
   ['POST /crashes', 204, 204, 204],
   ['OPTIONS /media/*key', 204, 204, 204],
   ['GET /media/*key', 403, 403, 403, { id: 'videos/squat-school.mp4' }],

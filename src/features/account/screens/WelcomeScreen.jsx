@@ -1,12 +1,32 @@
 import { METHOD_WORKOUTS } from '@fourte/rules/vocabulary';
+import { useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { BrandMark } from '@/shared/components/display/BrandMark';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
+import { ShowcaseCard } from '@/shared/components/plans/ShowcaseCard';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useServices } from '@/shared/state/useServices';
 import { arrange, spacing, text } from '@/shared/theme';
+
+/** A class and the instructor. Where the server has no class, or can't be reached, the method's four days stand in. */
+function FirstLook() {
+  const { isPhone } = useFormFactor();
+  const { readShowcase } = useServices();
+  // The query cache belongs to a member, and nobody is signed in yet.
+  const [showcase, setShowcase] = useState(null);
+  useEffect(() => {
+    readShowcase().then(setShowcase, () => setShowcase({ lesson: null }));
+  }, [readShowcase]);
+
+  if (!showcase) return <View style={styles.roomForCard} />;
+  if (showcase.lesson) return <ShowcaseCard showcase={showcase} />;
+  return METHOD_WORKOUTS.map(({ title, focus }, index) => (
+    <TrainingDayRow key={title} number={index + 1} title={title} detail={focus} compact={isPhone} />
+  ));
+}
 
 export function WelcomeScreen({ navigation }) {
   const { isPhone } = useFormFactor();
@@ -31,14 +51,11 @@ export function WelcomeScreen({ navigation }) {
       {!isPhone && buttons}
     </View>
   );
-  const week = METHOD_WORKOUTS.map(({ title, focus }, index) => (
-    <TrainingDayRow key={title} number={index + 1} title={title} detail={focus} compact={isPhone} />
-  ));
 
   return (
     <Page width="page" footer={isPhone && buttons}>
       <View style={styles.middle}>
-        <Columns first={pitch} second={week} />
+        <Columns first={pitch} second={<FirstLook />} />
       </View>
     </Page>
   );
@@ -46,5 +63,6 @@ export function WelcomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
+  roomForCard: { aspectRatio: 16 / 9, marginBottom: 124 },
   pitch: { gap: spacing.md, maxWidth: 440, paddingBottom: spacing.sm },
 });

@@ -1,37 +1,48 @@
+import { benefitsOf } from '@fourte/rules/plans/benefits';
 import Download from 'lucide-react-native/icons/download';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Radio from 'lucide-react-native/icons/radio';
 import Salad from 'lucide-react-native/icons/salad';
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, Text, View } from 'react-native';
 import { Disc } from '@/shared/components/display/Disc';
+import { ShowcaseCard } from '@/shared/components/plans/ShowcaseCard';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useApiQuery } from '@/shared/state/useApiQuery';
 import { arrange, sizes, spacing, text, trainingColors } from '@/shared/theme';
 
-const BENEFITS = [
-  { icon: Dumbbell, title: 'The four-day method', detail: 'New workouts every two weeks' },
-  {
-    icon: Radio,
-    title: 'Every class, live or on demand',
-    detail: 'And the 21-day glute challenge',
-  },
-  { icon: Salad, title: 'Recipes and meal plans', detail: 'With guides and templates' },
-  { icon: Download, title: 'Downloads and community', detail: 'Train offline, post and message' },
-];
+const ICONS = {
+  method: Dumbbell,
+  classes: Radio,
+  food: Salad,
+  downloads: Download,
+  community: Users,
+};
 
+/** A class, the instructor, and what a plan opens. It promises nothing until the server has said what there is. */
 export function PlanBenefits() {
-  const { isPhone } = useFormFactor();
+  const { isPhone, isDesktop } = useFormFactor();
+  const { data: showcase } = useApiQuery('/showcase');
+  if (!showcase) return null;
   return (
-    <View role="list" style={isPhone ? styles.close : styles.roomy}>
-      {BENEFITS.map(({ icon, title, detail }, index) => (
-        <View key={title} role="listitem" style={styles.benefit}>
-          <Disc icon={icon} color={trainingColors[index]} size={isPhone ? spacing.xl : undefined} />
-          <View style={arrange.fill}>
-            <Text style={isPhone ? text.label : text.subheading}>{title}</Text>
-            <Text style={isPhone ? text.caption : text.secondary}>{detail}</Text>
+    <>
+      {showcase.lesson && <ShowcaseCard showcase={showcase} compact={isPhone || isDesktop} />}
+      <View role="list" style={isPhone ? styles.close : styles.roomy}>
+        {benefitsOf(showcase.published).map(({ kind, title, detail }, index) => (
+          <View key={kind} role="listitem" style={styles.benefit}>
+            <Disc
+              icon={ICONS[kind]}
+              color={trainingColors[index]}
+              size={isPhone ? spacing.xl : undefined}
+            />
+            <View style={arrange.fill}>
+              <Text style={isPhone ? text.label : text.subheading}>{title}</Text>
+              <Text style={isPhone ? text.caption : text.secondary}>{detail}</Text>
+            </View>
           </View>
-        </View>
-      ))}
-    </View>
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -1,0 +1,46 @@
+import { countOf, listOf } from '../basics/text.js';
+
+const capitalized = (words) => words.replace(/^./, (initial) => initial.toUpperCase());
+
+function methodBenefit({ hasMethod, hasNewBlocks }) {
+  const detail = hasNewBlocks ? 'New workouts every two weeks' : 'Under three hours a week';
+  return hasMethod && { kind: 'method', title: 'The four-day method', detail };
+}
+
+function classBenefit({ classes, liveClasses, programTitles: [program, ...others] }) {
+  const onDemand = classes > 0 && countOf(classes, 'class', 'classes');
+  const live = liveClasses > 0 && (onDemand ? 'live ones too' : 'live classes');
+  const more = others.length > 0 && countOf(others.length, 'more program');
+  return (
+    (onDemand || live) && {
+      kind: 'classes',
+      title: capitalized([onDemand, live].filter(Boolean).join(', and ')),
+      detail: program ? listOf([program, more].filter(Boolean)) : 'On your phone, tablet or TV',
+    }
+  );
+}
+
+function foodBenefit({ recipes, mealPlans, guides }) {
+  const food = [
+    recipes > 0 && countOf(recipes, 'recipe'),
+    mealPlans > 0 && 'meal plans',
+    guides > 0 && 'guides',
+  ].filter(Boolean);
+  const detail = recipes > 0 ? 'With a shopping list written for you' : 'On eating to get stronger';
+  return food.length > 0 && { kind: 'food', title: capitalized(listOf(food)), detail };
+}
+
+const everydayBenefit = ({ classes }) =>
+  classes > 0
+    ? {
+        kind: 'downloads',
+        title: 'Downloads and community',
+        detail: 'Train offline, post and message',
+      }
+    : { kind: 'community', title: 'The community', detail: 'Post, comment and message' };
+
+/** What a plan opens, as `{kind, title, detail}`. It names only what the instructor has `published`. */
+export const benefitsOf = (published) =>
+  [methodBenefit, classBenefit, foodBenefit, everydayBenefit]
+    .map((benefitOf) => benefitOf(published))
+    .filter(Boolean);
