@@ -1,4 +1,10 @@
+import { isPregnant } from '../profile/lifeStage.js';
+
 export const GUIDE_KINDS = { guide: 'Guide', resource: 'Resource', template: 'Template' };
+
+/** A guide that is only about losing fat waits while she is pregnant. */
+export const guidesFor = (guides, profile) =>
+  isPregnant(profile) ? guides.filter(({ goals }) => goals.join() !== 'lose_fat') : guides;
 
 /** A recipe's tags say which meal it is for. */
 export const MEALS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' };

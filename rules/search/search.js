@@ -17,6 +17,7 @@ const SCORES = {
   titleBeginning: 1000,
   detail: 2,
   detailBeginning: 1,
+  favored: 50,
   wordForWord: 100,
 };
 
@@ -169,6 +170,14 @@ export function createSearch(items, subject = TITLES_ONLY) {
   };
 }
 
-/** The `items` that a search found, best first. Those that match alike keep their order. */
-export const byScore = (items, scores) =>
-  items.filter((item) => scores.has(item)).sort((a, b) => scores.get(b) - scores.get(a));
+/**
+ * The `items` that a search found, best first. Those that match alike keep their order.
+ *
+ * @param [isFavored] - Such an item passes those that match a little better, but never a title that she quoted.
+ */
+export const byScore = (items, scores, isFavored = () => false) =>
+  items
+    .filter((item) => scores.has(item))
+    .map((item) => ({ item, score: scores.get(item) + SCORES.favored * isFavored(item) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ item }) => item);

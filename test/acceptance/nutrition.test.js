@@ -173,6 +173,9 @@ test('her week follows her pregnancy, diet, swap, table and units', async () => 
 
   await page.goto('/app/recipes/smoked-salmon-toast');
   await see(page, 'Best left until after pregnancy: it has cold-smoked or raw fish.');
+  await page.goto('/app/nutrition?show=guides');
+  await see(page, 'Sunday Prep Hour');
+  await seeNo(page, 'Fat Loss');
 });
 
 test('midweek, she shops only for the days that are left', async (t) => {

@@ -87,6 +87,14 @@ describe('classes', () => {
     assert.ok(classesFor('stretch').length < classes.length / 5);
   });
 
+  test('a class that fits her passes a closer match, but not a quoted title or one by a move alone', () => {
+    const firstFor = (text, title) =>
+      byScore(classes, searchClasses(text).scores, (lesson) => lesson.title === title)[0].title;
+    assert.equal(firstFor('20 min legs', 'Living Room Legs'), 'Living Room Legs');
+    assert.equal(firstFor('quiet cardio', 'Walk It Out'), 'Quiet Cardio');
+    assert.equal(firstFor('squat', 'Heavy Leg Day'), 'Squat School');
+  });
+
   test('a look-alike is tried only for a likely typo, and is named', () => {
     const searchedFor = (text) => searchClasses(text).searchedFor;
     assert.deepEqual(['SQAUT  schol', 'yoag', 'no jumpng'].map(searchedFor), [

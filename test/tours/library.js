@@ -7,6 +7,7 @@ export async function tour(app, visit) {
   await visit(page, 'browse');
   await byRole(page, 'heading', 'Collections').evaluate((heading) => heading.scrollIntoView());
   await visit(page, 'collections');
+  await byRole(page, 'heading', 'Library').evaluate((heading) => heading.scrollIntoView(false));
   await fill(page, { 'Search classes or moves': '20 min lges' });
   await see(page, 'Showing classes for “20 min legs”');
   await visit(page, 'search');
@@ -26,9 +27,11 @@ export async function tour(app, visit) {
   await page.context().setOffline(false);
 
   await page.goto('/app/classes/squat-school');
-  await see(page, /^Suggested/);
+  await see(page, 'You’ll need');
   await visit(page, 'class');
-  await button(page, /Goblet squat/).evaluate((row) => row.scrollIntoView());
+  await button(page, /Goblet squat/)
+    .first()
+    .evaluate((row) => row.scrollIntoView());
   await visit(page, 'class-moves');
   await page.goto('/app/classes/no-such-class');
   await see(page, 'We couldn’t find that class.');

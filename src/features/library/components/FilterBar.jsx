@@ -81,7 +81,7 @@ export function FilterBar({ library, onOpenSheet }) {
         onChange={(search) => change({ search })}
       />
       {!isFolded && (
-        <ChoiceBoxes filter="categories" library={library} minWidth={isDesktop ? '10%' : '31.5%'} />
+        <ChoiceBoxes filter="categories" library={library} share={isDesktop ? '10%' : '30%'} />
       )}
       <Shelf>
         {[...(isFolded ? ['categories'] : []), ...FILTERS_IN_BAR].map((name) => (

@@ -2,15 +2,18 @@ import { countOf } from '@fourte/rules/basics/text';
 import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { toggled } from '@/lib/lists';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { arrange, colors, highlight, spacing, surfaces, text } from '@/shared/theme';
 import { SWITCH_LABELS } from '../utils/filterParams';
 
+const NARROWEST = 96;
+
 /** A checkbox, with the number of classes that it gives beneath its name. */
-function FilterBox({ label, count, checked, onPress, minWidth = '48%' }) {
+function FilterBox({ label, count, checked, onPress, share = '48%' }) {
   const Mark = checked ? SquareCheck : Square;
+  const size = { flexBasis: share, minWidth: NARROWEST * useWindowDimensions().fontScale };
   const classes = countOf(count, 'class', 'classes');
   return (
     <Tappable
@@ -18,7 +21,7 @@ function FilterBox({ label, count, checked, onPress, minWidth = '48%' }) {
       label={`${label}, ${classes}`}
       checked={checked}
       onPress={onPress}
-      style={[styles.box, { minWidth }, checked && styles.checked]}
+      style={[styles.box, size, checked && styles.checked]}
     >
       <Mark size={18} color={checked ? colors.accent : colors.textSecondary} />
       <View style={arrange.shrink}>
@@ -29,8 +32,8 @@ function FilterBox({ label, count, checked, onPress, minWidth = '48%' }) {
   );
 }
 
-/** The choices of one of CHOICE_FILTERS. `minWidth` sets how many share a row. */
-export function ChoiceBoxes({ filter, library: { filters, counts, change }, minWidth }) {
+/** The choices of one of CHOICE_FILTERS. Each takes at least its `share` of a row. */
+export function ChoiceBoxes({ filter, library: { filters, counts, change }, share }) {
   const { label: name, choices } = CHOICE_FILTERS[filter];
   return (
     <View role="group" aria-label={name} style={styles.boxes}>
@@ -41,7 +44,7 @@ export function ChoiceBoxes({ filter, library: { filters, counts, change }, minW
           count={counts[filter][choice]}
           checked={filters[filter].includes(choice)}
           onPress={() => change({ [filter]: toggled(filters[filter], choice) })}
-          minWidth={minWidth}
+          share={share}
         />
       ))}
     </View>

@@ -66,8 +66,9 @@ export function useLibrary() {
   const isUnfiltered = chosen.length === 0;
   const listed = useMemo(() => {
     if (isUnfiltered) return inHerVersions(matches, programs, profile, classesById);
-    return scores && filters.sort === 'fit' ? byScore(matches, scores) : matches;
-  }, [matches, isUnfiltered, scores, filters.sort, programs, profile, classesById]);
+    if (!scores || filters.sort !== 'fit') return matches;
+    return byScore(matches, scores, (lesson) => fitting.has(lesson));
+  }, [matches, isUnfiltered, scores, filters.sort, fitting, programs, profile, classesById]);
 
   const change = (changes) => navigation.setParams(toParams(changes));
   const drop = (keys) => change(Object.fromEntries(keys.map((key) => [key, undefined])));

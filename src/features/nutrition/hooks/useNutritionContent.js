@@ -1,5 +1,5 @@
 import { cautionsFor, suitsHer } from '@fourte/rules/nutrition/diets';
-import { withFirst } from '@fourte/rules/nutrition/nutrition';
+import { guidesFor, withFirst } from '@fourte/rules/nutrition/nutrition';
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import { goalOf } from '@fourte/rules/profile/lifeStage';
 import { useMemo } from 'react';
@@ -39,6 +39,9 @@ export function useRecipes() {
   return { query, items };
 }
 
-export const useGuides = () => useContentList('/guides');
+export function useGuides() {
+  const { query, items } = useContentList('/guides');
+  return { query, items: guidesFor(items, useTrainingProfile()) };
+}
 
 export const useMealPlans = () => useContentList('/meal-plans');

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   },
   row: { ...arrange.row, gap: sizes.rowGap, padding: spacing.sm },
   tile: { flexGrow: 1, gap: 0, padding: spacing.sm },
-  picture: { width: 124, height: 96, borderRadius: radius.md },
+  picture: { width: 116, height: 96, borderRadius: radius.md },
   widePicture: { aspectRatio: 16 / 9, borderRadius: radius.md },
   badges: {
     ...arrange.spread,
