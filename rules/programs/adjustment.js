@@ -7,7 +7,8 @@ import { breakOn } from './breaks.js';
  *   an answer that she didn't give is left out.
  */
 export function circumstancesOf(profile, { adjustment, breaks, today }) {
-  const { minutes, energy, equipment } = adjustment?.day === today ? adjustment.answers : {};
+  const { minutes, energy, equipment } =
+    adjustment && adjustment.day === today ? adjustment.answers : {};
   return {
     minutes: minutes === undefined ? (profile.usualMinutes ?? null) : minutes,
     energy: energy ?? 'good',
@@ -17,7 +18,7 @@ export function circumstancesOf(profile, { adjustment, breaks, today }) {
   };
 }
 
-/** Her training profile as it will stand on another date, when today's answers no longer hold. */
+/** Her training profile as it will stand on another date, when today's answers no longer hold. With no date, as it usually stands. */
 export function profileOn(date, profile) {
   if (date === profile.today) return profile;
   const usual = { ...profile, equipment: profile.ownEquipment ?? profile.equipment };
