@@ -1,4 +1,5 @@
 import { daysBetween } from '../basics/days.js';
+import { isPregnant } from '../profile/lifeStage.js';
 import { datesDone, daysWithProgress, finishedAt, latestOf } from './progress.js';
 
 // A stored enrollment says only when she started, resumed and left. The rest is derived from her logs.
@@ -93,6 +94,13 @@ export function followEnrollments({ enrollments: records, programs, logs, today 
 /** Her latest enrollment in a program, among those that she didn't leave. */
 export const enrollmentIn = ({ id }, enrollments) =>
   enrollments.find(({ programId, state }) => programId === id && state !== 'abandoned');
+
+/**
+ * She follows a pregnancy program only while her profile says that she is pregnant. A pregnancy can
+ * end in loss, so once she removes it, her enrollment is kept out of sight with no question asked.
+ */
+export const isOpenToHer = ({ lifeStage }, profile) =>
+  lifeStage !== 'pregnancy' || isPregnant(profile);
 
 export const isUnderWay = (enrollment) => ['active', 'paused'].includes(enrollment?.state);
 

@@ -33,7 +33,7 @@ async function memberInMethod(dates, answers) {
   return member;
 }
 
-test('one tap starts the method at block 1, or the program for her life stage', async () => {
+test('one tap starts the method at block 1, or her life stage’s program, which leaves Today with that stage', async () => {
   const page = await app.open({ member: await app.signUp({ subscribed: true }) });
   await see(button(page, 'Choose a program'));
   await button(page, 'Start the four-day method').click();
@@ -47,6 +47,12 @@ test('one tap starts the method at block 1, or the program for her life stage', 
   await button(expecting, `Start ${title}`).click();
   await see(expecting, `${title} · Day 1`);
   await see(expecting, /^Made for pregnancy, at a pace/);
+
+  await member.ask('PATCH /profile', { goEasyOn: [] });
+  await expecting.reload();
+  await see(button(expecting, 'Start the four-day method'));
+  await see(expecting, 'Picked for you');
+  await seeNo(expecting, /pregnan/i);
 });
 
 test('Adjust today fits the workout to her time, energy and equipment, and it completes the day', async () => {

@@ -1,3 +1,4 @@
+import { blocksOf } from '@fourte/rules/programs/choose';
 import { useApiQuery } from './useApiQuery';
 
 const NONE = [];
@@ -6,8 +7,5 @@ const NONE = [];
 export function usePrograms() {
   const query = useApiQuery('/programs');
   const programs = query.data ?? NONE;
-  const blocks = programs
-    .filter(({ blockNumber }) => blockNumber)
-    .sort((a, b) => a.blockNumber - b.blockNumber);
-  return { query, programs, blocks, latestBlock: blocks.filter(({ released }) => released).at(-1) };
+  return { query, programs, blocks: blocksOf(programs) };
 }

@@ -1,5 +1,5 @@
 import { blockAfter } from '@fourte/rules/programs/choose';
-import { enrollmentIn, programDayOf } from '@fourte/rules/programs/enrollments';
+import { enrollmentIn, isOpenToHer, programDayOf } from '@fourte/rules/programs/enrollments';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
@@ -68,10 +68,19 @@ function NextBlockButton({ block, agenda }) {
 
 /** The one next thing to do with a program. */
 export function ProgramFooter({ program, enrollment, nextDay, agenda }) {
+  const navigation = useNavigation();
   const play = usePlayClass();
   const { blocks } = usePrograms();
   const joining = { program, agenda };
 
+  if (!isOpenToHer(program, agenda.profile)) {
+    return (
+      <Button
+        label="Set your life stage to start"
+        onPress={() => navigation.navigate('TrainingProfile')}
+      />
+    );
+  }
   if (!enrollment) {
     return (
       <JoinButton

@@ -2,11 +2,11 @@ import { agendaOf, lessonsOfDay } from '@fourte/rules/programs/agenda';
 import {
   enrollmentIn,
   followEnrollments,
+  isOpenToHer,
   startedEnrollment,
 } from '@fourte/rules/programs/enrollments';
 import { useMemo } from 'react';
 import { newId } from '@/lib/newId';
-import { useToday } from '@/shared/hooks/useToday';
 import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useRecords } from '@/shared/state/useRecords';
@@ -15,15 +15,18 @@ import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 
 /** Her enrollments with their progress, the latest first. */
-function useEnrollments() {
+function useEnrollments(profile) {
   const { clock } = useServices();
   const { items: stored, save } = useRecords('enrollment');
   const { programs } = usePrograms();
   const { logs } = useWorkoutLogs();
-  const today = useToday();
+  const { today } = profile;
   const enrollments = useMemo(
-    () => followEnrollments({ enrollments: stored, programs, logs, today }),
-    [stored, programs, logs, today],
+    () =>
+      followEnrollments({ enrollments: stored, programs, logs, today }).filter(({ program }) =>
+        isOpenToHer(program, profile),
+      ),
+    [stored, programs, logs, today, profile],
   );
 
   return {
@@ -45,8 +48,8 @@ function useEnrollments() {
 
 /** Her enrollments and what `agendaOf` makes of them, with her training `profile` and the verbs that change them. */
 export function useAgenda() {
-  const { enrollments, ...verbs } = useEnrollments();
   const profile = useTrainingProfile();
+  const { enrollments, ...verbs } = useEnrollments(profile);
   const { classesById } = useClasses();
   const { logs } = useWorkoutLogs();
   const { items: movedWorkouts, save: saveMove } = useRecords('movedWorkout');
