@@ -33,9 +33,6 @@ const COSTS = {
 
 export const LEVEL_ORDER = Object.keys(LEVELS);
 
-export const needsClinicianNote = ({ goEasyOn }) =>
-  goEasyOn.includes('pregnancy') || goEasyOn.includes('postpartum');
-
 export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level === level;
 
 /** How many levels a class is above `level`; negative if it is below. */
