@@ -5,14 +5,12 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { colors, highlight } from '../../theme';
 import { Row } from './Row';
 
-const MARKS = {
-  radio: { on: CircleCheck, off: Circle },
-  checkbox: { on: SquareCheck, off: Square },
-};
+const ROUND_MARKS = { on: CircleCheck, off: Circle };
+const SQUARE_MARKS = { on: SquareCheck, off: Square };
 
-/** A Row that is chosen or not: a radio, or a checkbox by `role`. */
+/** A Row that is chosen or not: a radio, or a checkbox or switch by `role`. */
 export function OptionRow({ selected, role = 'radio', ...rest }) {
-  const Mark = MARKS[role][selected ? 'on' : 'off'];
+  const Mark = (role === 'radio' ? ROUND_MARKS : SQUARE_MARKS)[selected ? 'on' : 'off'];
   return (
     <Row
       role={role}
