@@ -58,6 +58,12 @@ function slotFor(log, days, enrollment) {
   return openSlotFor(log, daysThen.find(({ slots }) => slots.some(isOpen))?.slots ?? []);
 }
 
+/** A class that was withdrawn and replaced still fills its slot, so a day that she did stays done. */
+const withFormerClasses = (classIds, { replaced = {} }) => [
+  ...classIds,
+  ...Object.keys(replaced).filter((formerId) => classIds.includes(replaced[formerId])),
+];
+
 /**
  * A program's days as `{…, slots: [{classIds, log}], isDone, doneOn}`. Each of an enrollment's logs,
  * oldest first, fills at most one slot.
@@ -66,9 +72,9 @@ export function daysWithProgress(program, logs = [], enrollment = {}) {
   const days = program.days.map((day) => ({
     id: day.dayIndex,
     ...day,
-    slots: slotsOf(day).map((classIds) => ({ classIds, log: null })),
+    slots: slotsOf(day).map((ids) => ({ classIds: withFormerClasses(ids, day), log: null })),
   }));
-  const classIds = new Set(program.days.flatMap(slotsOf).flat());
+  const classIds = new Set(days.flatMap(({ slots }) => slots.flatMap((slot) => slot.classIds)));
 
   for (const log of logs.filter(({ dayIndex, classId }) => dayIndex || classIds.has(classId))) {
     const slot = slotFor(log, days, enrollment);

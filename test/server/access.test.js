@@ -55,6 +55,7 @@ const ROUTES = [
   ['GET /classes', 401, 200, 200],
   ['GET /classes/:id', 401, 200, 200],
   ['GET /classes/:id/download', 401, 200, 403],
+  ['GET /withdrawn-classes', 401, 200, 200],
   ['GET /moves', 401, 200, 200],
   ['GET /programs', 401, 200, 200],
   ['GET /live', 401, 200, 200],

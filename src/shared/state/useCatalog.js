@@ -12,6 +12,10 @@ export function useClasses() {
   return { query, classes, classesById: indexById(classes) };
 }
 
+/** The `{id, title, replacementId}` of each class that the instructor has taken down, by id. */
+export const useWithdrawnClasses = (options) =>
+  indexById(useApiQuery('/withdrawn-classes', options).data ?? NONE);
+
 /** Every move, by name. */
 export function useMoves() {
   const query = useApiQuery('/moves');

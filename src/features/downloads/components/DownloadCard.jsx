@@ -11,6 +11,7 @@ import { FieldError } from '@/shared/components/forms/FieldError';
 import { Card } from '@/shared/components/layout/Card';
 import { Notice } from '@/shared/components/status/Notice';
 import { useAction } from '@/shared/hooks/useAction';
+import { useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { arrange, colors, radius, sizes, text } from '@/shared/theme';
 import { joinFacts, formatBytes } from '@/shared/utils/format';
@@ -28,6 +29,7 @@ export function DownloadCard({ download }) {
   const [lesson] = useDeviceValue(lessonKey(classId));
   const picture = useClassPicture(lesson);
   const lock = useDownloadLock(download);
+  const isWithdrawn = useWithdrawnClasses().has(classId);
   const shelf = useDownloadShelf();
   const cancel = useAction(() => shelf.remove([classId]));
   const retry = useStartDownloads([classId]);
@@ -47,7 +49,11 @@ export function DownloadCard({ download }) {
             <Text style={text.secondary}>
               {joinFacts(`${durationMin} min`, formatBytes(bytes))}
             </Text>
-            {lock && <Text style={styles.locked}>Locked</Text>}
+            {(isWithdrawn || lock) && (
+              <Text style={styles.locked}>
+                {isWithdrawn ? 'Taken down by the instructor' : 'Locked'}
+              </Text>
+            )}
           </View>
         </Tappable>
         {isStored(download) ? (

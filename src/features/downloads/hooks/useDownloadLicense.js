@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import { useServerNow } from '@/shared/hooks/useServerNow';
+import { useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
 import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement';
 import { useDownloads } from './useDownloads';
@@ -33,6 +34,8 @@ export function useLicenseUpkeep() {
   const oldest = useDownloads().find(isStored);
   const hasDownloads = Boolean(oldest);
   const hasExpired = useDownloadLock(oldest) === 'expired';
+  // Whenever she is online, the device learns which of its classes must no longer play.
+  useWithdrawnClasses({ enabled: hasDownloads });
 
   useEffect(() => {
     if (!hasDownloads) return;

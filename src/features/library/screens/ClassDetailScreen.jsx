@@ -21,10 +21,11 @@ import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { PlayButton } from '@/shared/components/training/PlayButton';
+import { WithdrawnClassCard } from '@/shared/components/training/WithdrawnClassCard';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
-import { useClasses, useClassQuery } from '@/shared/state/useCatalog';
+import { useClasses, useClassQuery, useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
@@ -68,11 +69,19 @@ export function ClassDetailScreen({ route, navigation }) {
   const play = usePlayClass();
   const query = useClassQuery(classId);
   const download = useDownloadedClass(classId);
+  const withdrawn = useWithdrawnClasses().get(classId);
   // The catalog has all but the moves, so the page shows at once.
   const preview = useClasses().classesById.get(classId);
   const lesson = query.data ?? download?.lesson ?? preview;
   const personal = useHerVersion(lesson, route.params);
 
+  if (withdrawn) {
+    return (
+      <Page back title={withdrawn.title}>
+        <WithdrawnClassCard withdrawn={withdrawn} />
+      </Page>
+    );
+  }
   if (!lesson) {
     return (
       <Page back title="Class">

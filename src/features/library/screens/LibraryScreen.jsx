@@ -7,15 +7,19 @@ import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { ListPage } from '@/shared/components/layout/ListPage';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { ClassCard } from '@/shared/components/training/ClassCard';
 import { trainingCopy } from '@/shared/copy/training';
+import { useAction } from '@/shared/hooks/useAction';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { useColumnCount } from '@/shared/hooks/useFormFactor';
+import { useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { BrowseShelves } from '../components/BrowseShelves';
 import { FilterBar } from '../components/FilterBar';
 import { FilterSheet } from '../components/FilterSheet';
 import { useLibrary } from '../hooks/useLibrary';
+import { useSavedClasses } from '../hooks/useSavedClasses';
 
 function NoMatchesCard({ library }) {
   const { wayOut, filters, chosen, hasSaved, searchFoundNothing, drop } = library;
@@ -50,6 +54,22 @@ function NoMatchesCard({ library }) {
       title="No class matches all of that"
       message={`Remove ${names} to see ${others}.`}
       action={{ label: `Show ${others}`, onPress: () => drop(wayOut.drop) }}
+    />
+  );
+}
+
+function WithdrawnSavesNotice() {
+  const { savedIds, toggleSaved } = useSavedClasses();
+  const lost = [...useWithdrawnClasses().values()].filter(({ id }) => savedIds.has(id));
+  const removing = useAction(() => Promise.all(lost.map(({ id }) => toggleSaved(id))));
+  if (lost.length === 0) return null;
+  return (
+    <Notice
+      message={
+        removing.failure ??
+        `The instructor has taken down ${listOf(lost.map(({ title }) => title))}, which you had saved.`
+      }
+      action={{ label: 'Remove from saved', onPress: removing.run }}
     />
   );
 }
@@ -94,6 +114,7 @@ export function LibraryScreen() {
     >
       {hasClasses && <OfflineNotice message="Offline. Only downloads will play." />}
       {hasClasses && <FilterBar library={library} onOpenSheet={setOpenSheet} />}
+      {filters.saved && <WithdrawnSavesNotice />}
       {isBrowsing && <BrowseShelves library={library} viewer={viewer} columns={columns} />}
       {openSheet && (
         <FilterSheet filter={openSheet} library={library} onClose={() => setOpenSheet(null)} />

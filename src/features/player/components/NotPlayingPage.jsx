@@ -7,10 +7,11 @@ import { Page } from '@/shared/components/layout/Page';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { WithdrawnClassCard } from '@/shared/components/training/WithdrawnClassCard';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { trainingCopy } from '@/shared/copy/training';
 import { useOnline } from '@/shared/hooks/useOnline';
-import { useClasses } from '@/shared/state/useCatalog';
+import { useClasses, useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 
 function Reason({ lesson, lock, query }) {
@@ -41,10 +42,15 @@ function Reason({ lesson, lock, query }) {
 export function NotPlayingPage({ classId, query, children }) {
   const { classesById } = useClasses();
   const download = useDownloadedClass(classId);
+  const withdrawn = useWithdrawnClasses().get(classId);
   const lesson = query.data ?? download?.lesson ?? classesById.get(classId);
   return (
-    <Page back title={lesson?.title ?? 'Class'}>
-      <Reason lesson={lesson} lock={download?.lock} query={query} />
+    <Page back title={(withdrawn ?? lesson)?.title ?? 'Class'}>
+      {withdrawn ? (
+        <WithdrawnClassCard withdrawn={withdrawn} />
+      ) : (
+        <Reason lesson={lesson} lock={download?.lock} query={query} />
+      )}
       {children}
     </Page>
   );

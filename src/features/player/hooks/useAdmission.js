@@ -1,7 +1,7 @@
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import { useState } from 'react';
 import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClass';
-import { useClassQuery } from '@/shared/state/useCatalog';
+import { useClassQuery, useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { keptWorkoutOf } from '@/shared/state/useWorkoutDrafts';
@@ -14,7 +14,9 @@ export function useAdmission(classId) {
   const download = useDownloadedClass(classId);
   const lesson = query.data ?? download?.lesson;
   const [admittedId, setAdmittedId] = useState(null);
-  const mayEnter = lesson && (!isLocked(lesson, entitled) || keptWorkoutOf(memberData, classId));
+  const isWithdrawn = useWithdrawnClasses().has(classId);
+  const mayEnter =
+    lesson && !isWithdrawn && (!isLocked(lesson, entitled) || keptWorkoutOf(memberData, classId));
   if (mayEnter && admittedId !== classId) setAdmittedId(classId);
   return { lesson, download, query, isAdmitted: Boolean(lesson) && admittedId === classId };
 }

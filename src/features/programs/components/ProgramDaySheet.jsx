@@ -1,7 +1,7 @@
 import { lessonsOfDay } from '@fourte/rules/programs/agenda';
 import { isUnderWay, programDayOf } from '@fourte/rules/programs/enrollments';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Sheet } from '@/shared/components/sheets/Sheet';
@@ -9,10 +9,27 @@ import { ClassCard } from '@/shared/components/training/ClassCard';
 import { PlayButton } from '@/shared/components/training/PlayButton';
 import { useClassViewer } from '@/shared/hooks/useClassViewer';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
+import { useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { arrange, text } from '@/shared/theme';
 import { describeDay } from '../utils/programWords';
 import { StandIns } from './OtherClasses';
 import { WorkoutSheets } from './WorkoutSheets';
+
+/** What became of a slot's own class, where `lesson` is its replacement or there is none. */
+function SlotNote({ slot, lesson }) {
+  const withdrawn = useWithdrawnClasses();
+  const former = slot.classIds
+    .flatMap((id) => withdrawn.get(id) ?? [])
+    .find(({ replacementId }) => !lesson || replacementId === lesson.id);
+  if (lesson && !former) return null;
+  return (
+    <Text style={text.secondary}>
+      {former
+        ? `The instructor has taken ${former.title} down${lesson ? ', and chose this class in its place' : ''}.`
+        : 'This class isn’t available just now.'}
+    </Text>
+  );
+}
 
 /** A day's classes. While her program is active or paused, she can start it out of order, or adjust it. */
 export function ProgramDaySheet({ program, enrollment, day, agenda, onClose }) {
@@ -54,19 +71,14 @@ export function ProgramDaySheet({ program, enrollment, day, agenda, onClose }) {
       {day.restDay && (
         <Text style={text.secondary}>No workout on this day. Rest is when you get stronger.</Text>
       )}
-      {lessonsOfDay(day, agenda.profile, agenda.classesById).map(({ lesson, isDone }, slot) =>
-        lesson ? (
-          <ClassCard
-            key={slot}
-            lesson={lesson}
-            viewer={{ ...viewer, open, isDone: () => isDone }}
-          />
-        ) : (
-          <Text key={slot} style={text.secondary}>
-            This class isn’t available just now.
-          </Text>
-        ),
-      )}
+      {lessonsOfDay(day, agenda.profile, agenda.classesById).map(({ lesson, isDone }, slot) => (
+        <Fragment key={slot}>
+          {lesson && (
+            <ClassCard lesson={lesson} viewer={{ ...viewer, open, isDone: () => isDone }} />
+          )}
+          <SlotNote slot={day.slots[slot]} lesson={lesson} />
+        </Fragment>
+      ))}
       {isOpen && !next && <StandIns programDay={programDay} onLeave={onClose} />}
       {next && (
         <View style={arrange.wrap}>

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import { useClasses } from '../../state/useCatalog';
+import { EmptyCard } from '../status/EmptyCard';
+
+/** Says what became of a class, and leads to its replacement or to the Library. */
+export function WithdrawnClassCard({ withdrawn }) {
+  const navigation = useNavigation();
+  const replacement = useClasses().classesById.get(withdrawn.replacementId);
+  const action = replacement
+    ? {
+        label: `Try ${replacement.title}`,
+        onPress: () => navigation.replace('ClassDetail', { classId: replacement.id }),
+      }
+    : { label: 'Browse classes', onPress: () => navigation.popTo('Tabs', { screen: 'Library' }) };
+  return (
+    <EmptyCard
+      icon={Archive}
+      title="The instructor has taken this class down"
+      message="Any workouts that you did with it stay in your history."
+      action={action}
+    />
+  );
+}
