@@ -7,11 +7,11 @@ import { createMailbox } from './standIns/mailbox.js';
 import { createSampleMedia } from './standIns/sampleMedia.js';
 import { createSandboxStore } from './standIns/sandboxStore.js';
 
-/** The real server, with stand-ins for its outside parts. `parts` replaces any of them. */
-export function createDevServer(environment, { now = Date.now, webApp = [], ...parts } = {}) {
+/** Stand-ins for the server's outside parts. `parts` replaces any of them. */
+export function createDevParts(environment, { now = Date.now, webApp = [], ...parts } = {}) {
   const { SMTP_URL, MAIL_FROM = 'Fourte <hello@fourte.test>', MEDIA_DIR } = environment;
   const mailbox = createMailbox();
-  return createServer({
+  return {
     settings: readSettings({ ...environment, MAIL_FROM }),
     log: createLog({ level: 'warn' }),
     mailer: SMTP_URL ? createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM }) : mailbox,
@@ -20,5 +20,8 @@ export function createDevServer(environment, { now = Date.now, webApp = [], ...p
     webApp: [serveSampleStream(now), mailbox.serve, webApp],
     now,
     ...parts,
-  });
+  };
 }
+
+export const createDevServer = (environment, parts) =>
+  createServer(createDevParts(environment, parts));

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { createContext } from './createContext.js';
 import { startLiveMail } from './features/live/reminders.js';
+import { markMediaFolder } from './features/media/folderMark.js';
 import { startChat } from './features/messages/chat.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { SetupError } from './settings.js';
@@ -19,6 +20,7 @@ const KEEP_ALIVE_MS = 65_000;
  */
 export async function createServer({ webApp, ...parts }) {
   const context = await createContext(parts);
+  await markMediaFolder(context);
   const httpServer = http.createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
     createHttpApp(context, webApp),

@@ -2,27 +2,16 @@ import path from 'node:path';
 import { createServer } from './createServer.js';
 import { serveWebApp } from './http/webApp.js';
 import { closeOnSignal, runCommand } from './lifecycle.js';
-import { createLog } from './services/log.js';
-import { createMediaFolder } from './services/mediaFolder.js';
-import { createSmtpMailer } from './services/smtpMailer.js';
-import { readEnvironment, readMediaDir, readSettings, SERVER_VARIABLES } from './settings.js';
+import { readParts } from './readParts.js';
+import { SERVER_VARIABLES } from './settings.js';
 
 const SECURE_TO_BROWSERS = /^https:|^http:\/\/(localhost|127\.0\.0\.1)(:|$)/;
 
 await runCommand(async () => {
-  const environment = readEnvironment();
-  const settings = readSettings(environment, [
-    ...SERVER_VARIABLES,
-    'SMTP_URL',
-    'MAIL_FROM',
-    'MEDIA_DIR',
-  ]);
-  const log = createLog();
+  const parts = readParts([...SERVER_VARIABLES, 'SMTP_URL', 'MAIL_FROM', 'MEDIA_DIR']);
+  const { settings, log } = parts;
   const server = await createServer({
-    settings,
-    log,
-    mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
-    media: createMediaFolder(readMediaDir(environment)),
+    ...parts,
     webApp: serveWebApp(path.join(import.meta.dirname, '../dist')),
   });
   closeOnSignal(server.close);

@@ -1,11 +1,17 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
+import { homedir } from 'node:os';
 import path from 'node:path';
 import dotenv from 'dotenv';
+import { IANAZone, SystemZone } from 'luxon';
 
 const MIN_SECRET_LENGTH = 32;
 
 /** A fault that whoever runs the server can mend. Commands print it without a stack. */
 export class SetupError extends Error {}
+
+/** No shell reads .env, so a path's ~ is still there. */
+export const withHome = (place) =>
+  place.replace(/^(~|\$HOME|\$\{HOME\})(?=$|[/\\])/, () => homedir());
 
 const isAddress = (pattern) => (value) => pattern.test(value) && URL.canParse(value);
 const addressIn = (sender) => sender?.match(/[^\s<>"]+@[^\s<>"]+/g)?.at(-1) ?? null;
@@ -37,6 +43,11 @@ const FORMS = {
     holds: isAddress(/^https?:\/\/./i),
     form: 'an address like https://fourte.example/join',
   },
+  // EST and the like have no summer time, which is seldom what is meant.
+  TIME_ZONE: {
+    holds: (value) => /\/|^UTC$/i.test(value) && IANAZone.isValidZone(value),
+    form: 'a zone like America/New_York',
+  },
   PORT: { holds: isWholeUpTo(65_535), form: 'a whole number up to 65535' },
   PROXY_HOPS: { holds: isWholeUpTo(10), form: 'a whole number up to 10' },
 };
@@ -54,7 +65,15 @@ export const SERVER_VARIABLES = ['DATABASE_URL', 'PUBLIC_URL', 'TOKEN_SECRET'];
 export function readSettings(environment, required = SERVER_VARIABLES) {
   const missing = required.filter((name) => !environment[name]);
   const faults = [
-    ...new Set([...required, 'PUBLIC_URL', 'PORT', 'PROXY_HOPS', 'SUPPORT_EMAIL', 'JOIN_URL']),
+    ...new Set([
+      ...required,
+      'PUBLIC_URL',
+      'PORT',
+      'PROXY_HOPS',
+      'SUPPORT_EMAIL',
+      'JOIN_URL',
+      'TIME_ZONE',
+    ]),
   ]
     .filter((name) => environment[name] && FORMS[name]?.holds(environment[name]) === false)
     .map((name) => `${name} must be ${FORMS[name].form}.`);
@@ -72,17 +91,24 @@ export function readSettings(environment, required = SERVER_VARIABLES) {
     proxyHops: Number(PROXY_HOPS),
     supportEmail: environment.SUPPORT_EMAIL ?? addressIn(environment.MAIL_FROM),
     joinUrl: environment.JOIN_URL ?? null,
-    ffmpegPath: environment.FFMPEG_PATH && path.resolve(environment.FFMPEG_PATH),
+    ffmpegPath: environment.FFMPEG_PATH && path.resolve(withHome(environment.FFMPEG_PATH)),
+    timeZone: environment.TIME_ZONE ?? SystemZone.instance.name,
   };
 }
 
 /** Creates the folder if it is missing, so that a wrong path shows now and not at the first upload. */
 export function readMediaDir({ MEDIA_DIR }) {
+  const folder = withHome(MEDIA_DIR);
+  if (folder !== MEDIA_DIR && existsSync(MEDIA_DIR)) {
+    throw new SetupError(
+      `Version 1.0 kept the media in ${path.resolve(MEDIA_DIR)}. Move that folder to ${folder}, or set MEDIA_DIR to it.`,
+    );
+  }
   try {
-    mkdirSync(MEDIA_DIR, { recursive: true });
-    accessSync(MEDIA_DIR, constants.W_OK);
+    mkdirSync(folder, { recursive: true });
+    accessSync(folder, constants.W_OK);
   } catch (error) {
     throw new SetupError(`MEDIA_DIR must be a folder that Fourte can write to (${error.code}).`);
   }
-  return MEDIA_DIR;
+  return folder;
 }

@@ -1,6 +1,10 @@
-import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
+import { removeExpiredFiles } from './features/content/storedMedia.js';
 
-const CHORES = [{ everyMs: MINUTE_MS, run: ({ entitlements }) => entitlements.recheckDue() }];
+const CHORES = [
+  { everyMs: MINUTE_MS, run: ({ entitlements }) => entitlements.recheckDue() },
+  { everyMs: HOUR_MS, run: removeExpiredFiles },
+];
 
 /** Repeats the work that no request asks for. Every process does, so each chore is safe to do twice. Returns `stop`. */
 export function startUpkeep(context) {

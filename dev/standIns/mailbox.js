@@ -8,6 +8,7 @@ export function createMailbox() {
       latestTo.set(mail.to, mail);
       console.log(`\nMail to ${mail.to}: ${mail.subject}\n${mail.text}\n`);
     },
+    async verify() {},
     serve: Router().get('/dev/mail', ({ query }, response) => {
       response.set('Cache-Control', 'no-store').json(latestTo.get(query.to) ?? null);
     }),

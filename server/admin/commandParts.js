@@ -1,13 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { codeRequestSchema } from '@fourte/rules/schemas/account';
 import { check } from '@fourte/rules/schemas/check';
+import { wholeBetween } from '@fourte/rules/schemas/fields';
 import { InvalidArgumentError } from 'commander';
-import { openDatabase } from '../db/openDatabase.js';
-import { createEntitlements } from '../services/entitlements.js';
+import { createContext } from '../createContext.js';
+import { requireMarkedFolder } from '../features/media/folderMark.js';
 import { createLog } from '../services/log.js';
-import { createMediaFolder } from '../services/mediaFolder.js';
-import { createMediaLinks } from '../services/mediaLinks.js';
-import { openSignals } from '../services/signals.js';
-import { readEnvironment, readMediaDir, readSettings, SetupError } from '../settings.js';
+import { SetupError, withHome } from '../settings.js';
 
 /** A commander parser that cleans an argument as the server's own `schema` does. */
 export const parsedBy = (schema) => (argument) => {
@@ -27,27 +27,38 @@ export async function findMember({ db }, email) {
   return member;
 }
 
+export const parseDays = (argument) => parsedBy(wholeBetween(1, 3660))(Number(argument));
+
+export function parsePath(argument) {
+  if (!argument) throw new InvalidArgumentError('Give a path.');
+  // npm runs scripts at the project's root, and keeps the folder that she was in as INIT_CWD.
+  return path.resolve(process.env.INIT_CWD ?? '', withHome(argument));
+}
+
 /**
- * A commander action that prints what `work(context, ...arguments)` resolves to. Beyond the database,
- * the context has `media` if `variables` holds MEDIA_DIR, and `mediaLinks` if it holds TOKEN_SECRET.
+ * A commander action that prints what `work(context, ...arguments)` resolves to.
+ * `variables` are the settings that it needs besides DATABASE_URL.
  */
 export const withContext =
   (work, variables = []) =>
   async (...commandArguments) => {
-    const environment = readEnvironment();
-    const settings = readSettings(environment, ['DATABASE_URL', ...variables]);
-    const db = await openDatabase(settings.databaseUrl);
-    const context = { settings, db, log: createLog({ level: 'warn' }), now: Date.now };
-    context.signals = await openSignals(context);
+    const parts = commandArguments.at(-1).parent.readParts(['DATABASE_URL', ...variables]);
+    // A command that signs nothing can do without the server's secret.
+    const settings = { ...parts.settings, tokenSecret: parts.settings.tokenSecret ?? randomUUID() };
+    const context = await createContext({ ...parts, settings, log: createLog({ level: 'warn' }) });
     try {
-      context.entitlements = createEntitlements(context);
-      if (variables.includes('MEDIA_DIR')) {
-        context.media = createMediaFolder(readMediaDir(environment));
-      }
-      if (variables.includes('TOKEN_SECRET')) context.mediaLinks = createMediaLinks(context);
       console.log(await work(context, ...commandArguments));
     } finally {
-      await context.signals.close();
-      await db.sequelize.close();
+      await context.close();
     }
   };
+
+/** The same for work on media files, which must be those that the server serves. */
+export const withServersMedia = (work) =>
+  withContext(
+    async (context, ...commandArguments) => {
+      await requireMarkedFolder(context);
+      return work(context, ...commandArguments);
+    },
+    ['MEDIA_DIR'],
+  );

@@ -1,28 +1,44 @@
-import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@fourte/rules/basics/days';
-import { wholeBetween } from '@fourte/rules/schemas/fields';
-import { EMAIL, findMember, parsedBy, withContext } from './commandParts.js';
+import { countOf } from '@fourte/rules/basics/text';
+import { findByEmail } from '../features/auth/credentials.js';
+import { grantOnSignUp, grantPlan } from '../features/operations/grants.js';
+import { SetupError } from '../settings.js';
+import { EMAIL, findMember, parseDays, withContext } from './commandParts.js';
+import { billingNote, timeIn } from './output.js';
 
-const parseDays = (argument) => parsedBy(wholeBetween(1, 3660))(Number(argument));
+async function grantLater(context, email, options) {
+  // Without the option, a mistyped address would look like success.
+  if (!options.wait) {
+    throw new SetupError(
+      `No member has the email ${email}. Add --wait to keep the plan until it signs up.`,
+    );
+  }
+  const { days } = await grantOnSignUp(context, email, options);
+  return `A plan ${days ? `of ${countOf(days, 'day')}` : 'with no end'} waits for ${email} to sign up.`;
+}
 
-async function grant(context, email, { days }) {
-  const member = await findMember(context, email);
-  const { expiresAt } = await context.entitlements.record(member.id, {
-    id: `grant-${randomUUID()}`,
-    productId: 'grant',
-    source: 'one_time',
-    expiresAt: days ? new Date(context.now() + days * DAY_MS) : null,
-  });
-  return `${email} has a plan ${expiresAt ? `until ${expiresAt.toISOString()}` : 'with no end'}.`;
+async function grant(context, email, options) {
+  if (options.extend && !options.days) throw new SetupError('--extend needs --days.');
+  const member = await findByEmail(context, email);
+  if (!member) return grantLater(context, email, options);
+
+  const entitlement = await grantPlan(context, member.id, options);
+  const { expiresAt } = entitlement;
+  const end = expiresAt ? `until ${timeIn(context.settings, expiresAt)}` : 'with no end';
+  const doubt = member.emailConfirmed
+    ? ''
+    : ' The address isn’t confirmed, so the account may be someone else’s.';
+  return `${email} has a plan ${end}.${billingNote(entitlement)}${doubt}`;
 }
 
 async function revoke(context, email) {
+  if (await context.db.WaitingGrant.destroy({ where: { email } })) {
+    return `No plan waits for ${email} any more.`;
+  }
   const { id: memberId } = await findMember(context, email);
-  const { active, source } = await context.entitlements.read(memberId);
-  if (!active) return `${email} has no plan to end.`;
+  const entitlement = await context.entitlements.read(memberId);
+  if (!entitlement.active) return `${email} has no plan to end.`;
   await context.entitlements.revoke(memberId);
-  const billing = source === 'subscription' ? ' The store bills her until she cancels there.' : '';
-  return `The plan of ${email} has ended.${billing}`;
+  return `The plan of ${email} has ended.${billingNote(entitlement)}`;
 }
 
 export function addPlanCommands(program) {
@@ -31,10 +47,12 @@ export function addPlanCommands(program) {
     .description('give a member a plan; one that lasts longer is never cut short')
     .argument(...EMAIL)
     .option('--days <count>', 'how long it lasts from now (default: no end)', parseDays)
+    .option('--extend', 'add the days to those that she has left')
+    .option('--wait', 'if the address has no account, start the plan when it signs up')
     .action(withContext(grant));
   program
     .command('revoke')
-    .description('end a member’s plans now, granted or bought')
+    .description('end a member’s plans now, granted or bought, or one that waits for her')
     .argument(...EMAIL)
     .action(withContext(revoke));
 }

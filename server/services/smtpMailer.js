@@ -15,5 +15,9 @@ function withoutReplyText(error) {
 
 export function createSmtpMailer({ url, from }) {
   const transport = nodemailer.createTransport({ url, ...TIMEOUTS }, { from });
-  return { send: (mail) => transport.sendMail(mail).catch(withoutReplyText) };
+  return {
+    send: (mail) => transport.sendMail(mail).catch(withoutReplyText),
+    /** Connects and logs in, and sends nothing. */
+    verify: () => transport.verify(),
+  };
 }

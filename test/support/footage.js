@@ -4,24 +4,18 @@ import { cp, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { importFolder } from '@fourte/server/features/content/importFolder';
-import { createFfmpeg, NoFfmpegError } from '@fourte/server/features/media/ffmpeg';
+import { createFfmpeg } from '@fourte/server/features/media/ffmpeg';
 import { PROJECT_ROOT } from '../../dev/environment.js';
 import { classOf } from './content.js';
 import { writeFiles } from './contentFolder.js';
+import { needs } from './systemTools.js';
 
 const CACHE = path.join(PROJECT_ROOT, '.cache/footage');
 export const LOCATION = '+40.7128-074.0060/';
 
-export const ffmpeg = createFfmpeg({ ffmpegPath: process.env.FFMPEG_PATH });
+export const ffmpeg = createFfmpeg({ ffmpegPath: process.env.FFMPEG_PATH || undefined });
 
-/** The options of a test that needs ffmpeg. Without it the test is skipped, except in .ci/run. */
-export const needsFfmpeg = await ffmpeg.run(['-version']).then(
-  () => ({ skip: false }),
-  (error) => {
-    if (!(error instanceof NoFfmpegError) || process.env.NO_SKIPPED_TESTS) throw error;
-    return { skip: 'ffmpeg isn’t installed' };
-  },
-);
+export const needsFfmpeg = await needs(process.env.FFMPEG_PATH || 'ffmpeg', '-version');
 
 /** The path of something slow to make, which `make(path)` makes once for all runs with this `recipe`. */
 async function cached(recipe, extension, make) {

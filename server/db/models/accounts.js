@@ -56,3 +56,7 @@ export function define(sequelize) {
   });
   sequelize.define('Tombstone', { hash: textKey() });
 }
+
+export function associate({ Member, Purchase }) {
+  Member.hasMany(Purchase, { as: 'purchases', foreignKey: 'memberId' });
+}

@@ -1,4 +1,5 @@
 import { refuseIfEmailTaken } from '../auth/credentials.js';
+import { takeWaitingGrant } from '../operations/grants.js';
 
 function tellOldAddress({ mailer, settings, log }, oldEmail) {
   return mailer
@@ -15,7 +16,8 @@ function tellOldAddress({ mailer, settings, log }, oldEmail) {
  *
  * @param [keptSessionId] - The session that asked, which stays signed in.
  */
-export async function setProvenEmail({ db, sessions }, member, email, keptSessionId) {
+export async function setProvenEmail(context, member, email, keptSessionId) {
+  const { db, sessions } = context;
   await db.Member.update({ email, emailConfirmed: true }, { where: { id: member.id } }).catch(
     refuseIfEmailTaken,
   );
@@ -23,6 +25,7 @@ export async function setProvenEmail({ db, sessions }, member, email, keptSessio
   // The first release let the owner of a mistyped address sign in by code.
   const wasMistyped = !member.emailConfirmed && email !== member.email;
   if (wasMistyped) await sessions.endAll(member.id, keptSessionId);
+  await takeWaitingGrant(context, { id: member.id, email });
 }
 
 /** The same, done by herself. An address that she had proven hears of it, in case it wasn't her. */

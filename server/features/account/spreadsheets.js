@@ -7,7 +7,7 @@ import { readProfile } from '../profile/profiles.js';
 import { eachRow } from './exportAccount.js';
 
 // A spreadsheet would run a note that starts with "=". Quoting all text keeps one that holds ";" in its cell.
-const AS_TEXT = { escape_formulas: true, quoted_string: true, record_delimiter: 'windows' };
+export const AS_TEXT = { escape_formulas: true, quoted_string: true, record_delimiter: 'windows' };
 
 /** The lines of a CSV file, from `{heading: (record) => cell}`. The byte order mark tells Excel that it is UTF-8. */
 async function* csvOf({ db }, { memberId, kind, sortBy }, columns) {
@@ -22,7 +22,7 @@ async function* csvOf({ db }, { memberId, kind, sortBy }, columns) {
 }
 
 async function namesById(model, field) {
-  const rows = await model.findAll({ attributes: ['id', field], raw: true });
+  const rows = await model.findAll({ attributes: ['id', field], paranoid: false, raw: true });
   return new Map(rows.map((row) => [row.id, row[field]]));
 }
 

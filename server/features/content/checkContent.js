@@ -1,8 +1,8 @@
 import { listOf } from '@fourte/rules/basics/text';
 import { checkFully } from '@fourte/rules/schemas/checkFully';
+import { findConflicts } from './conflicts.js';
 import { CONTENT_KINDS, KIND_NAMES } from './kinds.js';
 import { problemAt } from './problems.js';
-import { findReleaseProblems } from './releaseDates.js';
 import { idOf, requiredFieldsOf } from './storedRecords.js';
 
 /** A change to a record that isn't there has one fault, its id, however many fields it lacks. */
@@ -57,5 +57,5 @@ export async function checkContent(context, entries, unreadKinds = []) {
       }
     }
   }
-  return { valid, problems: [...problems, ...(await findReleaseProblems(context, valid))] };
+  return { valid, problems: [...problems, ...(await findConflicts(context, valid))] };
 }

@@ -6,9 +6,10 @@ import { examineSources, storeSources } from './mediaFiles.js';
 import { changeMedia, keepWhileLinked, listMediaInUse } from './storedMedia.js';
 
 /** The stored videos that are neither light nor converted, as sources named after a class of theirs. */
-async function findHeavyVideos(context) {
+export async function findHeavyVideos(context) {
+  const imported = new Set((await context.db.MediaFile.findAll()).map(({ key }) => key));
   const uses = (await listMediaInUse(context)).filter(
-    ({ field, key }) => field === 'video' && !isConverted(key),
+    ({ field, key }) => field === 'video' && imported.has(key) && !isConverted(key),
   );
   const sources = [];
   for (const [oldKey, name] of new Map(uses.map(({ key, id }) => [key, id]))) {
@@ -29,10 +30,8 @@ async function switchOver(context, { oldKey, key }) {
       { where: { video: oldKey }, paranoid: false, transaction },
     );
     // Importing the original again must now lead to the converted video.
-    const [listed] = await db.MediaFile.update({ key }, { where: { key: oldKey }, transaction });
-    if (listed) {
-      await db.MediaFile.upsert({ stamp: `replaced ${oldKey}`, key: oldKey }, { transaction });
-    }
+    await db.MediaFile.update({ key }, { where: { key: oldKey }, transaction });
+    await db.MediaFile.upsert({ stamp: `replaced ${oldKey}`, key: oldKey }, { transaction });
     await keepWhileLinked(context, [oldKey], transaction);
   });
   await signals.send('contentChanged');

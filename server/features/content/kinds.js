@@ -30,6 +30,7 @@ export const KIND_NAMES = {
   guides: 'guide',
   mealPlans: 'meal plan',
   liveSessions: 'live class',
+  instructor: 'instructor',
 };
 
 /** Letters and digits alone, so that "Body parts", "body_parts" and "bodyParts" are one name. */

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { appendFile, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS } from '@fourte/rules/basics/days';
@@ -53,7 +52,6 @@ async function hashOf(file, signal) {
 export async function examineSources({ db, media, settings }, sources, options) {
   const ffmpeg = createFfmpeg(settings);
   const known = new Map((await db.MediaFile.findAll({ raw: true })).map((row) => [row.stamp, row]));
-  const isStored = async (key) => existsSync(await media.locate(key));
   // A video is also the source of its thumbnail.
   const hashes = new Map();
 
@@ -62,7 +60,7 @@ export async function examineSources({ db, media, settings }, sources, options) 
     const { size, mtimeMs, ctimeMs } = await stat(file);
     const stamp = [format, size, mtimeMs, ctimeMs, file].join(' ');
     const row = known.get(stamp);
-    if (row && (await isStored(row.key))) {
+    if (row && (await media.has(row.key))) {
       return { ...source, key: row.key, facts: { lengthSec: row.seconds }, isStored: true };
     }
 
@@ -71,7 +69,7 @@ export async function examineSources({ db, media, settings }, sources, options) 
       const facts = await inspect(file, ffmpeg);
       if (!hashes.has(file)) hashes.set(file, hashOf(file, options.signal));
       const key = keyOf(await hashes.get(file), facts);
-      return { ...source, key, facts, isStored: await isStored(key), newStamp: stamp };
+      return { ...source, key, facts, isStored: await media.has(key), newStamp: stamp };
     } catch (error) {
       if (error instanceof NoFfmpegError) return { ...source, needsFfmpeg: true };
       return { ...source, fault: `isn’t ${wanted} (${error.message.split('\n')[0]}).` };
@@ -99,7 +97,7 @@ async function flush(target) {
 async function store(context, source, running) {
   if (source.newStamp) await register(context, source);
   // Two sources can have the same content.
-  if (existsSync(await context.media.locate(source.key))) return;
+  if (await context.media.has(source.key)) return;
   const tools = { ...running, ffmpeg: createFfmpeg(context.settings) };
   try {
     await context.media.save(itemOf(source.key), async (draft) => {

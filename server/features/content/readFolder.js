@@ -1,16 +1,22 @@
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
+import { SHEET_LAYOUTS } from '../sheets/layouts.js';
+import { readSheetFile } from '../sheets/readSheetFile.js';
+import { sheetNamed } from '../sheets/readTables.js';
+import { attachTimings } from '../sheets/timings.js';
 import { CONTENT_KINDS, kindNamed } from './kinds.js';
+import { readUpTo } from './readText.js';
 
-const KINDS = Object.keys(CONTENT_KINDS);
 const MAX_JSON_MB = 100;
 const FILES_AT_ONCE = 8;
 
-// What file managers, archivers and git leave behind.
-const SYSTEM_FILE = /^(\..*|thumbs\.db|desktop\.ini|__MACOSX)$/i;
+// What file managers, archivers, git and an open Excel leave behind.
+const SYSTEM_FILE = /^(\..*|~\$.*|thumbs\.db|desktop\.ini|__MACOSX)$/i;
 
-export const KINDS_ADVICE = `Records go in .json files named after their kind, or in a folder that is: ${KINDS.join(', ')}.`;
+export const KINDS_ADVICE =
+  `Records go in files named after their kind: .csv or .xlsx for ${Object.keys(SHEET_LAYOUTS).join(', ')}; ` +
+  `.json for ${Object.keys(CONTENT_KINDS).join(', ')}.`;
 
 async function* walk(root, folder = '') {
   for (const item of await readdir(path.join(root, folder), { withFileTypes: true })) {
@@ -21,57 +27,86 @@ async function* walk(root, folder = '') {
   }
 }
 
-const kindOf = (name) => kindNamed(name.split('/')[0].replace(/\.json$/i, ''));
+/** What a file holds, by its name or its top folder's. Google Sheets saves a tab as "Book - Classes.csv". */
+function kindOf(name) {
+  const stem = name.split('/')[0].replace(/^.* - |\.(json|csv|xlsx)$/gi, '');
+  if (/\.json$/i.test(name)) return kindNamed(stem);
+  return /\.(csv|xlsx)$/i.test(name) ? sheetNamed(stem) : undefined;
+}
 
 async function readJson(file) {
-  if ((await stat(file)).size > MAX_JSON_MB * 1e6) {
-    throw new Error(`it is over ${MAX_JSON_MB} MB, so split it`);
-  }
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readUpTo(file, MAX_JSON_MB));
   try {
     return JSON.parse(text);
   } catch (error) {
-    const toLine = (_, position) => `on line ${text.slice(0, position).split('\n').length}`;
-    throw new Error(error.message.replace(/at position (\d+).*/, toLine).replace(/\s+/g, ' '));
+    const lineAt = (position) => text.slice(0, position).split('\n').length;
+    // The parser gives no position for this, the commonest slip.
+    const comma = text.search(/,\s*[\]}]/);
+    const reason =
+      comma >= 0
+        ? `a comma too many on line ${lineAt(comma)}`
+        : error.message.replace(
+            /at position (\d+).*/,
+            (_, position) => `on line ${lineAt(position)}`,
+          );
+    throw new Error(reason.replace(/\s+/g, ' '));
   }
 }
 
-/** One file's entries, or its problem. It holds a record or a list of them. */
-async function readRecordFile(root, source) {
-  const kind = kindOf(source);
+/** It holds a record or a list of them. */
+async function readJsonFile(file, source, kind) {
   try {
-    const json = await readJson(path.join(root, source));
+    const json = await readJson(file);
     return {
       entries: Array.isArray(json)
         ? json.map((record, index) => ({ kind, source: `${source}, record ${index + 1}`, record }))
         : [{ kind, source, record: json }],
     };
   } catch (error) {
-    return { kind, problem: { source, message: `This can’t be read as JSON (${error.message}).` } };
+    const message = `This can’t be read as JSON (${error.message}).`;
+    return { problems: [{ source, message }], unreadKinds: [kind] };
   }
 }
 
+function readRecordFile(root, name, allNames, settings) {
+  const workbook = name.replace(/\.csv$/i, '.xlsx');
+  if (workbook !== name && allNames.has(workbook)) {
+    return {
+      problems: [{ source: name, message: `${workbook} is here too. Keep only the newer one.` }],
+    };
+  }
+  const read = /\.json$/i.test(name) ? readJsonFile : readSheetFile;
+  return read(path.join(root, name), name, kindOf(name), settings);
+}
+
 /**
- * The entries of a content folder, and the names of its `otherFiles`. Links are never followed, so
- * every name is inside the folder. `isWhole` is false if any file of records couldn't be read.
+ * The `entries` of a content folder, and the `fileNames` of all else in it. Links are never followed,
+ * so every name is inside the folder. `unreadKinds` have a file that couldn't be read.
  */
-export async function readFolder(root) {
-  const recordFiles = [];
-  const otherFiles = [];
+export async function readFolder(root, settings) {
+  const recordFiles = new Set();
+  const fileNames = [];
   const links = [];
   for await (const { name, isFile } of walk(root)) {
     if (!isFile) links.push({ source: name, message: 'Put the file itself here, not a link.' });
-    else (/\.json$/i.test(name) && kindOf(name) ? recordFiles : otherFiles).push(name);
+    else if (kindOf(name)) recordFiles.add(name);
+    else fileNames.push(name);
   }
-  const files = await pLimit(FILES_AT_ONCE).map(recordFiles, (name) => readRecordFile(root, name));
-  const unread = files.flatMap(({ problem }) => problem ?? []);
+  const files = await pLimit(FILES_AT_ONCE).map(recordFiles, (name) =>
+    readRecordFile(root, name, recordFiles, settings),
+  );
+  const all = (part) => files.flat().flatMap((file) => file[part] ?? []);
+  const unreadKinds = all('unreadKinds');
+  const { entries, problems } = attachTimings(all('entries'), all('timings'), {
+    areClassesUnread: unreadKinds.includes('classes'),
+  });
   return {
-    entries: files.flatMap(({ entries }) => entries ?? []),
     root,
-    fileNames: otherFiles,
-    notes: [],
-    unreadKinds: files.flatMap(({ kind }) => kind ?? []),
-    problems: [...links, ...unread],
+    entries,
+    fileNames,
+    unreadKinds,
+    notes: all('notes'),
+    problems: [...links, ...all('problems'), ...problems],
   };
 }
 
@@ -84,6 +119,6 @@ export function describeStrays({ fileNames, unreadKinds }, sources) {
     .filter((name) => !used.has(name))
     .map(
       (name) =>
-        `Passed over ${name}: ${/\.(json|csv|xlsx)/i.test(name) ? KINDS_ADVICE : 'No record names it.'}`,
+        `Passed over ${name}: ${/\.(json|csv|tsv|xls|ods|numbers)/i.test(name) ? KINDS_ADVICE : 'No record names it.'}`,
     );
 }

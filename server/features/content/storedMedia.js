@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { Op } from 'sequelize';
 import { itemOf, linkExpiry } from '../../services/mediaLinks.js';
 import { SetupError } from '../../settings.js';
 import { CONTENT_KINDS } from './kinds.js';
@@ -50,8 +51,8 @@ async function removeUnusedFiles(context) {
   await db.MediaFile.destroy({ where });
 }
 
-/** Runs `work` while no other command changes the content's files. */
-export function holdMedia({ db }, work) {
+/** Runs `work(isFree)`. While it is free, nothing else stores or removes the content's files. */
+function withMediaLock({ db }, work) {
   return db.transaction(async (transaction) => {
     // Converting takes hours, and some hosts end a transaction that looks idle.
     const [{ isFree }] = await db.query(
@@ -60,13 +61,27 @@ export function holdMedia({ db }, work) {
       [MEDIA_LOCK],
       transaction,
     );
-    if (!isFree) {
-      throw new SetupError('Another import, conversion or backup is running. Try again after it.');
-    }
-    return work();
+    return work(isFree);
   });
 }
 
-/** The same, with a cleanup after it, which would take the files that another command had just stored. */
+/** Runs `work` and then cleans up, alone: a cleanup would take the files that another had just stored. */
 export const changeMedia = (context, work) =>
-  holdMedia(context, () => work().finally(() => removeUnusedFiles(context)));
+  withMediaLock(context, (isFree) => {
+    if (!isFree) {
+      throw new SetupError('Another import or conversion is running. Try again after it.');
+    }
+    return work().finally(() => removeUnusedFiles(context));
+  });
+
+/** Removes replaced files once their links have expired, without waiting for the next import. */
+export async function removeExpiredFiles(context) {
+  const { db, now } = context;
+  const where = { keepUntil: { [Op.lte]: new Date(now()) } };
+  if ((await db.MediaFile.count({ where })) === 0) return;
+  await withMediaLock(context, async (isFree) => {
+    if (!isFree) return;
+    await db.MediaFile.update({ keepUntil: null }, { where });
+    await removeUnusedFiles(context);
+  });
+}

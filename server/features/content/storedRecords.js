@@ -9,6 +9,10 @@ export const requiredFieldsOf = (kind) =>
 export const idOf = (record) =>
   typeof record?.id === 'string' ? record.id.trim().toLowerCase() : undefined;
 
+// The instructor's record has an id without giving one.
+const storedIdOf = ({ kind, record }) =>
+  record ? (idOf(record) ?? CONTENT_KINDS[kind].schema.entries.id.default) : undefined;
+
 /** A row as the record that would be imported to make it, with keys in place of file names. */
 function toRecord(schema, row) {
   const valueOf = (field) => (row[field] instanceof Date ? row[field].toISOString() : row[field]);
@@ -17,9 +21,14 @@ function toRecord(schema, row) {
 
 async function readStored(db, kind, entries) {
   const { model, schema, fromRow = (row) => row } = CONTENT_KINDS[kind];
-  const where = { id: entries.flatMap(({ record }) => idOf(record) ?? []) };
-  const rows = await db[model].findAll({ where, paranoid: false, raw: true });
-  return new Map(rows.map((row) => [row.id, toRecord(schema, fromRow(row))]));
+  const where = { id: entries.flatMap((entry) => storedIdOf(entry) ?? []) };
+  const rows = await db[model].unscoped().findAll({ where, paranoid: false, raw: true });
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      { stored: toRecord(schema, fromRow(row)), isWithdrawn: Boolean(row.withdrawnAt) },
+    ]),
+  );
 }
 
 /**
@@ -37,11 +46,18 @@ export async function withStoredRecords({ db }, entries) {
     const required = requiredFieldsOf(kind);
     for (const entry of own) {
       const given = entry.record;
-      const stored = storedById.get(idOf(given));
+      const { stored, isWithdrawn } = storedById.get(storedIdOf(entry)) ?? {};
       const isPart =
         stored && (entry.isRow || required.some((field) => given[field] === undefined));
       const record = isPart ? { ...stored, ...given } : given;
-      completed.push({ ...entry, given, stored, record, lengthSec: lengths.get(stored?.video) });
+      completed.push({
+        ...entry,
+        given,
+        stored,
+        isWithdrawn,
+        record,
+        lengthSec: lengths.get(stored?.video),
+      });
     }
   }
   return completed;
