@@ -22,9 +22,9 @@ function classBenefit({ classes, liveClasses, programTitles: [program, ...others
 
 function foodBenefit({ recipes, mealPlans, guides }) {
   const food = [
-    recipes > 0 && countOf(recipes, 'recipe'),
     mealPlans > 0 && 'meal plans',
     guides > 0 && 'guides',
+    recipes > 0 && countOf(recipes, 'recipe'),
   ].filter(Boolean);
   const detail = recipes > 0 ? 'With a shopping list written for you' : 'On eating to get stronger';
   return food.length > 0 && { kind: 'food', title: capitalized(listOf(food)), detail };

@@ -2,7 +2,7 @@ import { button, fill, see } from '../support/page.js';
 
 export async function tour(app, visit) {
   const page = await app.open();
-  await see(button(page, 'Create account'));
+  await see(page, 'With Nora Vale');
   await visit(page, 'welcome');
 
   await button(page, 'Create account').click();

@@ -1,10 +1,10 @@
 import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import { CheckChip } from '@/shared/components/controls/CheckChip';
 import { Chip } from '@/shared/components/controls/Chip';
 import { SearchField } from '@/shared/components/forms/SearchField';
 import { Shelf } from '@/shared/components/layout/Shelf';
@@ -26,27 +26,21 @@ const FILTERS_IN_BAR = [
   'free',
 ];
 
-/** A switch, or the way to a filter's choices. */
-function FilterChip({ name, library: { filters, change }, onOpenSheet }) {
+/** A switch, or the way to a filter's choices. Most taps and keystrokes leave it as it is. */
+const FilterChip = memo(function FilterChip({ name, isInUse, change, onOpenSheet }) {
   if (name in SWITCH_LABELS) {
-    return (
-      <Chip
-        icon={filters[name] ? SquareCheck : Square}
-        label={SWITCH_LABELS[name]}
-        selected={filters[name]}
-        onPress={() => change({ [name]: !filters[name] })}
-      />
-    );
+    const toggle = () => change({ [name]: !isInUse });
+    return <CheckChip label={SWITCH_LABELS[name]} selected={isInUse} onPress={toggle} />;
   }
   return (
     <Chip
       label={CHOICE_FILTERS[name].label}
       trailingIcon={ChevronDown}
-      style={filters[name].length > 0 && styles.inUse}
+      style={isInUse && styles.inUse}
       onPress={() => onOpenSheet(name)}
     />
   );
-}
+});
 
 function ChosenFilters({ library: { chosen, change, clearAll } }) {
   const removable = chosen.filter(({ key }) => key !== 'search');
@@ -69,7 +63,7 @@ function ChosenFilters({ library: { chosen, change, clearAll } }) {
 }
 
 export function FilterBar({ library, onOpenSheet }) {
-  const { filters, searchedFor, change } = library;
+  const { filters, chosen, searchedFor, change } = library;
   const { isPhone, isDesktop } = useFormFactor();
   // While she types on a phone, the categories fold into a chip, so that results show above the keyboard.
   const isFolded = isPhone && filters.search !== '';
@@ -85,7 +79,13 @@ export function FilterBar({ library, onOpenSheet }) {
       )}
       <Shelf>
         {[...(isFolded ? ['categories'] : []), ...FILTERS_IN_BAR].map((name) => (
-          <FilterChip key={name} name={name} library={library} onOpenSheet={onOpenSheet} />
+          <FilterChip
+            key={name}
+            name={name}
+            isInUse={chosen.some(({ key }) => key === name)}
+            change={change}
+            onOpenSheet={onOpenSheet}
+          />
         ))}
         <Chip
           icon={ArrowUpDown}

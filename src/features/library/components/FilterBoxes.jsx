@@ -10,9 +10,11 @@ import { SWITCH_LABELS } from '../utils/filterParams';
 
 const NARROWEST = 96;
 
+const CHECKED = <SquareCheck size={18} color={colors.accent} />;
+const UNCHECKED = <Square size={18} color={colors.textSecondary} />;
+
 /** A checkbox, with the number of classes that it gives beneath its name. */
 function FilterBox({ label, count, checked, onPress, share = '48%' }) {
-  const Mark = checked ? SquareCheck : Square;
   const size = { flexBasis: share, minWidth: NARROWEST * useWindowDimensions().fontScale };
   const classes = countOf(count, 'class', 'classes');
   return (
@@ -23,7 +25,7 @@ function FilterBox({ label, count, checked, onPress, share = '48%' }) {
       onPress={onPress}
       style={[styles.box, size, checked && styles.checked]}
     >
-      <Mark size={18} color={checked ? colors.accent : colors.textSecondary} />
+      {checked ? CHECKED : UNCHECKED}
       <View style={arrange.shrink}>
         <Text style={[text.captionStrong, count === 0 && styles.empty]}>{label}</Text>
         <Text style={text.tab}>{classes}</Text>

@@ -4,7 +4,7 @@ import { judgeFit } from '@fourte/rules/classes/fit';
 import { createClassSearch } from '@fourte/rules/search/classSearch';
 import { byScore } from '@fourte/rules/search/search';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDownloadedIds } from '@/features/downloads/hooks/useDownloads';
 import { useClasses, useMoves } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
@@ -70,7 +70,7 @@ export function useLibrary() {
     return byScore(matches, scores, (lesson) => fitting.has(lesson));
   }, [matches, isUnfiltered, scores, filters.sort, fitting, programs, profile, classesById]);
 
-  const change = (changes) => navigation.setParams(toParams(changes));
+  const change = useCallback((changes) => navigation.setParams(toParams(changes)), [navigation]);
   const drop = (keys) => change(Object.fromEntries(keys.map((key) => [key, undefined])));
   return {
     query,

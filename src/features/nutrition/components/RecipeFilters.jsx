@@ -3,7 +3,7 @@ import { labelOfTag } from '@fourte/rules/nutrition/nutrition';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Text } from 'react-native';
-import { Chip } from '@/shared/components/controls/Chip';
+import { CheckChip } from '@/shared/components/controls/CheckChip';
 import { SearchField } from '@/shared/components/forms/SearchField';
 import { Shelf } from '@/shared/components/layout/Shelf';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
@@ -24,7 +24,7 @@ export function RecipeFilters({ finder }) {
       />
       <Shelf>
         {finder.tags.map((tag) => (
-          <Chip
+          <CheckChip
             key={tag}
             label={labelOfTag(tag)}
             selected={finder.chosenTags.includes(tag)}

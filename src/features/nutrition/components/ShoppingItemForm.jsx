@@ -47,7 +47,7 @@ export function ShoppingItemForm({ onAdd }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { ...arrange.wrap, alignItems: 'flex-start', marginBottom: spacing.sm },
+  fields: { ...arrange.wrap, alignItems: 'flex-start' },
   name: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
   quantity: { flexBasis: 96, minWidth: 0 },
   // Level with the inputs, below their labels.

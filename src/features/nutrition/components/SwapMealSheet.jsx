@@ -41,7 +41,7 @@ export function SwapMealSheet({ planned, recipes, onSwap, onClose }) {
       detail={joinFacts(
         isSuggested(recipe) && 'Suggested',
         `${recipe.kcal} kcal`,
-        recipe.minutes && `${recipe.minutes} min`,
+        !isSuggested(recipe) && recipe.minutes && `${recipe.minutes} min`,
       )}
       selected={recipe.id === planned.recipe?.id}
       onPress={() => swap.run(recipe)}

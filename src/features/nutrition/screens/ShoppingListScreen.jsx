@@ -93,14 +93,6 @@ export function ShoppingListScreen() {
         back
         eyebrow={`${rows.length - checked.length || 'Nothing'} to buy`}
         title="Shopping list"
-        actions={
-          <>
-            {checked.length > 0 && (
-              <Chip label="Clear checked" onPress={() => clear.run(checked)} />
-            )}
-            {rows.length > 0 && <Chip label="Clear list" onPress={() => clear.run(rows)} />}
-          </>
-        }
         items={useMemo(() => withAisleNames(rows), [rows])}
         renderItem={renderLine}
         empty={<EmptyCard icon={ShoppingBasket} {...nutritionCopy.emptyList} />}
@@ -109,6 +101,14 @@ export function ShoppingListScreen() {
         <SyncProblems />
         <FieldError message={clear.failure} />
         <ShoppingItemForm onAdd={(item) => list.add([item], `Added ${item.name}`)} />
+        {rows.length > 0 && (
+          <View style={arrange.wrap}>
+            <Chip label="Clear list" onPress={() => clear.run(rows)} />
+            {checked.length > 0 && (
+              <Chip label="Clear checked" onPress={() => clear.run(checked)} />
+            )}
+          </View>
+        )}
       </ListPage>
       {list.lastChange && <UndoBar change={list.lastChange} />}
       {toEdit && (

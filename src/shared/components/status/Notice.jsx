@@ -40,5 +40,12 @@ const styles = StyleSheet.create({
     paddingVertical: sizes.rowGap,
     borderRadius: radius.md,
   },
-  message: { ...text.secondary, color: colors.text, flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  message: {
+    ...text.secondary,
+    color: colors.text,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    minWidth: 0,
+  },
 });

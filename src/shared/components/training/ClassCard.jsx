@@ -10,14 +10,14 @@ import { Card } from '../layout/Card';
 import { FitNote } from './FitNote';
 
 /** A word on a dark pill, readable over any picture. */
-function Badge({ label, icon: Icon, color = colors.text }) {
+const Badge = memo(function Badge({ label, icon: Icon, color = colors.text }) {
   return (
     <View style={styles.badge}>
       {Icon && <Icon size={12} color={color} />}
       <Text style={[text.tab, { color }]}>{label}</Text>
     </View>
   );
-}
+});
 
 /**
  * A class with its picture beside it, or above it as a `tile`. It opens Class Detail.
