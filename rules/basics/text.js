@@ -19,3 +19,5 @@ export function listOf(words, conjunction = 'and') {
   if (words.length < 2) return words.join('');
   return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
 }
+
+export const capitalized = (text) => text.replace(/^./, (initial) => initial.toUpperCase());

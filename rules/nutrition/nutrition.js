@@ -25,8 +25,6 @@ export function tagsOf(recipes) {
   return [...new Set([...MEAL_TAGS.filter((meal) => tags.has(meal)), ...[...tags].sort()])];
 }
 
-export const labelOfTag = (tag) => tag.replace(/^./, (initial) => initial.toUpperCase());
-
 // A vegan recipe is vegetarian too, whether or not it says so.
 export const withTags = (recipes, wanted) =>
   recipes.filter(({ tags, diets }) =>

@@ -1,6 +1,4 @@
-import { countOf, listOf } from '../basics/text.js';
-
-const capitalized = (words) => words.replace(/^./, (initial) => initial.toUpperCase());
+import { capitalized, countOf, listOf } from '../basics/text.js';
 
 function methodBenefit({ hasMethod, hasNewBlocks }) {
   const detail = hasNewBlocks ? 'New workouts every two weeks' : 'Under three hours a week';

@@ -1,5 +1,4 @@
-import { countOf } from '@fourte/rules/basics/text';
-import { labelOfTag } from '@fourte/rules/nutrition/nutrition';
+import { capitalized, countOf } from '@fourte/rules/basics/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Text } from 'react-native';
@@ -26,7 +25,7 @@ export function RecipeFilters({ finder }) {
         {finder.tags.map((tag) => (
           <CheckChip
             key={tag}
-            label={labelOfTag(tag)}
+            label={capitalized(tag)}
             selected={finder.chosenTags.includes(tag)}
             onPress={() => finder.toggleTag(tag)}
           />

@@ -1,5 +1,4 @@
-import { countOf, listOf } from '@fourte/rules/basics/text';
-import { labelOfTag } from '@fourte/rules/nutrition/nutrition';
+import { capitalized, countOf, listOf } from '@fourte/rules/basics/text';
 import { batchSizeOf, MOST_SERVINGS } from '@fourte/rules/nutrition/servings';
 import { itemsForRecipe } from '@fourte/rules/nutrition/shoppingList';
 import { useState } from 'react';
@@ -51,7 +50,7 @@ function RecipeOverview({ recipe }) {
       <FigureTiles figures={figures} />
       <Text style={text.caption}>Calories and protein are for one serving.</Text>
       {recipe.tags.length > 0 && (
-        <Text style={text.captionStrong}>{joinFacts(...recipe.tags.map(labelOfTag))}</Text>
+        <Text style={text.captionStrong}>{joinFacts(...recipe.tags.map(capitalized))}</Text>
       )}
     </>
   );

@@ -6,6 +6,9 @@ import { arrange, sizes, spacing } from '../../theme';
 import { GridRow } from './Grid';
 import { PageTitle } from './PageTitle';
 
+// A filter tap redraws every row that is drawn, so few are kept beyond the screen.
+const SCREENS_DRAWN = 4;
+
 // By place, not by item: a changed list then refills its rows instead of building new ones.
 const keyByPlace = (row, index) => String(index);
 
@@ -38,8 +41,8 @@ export function ListPage({ width, items, columns = 1, renderItem, empty, childre
           </View>
         }
         initialNumToRender={columns === 1 ? 6 : 2}
-        maxToRenderPerBatch={8}
-        windowSize={7}
+        maxToRenderPerBatch={columns === 1 ? 6 : 2}
+        windowSize={SCREENS_DRAWN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[frame.column, styles.content]}
       />
