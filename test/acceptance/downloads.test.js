@@ -16,6 +16,8 @@ import { chooseWholeClass, classVideo, playClass, seekVideo } from '../support/t
 import { openWithWorker } from '../support/worker.js';
 
 const CLASS_ID = 'desk-break';
+// A download's picture, captions and clips add to its video's name.
+const CLASS_VIDEO = /^[^.]+\.mp4$/;
 
 const app = await startApp();
 afterEach(app.closePages);
@@ -29,8 +31,7 @@ const seeNoFiles = (page) =>
 async function seeOneWholeClass(page) {
   await see(button(page, 'Remove download'));
   const { bytes } = await subscriber.ask(`GET /classes/${CLASS_ID}/download`);
-  const [, ...besidesPicture] = await storedFileSizes(page);
-  assert.deepEqual(besidesPicture, [bytes]);
+  assert.deepEqual(await storedFileSizes(page, CLASS_VIDEO), [bytes]);
 }
 
 /** Plays the download's start, middle and last second, after which the Log sheet opens. */
@@ -176,7 +177,7 @@ test('she downloads her week, which the next member doesn’t see, then removes 
     .click();
   await button(page, 'Remove').click();
   await see(page, '3 / 20 classes');
-  await eventually(async () => assert.equal((await storedFileSizes(page)).length, 6));
+  await eventually(async () => assert.equal((await storedFileSizes(page, CLASS_VIDEO)).length, 3));
   await button(page, 'Clear all').click();
   await button(page, 'Clear downloads').click();
   await seeNo(page, '/ 20 classes');

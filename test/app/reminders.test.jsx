@@ -123,3 +123,49 @@ test('a live class that was brought forward and has begun leaves no alert for it
   await screen.findByRole('button', { name: 'Join class' });
   await expectTriggers([]);
 });
+
+test('a canceled class loses its alert when she next opens the app', async () => {
+  const session = liveSessionOf('Barre', 180);
+  await openApp(withClass(session));
+  await tap('Remind me', 'checkbox');
+  await expectTriggers([{ type: 'date' }]);
+  await relaunch(withClass({ ...session, isCanceled: true }));
+  await screen.findByText(/^Canceled · /);
+  await expectTriggers([]);
+});
+
+test('a tapped alert opens its class, from a running app or a closed one, and only once', async () => {
+  const { send, path } = withClass(liveSessionOf('Barre', 60));
+  await openApp({ send, path });
+  await tap('Remind me', 'checkbox');
+  await expectTriggers([{ type: 'date' }]);
+  await notificationCenter.tapFirst();
+  await screen.findByText('Stay here, and the class will start by itself.');
+
+  await screen.unmountAsync();
+  await notificationCenter.tapFirst();
+  await openApp({ send });
+  await screen.findByText('Stay here, and the class will start by itself.');
+  await relaunch({ send });
+  await screen.findByRole('button', { name: /Live: Barre/ });
+});
+
+test('a tapped training reminder opens Today', async () => {
+  await turnRemindersOn();
+  await expectTriggers(HER_DAYS);
+  await notificationCenter.tapFirst();
+  await screen.findByRole('tab', { name: 'Today', selected: true });
+});
+
+if (Platform.OS === 'android') {
+  test('Remind me leads to the switch for exact alarms, once', async () => {
+    Linking.sendIntent.mockResolvedValue();
+    await openApp(withClass(liveSessionOf('Barre', 60)));
+    await tap('Remind me', 'checkbox');
+    await tap('Allow');
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
+    await waitFor(() => expect(screen.queryByText(/may deliver it late/)).toBeNull());
+  });
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@fourte/rules/basics/days';
-import { admitDownload, lockOf, roomUsed } from '@fourte/rules/plans/downloads';
+import { admitDownload, lockOf, readLicenseClock, roomUsed } from '@fourte/rules/plans/downloads';
 import fc from 'fast-check';
 
 const GB = 1e9;
@@ -66,4 +66,21 @@ test('a download plays for 30 days from the last online check, whichever that wa
 test('a lapse locks it at once, whatever its license says', () => {
   const lapsed = { active: false, licenseExpiresAt: null };
   assert.equal(lockOf(licenseUntil(30), lapsed, onDay(1)), 'lapsed');
+});
+
+test('a license runs on through any setting back of the clock, until a check renews it', () => {
+  const entitlement = { licenseExpiresAt: '2027-02-03T09:00:00Z' };
+  const property = fc.property(fc.array(fc.integer({ min: -400, max: 40 })), (steps) => {
+    let now = 0;
+    let reading = readLicenseClock(undefined, entitlement, now);
+    for (const days of steps) {
+      const before = reading.time;
+      now += days * DAY_MS;
+      reading = readLicenseClock(reading, entitlement, now);
+      assert.equal(reading.time, before + Math.max(0, days) * DAY_MS);
+    }
+    const renewed = { licenseExpiresAt: '2027-03-03T09:00:00Z' };
+    assert.equal(readLicenseClock(reading, renewed, now).time, now);
+  });
+  fc.assert(property, { seed: 19 });
 });

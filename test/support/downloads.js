@@ -36,12 +36,14 @@ export async function stallVideos(page) {
   };
 }
 
-/** The size of each file that the browser holds for the app, smallest first. */
-export const storedFileSizes = (page) =>
-  page.evaluate(async () => {
+/** The size of each file that the browser holds for the app under such a `name`, smallest first. */
+export const storedFileSizes = (page, name = /./) =>
+  page.evaluate(async (pattern) => {
     const sizes = [];
     for await (const folder of (await navigator.storage.getDirectory()).values()) {
-      for await (const handle of folder.values()) sizes.push((await handle.getFile()).size);
+      for await (const handle of folder.values()) {
+        if (pattern.test(handle.name)) sizes.push((await handle.getFile()).size);
+      }
     }
     return sizes.sort((a, b) => a - b);
-  });
+  }, name);

@@ -10,6 +10,10 @@ class VideoPlayer extends globalThis.expo.SharedObject {
   staysActiveInBackground = false;
   position = 0;
   isReleased = false;
+  wantsToPlay = false;
+  loadCount = 0;
+  // On Android, each read of `currentTime` waits for the main thread.
+  blockingReads = 0;
 
   constructor(source) {
     super();
@@ -18,6 +22,7 @@ class VideoPlayer extends globalThis.expo.SharedObject {
   }
 
   get currentTime() {
+    this.blockingReads += 1;
     return this.unreleased().position;
   }
 
@@ -36,6 +41,7 @@ class VideoPlayer extends globalThis.expo.SharedObject {
 
   async replaceAsync(source) {
     this.unreleased().source = source;
+    this.loadCount += 1;
     this.position = 0;
     this.setStatus('loading');
     await new Promise(setImmediate);
@@ -44,11 +50,24 @@ class VideoPlayer extends globalThis.expo.SharedObject {
   }
 
   play() {
+    this.wantsToPlay = true;
     this.unreleased().setPlaying(true);
   }
 
   pause() {
+    this.wantsToPlay = false;
     this.unreleased().setPlaying(false);
+  }
+
+  /** Both systems say "loading" and then "not playing", though she hasn't paused. */
+  runDry() {
+    this.setStatus('loading');
+    this.setPlaying(false);
+  }
+
+  fillUp() {
+    this.setStatus('readyToPlay');
+    this.setPlaying(this.wantsToPlay);
   }
 
   setStatus(status, error) {
@@ -73,5 +92,3 @@ globalThis.expo.modules.ExpoVideo = { VideoPlayer };
 
 /** The player that the app made last. */
 export const videoPlayer = () => players.at(-1);
-
-jest.mock('react-native-blob-util', () => ({ ios: { async excludeFromBackupKey() {} } }));
