@@ -2,7 +2,7 @@ import { describeInterval } from '@fourte/rules/workouts/intervalWords';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useProfile } from '@/shared/state/useProfile';
-import { colors, scaled, sizes, spacing, text } from '@/shared/theme';
+import { arrange, colors, scaled, sizes, spacing, text } from '@/shared/theme';
 import { formatSeconds, joinFacts } from '@/shared/utils/format';
 import { usePlaybackValue } from '../hooks/usePlayback';
 import { Countdown } from './Countdown';
@@ -72,7 +72,12 @@ export function FullScreenGuide({ player }) {
           <Countdown clock={clock} interval={interval} color={color} size={140 * scale} />
         </View>
         <View style={styles.bottom}>
-          <TimeLeft clock={clock} lengthSec={personal.lengthSec} style={[small, styles.time]} />
+          <View style={arrange.shrink}>
+            <TimeLeft clock={clock} lengthSec={personal.lengthSec} style={[small, styles.time]} />
+            {isSideways && interval.previous?.set && (
+              <Text style={scaled(text.label, scale)}>How did that last set feel?</Text>
+            )}
+          </View>
           {next && (
             <View style={column}>
               <Text style={[eyebrow, styles.right]}>

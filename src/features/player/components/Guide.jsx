@@ -58,9 +58,12 @@ function MoveChips({ player }) {
   );
 }
 
-function NextCard({ player, units }) {
+/** The move after this one. After a lift, the question of how it felt has its place. */
+export function NextCard({ player }) {
+  const { units } = useProfile().profile;
   const { guide, size, hasStarted } = player;
-  const { kind, next } = guide.interval;
+  const { kind, step, previous, next } = guide.interval;
+  if (previous?.set || !(step || next)) return null;
   const { scale } = size;
   const words = next ? describeInterval(next, units) : { name: 'That’s the class' };
   const move = next?.step?.move;
@@ -95,7 +98,7 @@ function NextCard({ player, units }) {
   );
 }
 
-/** Her move, load and countdown. Below them is what comes next, or after a lift the question of how it felt. */
+/** Her move, load and countdown. Below them are its note and buttons, or after a lift the question of how it felt. */
 export function Guide({ player }) {
   const { units } = useProfile().profile;
   const { interval, personal } = player.guide;
@@ -119,7 +122,6 @@ export function Guide({ player }) {
             </Text>
           ))}
           {interval.step && <MoveChips player={player} />}
-          {(interval.step || interval.next) && <NextCard player={player} units={units} />}
         </>
       )}
     </>

@@ -1,5 +1,6 @@
 import { secondsOf } from '@fourte/rules/classes/shorterVersion';
 import { logFormSchema } from '@fourte/rules/schemas/workoutDraft';
+import { summarizeHeartRate } from '@fourte/rules/workouts/heartRate';
 import {
   continuing,
   EXTENTS,

@@ -9,9 +9,10 @@ import { arrange, colors, radius, spacing } from '@/shared/theme';
  *
  * @param props.size - From `playerSize`.
  */
-export function PlayerLayout({ size, header, stage, scrubBar, guide, transport, children }) {
+export function PlayerLayout({ size, header, stage, scrubBar, guide, next, transport, children }) {
   const { isSideways, isFilled, stageHeight, panelWidth, scale, gap } = size;
   const isBeside = isSideways && !isFilled;
+  const margins = { paddingHorizontal: isSideways ? spacing.md * scale : spacing.md };
   const controls = <View style={styles.transport}>{transport}</View>;
   return (
     <SafeAreaView edges={['top', 'right', 'bottom']} style={styles.screen}>
@@ -31,20 +32,23 @@ export function PlayerLayout({ size, header, stage, scrubBar, guide, transport, 
         </View>
         {!isFilled && (
           <View style={isSideways ? { width: panelWidth } : arrange.fill}>
-            {/* It scrolls only when she has made the text larger. */}
-            <ScrollView
-              tabIndex={0}
-              contentContainerStyle={[
-                {
-                  gap,
-                  paddingTop: gap - spacing.sm,
-                  paddingHorizontal: isSideways ? spacing.md * scale : spacing.md,
-                },
+            <View
+              style={[
+                arrange.fill,
+                { gap, paddingTop: gap - spacing.sm },
                 isSideways && styles.centered,
               ]}
             >
-              {guide}
-            </ScrollView>
+              {/* With large text or long names this scrolls, and her next move stays in view. */}
+              <ScrollView
+                tabIndex={0}
+                style={styles.shrinking}
+                contentContainerStyle={[margins, { gap }]}
+              >
+                {guide}
+              </ScrollView>
+              <View style={margins}>{next}</View>
+            </View>
             {!isSideways && controls}
           </View>
         )}
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
   framed: { marginLeft: spacing.md, overflow: 'hidden', borderRadius: radius.lg },
   underFrame: { paddingLeft: spacing.md },
   inset: { paddingHorizontal: spacing.md },
-  centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.sm },
+  shrinking: { flexGrow: 0, flexShrink: 1 },
+  centered: { justifyContent: 'center', paddingBottom: spacing.sm },
   transport: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { arrange, text } from '@/shared/theme';
 import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
-import { Guide } from './Guide';
+import { Guide, NextCard } from './Guide';
 import { PlayerLayout } from './PlayerLayout';
 import { PlayerSheet } from './PlayerSheet';
 import { PlayerStage } from './PlayerStage';
@@ -50,6 +50,7 @@ export function WorkoutPlayer({ draft, source, liveGuide }) {
       stage={<PlayerStage player={player} />}
       scrubBar={guide && <ScrubBar clock={clock} personal={guide.personal} color={color} />}
       guide={guide ? <Guide player={player} /> : liveGuide}
+      next={guide && <NextCard player={player} />}
       transport={<TransportRow playback={clock} transport={player.transport} />}
     >
       <PlayerSheet player={player} />

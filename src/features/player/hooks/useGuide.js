@@ -1,6 +1,7 @@
 import { personalClass } from '@fourte/rules/classes/personalClass';
 import { intervalAt, intervalsOf } from '@fourte/rules/workouts/intervals';
 import { setsOf } from '@fourte/rules/workouts/sets';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
@@ -40,7 +41,14 @@ export function useGuide({ playback, source }, draft) {
   const personal = workoutClass?.personal;
 
   const [restable] = useState(() => withExtraRest(playback));
-  useEffect(() => restable.endRest, [restable]);
+  // The class mustn't start again by itself once she has left the app.
+  useEffect(() => {
+    const stopWatching = focusManager.subscribe((isFocused) => !isFocused && restable.endRest());
+    return () => {
+      stopWatching();
+      restable.endRest();
+    };
+  }, [restable]);
   const clock = useMemo(
     () => (personal ? onHerClock(restable, personal) : restable),
     [restable, personal],
