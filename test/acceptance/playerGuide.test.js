@@ -4,6 +4,7 @@ import { personalClass } from '@fourte/rules/classes/personalClass';
 import { endOf } from '@fourte/rules/classes/timeline';
 import { startApp } from '../support/app.js';
 import { recordCues, takeCues } from '../support/cues.js';
+import { downloadClass } from '../support/downloads.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, field, fill, see, seeNo, words } from '../support/page.js';
 import { storedRecords, storeRecords } from '../support/records.js';
@@ -178,8 +179,13 @@ test('It hurt offers another move at once, and her other devices remember the on
   await see(heading(laptop, 'Goblet squat'));
 });
 
-test('her shorter version skips what it leaves out, and ends where it ends', async () => {
-  const { page, member } = await play(undefined, `${CLASS_PATH}?minutes=15`);
+test('her shorter version skips what it leaves out and ends where it ends, also from a download', async () => {
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({ member });
+  await downloadClass(page, lesson.id);
+  await page.route('**/media/**', (media) => media.abort());
+  await byRole(page, 'radio', '15 min').click();
+  await playClass(page);
   const { parts, lengthSec } = personalClass(lesson, await member.ask('GET /profile'), 15);
   assert.equal(await page.getByRole('slider').getAttribute('aria-valuemax'), String(lengthSec));
   await classVideo(page).evaluate((video, mark) => (video.currentTime = mark), parts[0].endSec - 1);

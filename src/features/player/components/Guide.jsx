@@ -4,6 +4,7 @@ import { Chip } from '@/shared/components/controls/Chip';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, radius, scaled, sizes, spacing, surfaces, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
+import { usePreview } from '../hooks/usePreview';
 import { Countdown } from './Countdown';
 import { MoveClip } from './MoveClip';
 import { ExtraRestButton, SetQuestion } from './RestControls';
@@ -61,18 +62,19 @@ function MoveChips({ player }) {
 /** The move after this one. After a lift, the question of how it felt has its place. */
 export function NextCard({ player }) {
   const { units } = useProfile().profile;
-  const { guide, size, hasStarted } = player;
+  const { clock, guide, size } = player;
   const { kind, step, previous, next } = guide.interval;
+  const move = next?.step?.move;
+  const isDue = Boolean(usePreview(clock, previous?.set ? null : move));
   if (previous?.set || !(step || next)) return null;
   const { scale } = size;
   const words = next ? describeInterval(next, units) : { name: 'That’s the class' };
-  const move = next?.step?.move;
   const detail = joinFacts(words.load, words.side);
   return (
     <View style={[styles.next, { minHeight: 60 * scale }]}>
       {Boolean(move?.clipUrl) && (
         <View style={[styles.still, { width: 72 * scale, height: 46 * scale }]}>
-          {hasStarted && (
+          {isDue && (
             <MoveClip
               key={move.id}
               move={move}

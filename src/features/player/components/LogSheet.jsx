@@ -50,7 +50,9 @@ function useLogForm(draft, sets) {
     schema: logFormSchema,
     defaultValues: offered,
     async onSubmit({ extent, ...log }) {
-      await save({ ...log, ...programDayOf(log), id: logId, note: log.note || null });
+      // A monitor's first reading may have come since the sheet opened.
+      const heart = summarizeHeartRate(read().workout.heart);
+      await save({ ...log, ...heart, ...programDayOf(log), id: logId, note: log.note || null });
       navigation.replace('WorkoutRecap', { logId });
       await draft.remove();
     },

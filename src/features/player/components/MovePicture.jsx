@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, scaled, spacing, text } from '@/shared/theme';
 import { usePlaybackValue } from '../hooks/usePlayback';
+import { usePreview } from '../hooks/usePreview';
 import { MoveClip } from './MoveClip';
 
 // The picture can be a few frames behind the clock.
@@ -57,13 +58,14 @@ function Cover({ move, isShown, isPlaying, size }) {
 
 /** Her own move over the class's picture: its clip, or else its name and cue. The coming one waits unseen, ready to play. */
 export function MovePicture({ player }) {
-  const { clock, guide, size, hasStarted } = player;
+  const { clock, guide, size } = player;
   const { interval, intervals } = guide;
   const isPlaying = usePlaybackValue(clock, (state) => state.isPlaying);
   const isBuffering = usePlaybackValue(clock, (state) => state.isBuffering);
   const isCasting = usePlaybackValue(clock, (state) => Boolean(state.castingTo));
   const shown = useLingering(coveringMove(interval, isCasting), isBuffering);
-  const coming = hasStarted && coveringMove(intervals[intervals.indexOf(interval) + 1], isCasting);
+  const following = intervals[intervals.indexOf(interval) + 1];
+  const coming = usePreview(clock, coveringMove(following, isCasting));
 
   return [shown, coming?.id !== shown?.id && coming]
     .filter(Boolean)

@@ -35,14 +35,6 @@ function usePlayerSize(isFilled) {
   return playerSize({ width: width - left - right, height: height - top - bottom }, isFilled);
 }
 
-/** True from the video's first picture on. Previews wait for it, so that they don't share its connection. */
-function useHasStarted(playback) {
-  const [hasStarted, setHasStarted] = useState(false);
-  const isReady = usePlaybackValue(playback, ({ isBuffering }) => hasStarted || !isBuffering);
-  if (isReady && !hasStarted) setHasStarted(true);
-  return isReady;
-}
-
 /** The one open sheet, as `{name, …its props}`. The end of the class opens the Log sheet. */
 function usePlayerSheet(clock) {
   const [sheet, openSheet] = useState(null);
@@ -115,6 +107,5 @@ export function useWorkoutPlayer(draft, source) {
     color: colorOf(guide?.interval, dayIndex),
     size: usePlayerSize(isFilled),
     flash: useCues(clock, guide),
-    hasStarted: useHasStarted(playback),
   };
 }

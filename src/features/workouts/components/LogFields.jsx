@@ -73,7 +73,7 @@ export const LogFields = memo(function LogFields({ control, withAdvice }) {
           <FormDayField control={control} name="day" label="Day" latest={today} />
         </View>
         <View style={styles.half}>
-          <Text style={text.label}>Time</Text>
+          <Text style={text.label}>Minutes</Text>
           <View style={arrange.row}>
             <FormCounter
               control={control}
