@@ -13,7 +13,7 @@ import { runAdmin, runScript } from '../support/commands.js';
 import { folderOf, videoWith, writeFiles } from '../support/contentFolder.js';
 import { needsFfmpeg } from '../support/footage.js';
 import { uploadPhoto } from '../support/photos.js';
-import { logOf, storeRecords } from '../support/records.js';
+import { enrollmentOf, logOf, storeRecords } from '../support/records.js';
 import { createScratch, startServer } from '../support/server.js';
 import { needs } from '../support/systemTools.js';
 
@@ -49,10 +49,7 @@ test('an import names what it adds and changes, and whose program it touches', a
   assert.match(added, /Records: 10 new, 0 changed/);
   assert.doesNotMatch(added, /Warning|Passed over/);
 
-  const [at, day] = [new Date().toISOString(), new Date().toISOString().slice(0, 10)];
-  await storeRecords(ana, 'enrollment', [
-    { programId: 'example-first-steps', startDate: day, starts: [{ at, day }], state: 'active' },
-  ]);
+  await storeRecords(ana, 'enrollment', [enrollmentOf('example-first-steps', '2026-03-02')]);
   await writeFiles(desk, {
     'reused/classes.csv': 'id,title,video\nexample-legs,Arms,arms.mp4',
     'reused/arms.mp4': videoWith('arms'),
@@ -81,7 +78,7 @@ test('an import names what it adds and changes, and whose program it touches', a
 
 test('members and stats tell standings and finished classes, and no health answer', async () => {
   const lapsed = await server.signUp({ subscribed: true });
-  await server.context.entitlements.revoke((await lapsed.ask('GET /profile')).id);
+  await server.context.entitlements.revoke(lapsed.id);
   await server.signUp();
   await server.context.db.Member.update(
     { goEasyOn: ['pregnancy'] },

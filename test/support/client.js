@@ -70,11 +70,14 @@ export function createClient(url, confirmEmail) {
     },
 
     /** A new member who has confirmed her email and finished onboarding, unless `answers` is null. */
-    async signUp({ displayName = 'Ana', subscribed = false, confirmed = true, answers = {} } = {}) {
-      const credentials = {
-        email: `${randomUUID().slice(0, 13)}@fourte.test`,
-        password: TEST_PASSWORD,
-      };
+    async signUp({
+      email = `${randomUUID().slice(0, 13)}@fourte.test`,
+      displayName = 'Ana',
+      subscribed = false,
+      confirmed = true,
+      answers = {},
+    } = {}) {
+      const credentials = { email, password: TEST_PASSWORD };
       const member = asMember(
         credentials,
         await ask('POST /auth/signup', { ...credentials, displayName }),
