@@ -1,6 +1,11 @@
 const BACKGROUND = '#120E14';
 const ACCENT = '#FF7A85';
 
+const { BUILD_NUMBER = '1', EXPO_PUBLIC_SERVER_URL = '' } = process.env;
+
+/** The web app's host, whose links open in the app. A development build has none. */
+const linkedHosts = EXPO_PUBLIC_SERVER_URL.match(/(?<=^https:\/\/)[^/:]+/g) ?? [];
+
 const WHY_WE_ASK = {
   bluetooth: 'Fourte connects to your heart rate monitor to show your heart rate in class.',
   calendar: 'Fourte adds the classes that you plan to your calendar.',
@@ -12,7 +17,7 @@ export default {
   name: 'Fourte',
   slug: 'fourte',
   scheme: 'fourte',
-  version: '1.0.0',
+  version: '2.0.0',
   description: 'Home workouts and nutrition for women, in under three hours a week.',
   icon: './assets/icon.png',
   orientation: 'default',
@@ -20,7 +25,10 @@ export default {
   backgroundColor: BACKGROUND,
   ios: {
     bundleIdentifier: 'app.fourte',
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
+    associatedDomains: linkedHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: WHY_WE_ASK.localNetwork,
@@ -30,6 +38,13 @@ export default {
   },
   android: {
     package: 'app.fourte',
+    versionCode: Number(BUILD_NUMBER),
+    intentFilters: linkedHosts.map((host) => ({
+      action: 'VIEW',
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/app/' },
+      autoVerify: true,
+    })),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND },
     // Without it, the alert for a live class can come after the class has started.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -44,6 +59,18 @@ export default {
   },
   web: { favicon: './assets/favicon.png', themeColor: BACKGROUND, output: 'single' },
   plugins: [
+    './scripts/phone/withUploadKey.cjs',
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Built with the iOS 27 SDK, an app with no scene manifest closes at launch.
+          enableSceneSupport: true,
+          // react-native-google-cast would take whichever Cast SDK is newest, here and on Android.
+          extraPods: [{ name: 'google-cast-sdk', version: '~> 4.8.3' }],
+        },
+      },
+    ],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
@@ -70,6 +97,12 @@ export default {
         modes: ['central'],
       },
     ],
-    ['react-native-google-cast', { iosSuspendSessionsWhenBackgrounded: false }],
+    [
+      'react-native-google-cast',
+      {
+        iosSuspendSessionsWhenBackgrounded: false,
+        androidPlayServicesCastFrameworkVersion: '21.5.0',
+      },
+    ],
   ],
 };

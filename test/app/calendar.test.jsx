@@ -1,10 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { AddToCalendarButton } from '@/features/calendar/components/AddToCalendarButton';
 import { classOf } from '../support/content';
-import { tap } from './support/openApp';
+import { openApp, tap } from './support/openApp';
 import { phone } from './support/phone';
 import { pickMoment } from './support/pickMoment';
 
@@ -12,6 +12,8 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),
 }));
+
+jest.mock('@/services/server/serverUrl', () => ({ serverUrl: 'https://fourte.test' }));
 
 async function addClassToCalendar({ action }) {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 20) });
@@ -29,11 +31,17 @@ test('opens the phone’s new-event form at her day and time, asking for no perm
   await waitFor(() => expect(screen.queryByLabelText(/^Time/)).toBeNull());
   expect(createEventInCalendarAsync.mock.calls[0][0]).toEqual({
     title: 'Fourte: Squat School',
-    notes: 'Learn the squat.\n\nfourte://app/classes/squat-school',
+    notes: 'Learn the squat.\n\nhttps://fourte.test/app/classes/squat-school',
     startDate: new Date(2027, 0, 8, 18, 30),
     endDate: new Date(2027, 0, 8, 18, 50),
   });
   expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a web address like the event’s opens its screen in the app', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('https://fourte.test/app/legal/privacy');
+  await openApp();
+  await screen.findByText('What we keep');
 });
 
 if (Platform.OS === 'ios') {

@@ -3,9 +3,15 @@ import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { execa } from 'execa';
 
-const { stdout } = await execa('expo', ['config', '--type', 'introspect', '--json'], {
-  preferLocal: true,
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+const runExpo = (command, settings) =>
+  execa('expo', command.split(' '), {
+    preferLocal: true,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+  });
+
+const { stdout } = await runExpo('config --type introspect --json', {
+  EXPO_PUBLIC_SERVER_URL: 'https://fourte.test',
+  BUILD_NUMBER: '7',
 });
 const { ios, android } = JSON.parse(stdout)._internal.modResults;
 const { manifest } = android.manifest;
@@ -16,8 +22,9 @@ const appPermissions = [...manifest['uses-permission'], ...manifest['uses-permis
 
 // Gradle merges each library's manifest into the app's, and introspection stops short of that.
 function libraryPermissions() {
-  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const { dependencies, expo } = JSON.parse(readFileSync('package.json', 'utf8'));
   return Object.keys(dependencies)
+    .filter((name) => !expo.autolinking.android.exclude.includes(name))
     .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
     .filter(existsSync)
     .flatMap((file) => [
@@ -72,4 +79,33 @@ test('Android has her location only before version 12, where finding a monitor t
   assert.equal(named('ACCESS_COARSE_LOCATION')['android:maxSdkVersion'], '30');
   assert.equal(named('ACCESS_FINE_LOCATION')['android:maxSdkVersion'], '30');
   assert.equal(named('BLUETOOTH_SCAN')['android:usesPermissionFlags'], 'neverForLocation');
+});
+
+test('iOS has the scene manifest that it needs to launch, and what the App Store asks for', () => {
+  const { UIApplicationSceneManifest, CFBundleVersion, ITSAppUsesNonExemptEncryption } =
+    ios.infoPlist;
+  assert.ok(UIApplicationSceneManifest.UISceneConfigurations);
+  assert.deepEqual([CFBundleVersion, ITSAppUsesNonExemptEncryption], ['7', false]);
+});
+
+test('both systems hand the web app’s links to the app', () => {
+  assert.deepEqual(ios.entitlements['com.apple.developer.associated-domains'], [
+    'applinks:fourte.test',
+  ]);
+  const filters = manifest.application[0].activity.flatMap(
+    (screen) => screen['intent-filter'] ?? [],
+  );
+  assert.deepEqual(filters.find(({ $ }) => $?.['android:autoVerify']).data[0].$, {
+    'android:scheme': 'https',
+    'android:host': 'fourte.test',
+    'android:pathPrefix': '/app/',
+  });
+});
+
+test('a release isn’t bundled without the server’s https address', async () => {
+  const bundling = 'export:embed --platform android --dev false --bundle-output .cache/release.js';
+  await assert.rejects(
+    runExpo(bundling, { EXPO_PUBLIC_SERVER_URL: 'http://localhost:4000' }),
+    /Set EXPO_PUBLIC_SERVER_URL/,
+  );
 });

@@ -34,9 +34,13 @@ async function hangUp(manager, id) {
   }
 }
 
-async function hear(manager, id, { signal, onReading }) {
+async function hear(manager, id, { signal, isReturning, onReading }) {
   async function subscribe(onEnd) {
-    await manager.connectToDevice(id, { timeout: CONNECT_MS });
+    // With no timeout, the system itself connects when the strap is back in range.
+    await manager.connectToDevice(
+      id,
+      isReturning ? { autoConnect: true } : { timeout: CONNECT_MS },
+    );
     // On Android the attempt starts late, so it can outlive the hang-up that was meant for it.
     if (signal.aborted) return hangUp(manager, id);
     await manager.discoverAllServicesAndCharacteristicsForDevice(id);

@@ -8,7 +8,6 @@ export const communityCopy = {
   planToPost: 'Posting comes with a plan.',
   planToComment: 'Commenting comes with a plan.',
   draftKept: 'Offline. We’ll keep your draft until you’re back.',
-  photosDenied: 'Fourte can’t open your photos. Allow access in Settings to add one.',
   reported: 'Thank you. We’ll take a look, and she won’t know it was you.',
   houseRules: [
     'Cheer each other on, at every level.',

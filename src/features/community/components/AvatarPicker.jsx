@@ -11,7 +11,6 @@ import { arrange, spacing } from '@/shared/theme';
 import { readAgain } from '@/shared/utils/readAgain';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { POSTS_PATH } from '../utils/postCache';
-import { UploadProblem } from './UploadProblem';
 
 const AVATAR_PATH = `${PROFILE_PATH}/avatar`;
 
@@ -50,7 +49,7 @@ export function AvatarPicker() {
           )}
         </View>
       </View>
-      <UploadProblem upload={upload} />
+      <FieldError message={upload.failure} />
       <FieldError message={removal.failure} />
     </View>
   );

@@ -8,6 +8,7 @@ import { Chip } from '@/shared/components/controls/Chip';
 import { Row } from '@/shared/components/controls/Row';
 import { Avatar } from '@/shared/components/display/Avatar';
 import { Picture } from '@/shared/components/display/Picture';
+import { FieldError } from '@/shared/components/forms/FieldError';
 import { TextField } from '@/shared/components/forms/TextField';
 import { PlanNotice } from '@/shared/components/plans/PlanNotice';
 import { Sheet } from '@/shared/components/sheets/Sheet';
@@ -21,7 +22,6 @@ import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, radius, sizes } from '@/shared/theme';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { usePosting } from '../hooks/usePosts';
-import { UploadProblem } from './UploadProblem';
 
 /** Closing it keeps her draft, photo included. */
 function NewPostSheet({ writing: { draft, edit, clear }, onClose }) {
@@ -74,7 +74,7 @@ function NewPostSheet({ writing: { draft, edit, clear }, onClose }) {
           onPress={upload.run}
         />
       )}
-      <UploadProblem upload={upload} />
+      <FieldError message={upload.failure} />
     </Sheet>
   );
 }

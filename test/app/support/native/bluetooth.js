@@ -22,6 +22,10 @@ export const strap = {
     const value = Buffer.from(bytes).toString('base64');
     DeviceEventEmitter.emit('ReadEvent', [null, { value }, strap.listener.transactionId]);
   },
+  comeInRange() {
+    strap.isInRange = true;
+    strap.onInRange?.();
+  },
   disconnect() {
     strap.listener?.reject(failure('disconnected'));
     Object.assign(strap, { isConnected: false, isDiscovered: false, listener: null });
@@ -68,7 +72,9 @@ NativeModules.BlePlx = {
   stopDeviceScan: async () => void (radio.isScanning = false),
 
   isDeviceConnected: async () => strap.isConnected,
-  async connectToDevice(id) {
+  async connectToDevice(id, { autoConnect, timeout }) {
+    const isPatient = !timeout && (autoConnect || Platform.OS === 'ios');
+    if (!strap.isInRange && isPatient) await new Promise((resolve) => (strap.onInRange = resolve));
     if (!strap.isInRange || id !== DEVICE.id) throw failure('timedOut');
     strap.isConnected = true;
     return DEVICE;
