@@ -25,7 +25,7 @@ export async function exportApp({ project = '.', output, flags = ['--platform', 
 }
 
 /** Exports the web app and makes it ready to serve. `quick` only compresses it less. */
-export async function buildWebApp({ project, output = 'dist', quick } = {}) {
+export async function buildWebApp({ project, output, quick }) {
   const folder = await exportApp({ project, output });
   await completePage(folder);
   await hintEagerCompilation(folder);

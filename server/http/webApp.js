@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { Router } from 'express';
+import express, { Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 import { SetupError } from '../settings.js';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 function setCacheHeaders(response, file) {
   const lasting = HASHED_NAME.test(path.basename(file));
@@ -16,7 +16,9 @@ export function serveWebApp(folder) {
   if (!existsSync(path.join(folder, 'index.html'))) {
     throw new SetupError('The web app isn’t built yet. Run "npm run build" first.');
   }
+  const asJson = { setHeaders: (response) => response.type('json') };
   return Router()
+    .use('/.well-known', express.static(path.join(folder, '.well-known'), asJson))
     .get('/app{/*screen}', (request, response, next) => {
       request.url = '/index.html';
       next();

@@ -1,5 +1,6 @@
 import interUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import { watchBrowserBack } from '@/services/device/browserBack';
+import { reloadWhenChunksAreGone } from '@/services/offlineApp/missingChunks';
 import { colors } from '@/shared/theme';
 
 const PAGE_CSS = `
@@ -11,6 +12,7 @@ const PAGE_CSS = `
 `;
 
 watchBrowserBack();
+reloadWhenChunksAreGone();
 
 export function DeviceRoot({ children }) {
   return (

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { execa } from 'execa';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins.js';
-import { buildWebApp } from '../../scripts/exportApp.js';
 import { VIEWPORTS } from '../support/app.js';
 import { launchChromium } from '../support/chromium.js';
 import { runAdmin, runScript } from '../support/commands.js';
@@ -27,7 +27,7 @@ const EMPTY_TABS = {
 let server;
 
 before(async () => {
-  await buildWebApp();
+  await execa('npm', ['run', 'build']);
   server = await startProduction();
 });
 
