@@ -18,6 +18,9 @@ export function discardedEntry(entry) {
 
 export const awaitsUpload = (entry) => entry?.syncState === 'pending' && !entry.rejection;
 
+/** For a server that may have lost it. It keeps its time, so a later edit from elsewhere still wins. */
+export const resentEntry = (entry) => entry && { ...entry, syncState: 'pending' };
+
 /** A waiting edit, dated again now that the clock that dated it is known to be `lagMs` slow. */
 export function redatedEntry(entry, lagMs, now) {
   if (!awaitsUpload(entry)) return entry;

@@ -17,7 +17,7 @@ import { openSignals } from './services/signals.js';
  * @param [parts.now] - The clock, in milliseconds.
  */
 export async function createContext({ now = Date.now, ...parts }) {
-  const db = await openDatabase(parts.settings.databaseUrl);
+  const db = await openDatabase(parts.settings.databaseUrl, { isServing: true });
   const signals = await openSignals({ ...parts, db });
   const base = { ...parts, now, db, signals };
   return {

@@ -5,6 +5,7 @@ import { startLiveMail } from './features/live/reminders.js';
 import { markMediaFolder } from './features/media/folderMark.js';
 import { startChat } from './features/messages/chat.js';
 import { createHttpApp } from './http/createHttpApp.js';
+import { oneRequestAtATime } from './http/pipelining.js';
 import { SetupError } from './settings.js';
 import { startUpkeep } from './upkeep.js';
 
@@ -13,6 +14,9 @@ const IDLE_SWEEP_MS = 50;
 
 // Longer than a proxy's usual minute, so that it never sends a request down a closing connection.
 const KEEP_ALIVE_MS = 65_000;
+
+// Connections that wait to be accepted. Node's 511 turns members away as a live class starts.
+const BACKLOG = 4096;
 
 /**
  * Migrates the database and starts listening. Everything from outside is handed in:
@@ -23,7 +27,7 @@ export async function createServer({ webApp, ...parts }) {
   await markMediaFolder(context);
   const httpServer = http.createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
-    createHttpApp(context, webApp),
+    oneRequestAtATime(createHttpApp(context, webApp)),
   );
   const chat = await startChat(httpServer, context);
   const closeLiveMail = startLiveMail(context);
@@ -42,7 +46,7 @@ export async function createServer({ webApp, ...parts }) {
   }
 
   try {
-    await once(httpServer.listen(context.settings.port), 'listening');
+    await once(httpServer.listen({ port: context.settings.port, backlog: BACKLOG }), 'listening');
   } catch (error) {
     await close();
     throw new SetupError(

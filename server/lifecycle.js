@@ -1,6 +1,10 @@
 import { isDatabaseOutage } from './db/connection.js';
 import { Refusal } from './services/refusal.js';
+import { within } from './services/within.js';
 import { SetupError } from './settings.js';
+
+// Closing waits on the database, which may be frozen. Docker kills a process after ten seconds.
+const CLOSING_PATIENCE_MS = 8000;
 
 function describeFailure(error) {
   // A system error, such as a full disk, says all that there is to say in its message.
@@ -29,6 +33,6 @@ export function onStopSignal(listener) {
 export function closeOnSignal(close) {
   let closing;
   onStopSignal(() => {
-    closing ??= close().then(() => process.exit(0));
+    closing ??= runCommand(() => within(CLOSING_PATIENCE_MS, close()).then(() => process.exit(0)));
   });
 }

@@ -6,6 +6,9 @@ import { IANAZone, SystemZone } from 'luxon';
 
 const MIN_SECRET_LENGTH = 32;
 
+// Express's names. HTTPS needs a proxy, which is nearly always here, and nobody on the internet is.
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
+
 /** A fault that whoever runs the server can mend. Commands print it without a stack. */
 export class SetupError extends Error {}
 
@@ -82,13 +85,13 @@ export function readSettings(environment, required = SERVER_VARIABLES) {
   }
   if (faults.length > 0) throw new SetupError(faults.join('\n'));
 
-  const { DATABASE_URL, TOKEN_SECRET, PUBLIC_URL, PORT = 4000, PROXY_HOPS = 0 } = environment;
+  const { DATABASE_URL, TOKEN_SECRET, PUBLIC_URL, PORT = 4000, PROXY_HOPS } = environment;
   return {
     databaseUrl: DATABASE_URL,
     tokenSecret: TOKEN_SECRET,
     publicUrl: PUBLIC_URL && new URL(PUBLIC_URL).origin,
     port: Number(PORT),
-    proxyHops: Number(PROXY_HOPS),
+    trustedProxies: PROXY_HOPS ? Number(PROXY_HOPS) : PRIVATE_NETWORKS,
     supportEmail: environment.SUPPORT_EMAIL ?? addressIn(environment.MAIL_FROM),
     joinUrl: environment.JOIN_URL ?? null,
     ffmpegPath: environment.FFMPEG_PATH && path.resolve(withHome(environment.FFMPEG_PATH)),

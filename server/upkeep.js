@@ -1,8 +1,21 @@
 import { HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
+import { Op } from 'sequelize';
 import { removeExpiredFiles } from './features/content/storedMedia.js';
+import { discardAbandonedPhotos } from './features/photos/photos.js';
+import { removeInterruptedUploads } from './features/photos/uploads.js';
+
+/** Removes what has run out. A session takes its refresh tokens with it. */
+export async function sweep(context) {
+  const where = { expiresAt: { [Op.lt]: new Date(context.now()) } };
+  await context.db.Session.destroy({ where });
+  await context.db.SignInCode.destroy({ where });
+  await discardAbandonedPhotos(context);
+  await removeInterruptedUploads(context);
+}
 
 const CHORES = [
   { everyMs: MINUTE_MS, run: ({ entitlements }) => entitlements.recheckDue() },
+  { everyMs: HOUR_MS, run: sweep },
   { everyMs: HOUR_MS, run: removeExpiredFiles },
 ];
 

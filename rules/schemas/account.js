@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { countCharacters } from '../basics/text.js';
-import { atMostCharacters, keyword, listUpTo, optional, text, uuid } from './fields.js';
+import { atMostCharacters, keyword, listUpTo, optional, syncCursor, text, uuid } from './fields.js';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
@@ -86,6 +86,6 @@ export const deletionSchema = v.object({
   word: keyword(TYPE_THE_WORD, v.value(DELETE_WORD.toLowerCase(), TYPE_THE_WORD)),
 });
 
-export const deletedAccountsSchema = v.object({
-  memberIds: listUpTo(MAX_ACCOUNTS_ON_DEVICE, uuid),
+export const leftoversSchema = v.object({
+  accounts: listUpTo(MAX_ACCOUNTS_ON_DEVICE, v.object({ memberId: uuid, cursor: syncCursor })),
 });

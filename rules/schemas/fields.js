@@ -61,6 +61,12 @@ export const flag = (fallback) => optional(v.boolean('Give true or false.'), fal
 
 export const uuid = keyword('This isn’t a valid id.', v.uuid('This isn’t a valid id.'));
 
+const NOT_A_CURSOR = 'This isn’t a valid cursor.';
+
+export const syncCursor = optional(
+  v.pipe(v.string(NOT_A_CURSOR), v.regex(/^\d{1,15}$/, NOT_A_CURSOR)),
+);
+
 /** The stable id of something that the instructor publishes, such as `goblet-squat`. */
 export const slug = keyword(
   'Give an id.',

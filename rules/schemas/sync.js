@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { SYNC_BATCH_SIZE } from '../sync.js';
 import { deviceSchema } from './device.js';
 import { enrollmentSchema } from './enrollment.js';
-import { day, flag, instant, listUpTo, optional, slug, uuid } from './fields.js';
+import { day, flag, instant, listUpTo, optional, slug, syncCursor, uuid } from './fields.js';
 import { mealSwapSchema } from './mealSwap.js';
 import { measurementSchema } from './measurement.js';
 import { adjustmentSchema, breakSchema, movedWorkoutSchema } from './schedule.js';
@@ -46,10 +46,8 @@ export const changeSchema = v.lazy(
   (change) => (!change?.deleted && editsByKind.get(change?.kind)) || withoutData,
 );
 
-const NOT_A_CURSOR = 'This isn’t a valid cursor.';
-
 /** Changes are checked one by one with `changeSchema`, so that a bad one never holds up the rest. */
 export const syncRequestSchema = v.object({
-  cursor: optional(v.pipe(v.string(NOT_A_CURSOR), v.regex(/^\d{1,15}$/, NOT_A_CURSOR))),
+  cursor: syncCursor,
   changes: optional(listUpTo(SYNC_BATCH_SIZE, v.unknown()), []),
 });

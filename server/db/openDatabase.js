@@ -31,9 +31,12 @@ async function migrate(sequelize, transaction) {
 }
 
 /** Connects and migrates. The result holds each model by name, `transaction`, and `query`, which runs bound SQL and returns its rows. */
-export async function openDatabase(databaseUrl) {
-  const sequelize = await connect(databaseUrl);
-  await sequelize.transaction((transaction) => migrate(sequelize, transaction));
+export async function openDatabase(databaseUrl, options) {
+  const migrator = await connect(databaseUrl);
+  await migrator
+    .transaction((transaction) => migrate(migrator, transaction))
+    .finally(() => migrator.close());
+  const sequelize = await connect(databaseUrl, options);
   const modelFiles = await importModulesIn('models');
   for (const { define } of modelFiles) define(sequelize);
   for (const { associate } of modelFiles) associate?.(sequelize.models);

@@ -72,7 +72,7 @@ function requireMember({ sessions, rateLimits }) {
 
 export function createHttpApp(context, webApp) {
   const app = express();
-  app.disable('x-powered-by').disable('etag').set('trust proxy', context.settings.proxyHops);
+  app.disable('x-powered-by').disable('etag').set('trust proxy', context.settings.trustedProxies);
   app.use(securityHeaders(context.settings));
 
   function mount(features, ...guards) {

@@ -1,22 +1,18 @@
 import { ForeignKeyConstraintError } from 'sequelize';
 import { isDatabaseOutage } from '../db/connection.js';
 import { withoutSignature } from '../services/mediaLinks.js';
-import { notFound, Refusal } from '../services/refusal.js';
+import { notFound, Refusal, tooLarge, unavailable, unreadable } from '../services/refusal.js';
 
 /** The refusal that a member gets for any error. What wasn't expected is logged and not shown. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
   // What the request pointed at was deleted while it ran.
   if (error instanceof ForeignKeyConstraintError || error.status === 404) return notFound('item');
-  if (error.status === 413) {
-    return new Refusal(413, 'too_large', 'That’s too much to send at once.');
-  }
-  if (error.status >= 400 && error.status < 500) {
-    return new Refusal(error.status, 'unreadable', 'We couldn’t read that request.');
-  }
+  if (error.status === 413) return tooLarge();
+  if (error.status >= 400 && error.status < 500) return unreadable(error.status);
   log.error({ err: error }, 'A request failed');
   return isDatabaseOutage(error)
-    ? new Refusal(503, 'unavailable', 'Fourte is unavailable for a moment. Please try again.')
+    ? unavailable()
     : new Refusal(500, 'failed', 'Something went wrong on our side. Please try again.');
 }
 

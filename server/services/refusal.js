@@ -21,6 +21,19 @@ export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in ag
 export const planNeeded = () =>
   new Refusal(403, 'plan_needed', 'This needs an active Fourte plan.');
 
+export const tooLarge = () => new Refusal(413, 'too_large', 'That’s too much to send at once.');
+
+export const unreadable = (status = 400) =>
+  new Refusal(status, 'unreadable', 'We couldn’t read that request.');
+
+export const tooManyAtOnce = () =>
+  new Refusal(429, 'too_many', 'That’s too much at once. Please try again in a moment.', {
+    retryAfterSec: 5,
+  });
+
+export const unavailable = () =>
+  new Refusal(503, 'unavailable', 'Fourte is unavailable for a moment. Please try again.');
+
 export const notFound = (thing) => new Refusal(404, 'not_found', `We couldn’t find that ${thing}.`);
 
 /** The input as its schema cleans it, or a refusal that names each bad field. */

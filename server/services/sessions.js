@@ -49,10 +49,6 @@ export function createSessions({ db, settings, signals, now }) {
   return {
     start: (memberId) =>
       db.transaction(async (transaction) => {
-        await db.Session.destroy({
-          where: { memberId, expiresAt: { [Op.lt]: new Date(now()) } },
-          transaction,
-        });
         const session = await db.Session.create(
           { memberId, expiresAt: idleDeadline() },
           { transaction },

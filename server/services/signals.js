@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
-import { CLIENT_OPTIONS } from '../db/connection.js';
+import { CLIENT_OPTIONS, watchHeartbeat } from '../db/connection.js';
 
 const CHANNEL = 'fourte_signals';
 const RECONNECT_MS = 500;
@@ -33,6 +33,7 @@ export async function openSignals({ settings, db, log }) {
       );
     });
     await client.connect();
+    watchHeartbeat(client);
     await client.query(`LISTEN ${CHANNEL}`);
     listeners.emit('gap');
   }

@@ -1,4 +1,4 @@
-import { awaitsUpload, redatedEntry, settledEntry } from '@fourte/rules/sync';
+import { awaitsUpload, redatedEntry, resentEntry, settledEntry } from '@fourte/rules/sync';
 
 export const PROGRESS_KEY = 'sync';
 const NO_PROGRESS = { cursor: null, clockOffset: 0 };
@@ -48,6 +48,8 @@ export function createSyncEngine({ api, clock, entries, values, alone }) {
     const reply = await api.post('/sync', { cursor: progress().cursor, changes });
     const clockOffset = clock.offsetFrom(reply.serverTime);
     await setClock(clockOffset);
+    // Before the reply is stored, since a server that was restored from a backup can send older versions.
+    if (reply.resendAll) await entries.update([...byId(entries.all()).keys()], resentEntry);
     await settle(changes, reply);
     // The cursor moves last: if the app dies first, the same page simply comes again.
     await values.update([PROGRESS_KEY], () => ({ cursor: reply.cursor, clockOffset }));

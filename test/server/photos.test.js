@@ -2,14 +2,17 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { after, afterEach, test } from 'node:test';
+import { crc32 } from 'node:zlib';
 import { DAY_MS } from '@fourte/rules/basics/days';
 import { MAX_PHOTO_BYTES } from '@fourte/rules/community/photos';
 import { setPostHidden } from '@fourte/server/features/community/moderation';
+import { createLog } from '@fourte/server/services/log';
+import { sweep } from '@fourte/server/upkeep';
 import sharp from 'sharp';
 import { formOf, pictureOf, uploadPhoto } from '../support/photos.js';
 import { startServer } from '../support/server.js';
 
-const server = await startServer();
+const server = await startServer({ log: createLog({ level: 'silent' }) });
 const ana = await server.signUp({ subscribed: true });
 const bea = await server.signUp({ subscribed: true });
 after(server.close);
@@ -44,7 +47,13 @@ test('a photo at the limits is taken, and anything else is refused by name', asy
   const sizeAt = vast.indexOf(Buffer.from([0xff, 0xc0])) + 5;
   vast.writeUInt16BE(5001, sizeAt);
   vast.writeUInt16BE(10_000, sizeAt + 2);
+  const deep = await pictureOf().toColourspace('rgb16').png().toBuffer();
+  for (const at of [16, 20]) deep.writeUInt32BE(7000, at);
+  deep.writeUInt32BE(crc32(deep.subarray(12, 29)), 29);
+  const fromSamsung = Buffer.from(jpeg);
+  fromSamsung[jpeg.indexOf(Buffer.from([0xff, 0xda])) + 12] = 0;
 
+  await ana.ask('POST /media', formOf(fromSamsung));
   await ana.ask('POST /media', formOf(weighing(MAX_PHOTO_BYTES)));
   await ana.ask('POST /media', formOf(await pictureOf().png().toBuffer()));
   await ana.ask('POST /media', formOf(await pictureOf().webp().toBuffer()));
@@ -52,6 +61,7 @@ test('a photo at the limits is taken, and anything else is refused by name', asy
     [formOf(weighing(MAX_PHOTO_BYTES + 1)), 413, /10 MB/],
     [formOf(weighing(2 * MAX_PHOTO_BYTES)), 413, /10 MB/],
     [formOf(vast), 413, /50 megapixels/],
+    [formOf(deep), 413, /Save it as a JPEG/],
     [formOf(jpeg.subarray(0, 600)), 415, /JPEG, PNG or WebP/],
     [formOf('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 415, /JPEG/],
     [formOf('a shopping list'), 415, /JPEG/],
@@ -76,11 +86,13 @@ test('a post or an avatar takes only an unused upload of her own', async () => {
   assert.equal((await ana.ask('GET /posts')).items[0].text, 'First');
 });
 
-test('hiding or deleting a post ends the links that others already hold', async () => {
+test('hiding or deleting a post ends the links that others hold, even on a read-only disk', async (t) => {
   const { id } = await ana.ask('POST /posts', { text: 'Look', photoUrl: await uploadPhoto(ana) });
   const held = (await bea.ask(`GET /posts/${id}`)).photoUrl;
   assert.equal(await statusOf(held), 200);
 
+  const fail = () => Promise.reject(new Error('EROFS'));
+  for (const method of ['save', 'remove']) t.mock.method(server.context.media, method, fail);
   await setPostHidden(server.context, id, true);
   assert.equal(await statusOf(held), 404);
   const hers = (await ana.ask(`GET /posts/${id}`)).photoUrl;
@@ -88,6 +100,8 @@ test('hiding or deleting a post ends the links that others already hold', async 
 
   await ana.ask(`DELETE /posts/${id}`);
   assert.equal(await statusOf(hers), 404);
+  t.mock.restoreAll();
+  await sweep(server.context);
 });
 
 test('an avatar needs no plan, is a small square, and leaves no file when replaced', async () => {
@@ -108,6 +122,12 @@ test('an upload that was never used is gone after a day', async () => {
   const [unused, photoUrl] = [await uploadPhoto(ana), await uploadPhoto(ana)];
   await ana.ask('POST /posts', { text: 'Kept', photoUrl });
   await server.context.db.Photo.update({ createdAt: Date.now() - 2 * DAY_MS }, { where: {} });
-  await uploadPhoto(bea);
+  await sweep(server.context);
   assert.deepEqual([await statusOf(unused), await statusOf(photoUrl)], [404, 200]);
+});
+
+test('she keeps at most 20 uploads that she hasn’t used', async () => {
+  const cleo = await server.signUp();
+  for (let count = 0; count < 22; count += 1) await uploadPhoto(cleo);
+  assert.equal(await server.context.db.Photo.count({ where: { memberId: cleo.id } }), 20);
 });

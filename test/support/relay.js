@@ -7,7 +7,9 @@ const POSTGRES_PORT = 5432;
 export async function startRelay(url) {
   const { hostname, port } = new URL(url);
   const links = new Set();
+  const frozenLinks = new WeakSet();
   let state = 'working';
+  let bytesReplied = 0;
 
   const relay = net.createServer({ noDelay: true }, (caller) => {
     if (state === 'cut') return caller.resetAndDestroy();
@@ -18,11 +20,17 @@ export async function startRelay(url) {
       callee.destroy();
     };
     links.add(drop);
+    if (state === 'frozen') frozenLinks.add(drop);
     for (const socket of [caller, callee]) socket.on('error', drop).on('close', drop);
-    caller.pipe(callee);
-    callee.on('data', (bytes) => (state === 'losingReplies' ? drop() : caller.write(bytes)));
+    const passTo = (socket, bytes) => !frozenLinks.has(drop) && socket.write(bytes);
+    caller.on('data', (bytes) => passTo(callee, bytes));
+    callee.on('data', (bytes) => {
+      bytesReplied += bytes.length;
+      if (state === 'losingReplies') drop();
+      else passTo(caller, bytes);
+    });
   });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  await once(relay.listen({ port: 0, host: '127.0.0.1', backlog: 4096 }), 'listening');
 
   function cut() {
     state = 'cut';
@@ -31,10 +39,16 @@ export async function startRelay(url) {
 
   return {
     url: Object.assign(new URL(url), { hostname: '127.0.0.1', port: relay.address().port }).href,
+    bytesReplied: () => bytesReplied,
     cut,
     /** Requests still arrive, but each connection breaks as its reply starts. */
     loseReplies() {
       state = 'losingReplies';
+    },
+    /** Connections stay open, but carry nothing ever again. Nor do new ones, until it is mended. */
+    freeze() {
+      state = 'frozen';
+      for (const link of links) frozenLinks.add(link);
     },
     mend() {
       state = 'working';

@@ -55,7 +55,9 @@ const NEEDS = {
   'POST /auth/code/signin': mailedCode,
   'POST /auth/refresh': herSession,
   'POST /auth/signout': herSession,
-  'POST /auth/deleted': ({ ana }) => ({ body: { memberIds: [ana.id] } }),
+  'POST /auth/leftovers': ({ ana }) => ({
+    body: { accounts: [{ memberId: ana.id, cursor: '1' }] },
+  }),
   'POST /account/email/code': asNewMember(({ password }) => ({ email: newEmail(), password })),
   'PUT /account/email': mailedCode,
   'PUT /account/password': asNewMember(({ password }) => ({ password, newPassword: password })),

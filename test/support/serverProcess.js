@@ -6,7 +6,13 @@ import { clientOf } from './server.js';
  * `stop` asks it to end and `kill` doesn't; both resolve to execa's result, whose `all` is what it printed.
  */
 export async function startProcess(module, input) {
-  const child = execaNode(module, { ipcInput: input, nodeOptions: [], all: true, reject: false });
+  const child = execaNode(module, {
+    ipcInput: input,
+    nodeOptions: [],
+    forceKillAfterDelay: 20_000,
+    all: true,
+    reject: false,
+  });
   await child.getOneMessage().catch(async () => {
     throw new Error(`${module} didn’t start:\n${(await child).all}`);
   });

@@ -11,6 +11,7 @@ export function define(sequelize) {
     inUse: BOOLEAN,
     createdAt: DATE,
   });
+  sequelize.define('DiscardedFile', { key: textKey() });
   sequelize.define('Post', {
     id: uuidKey(),
     position: BIGINT,

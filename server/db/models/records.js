@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from '../columns.js';
 
-const { BIGINT, BOOLEAN, DATE, TEXT } = DataTypes;
+const { ARRAY, BIGINT, BOOLEAN, DATE, TEXT } = DataTypes;
 
 export function define(sequelize) {
   sequelize.define('Record', {
@@ -12,6 +12,11 @@ export function define(sequelize) {
     updatedAt: DATE,
     deleted: BOOLEAN,
     data: DataTypes.JSON,
+  });
+  sequelize.define('SyncState', {
+    memberId: uuidKey(),
+    storedBytes: BIGINT,
+    recentRevisions: ARRAY(BIGINT),
   });
 }
 

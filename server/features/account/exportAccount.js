@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { unlistedUrlOf } from '../photos/photoLinks.js';
 import { readProfile } from '../profile/profiles.js';
 
 const ROWS_AT_A_TIME = 200;
@@ -61,7 +62,7 @@ async function otherLists({ db, mediaLinks }, memberId) {
       key: 'key',
       where: { memberId },
       order: oldestFirst,
-      show: ({ key, createdAt }) => ({ key, url: mediaLinks.urlOf(key), createdAt }),
+      show: ({ key, createdAt }) => ({ key, url: unlistedUrlOf(mediaLinks, key), createdAt }),
     },
     posts: {
       model: db.Post,

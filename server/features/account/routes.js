@@ -6,6 +6,7 @@ import {
 } from '@fourte/rules/schemas/account';
 import { jsonBody } from '../../http/jsonBody.js';
 import { invalid, Refusal, signedOut, validate } from '../../services/refusal.js';
+import { createTurnsByMember } from '../../services/turns.js';
 import {
   emailTaken,
   findByEmail,
@@ -31,6 +32,7 @@ export function accountRoutes(context) {
   const wrongPasswords = limitWrongPasswords(context);
   const addressesTried = rateLimits.shared('address', { count: 20, seconds: HOUR_SEC });
   const downloads = rateLimits.shared('export', { count: 30, seconds: HOUR_SEC });
+  const inHerTurn = createTurnsByMember({ atOnce: 1, mostInLine: 8 });
 
   async function findCaller(memberId) {
     const member = await db.Member.findByPk(memberId, { raw: true });
@@ -51,7 +53,9 @@ export function accountRoutes(context) {
     (fileName, piecesOf) =>
     async ({ memberId }, response) => {
       await downloads.spend(memberId);
-      await pipeline(piecesOf(context, memberId), response.attachment(fileName));
+      await inHerTurn(memberId, () =>
+        pipeline(piecesOf(context, memberId), response.attachment(fileName)),
+      );
     };
 
   return {

@@ -1,16 +1,17 @@
 import {
   codeRequestSchema,
   codeSignInSchema,
-  deletedAccountsSchema,
+  leftoversSchema,
   refreshSchema,
   signInSchema,
   signUpSchema,
 } from '@fourte/rules/schemas/account';
 import cookieParser from 'cookie-parser';
-import { jsonBody } from '../../http/jsonBody.js';
+import { smallJsonBody } from '../../http/jsonBody.js';
 import { validate } from '../../services/refusal.js';
 import { withTombstones } from '../../services/tombstones.js';
 import { readProfile } from '../profile/profiles.js';
+import { isForgotten, readSyncState } from '../sync/syncState.js';
 import { signInByCode } from './codeSignIn.js';
 import { createMember, findByEmail, limitWrongPasswords, signInByPassword } from './credentials.js';
 import { createMailedCodes } from './mailedCodes.js';
@@ -30,10 +31,10 @@ export function authRoutes(context) {
     await allowance.spend(request.ip);
     next();
   };
-  const withCredentials = (handler) => [limitedBy(callsByAddress), jsonBody, handler];
+  const withCredentials = (handler) => [limitedBy(callsByAddress), smallJsonBody, handler];
   const withRefreshToken = (handler) => [
     limitedBy(refreshesByAddress),
-    jsonBody,
+    smallJsonBody,
     cookieParser(),
     handler,
   ];
@@ -94,13 +95,19 @@ export function authRoutes(context) {
       response.status(204).end();
     }),
 
-    'POST /auth/deleted': [
-      limitedBy(refreshesByAddress),
-      jsonBody,
-      async ({ body }, response) => {
-        const { memberIds } = validate(deletedAccountsSchema, body);
-        response.json({ memberIds: await withTombstones(db, memberIds) });
-      },
-    ],
+    'POST /auth/leftovers': withCredentials(async ({ body }, response) => {
+      const { accounts } = validate(leftoversSchema, body);
+      const deletedIds = await withTombstones(
+        db,
+        accounts.map(({ memberId }) => memberId),
+      );
+      const answers = [];
+      for (const { memberId, cursor } of accounts) {
+        const state = await readSyncState(context, memberId);
+        const resendAll = await isForgotten(context, memberId, cursor, state);
+        answers.push({ memberId, isDeleted: deletedIds.includes(memberId), resendAll });
+      }
+      response.json(answers);
+    }),
   };
 }

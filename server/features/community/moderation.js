@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { uuid } from '@fourte/rules/schemas/fields';
 import { notFound, validateId } from '../../services/refusal.js';
-import { claimPhoto, discardPhoto, storePhoto } from '../photos/photos.js';
+import { unlistedUrlOf } from '../photos/photoLinks.js';
 import { requireOtherMember } from './members.js';
 
 /** Files `{reporterId, memberId, postId?, reason}`. Reporting the same thing again changes nothing. */
@@ -30,29 +29,15 @@ export async function listReports({ db, mediaLinks }) {
     reporterEmail: reporter.email,
     memberEmail: member.email,
     memberName: member.displayName,
-    photoUrl: photo && mediaLinks.urlOf(photo),
+    photoUrl: photo && unlistedUrlOf(mediaLinks, photo),
   }));
-}
-
-// A link is signed for one key, so moving the photo to another ends every link already given out.
-async function movePhoto(context, { id, authorId, photo }) {
-  const { db, media } = context;
-  const { ratio } = await db.Photo.findByPk(photo);
-  const data = await readFile(await media.locate(photo));
-  const copy = await storePhoto(context, authorId, { data, ratio });
-  await db.transaction(async (transaction) => {
-    const [moved] = await db.Post.update({ photo: copy }, { where: { id, photo }, transaction });
-    if (moved) await claimPhoto(context, authorId, copy, transaction);
-  });
-  await discardPhoto(context, photo);
 }
 
 /** Hides a post, with its comments and photo, from everyone but its author, or restores it. */
 export async function setPostHidden(context, postId, hidden) {
-  const [, [post]] = await context.db.Post.update(
+  const [changed] = await context.db.Post.update(
     { hidden },
-    { where: { id: validateId(uuid, postId, 'post') }, returning: true },
+    { where: { id: validateId(uuid, postId, 'post') } },
   );
-  if (!post) throw notFound('post');
-  if (hidden && post.photo) await movePhoto(context, post);
+  if (!changed) throw notFound('post');
 }

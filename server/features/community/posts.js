@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Op, UniqueConstraintError } from 'sequelize';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
-import { claimPhoto, discardPhoto } from '../photos/photos.js';
+import { unlistedUrlOf } from '../photos/photoLinks.js';
+import { claimPhoto, forgetPhotos, removeDiscardedFiles } from '../photos/photos.js';
 import { blockedEitherWay, presentMember, publicMember } from './members.js';
 
 /** The conditions under which a member sees `posts` and `comments`. */
@@ -44,7 +45,7 @@ async function readPosts(context, readerId, { where, cursor, size }) {
   const items = rows.map(({ position, author, photo, upload, readersLike, ...post }) => ({
     ...post,
     author: presentMember(context, author),
-    photoUrl: photo && mediaLinks.urlOf(photo),
+    photoUrl: photo && (post.hidden ? unlistedUrlOf(mediaLinks, photo) : mediaLinks.urlOf(photo)),
     photoRatio: upload.ratio,
     isLiked: readersLike.memberId === readerId,
     likeCount: likeCounts.get(post.id) ?? 0,
@@ -83,14 +84,13 @@ export async function createPost(context, authorId, { id, text, photoUrl }) {
 
 export async function deletePost(context, authorId, id) {
   const { db } = context;
-  const photo = await db.transaction(async (transaction) => {
-    // Locked, since hiding a post moves its photo.
-    const post = await db.Post.findOne({ where: { id, authorId }, lock: true, transaction });
+  const photoKeys = await db.transaction(async (transaction) => {
+    const post = await db.Post.findOne({ where: { id, authorId }, transaction });
     if (!post) throw notFound('post');
     await post.destroy({ transaction });
-    return post.photo;
+    return forgetPhotos(context, { key: post.photo }, transaction);
   });
-  if (photo) await discardPhoto(context, photo);
+  await removeDiscardedFiles(context, photoKeys);
 }
 
 export async function setLiked(context, memberId, postId, isLiked) {

@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import { isPublicMedia } from '../../services/mediaLinks.js';
 import { Refusal } from '../../services/refusal.js';
+import { photoKeyFor } from '../photos/photoLinks.js';
 
 // A TV fetches media from its own origin and sends no token: the link's signature is the permission.
 const fromAnyOrigin = cors({
@@ -15,13 +16,17 @@ const compress = compression({ filter: (request, response) => response.statusCod
 const compressText = (request, response, next) =>
   /\.(m3u8|vtt)$/.test(request.path) ? compress(request, response, next) : next();
 
-export function mediaRoutes({ media, mediaLinks, now }) {
-  function open(path) {
+export function mediaRoutes(context) {
+  const { media, mediaLinks, now } = context;
+
+  async function open(path) {
     if (isPublicMedia(path)) return { key: path, caching: 'public, max-age=31536000, immutable' };
     const { key, expires } = mediaLinks.verify(path) ?? {};
     if (!key) throw new Refusal(403, 'link_expired', 'This link has expired.');
     // A member can delete her photo, so no shared cache may keep one.
-    if (key.startsWith('photos/')) return { key, caching: 'private, max-age=3600' };
+    if (key.startsWith('photos/')) {
+      return { key: await photoKeyFor(context, key), caching: 'private, max-age=3600' };
+    }
     return { key, caching: `public, max-age=${Math.floor((expires - now()) / 1000)}, immutable` };
   }
 
@@ -32,7 +37,7 @@ export function mediaRoutes({ media, mediaLinks, now }) {
       fromAnyOrigin,
       compressText,
       async ({ params }, response) => {
-        const { key, caching } = open(params.key.join('/'));
+        const { key, caching } = await open(params.key.join('/'));
         response.sendFile(await media.locate(key), {
           // The media folder itself may sit under a hidden one.
           dotfiles: 'allow',

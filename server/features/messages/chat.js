@@ -21,7 +21,8 @@ export async function startChat(httpServer, context) {
     adapter: relay.adapter,
     serveClient: false,
     connectTimeout: 15_000,
-    maxHttpBufferSize: 200_000,
+    // The longest message takes 12 kB, if every character is escaped.
+    maxHttpBufferSize: 16_000,
   });
   const stopGuarding = guardSockets(io, context);
 
@@ -29,8 +30,7 @@ export async function startChat(httpServer, context) {
   // Refuses a flood before it can queue.
   const sendsHere = rateLimits.local(SEND_LIMIT);
 
-  async function send(senderId, input) {
-    const draft = validate(messageSchema, input);
+  async function send(senderId, draft) {
     await Promise.all([entitlements.require(senderId), sends.spend(senderId)]);
     const { message, recipientId, isRepeat } = await storeMessage(context, senderId, draft);
     const both = io.to([senderId, recipientId]);
@@ -49,7 +49,9 @@ export async function startChat(httpServer, context) {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
       try {
         await sendsHere.spend(memberId);
-        const message = await inTurn(() => send(memberId, args[0]));
+        // Taken out of `args`, so that only what was checked waits in line.
+        const draft = validate(messageSchema, args.splice(0)[0]);
+        const message = await inTurn(() => send(memberId, draft));
         acknowledge?.({ message });
       } catch (error) {
         const refusal = toRefusal(error, log);

@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
-import { CLIENT_OPTIONS } from '../../db/connection.js';
+import { CLIENT_OPTIONS, watchHeartbeat } from '../../db/connection.js';
 
 // The adapter's channel for the main namespace.
 const CHANNEL = 'socket.io#/';
@@ -39,6 +39,7 @@ export function createRelay({ settings, log }, onGap) {
     dropListener();
     listener = Object.assign(new pg.Client(connection), { release() {} }).on('error', warn);
     await listener.connect();
+    watchHeartbeat(listener);
     await listener.query(`LISTEN "${CHANNEL}"`);
     reportGap(0);
     return listener;

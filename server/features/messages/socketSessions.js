@@ -1,7 +1,10 @@
 import { MINUTE_MS } from '@fourte/rules/basics/days';
 import { Op } from 'sequelize';
 import { toRefusal } from '../../http/errors.js';
-import { signedOut } from '../../services/refusal.js';
+import { signedOut, tooManyAtOnce } from '../../services/refusal.js';
+
+/** For one member in one process. Each tab and device of hers has one. */
+const MOST_SOCKETS = 20;
 
 /**
  * Admits only signed-in members, each to the room that has her id, and closes a socket when its
@@ -14,9 +17,14 @@ export function guardSockets(io, { db, sessions, signals, now, log }) {
     return sessions.identify(token);
   }
 
+  const socketsOf = (memberId) => io.sockets.adapter.rooms.get(memberId)?.size ?? 0;
+
   io.use(async (socket, next) => {
     try {
+      // A socket holds its handshake for as long as it is open.
+      socket.handshake.auth = { token: socket.handshake.auth.token };
       socket.data = await identify(socket);
+      if (socketsOf(socket.data.memberId) >= MOST_SOCKETS) throw tooManyAtOnce();
       next();
     } catch (error) {
       const data = toRefusal(error, log).toJSON();
@@ -26,6 +34,8 @@ export function guardSockets(io, { db, sessions, signals, now, log }) {
 
   io.on('connection', (socket) => {
     socket.join([socket.data.memberId, socket.data.sessionId]);
+    // Sockets that arrive together all pass the check above.
+    if (socketsOf(socket.data.memberId) > MOST_SOCKETS) socket.disconnect(true);
     // The session may have ended before the socket was in a room where the signal could find it.
     identify(socket).catch(() => socket.disconnect(true));
   });

@@ -1,6 +1,6 @@
 import { signedOut } from '../../services/refusal.js';
 import { AVATAR_SQUARE, encodePhoto } from './encodePhoto.js';
-import { claimPhoto, discardPhoto, storePhoto } from './photos.js';
+import { claimPhoto, discardPhotos, storePhoto } from './photos.js';
 
 async function swapAvatar(context, memberId, avatar) {
   const { db } = context;
@@ -11,7 +11,7 @@ async function swapAvatar(context, memberId, avatar) {
     await db.Member.update({ avatar }, { where: { id: memberId }, transaction });
     return member.avatar;
   });
-  if (replaced) await discardPhoto(context, replaced);
+  if (replaced) await discardPhotos(context, { key: replaced });
 }
 
 /** Only a small square of the upload is kept, since a feed shows many avatars at once. */
@@ -21,7 +21,7 @@ export async function setAvatar(context, memberId, photoUrl) {
     const square = await encodePhoto(await context.media.locate(upload), AVATAR_SQUARE);
     await swapAvatar(context, memberId, await storePhoto(context, memberId, square));
   } finally {
-    await discardPhoto(context, upload);
+    await discardPhotos(context, { key: upload });
   }
 }
 

@@ -6,6 +6,9 @@ import { invalid } from '../../services/refusal.js';
 
 const NAME_IN_URL = /[\da-f-]{36}\.jpg/;
 
+/** A post or an avatar takes one, so more than this were picked and then dropped. */
+const MOST_UNUSED_UPLOADS = 20;
+
 /** Stores what `encodePhoto` made as an upload of hers that nothing uses yet, and returns its key. */
 export async function storePhoto({ db, media, now }, memberId, { data, ratio }) {
   const key = `photos/${randomUUID()}.jpg`;
@@ -31,21 +34,55 @@ export async function claimPhoto({ db }, memberId, link, transaction) {
   return key;
 }
 
-/** The file goes first, so that no file is ever left without a row to find it by. */
-export async function discardPhoto({ db, media }, key) {
-  await media.remove(key);
-  await db.Photo.destroy({ where: { key } });
+/** Ends the photos that match `where`, and returns their keys. Their files wait for `removeDiscardedFiles`. */
+export async function forgetPhotos({ db }, where, transaction) {
+  const photos = await db.Photo.findAll({
+    attributes: ['key'],
+    where,
+    lock: true,
+    raw: true,
+    transaction,
+  });
+  const keys = photos.map(({ key }) => key);
+  await db.DiscardedFile.bulkCreate(photos, { transaction });
+  await db.Photo.destroy({ where: { key: keys }, transaction });
+  return keys;
 }
 
-/** Removes the uploads that nobody used within a day. */
-export async function discardAbandonedPhotos(context) {
-  // Claimed first, so that no post can take one while its file goes.
-  const [, abandoned] = await context.db.Photo.update(
-    { inUse: true },
-    {
-      where: { inUse: false, createdAt: { [Op.lt]: new Date(context.now() - DAY_MS) } },
-      returning: true,
-    },
+/** A file that won't go stays listed, and `discardAbandonedPhotos` tries it again. */
+export async function removeDiscardedFiles({ db, log, media }, keys) {
+  for (const key of keys) {
+    await media.remove(key).then(
+      () => db.DiscardedFile.destroy({ where: { key } }),
+      (err) => log.error({ err, key }, 'A deleted photo’s file remains'),
+    );
+  }
+}
+
+export async function discardPhotos(context, where) {
+  const keys = await context.db.transaction((transaction) =>
+    forgetPhotos(context, where, transaction),
   );
-  for (const { key } of abandoned) await discardPhoto(context, key);
+  await removeDiscardedFiles(context, keys);
+}
+
+export async function discardSurplusUploads(context, memberId) {
+  const surplus = await context.db.Photo.findAll({
+    where: { memberId, inUse: false },
+    order: [['createdAt', 'DESC']],
+    offset: MOST_UNUSED_UPLOADS,
+  });
+  if (surplus.length === 0) return;
+  await discardPhotos(context, { key: surplus.map(({ key }) => key), inUse: false });
+}
+
+/** Removes the uploads that nobody used within a day, and any file that wouldn't go before. */
+export async function discardAbandonedPhotos(context) {
+  const { db, now } = context;
+  await discardPhotos(context, { inUse: false, createdAt: { [Op.lt]: new Date(now() - DAY_MS) } });
+  const remaining = await db.DiscardedFile.findAll({ raw: true });
+  await removeDiscardedFiles(
+    context,
+    remaining.map(({ key }) => key),
+  );
 }

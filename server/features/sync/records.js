@@ -2,7 +2,11 @@ import { check } from '@fourte/rules/schemas/check';
 import { uuid } from '@fourte/rules/schemas/fields';
 import { changeSchema } from '@fourte/rules/schemas/sync';
 import { SYNC_BATCH_SIZE, withStoredFields } from '@fourte/rules/sync';
-import { Op } from 'sequelize';
+import { col, fn, Op } from 'sequelize';
+
+const PAGE_BYTES = 1_000_000;
+
+const NO_ROOM = 'Your account has no room left. Delete something, or write to us.';
 
 // A time in the future counts as now, on both sides, so that no fast clock can lock a record.
 const newerOf = (column) =>
@@ -26,29 +30,35 @@ const UPSERT = `
   ON CONFLICT (member_id, id) DO UPDATE
   SET revision = excluded.revision, ${['kind', 'updated_at', 'deleted', 'data'].map(newerOf).join(', ')}`;
 
-/** The changes, each completed from the stored version of its record; see `withStoredFields`. */
-async function completeChanges({ Record }, memberId, changes) {
-  const ids = changes.map((change) => check(uuid, change?.id).value);
+async function readStored({ Record }, memberId, ids) {
   const rows = await Record.findAll({
     where: { memberId, id: ids.filter(Boolean), deleted: false },
     attributes: ['id', 'kind', 'data'],
     raw: true,
   });
-  const storedById = new Map(rows.map((row) => [row.id, row]));
-  return changes.map((change, index) => {
-    const stored = storedById.get(ids[index]);
-    const isEdit = stored && stored.kind === change.kind && change.data?.constructor === Object;
-    return isEdit ? { ...change, data: withStoredFields(change.data, stored.data) } : change;
-  });
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** As `check`, after completing the change from the `stored` version of its record; see `withStoredFields`. */
+function checkChange(change, stored, isFull) {
+  const isEdit = stored && stored.kind === change.kind && change.data?.constructor === Object;
+  const completed = isEdit
+    ? { ...change, data: withStoredFields(change.data, stored.data) }
+    : change;
+  const checked = check(changeSchema, completed);
+  const makesRoom = stored && checked.value?.deleted;
+  return isFull && !makesRoom ? { problems: [{ message: NO_ROOM }] } : checked;
 }
 
 /** Stores the valid changes, the last write winning for each record, and returns the rejected ones. */
-export async function pushChanges({ db, now }, memberId, changes) {
+export async function pushChanges({ db, now }, memberId, changes, { isFull = false } = {}) {
   if (changes.length === 0) return [];
+  const ids = changes.map((change) => check(uuid, change?.id).value);
+  const storedById = await readStored(db, memberId, ids);
   const latest = new Map();
   const rejected = [];
-  for (const change of await completeChanges(db, memberId, changes)) {
-    const { value: valid, problems } = check(changeSchema, change);
+  for (const [index, change] of changes.entries()) {
+    const { value: valid, problems } = checkChange(change, storedById.get(ids[index]), isFull);
     if (problems) {
       rejected.push({
         id: typeof change?.id === 'string' ? change.id : null,
@@ -67,20 +77,35 @@ export async function pushChanges({ db, now }, memberId, changes) {
   return rejected;
 }
 
-/** A page of what changed after `cursor`. */
-export async function pullChanges({ db }, memberId, cursor) {
-  const after = cursor ?? '0';
-  const rows = await db.Record.findAll({
-    where: { memberId, revision: { [Op.gt]: after } },
-    attributes: { exclude: ['memberId'] },
-    order: ['revision'],
-    limit: SYNC_BATCH_SIZE + 1,
-    raw: true,
+/** How many of the rows that `query` finds fit in a page. */
+async function countFitting({ Record }, query) {
+  const sizes = await Record.findAll({
+    ...query,
+    attributes: [[fn('record_bytes', col('data')), 'bytes']],
+    limit: SYNC_BATCH_SIZE,
   });
-  const page = rows.slice(0, SYNC_BATCH_SIZE);
+  let room = PAGE_BYTES;
+  const firstOver = sizes.findIndex(({ bytes }) => (room -= bytes) < 0);
+  return firstOver < 0 ? SYNC_BATCH_SIZE : Math.max(1, firstOver);
+}
+
+/** A page of what changed after `cursor`. */
+export async function pullChanges({ db }, memberId, cursor, { storedBytes }) {
+  const query = {
+    where: { memberId, revision: { [Op.gt]: cursor } },
+    order: ['revision'],
+    raw: true,
+  };
+  const size = storedBytes > PAGE_BYTES ? await countFitting(db, query) : SYNC_BATCH_SIZE;
+  const rows = await db.Record.findAll({
+    ...query,
+    attributes: { exclude: ['memberId'] },
+    limit: size + 1,
+  });
+  const page = rows.slice(0, size);
   return {
     changes: page.map(({ revision, ...change }) => change),
-    cursor: page.at(-1)?.revision ?? after,
+    cursor: page.at(-1)?.revision ?? cursor,
     hasMore: rows.length > page.length,
   };
 }

@@ -17,6 +17,7 @@ export function createAuth(send, vault) {
   let member;
   let tokens = {};
   let refreshing;
+  let leaverId;
 
   const post = (url, data) => send({ method: 'post', url, data, headers: vault.headers });
 
@@ -81,9 +82,17 @@ export function createAuth(send, vault) {
     signIn: signInAt('/auth/signin'),
     signInWithCode: signInAt('/auth/code/signin'),
     requestCode: (details) => post('/auth/code', details),
-    findDeleted: async (memberIds) => (await post('/auth/deleted', { memberIds })).memberIds,
+    checkLeftovers: (accounts) => post('/auth/leftovers', { accounts }),
+
+    /** The member who last chose to sign out here, given once. */
+    takeLeaverId() {
+      const memberId = leaverId;
+      leaverId = undefined;
+      return memberId;
+    },
 
     async signOut() {
+      leaverId = member?.memberId;
       await keep({ isSignOutPending: true, refreshToken: tokens.refreshToken });
       tellServerOfSignOut();
     },

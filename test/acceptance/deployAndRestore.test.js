@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { startApp } from '../support/app.js';
+import { backUpRows } from '../support/backup.js';
+import { eventually } from '../support/eventually.js';
+import { button, field, see, signInAs } from '../support/page.js';
+import { logOf, storedRecords, storeRecords } from '../support/records.js';
+
+const app = await startApp({ samples: false });
+after(app.close);
+afterEach(app.closePages);
+
+test('a first visit that a deploy cuts in two loads the new release by itself', async () => {
+  const page = await (await app.open()).context().newPage();
+  // The release before: its first script has another name, and its second chunk is gone.
+  await page.route(
+    '**/app/sign-up',
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: (await response.text()).replace('.js"', '.js?old"') });
+    },
+    { times: 1 },
+  );
+  await page.route('**/secondLoad-*.js', (route) => route.fulfill({ status: 404 }), { times: 2 });
+  await page.goto('/app/sign-up');
+  await see(field(page, 'Password'));
+  assert.doesNotMatch(await page.content(), /\?old/);
+});
+
+test('a restore that also loses her session costs her a sign-in, and no workout', async () => {
+  const member = await app.signUp();
+  const restore = await backUpRows(app.context, member.id);
+  await storeRecords(member, 'workoutLog', [logOf({ minutes: 23 })]);
+  const page = await app.open({ member });
+  await see(page, /23\s*\/ 180 min/);
+
+  await page.goto('about:blank');
+  await restore();
+  await Promise.all([page.waitForResponse('**/auth/leftovers'), page.goto('/app/')]);
+  await see(button(page, 'Create account'));
+  await signInAs(page, member);
+  await eventually(async () =>
+    assert.equal((await storedRecords(member, 'workoutLog'))[0].minutes, 23),
+  );
+});
