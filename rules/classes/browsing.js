@@ -2,13 +2,18 @@ import { lifeStageOf } from '../profile/lifeStage.js';
 import { TAGS } from '../vocabulary.js';
 import { classesOfDay } from './recommend.js';
 
-/** `classes`, with only her own version of each of the method's workouts. */
-export function inHerVersions(classes, programs, profile, classesById) {
-  const workouts = programs.flatMap(({ blockNumber, days }) =>
+const methodWorkoutsOf = (programs) =>
+  programs.flatMap(({ blockNumber, days }) =>
     days.filter(({ versions }) => blockNumber && versions),
   );
-  const others = new Set(workouts.flatMap(({ versions }) => Object.values(versions)));
-  for (const workout of workouts) {
+
+export const methodClassIdsOf = (programs) =>
+  new Set(methodWorkoutsOf(programs).flatMap(({ versions }) => Object.values(versions)));
+
+/** `classes`, with only her own version of each of the method's workouts. */
+export function inHerVersions(classes, programs, profile, classesById) {
+  const others = methodClassIdsOf(programs);
+  for (const workout of methodWorkoutsOf(programs)) {
     const [hers] = classesOfDay(workout, profile, classesById);
     for (const id of hers ? [hers.id] : Object.values(workout.versions)) others.delete(id);
   }

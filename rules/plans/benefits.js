@@ -7,12 +7,12 @@ function methodBenefit({ hasMethod, hasNewBlocks }) {
 
 function classBenefit({ classes, liveClasses, programTitles: [program, ...others] }) {
   const onDemand = classes > 0 && countOf(classes, 'class', 'classes');
-  const live = liveClasses > 0 && (onDemand ? 'live ones too' : 'live classes');
+  const live = liveClasses > 0 && 'live classes';
   const more = others.length > 0 && countOf(others.length, 'more program');
   return (
     (onDemand || live) && {
       kind: 'classes',
-      title: capitalized([onDemand, live].filter(Boolean).join(', and ')),
+      title: capitalized([onDemand, live].filter(Boolean).join(', plus ')),
       detail: program ? listOf([program, more].filter(Boolean)) : 'On your phone, tablet or TV',
     }
   );
@@ -24,7 +24,8 @@ function foodBenefit({ recipes, mealPlans, guides }) {
     guides > 0 && 'guides',
     recipes > 0 && countOf(recipes, 'recipe'),
   ].filter(Boolean);
-  const detail = recipes > 0 ? 'With a shopping list written for you' : 'On eating to get stronger';
+  const detail =
+    recipes > 0 ? 'With a shopping list written for you' : 'Eat well for your training';
   return food.length > 0 && { kind: 'food', title: capitalized(listOf(food)), detail };
 }
 

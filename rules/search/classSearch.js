@@ -1,3 +1,4 @@
+import { methodClassIdsOf } from '../classes/browsing.js';
 import { isExpress } from '../classes/filters.js';
 import { isFreeOf } from '../classes/fit.js';
 import { createSearch } from './search.js';
@@ -153,9 +154,14 @@ function nearness(minutes, wanted) {
 }
 
 /** Searches classes by what they are, by title and by their moves; see `createSearch`. */
-export const createClassSearch = (classes, movesById) =>
-  createSearch(classes, {
-    meanings: MEANINGS,
+export function createClassSearch(classes, movesById, programs = []) {
+  const methodIds = methodClassIdsOf(programs);
+  const method = {
+    said: 'method, four day method, 4 day method',
+    applies: ({ id }) => methodIds.has(id),
+  };
+  return createSearch(classes, {
+    meanings: [...MEANINGS, method],
     synonyms: SYNONYMS,
     measures: [
       { units: ['minute'], valueOf: ({ durationMin }) => durationMin, nearness },
@@ -168,3 +174,4 @@ export const createClassSearch = (classes, movesById) =>
       home, woman, level, after, during, while, safe, focus, flat, light, busy, mom, mum`,
     realWords: OTHER_EXERCISE,
   });
+}

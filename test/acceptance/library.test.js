@@ -181,3 +181,17 @@ test('a failed load shows a retry row', async () => {
   await button(page, 'Retry').click();
   await seeCount(page, classes.length);
 });
+
+test('Welcome and the Paywall show a class and the instructor, and Welcome does without the server', async () => {
+  const page = await app.open();
+  await see(page, 'With Nora Vale');
+  await signInAs(page, member);
+  await page.goto('/app/plans');
+  await see(page, 'With Nora Vale');
+  await see(page, new RegExp(`^${classes.length} classes$`));
+
+  const cutOff = await app.open();
+  await cutOff.route('**/showcase', (route) => route.abort());
+  await cutOff.reload();
+  await see(cutOff, 'Legs and glutes');
+});

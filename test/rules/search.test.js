@@ -8,10 +8,10 @@ import { lessonOf, viewOfSamples } from '../support/catalogView.js';
 import { sampleRecipes, servedRecipeOf } from '../support/nutrition.js';
 import { CLASS_QUERIES, NOTHING, RECIPE_QUERIES } from '../support/searchQueries.js';
 
-const { classes, movesById } = viewOfSamples(Date.parse('2027-01-09T12:00:00Z'));
+const { classes, movesById, programs, blocks } = viewOfSamples(Date.parse('2027-01-09T12:00:00Z'));
 const recipes = sampleRecipes();
 
-const searchClasses = createClassSearch(classes, movesById);
+const searchClasses = createClassSearch(classes, movesById, programs);
 const searchRecipes = createRecipeSearch(recipes);
 const classesFor = (text) => byScore(classes, searchClasses(text).scores);
 const recipesFor = (text) => byScore(recipes, searchRecipes(text).scores);
@@ -79,6 +79,10 @@ describe('classes', () => {
         assert.deepEqual(titlesOf(classesFor(typed).slice(0, expected.length)), titlesOf(expected));
       }
     }
+  });
+
+  test('“four-day method” lists each block’s twelve classes', () => {
+    assert.equal(classesFor('four-day method').length, 12 * blocks.length);
   });
 
   test('a title comes before a move, and a cool-down doesn’t make a stretching class', () => {

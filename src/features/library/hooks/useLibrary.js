@@ -27,9 +27,12 @@ function useSortedClasses(classes, profile, sort) {
   }, [classes, profile, sort]);
 }
 
-function useClassSearch(classes, text) {
+function useClassSearch(classes, programs, text) {
   const { movesById } = useMoves();
-  const search = useMemo(() => createClassSearch(classes, movesById), [classes, movesById]);
+  const search = useMemo(
+    () => createClassSearch(classes, movesById, programs),
+    [classes, movesById, programs],
+  );
   return useMemo(() => (text ? search(text) : {}), [search, text]);
 }
 
@@ -45,7 +48,7 @@ export function useLibrary() {
   const { query, classes, classesById } = useClasses();
   const { programs } = usePrograms();
   const { sorted, fitting } = useSortedClasses(classes, profile, filters.sort);
-  const { scores, searchedFor } = useClassSearch(classes, filters.search);
+  const { scores, searchedFor } = useClassSearch(classes, programs, filters.search);
   const { savedIds } = useSavedClasses();
   const doneIds = useDoneClassIds();
   const downloadedIds = useDownloadedIds();

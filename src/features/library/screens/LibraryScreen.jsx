@@ -40,7 +40,7 @@ function NoMatchesCard({ library }) {
         icon={Search}
         title={`No classes for “${filters.search.trim()}”`}
         message="Try a kind of class, a body part or a length, like “yoga” or “20 min legs”."
-        action={{ label: 'Start again', onPress: () => drop(['search']) }}
+        action={{ label: 'Clear the search', onPress: () => drop(['search']) }}
       />
     );
   }
