@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useMessagesBadge } from '@/features/messages/hooks/useConversations';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, spacing } from '@/shared/theme';
 import { TAB_ICONS } from './destinations';
@@ -19,6 +20,7 @@ function TabFrame({ route, children }) {
 }
 
 function TabBar({ state, navigation, insets }) {
+  const badge = useMessagesBadge();
   if (!useFormFactor().isPhone) return null;
   return (
     <View
@@ -30,6 +32,7 @@ function TabBar({ state, navigation, insets }) {
           key={name}
           name={name}
           icon={TAB_ICONS[name]}
+          badge={name === 'Community' ? badge : null}
           isCurrent={index === state.index}
           style={arrange.fill}
           onPress={() => navigation.navigate(name, params)}

@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMessagesBadge } from '@/features/messages/hooks/useConversations';
 import { BrandMark } from '@/shared/components/display/BrandMark';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { arrange, colors, sizes, spacing, text, tint } from '@/shared/theme';
@@ -19,6 +20,7 @@ function currentDestination([tabs, ...above]) {
 export function SideRail({ state, navigation }) {
   const { isDesktop } = useFormFactor();
   const insets = useSafeAreaInsets();
+  const badge = useMessagesBadge();
   const current = currentDestination(state.routes);
 
   function open(name) {
@@ -43,6 +45,7 @@ export function SideRail({ state, navigation }) {
               key={name}
               name={name}
               icon={icon}
+              badge={name === 'Messages' ? badge : null}
               wide={isDesktop}
               isCurrent={name === current}
               style={name === current && styles.current}

@@ -16,6 +16,7 @@ export async function mirrorCollection(store, name) {
 
   return {
     get: (id) => items.get(id),
+    keys: () => [...items.keys()],
     all: () => [...items.values()],
     async update(ids, change) {
       if (ids.length > 0) await store.update(name, ids, change);

@@ -3,7 +3,7 @@ import { after, afterEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
 import { readAllPages, say, startPair } from '../support/chat.js';
 import { eventually } from '../support/eventually.js';
-import { button, field, fill, see, words } from '../support/page.js';
+import { button, byRole, field, fill, see, seeNo, words } from '../support/page.js';
 import { freeAddress } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
@@ -104,4 +104,28 @@ test('offline, a thread keeps its messages and her draft; back online it catches
     await page.mouse.wheel(0, -1000);
     assert.equal(await words(page, 'Rep 1.').count(), 1);
   });
+});
+
+test('unread and failed messages show on the tab and the rail, and go with the other member’s account', async () => {
+  const { ana, bea, conversationId } = await startPair(app);
+  const [phone, desktop] = [
+    await app.open({ member: ana }),
+    await app.open({ member: ana, size: 'desktop' }),
+  ];
+  const badgeOn = (page, tab, meaning) => byRole(byRole(page, 'tab', tab), 'img', meaning);
+  await say(app.url, bea, conversationId, 'Hello');
+  await see(badgeOn(phone, 'Community', '1 unread'));
+  await see(badgeOn(desktop, 'Messages', '1 unread'));
+
+  await bea.ask('POST /blocks', { memberId: ana.id });
+  await desktop.goto(`/app/messages/${conversationId}`);
+  await send(desktop, 'Still there?');
+  await see(desktop, 'Your message wasn’t sent');
+  await byRole(desktop, 'tab', 'Community').click();
+  await see(badgeOn(desktop, 'Messages', 'a message wasn’t sent'));
+
+  await bea.ask('DELETE /account');
+  await seeNo(badgeOn(desktop, 'Messages', /./));
+  await seeNo(desktop, 'Recent messages');
+  await seeNo(badgeOn(phone, 'Community', /./));
 });

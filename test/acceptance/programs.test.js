@@ -35,7 +35,7 @@ test('check 8: day 1 of the challenge is marked done, and deleting its log reope
   await see(page, /· Active$/);
 
   await page.goto('/app/workouts');
-  await button(page, /RPE 6/).click();
+  await button(page, /Effort 6/).click();
   await button(page, 'Delete workout').click();
   await button(page, 'Delete').click();
   await see(page, 'No workouts yet');

@@ -122,6 +122,35 @@ describe('npm run admin', { concurrency: 2 }, () => {
     assert.equal(await feedSize(), 1);
   });
 
+  test('a member’s name and photo are reset, she is suspended, and her report is closed', async () => {
+    const [member, reader] = await Promise.all([
+      server.signUp({ subscribed: true }),
+      server.signUp(),
+    ]);
+    const { avatarUrl } = await member.ask('PUT /profile/avatar', {
+      photoUrl: await uploadPhoto(member),
+    });
+    await reader.ask(`POST /members/${member.id}/report`, {});
+    const herReport = async (...options) =>
+      (await done({ PUBLIC_URL, TOKEN_SECRET }, 'reports', ...options))
+        .split('\n\n')
+        .find((report) => report.includes(member.email));
+    const rename = async () =>
+      (await member.call('PATCH /profile', { displayName: 'Again' })).status;
+
+    await done({}, 'reset-name', member.email);
+    await done({ MEDIA_DIR }, 'reset-photo', member.email);
+    const { displayName } = await reader.ask(`GET /members/${member.id}`);
+    assert.deepEqual([displayName, (await fetch(avatarUrl)).status], ['Fourte member', 404]);
+    await done({}, 'suspend', member.email);
+    assert.equal(await rename(), 403);
+
+    await done({}, 'close-report', (await herReport()).match(/Report: +(.*)/)[1]);
+    assert.match(await herReport('--all'), /\(closed\).*\(suspended\)/s);
+    await done({}, 'unsuspend', member.email);
+    assert.equal(await rename(), 200);
+  });
+
   test('a plan is granted for some days or for good, and ended', async () => {
     const member = await server.signUp();
     const readPlan = () => member.ask('GET /entitlement');

@@ -98,6 +98,10 @@ const NEEDS = {
     id: (await bea.ask('POST /posts', { text: 'Buy my tea' })).id,
     body: { reason: 'spam' },
   }),
+  'POST /comments/:id/report': async ({ bea, postId }) => ({
+    id: (await bea.ask(`POST /posts/${postId}/comments`, { text: 'Buy my tea' })).id,
+    body: { reason: 'spam' },
+  }),
   'GET /members/:id': ({ bea }) => ({ id: bea.id }),
   'POST /members/:id/report': ({ bea }) => ({ id: bea.id, body: { reason: 'spam' } }),
   'POST /conversations': ({ bea }) => ({ body: { memberId: bea.id } }),

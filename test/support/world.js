@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { setPostHidden } from '@fourte/server/features/community/moderation';
+import { setHidden } from '@fourte/server/features/community/moderation';
 import { goLive } from '@fourte/server/features/live/liveSessions';
 import { say, startPair } from './chat.js';
 import { classOf } from './content.js';
@@ -15,7 +15,7 @@ async function addHerThings(server, { ana, bea, conversationId }, rows) {
   const post = async (text) => ana.ask('POST /posts', { text, photoUrl: await uploadPhoto(ana) });
   const [openPost, hiddenPost] = [await post('Day one done'), await post(PRIVATE)];
   await bea.ask(`POST /posts/${hiddenPost.id}/comments`, { text: PRIVATE });
-  await setPostHidden(server.context, hiddenPost.id, true);
+  await setHidden(server.context, hiddenPost.id, true);
   const [message] = await say(server.url, bea, conversationId, PRIVATE);
   const [logId] = await storeRecords(ana, 'workoutLog', Array(rows).fill(logOf({ note: PRIVATE })));
   return { postId: openPost.id, hiddenPostId: hiddenPost.id, messageId: message.id, logId };

@@ -31,6 +31,7 @@ export function define(sequelize) {
     cooksFor: INTEGER,
     units: TEXT,
     birthYear: INTEGER,
+    suspendedUntil: DATE,
     createdAt: DATE,
   });
   sequelize.define('Session', { id: uuidKey(), memberId: UUID, expiresAt: DATE });

@@ -18,7 +18,7 @@ export function define(sequelize) {
     authorId: UUID,
     text: TEXT,
     photo: TEXT,
-    hidden: BOOLEAN,
+    hidden: { type: BOOLEAN, defaultValue: false },
     createdAt: DATE,
   });
   sequelize.define('Comment', {
@@ -27,17 +27,21 @@ export function define(sequelize) {
     postId: UUID,
     authorId: UUID,
     text: TEXT,
+    hidden: { type: BOOLEAN, defaultValue: false },
     createdAt: DATE,
   });
   sequelize.define('Like', { postId: uuidKey(), memberId: uuidKey() });
-  sequelize.define('Block', { blockerId: uuidKey(), blockedId: uuidKey() });
+  sequelize.define('Block', { blockerId: uuidKey(), blockedId: uuidKey(), knownName: TEXT });
   sequelize.define('Report', {
     id: uuidKey(),
     reporterId: UUID,
     memberId: UUID,
     postId: UUID,
+    commentId: UUID,
+    text: TEXT,
     reason: TEXT,
     createdAt: DATE,
+    closedAt: DATE,
   });
 }
 
@@ -45,9 +49,12 @@ export function associate({ Block, Comment, Like, Member, Photo, Post, Report })
   Post.belongsTo(Member, { as: 'author' });
   Post.belongsTo(Photo, { as: 'upload', foreignKey: 'photo' });
   Post.hasOne(Like, { as: 'readersLike', foreignKey: 'postId' });
+  Post.hasOne(Block, { as: 'authorsBlock', sourceKey: 'authorId', foreignKey: 'blockerId' });
+  Comment.belongsTo(Post, { as: 'post' });
   Comment.belongsTo(Member, { as: 'author' });
   Block.belongsTo(Member, { as: 'blocked' });
   Report.belongsTo(Member, { as: 'reporter' });
   Report.belongsTo(Member, { as: 'member' });
   Report.belongsTo(Post, { as: 'post' });
+  Report.belongsTo(Comment, { as: 'comment' });
 }

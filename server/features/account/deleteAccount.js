@@ -1,4 +1,5 @@
 import { addTombstones } from '../../services/tombstones.js';
+import { announceGone, partnersOf } from '../messages/conversations.js';
 import { forgetPhotos, removeDiscardedFiles } from '../photos/photos.js';
 
 const MOST_ATTEMPTS = 25;
@@ -26,6 +27,7 @@ async function givingWay(db, work, attempt = 1) {
  */
 export async function deleteAccount(context, memberId) {
   const { db, signals } = context;
+  const partnerIds = await partnersOf(context, memberId);
   const photoKeys = await givingWay(db, async (transaction) => {
     // The lock holds back an upload that is under way, so that no photo slips past the list.
     await db.Member.findByPk(memberId, { attributes: ['id'], lock: true, transaction });
@@ -37,6 +39,7 @@ export async function deleteAccount(context, memberId) {
   });
   await Promise.all([
     signals.send('sessionsEnded', { memberId }),
+    announceGone(context, partnerIds),
     removeDiscardedFiles(context, photoKeys),
   ]);
 }

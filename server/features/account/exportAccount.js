@@ -91,7 +91,7 @@ async function otherLists({ db, mediaLinks }, memberId) {
     },
     reports: {
       model: db.Report,
-      attributes: ['memberId', 'postId', 'reason', 'createdAt'],
+      attributes: ['memberId', 'postId', 'commentId', 'reason', 'createdAt'],
       where: { reporterId: memberId },
       order: oldestFirst,
     },

@@ -10,6 +10,7 @@ import cookieParser from 'cookie-parser';
 import { smallJsonBody } from '../../http/jsonBody.js';
 import { validate } from '../../services/refusal.js';
 import { withTombstones } from '../../services/tombstones.js';
+import { requireKindWords } from '../community/wordFilter.js';
 import { readProfile } from '../profile/profiles.js';
 import { isForgotten, readSyncState } from '../sync/syncState.js';
 import { signInByCode } from './codeSignIn.js';
@@ -58,7 +59,9 @@ export function authRoutes(context) {
 
   return {
     'POST /auth/signup': withCredentials(async (request, response) => {
-      const member = await createMember(context, validate(signUpSchema, request.body));
+      const details = validate(signUpSchema, request.body);
+      requireKindWords('displayName', details.displayName);
+      const member = await createMember(context, details);
       await sendTokens(request, response.status(201), await sessions.start(member.id));
     }),
 

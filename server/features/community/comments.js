@@ -1,11 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
 import { presentMember, publicMember } from './members.js';
-import { requireVisiblePost, visibleTo } from './posts.js';
+import { storeOnce } from './storeOnce.js';
+import { requireVisiblePost, visibleTo, withPostBlock } from './visibility.js';
 
-const presentComment = (context, { position, author, ...comment }) => ({
-  ...comment,
+const presentComment = (context, { id, postId, authorId, text, hidden, createdAt, author }) => ({
+  id,
+  postId,
+  authorId,
+  text,
+  hidden,
+  createdAt,
   author: presentMember(context, author),
 });
 
@@ -14,7 +19,7 @@ export async function listComments(context, readerId, postId, cursor) {
   await requireVisiblePost(context, visible, postId);
   const { rows, nextCursor } = await readPage(context.db.Comment, {
     where: { ...visible.comments, postId },
-    include: publicMember('author'),
+    include: [publicMember('author'), withPostBlock()],
     cursor,
     size: 30,
   });
@@ -24,20 +29,18 @@ export async function listComments(context, readerId, postId, cursor) {
 export async function addComment(context, authorId, postId, { id, text }) {
   const { db, now } = context;
   await requireVisiblePost(context, await visibleTo(context, authorId), postId);
-  const where = { id: id ?? randomUUID(), postId, authorId };
-  await db.Comment.bulkCreate([{ ...where, text, createdAt: new Date(now()) }], {
-    ignoreDuplicates: true,
+  const comment = await db.transaction(async (transaction) => {
+    const row = await storeOnce(db.Comment, { id, text, authorId, postId }, { now, transaction });
+    return row.reload({ include: publicMember('author'), transaction });
   });
-  const row = await db.Comment.findOne({
-    where,
-    include: publicMember('author'),
-    raw: true,
-    nest: true,
-  });
-  if (!row) throw notFound('comment');
-  return presentComment(context, row);
+  return presentComment(context, comment);
 }
 
-export async function deleteComment({ db }, authorId, id) {
-  if (!(await db.Comment.destroy({ where: { id, authorId } }))) throw notFound('comment');
+/** She may delete her own comment, and any comment on a post of hers. */
+export async function deleteComment({ db }, memberId, id) {
+  const comment = await db.Comment.findByPk(id, {
+    include: { association: 'post', attributes: ['authorId'] },
+  });
+  if (![comment?.authorId, comment?.post.authorId].includes(memberId)) throw notFound('comment');
+  await comment.destroy();
 }

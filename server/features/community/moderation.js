@@ -1,43 +1,30 @@
 import { uuid } from '@fourte/rules/schemas/fields';
 import { notFound, validateId } from '../../services/refusal.js';
-import { unlistedUrlOf } from '../photos/photoLinks.js';
-import { requireOtherMember } from './members.js';
+import { closeReports } from './reports.js';
 
-/** Files `{reporterId, memberId, postId?, reason}`. Reporting the same thing again changes nothing. */
-export async function fileReport(context, report) {
-  await requireOtherMember(context, report.reporterId, report.memberId);
-  await context.db.Report.bulkCreate([{ ...report, createdAt: new Date(context.now()) }], {
-    ignoreDuplicates: true,
-  });
+const PLAIN_NAME = 'Fourte member';
+
+/**
+ * Hides a comment, or a post with its comments and photo, from everyone but its author, or restores it.
+ * Hiding closes its reports. Returns `{kind, closedCount}`.
+ */
+export async function setHidden(context, writingId, hidden) {
+  const { Comment, Post } = context.db;
+  const id = validateId(uuid, writingId, 'post or comment');
+  const [postCount] = await Post.update({ hidden }, { where: { id } });
+  const [commentCount] = await Comment.update({ hidden }, { where: { id } });
+  if (!postCount && !commentCount) throw notFound('post or comment');
+  const kind = postCount ? 'post' : 'comment';
+  return { kind, closedCount: hidden ? await closeReports(context, { [`${kind}Id`]: id }) : 0 };
 }
 
-/** Every report, newest first. The post's fields are null in a report about a member. */
-export async function listReports({ db, mediaLinks }) {
-  const reports = await db.Report.findAll({
-    include: [
-      { association: 'reporter', attributes: ['email'] },
-      { association: 'member', attributes: ['email', 'displayName'] },
-      { association: 'post', attributes: ['text', 'photo', 'hidden'] },
-    ],
-    order: [['createdAt', 'DESC']],
-    raw: true,
-    nest: true,
-  });
-  return reports.map(({ reporterId, reporter, member, post: { photo, ...post }, ...report }) => ({
-    ...report,
-    ...post,
-    reporterEmail: reporter.email,
-    memberEmail: member.email,
-    memberName: member.displayName,
-    photoUrl: photo && unlistedUrlOf(mediaLinks, photo),
-  }));
+/** Replaces her name, also for the members whom she has blocked, and returns the new one. */
+export async function resetName({ db }, id) {
+  await db.Member.update({ displayName: PLAIN_NAME }, { where: { id } });
+  await db.Block.update({ knownName: PLAIN_NAME }, { where: { blockerId: id } });
+  return PLAIN_NAME;
 }
 
-/** Hides a post, with its comments and photo, from everyone but its author, or restores it. */
-export async function setPostHidden(context, postId, hidden) {
-  const [changed] = await context.db.Post.update(
-    { hidden },
-    { where: { id: validateId(uuid, postId, 'post') } },
-  );
-  if (!changed) throw notFound('post');
-}
+/** @param suspendedUntil - Null ends a suspension. */
+export const setSuspension = ({ db }, id, suspendedUntil) =>
+  db.Member.update({ suspendedUntil }, { where: { id } });

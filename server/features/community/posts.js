@@ -1,25 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { Op, UniqueConstraintError } from 'sequelize';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
 import { unlistedUrlOf } from '../photos/photoLinks.js';
-import { claimPhoto, forgetPhotos, removeDiscardedFiles } from '../photos/photos.js';
-import { blockedEitherWay, presentMember, publicMember } from './members.js';
+import { claimPhoto, forgetPhotos, photoKeyOf, removeDiscardedFiles } from '../photos/photos.js';
+import { presentMember, publicMember } from './members.js';
+import { storeOnce } from './storeOnce.js';
+import { requireVisiblePost, visibleTo, withPostBlock } from './visibility.js';
 
-/** The conditions under which a member sees `posts` and `comments`. */
-export async function visibleTo(context, readerId) {
-  const comments = { authorId: { [Op.notIn]: await blockedEitherWay(context, readerId) } };
-  return { comments, posts: { ...comments, [Op.or]: { hidden: false, authorId: readerId } } };
-}
-
-export async function requireVisiblePost({ db }, visible, id) {
-  const post = await db.Post.findOne({ where: { ...visible.posts, id }, raw: true });
-  if (!post) throw notFound('post');
-  return post;
-}
-
-async function countByPost(model, where) {
-  const counts = await model.count({ where, attributes: ['postId'], group: ['postId'] });
+async function countByPost(model, where, include) {
+  const counts = await model.count({ where, include, attributes: ['postId'], group: ['postId'] });
   return new Map(counts.map(({ postId, count }) => [postId, count]));
 }
 
@@ -40,7 +28,7 @@ async function readPosts(context, readerId, { where, cursor, size }) {
   const postId = rows.map(({ id }) => id);
   const [likeCounts, commentCounts] = await Promise.all([
     countByPost(db.Like, { postId }),
-    countByPost(db.Comment, { ...visible.comments, postId }),
+    countByPost(db.Comment, { ...visible.comments, postId }, withPostBlock()),
   ]);
   const items = rows.map(({ position, author, photo, upload, readersLike, ...post }) => ({
     ...post,
@@ -63,23 +51,21 @@ export async function readPost(context, readerId, id) {
   return items[0];
 }
 
-/** Stores a post once, however often its `id` is sent. */
 export async function createPost(context, authorId, { id, text, photoUrl }) {
   const { db, now } = context;
-  const fields = { id: id ?? randomUUID(), authorId, text, createdAt: new Date(now()) };
-  try {
-    await db.transaction(async (transaction) => {
-      const created = await db.Post.create(fields, { transaction });
-      if (!photoUrl) return;
-      const photo = await claimPhoto(context, authorId, photoUrl, transaction);
-      await created.update({ photo }, { transaction });
-    });
-  } catch (error) {
-    if (!(error instanceof UniqueConstraintError)) throw error;
-  }
-  const post = await readPost(context, authorId, fields.id);
-  if (post.authorId !== authorId) throw notFound('post');
-  return post;
+  const { postId, replacedKeys = [] } = await db.transaction(async (transaction) => {
+    const post = await storeOnce(db.Post, { id, text, authorId }, { now, transaction });
+    const [before, photo] = [post.photo, photoUrl ? photoKeyOf(photoUrl) : null];
+    if (photo === before || post.hidden) return { postId: post.id };
+    if (photo) await claimPhoto(context, authorId, photo, transaction);
+    await post.update({ photo }, { transaction });
+    return {
+      postId: post.id,
+      replacedKeys: await forgetPhotos(context, { key: before }, transaction),
+    };
+  });
+  await removeDiscardedFiles(context, replacedKeys);
+  return readPost(context, authorId, postId);
 }
 
 export async function deletePost(context, authorId, id) {

@@ -3,11 +3,13 @@ import { uuid } from '@fourte/rules/schemas/fields';
 import { jsonBody } from '../../http/jsonBody.js';
 import { validate, validateId } from '../../services/refusal.js';
 import { addComment, deleteComment, listComments } from './comments.js';
-import { readMember } from './members.js';
-import { fileReport } from './moderation.js';
+import { readMember, requireUnsuspended } from './members.js';
 import { createPost, deletePost, listPosts, readPost, setLiked } from './posts.js';
+import { fileReport } from './reports.js';
+import { requireVisibleComment, visibleTo } from './visibility.js';
 
 const postId = (params) => validateId(uuid, params.id, 'post');
+const commentId = (params) => validateId(uuid, params.id, 'comment');
 const otherId = (params) => validateId(uuid, params.id, 'member');
 
 export function communityRoutes(context) {
@@ -21,6 +23,7 @@ export function communityRoutes(context) {
     jsonBody,
     async (request, response) => {
       await entitlements.require(request.memberId);
+      await requireUnsuspended(context, request.memberId);
       await allowance.spend(request.memberId);
       response.status(201).json(await handler(request));
     },
@@ -73,19 +76,28 @@ export function communityRoutes(context) {
     ),
 
     'DELETE /comments/:id': async ({ memberId, params }, response) => {
-      await deleteComment(context, memberId, validateId(uuid, params.id, 'comment'));
+      await deleteComment(context, memberId, commentId(params));
       response.status(204).end();
     },
 
     'POST /posts/:id/report': reporting(async ({ memberId, params }) => {
       const post = await readPost(context, memberId, postId(params));
-      return { memberId: post.authorId, postId: post.id };
+      return { memberId: post.authorId, postId: post.id, text: post.text };
+    }),
+
+    'POST /comments/:id/report': reporting(async ({ memberId, params }) => {
+      const visible = await visibleTo(context, memberId);
+      const comment = await requireVisibleComment(context, visible, commentId(params));
+      return { memberId: comment.authorId, commentId: comment.id, text: comment.text };
     }),
 
     'GET /members/:id': async ({ memberId, params }, response) => {
       response.json(await readMember(context, memberId, otherId(params)));
     },
 
-    'POST /members/:id/report': reporting(({ params }) => ({ memberId: otherId(params) })),
+    'POST /members/:id/report': reporting(async ({ memberId, params }) => {
+      const member = await readMember(context, memberId, otherId(params));
+      return { memberId: member.id, text: member.displayName };
+    }),
   };
 }

@@ -1,8 +1,10 @@
 import { Refusal } from '../../services/refusal.js';
 import {
   blockedEitherWay,
-  presentMember,
+  blocksOf,
+  presentMemberTo,
   publicMember,
+  readMember,
   requireOtherMember,
 } from '../community/members.js';
 
@@ -13,19 +15,21 @@ export async function requireNoBlock(context, memberId, otherId) {
 }
 
 export async function listBlocked(context, blockerId) {
-  const blocks = await context.db.Block.findAll({
+  const reader = { readerId: blockerId, blocks: await blocksOf(context, blockerId) };
+  const hers = await context.db.Block.findAll({
     where: { blockerId },
     include: publicMember('blocked'),
     order: [['blocked', 'displayName', 'ASC']],
   });
-  return blocks.map((row) => presentMember(context, row.blocked));
+  return hers.map((row) => presentMemberTo(context, reader, row.blocked));
 }
 
 /** If the two have a conversation, this sends `conversationBlocked` with `{conversationId, memberIds}`. */
 export async function block(context, blockerId, blockedId) {
   const { db, signals } = context;
   await requireOtherMember(context, blockerId, blockedId);
-  await db.Block.bulkCreate([{ blockerId, blockedId }], { ignoreDuplicates: true });
+  const { displayName: knownName } = await readMember(context, blockerId, blockerId);
+  await db.Block.bulkCreate([{ blockerId, blockedId, knownName }], { ignoreDuplicates: true });
   const memberIds = [blockerId, blockedId].sort();
   const [firstId, secondId] = memberIds;
   const theirs = await db.Conversation.findOne({ where: { firstId, secondId } });

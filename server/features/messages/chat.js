@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 import { Server } from 'socket.io';
 import { toRefusal } from '../../http/errors.js';
 import { validate } from '../../services/refusal.js';
+import { requireUnsuspended } from '../community/members.js';
+import { requireKindWords } from '../community/wordFilter.js';
 import { storeMessage } from './messages.js';
 import { createRelay } from './relay.js';
 import { guardSockets } from './socketSessions.js';
@@ -31,7 +33,12 @@ export async function startChat(httpServer, context) {
   const sendsHere = rateLimits.local(SEND_LIMIT);
 
   async function send(senderId, draft) {
-    await Promise.all([entitlements.require(senderId), sends.spend(senderId)]);
+    await Promise.all([
+      entitlements.require(senderId),
+      requireUnsuspended(context, senderId),
+      sends.spend(senderId),
+    ]);
+    requireKindWords('text', draft.text);
     const { message, recipientId, isRepeat } = await storeMessage(context, senderId, draft);
     const both = io.to([senderId, recipientId]);
     // The first try may have been stored and never passed on.
@@ -63,6 +70,7 @@ export async function startChat(httpServer, context) {
   signals.on('conversationBlocked', ({ conversationId, memberIds }) => {
     io.local.to(memberIds).emit('conversation:blocked', { conversationId });
   });
+  signals.on('conversationGone', ({ memberIds }) => io.local.to(memberIds).emit('chat:gap'));
   // Reminders follow a class that has moved, and those who are watching follow its stream.
   signals.on('liveChanged', () => io.local.emit('live:changed'));
 

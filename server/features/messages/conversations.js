@@ -1,7 +1,13 @@
 import { Op } from 'sequelize';
 import { readPage } from '../../services/paging.js';
 import { notFound } from '../../services/refusal.js';
-import { presentMember, publicMember, requireOtherMember } from '../community/members.js';
+import {
+  blocksOf,
+  presentMemberTo,
+  publicMember,
+  requireOtherMember,
+  requireUnsuspended,
+} from '../community/members.js';
 import { requireNoBlock } from './blocks.js';
 
 const PREVIEW_CHARACTERS = 44;
@@ -16,23 +22,21 @@ function previewOf(text) {
 
 /** A page of the reader's conversations. `member` is the other one in each. */
 async function readConversations(context, readerId, { where, cursor, size }) {
-  const { Block, Conversation } = context.db;
   const [{ rows, nextCursor }, blocks] = await Promise.all([
-    readPage(Conversation, {
+    readPage(context.db.Conversation, {
       where: { ...withMember(readerId), ...where },
       include: [publicMember('first'), publicMember('second'), 'lastMessage'],
       cursor,
       size,
     }),
-    Block.findAll({ where: { blockerId: readerId }, raw: true }),
+    blocksOf(context, readerId),
   ]);
   const items = rows.map(({ id, first, second, unreadBy, lastMessage }) => {
     const other = first.id === readerId ? second : first;
-    const isBlocked = blocks.some(({ blockedId }) => blockedId === other.id);
     return {
       id,
       memberIds: [first.id, second.id],
-      member: { ...presentMember(context, other), isBlocked },
+      member: presentMemberTo(context, { readerId, blocks }, other),
       isUnread: unreadBy === readerId,
       preview: lastMessage.text && previewOf(lastMessage.text),
       lastSenderId: lastMessage.senderId,
@@ -74,6 +78,7 @@ export async function partnerIn({ db }, memberId, id) {
 /** Two members have one conversation, whoever starts it and however often. */
 export async function startConversation(context, memberId, otherId) {
   await context.entitlements.require(memberId);
+  await requireUnsuspended(context, memberId);
   await requireOtherMember(context, memberId, otherId);
   await requireNoBlock(context, memberId, otherId);
   const [firstId, secondId] = [memberId, otherId].sort();
@@ -92,4 +97,20 @@ export async function markRead(context, readerId, id, messageId) {
     );
   }
   return readConversation(context, readerId, id);
+}
+
+// A signal holds 8,000 bytes.
+const IDS_PER_SIGNAL = 100;
+
+/** Everyone with whom a member has a conversation. */
+export async function partnersOf({ db }, memberId) {
+  const conversations = await db.Conversation.findAll({ where: withMember(memberId), raw: true });
+  return conversations.map(({ firstId, secondId }) => (firstId === memberId ? secondId : firstId));
+}
+
+/** Tells each member's open apps that one of her conversations has gone. */
+export async function announceGone({ signals }, ids) {
+  for (let start = 0; start < ids.length; start += IDS_PER_SIGNAL) {
+    await signals.send('conversationGone', { memberIds: ids.slice(start, start + IDS_PER_SIGNAL) });
+  }
 }

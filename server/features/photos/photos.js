@@ -22,10 +22,11 @@ export async function storePhoto({ db, media, now }, memberId, { data, ratio }) 
   return key;
 }
 
+export const photoKeyOf = (link) => `photos/${NAME_IN_URL.exec(link)?.[0] ?? ''}`;
+
 /** Marks her upload as used, by its link or its key, and returns the key. An upload has one use. */
 export async function claimPhoto({ db }, memberId, link, transaction) {
-  const [name = ''] = NAME_IN_URL.exec(link) ?? [];
-  const key = `photos/${name}`;
+  const key = photoKeyOf(link);
   const [claimed] = await db.Photo.update(
     { inUse: true },
     { where: { key, memberId, inUse: false }, transaction },

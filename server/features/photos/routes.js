@@ -2,6 +2,7 @@ import { avatarSchema } from '@fourte/rules/schemas/community';
 import { jsonBody } from '../../http/jsonBody.js';
 import { validate } from '../../services/refusal.js';
 import { createTurnsByMember } from '../../services/turns.js';
+import { requireUnsuspended } from '../community/members.js';
 import { readProfile } from '../profile/profiles.js';
 import { removeAvatar, setAvatar } from './avatars.js';
 import { encodePhoto } from './encodePhoto.js';
@@ -16,6 +17,7 @@ export function photoRoutes(context) {
   return {
     'POST /media': async (request, response) => {
       const { memberId } = request;
+      await requireUnsuspended(context, memberId);
       await uploads.spend(memberId);
       const photo = await withUpload(request, response, (file) =>
         inHerTurn(memberId, () => encodePhoto(file)),

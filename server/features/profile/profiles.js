@@ -1,5 +1,7 @@
 import { changedProfile } from '@fourte/rules/profile/changes';
 import { signedOut } from '../../services/refusal.js';
+import { refuseIfSuspended } from '../community/members.js';
+import { requireKindWords } from '../community/wordFilter.js';
 
 /** Her own profile, private answers included. */
 export async function readProfile({ db, mediaLinks }, memberId) {
@@ -18,6 +20,10 @@ export async function changeProfile(context, memberId, change) {
     // Locked, so that two devices that each add to a list both get their way.
     const member = await db.Member.findByPk(memberId, { transaction, lock: true });
     if (!member) throw signedOut();
+    if (change.displayName && change.displayName !== member.displayName) {
+      refuseIfSuspended(context, member);
+      requireKindWords('displayName', change.displayName);
+    }
     const now = new Date(context.now()).toISOString();
     await member.update(changedProfile(member.get(), change, now), { transaction });
   });

@@ -1,4 +1,5 @@
 import { ReadableError } from '@/lib/ReadableError';
+import { serverReach } from './serverReach';
 
 const DEFAULTS = {
   timeout: 30_000,
@@ -24,9 +25,13 @@ export function createHttpClient(baseURL) {
     try {
       // The first screen draws from the device, so it shouldn't wait for the network library.
       const { default: axios } = await import('axios');
-      return (await axios.request({ ...DEFAULTS, baseURL, ...config })).data;
-    } catch (error) {
-      throw toReadableError(error);
+      const { data } = await axios.request({ ...DEFAULTS, baseURL, ...config });
+      serverReach.note(true);
+      return data;
+    } catch (cause) {
+      const error = toReadableError(cause);
+      serverReach.note(error.code !== 'unreachable');
+      throw error;
     }
   };
 }

@@ -3,6 +3,7 @@ export const communityCopy = {
   noComments: 'No comments yet. A kind word goes a long way.',
   postGone: { title: 'This post is gone', message: 'It was deleted, or isn’t available to you.' },
   postHidden: 'A moderator hid this post. Only you can see it.',
+  commentHidden: 'A moderator hid this comment. Only you can see it.',
   memberGone: { title: 'This member has left', message: 'Her account is no longer on Fourte.' },
   ownProfile: 'This is you. Other members see only your name and photo.',
   planToPost: 'Posting comes with a plan.',

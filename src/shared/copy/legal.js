@@ -12,7 +12,7 @@ export const legalPages = {
       'Classes and downloads':
         'Classes, recipes and guides are for your personal use. Downloads play for up to 30 days without a connection. If your plan ends they lock, and your workout history stays yours.',
       Community:
-        'Be kind, and post only what’s yours to share. Harassment, hate, spam and explicit content aren’t allowed. You can report a post or a member, and block anyone. We may hide posts that break these rules.',
+        'Be kind, and post only what’s yours to share. Harassment, hate, spam and explicit content aren’t allowed. You can report a post, a comment or a member, and block anyone. If these rules are broken, we may hide posts and comments, reset a name or photo, or pause a member’s posting and messaging.',
     },
   },
   privacy: {
@@ -25,7 +25,7 @@ export const legalPages = {
       'What it’s for':
         'To fit classes to you, show your progress and keep your devices in step. Fourte has no ads and no trackers. Card details stay with the store. We email you only a code that was asked for, or to say that your email was changed.',
       'What others see':
-        'Other members see your name, your photo, and what you post or comment. Your answers, workouts and measurements are never shown to them. Messages are stored by Fourte and shown only to you and the member you write to.',
+        'Other members see your name, your photo, and what you post or comment. Your answers, workouts and measurements are never shown to them. If a post or comment of yours is reported, our moderators keep a copy of its text until you delete your account. Messages are stored by Fourte and shown only to you and the member you write to.',
       'On your device':
         'Fourte asks for Bluetooth or notifications only when you use something that needs them, and sees only the photos that you pick. Location data is removed from the photos you share. Signing out clears your history and messages from the device, and leaves your downloads and anything not yet sent.',
       'Taking it with you':

@@ -22,6 +22,8 @@ export const text = {
   subheading: preset(17, 22, '700', { letterSpacing: -0.2 }),
   lead: preset(22, 30, '400'),
   body: preset(16, 23, '400'),
+  // What a member wrote. Each line takes its own direction, as it does on a phone.
+  written: preset(16, 23, '400', Platform.select({ web: { unicodeBidi: 'plaintext' } })),
   // No line height: on iOS it pushes a field's text off center.
   input: preset(16, undefined, '400'),
   label: preset(15, 20, '600'),

@@ -1,5 +1,6 @@
 import { commentSchema } from '@fourte/rules/schemas/community';
 import { useQueryClient } from '@tanstack/react-query';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Composer } from '@/shared/components/forms/Composer';
@@ -8,6 +9,7 @@ import { Section } from '@/shared/components/layout/Section';
 import { PlanNotice } from '@/shared/components/plans/PlanNotice';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { MoreStatus } from '@/shared/components/status/MoreStatus';
+import { Notice } from '@/shared/components/status/Notice';
 import { communityCopy } from '@/shared/copy/community';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { useEntitlement } from '@/shared/state/useEntitlement';
@@ -18,21 +20,34 @@ import { arrange, sizes, spacing, text } from '@/shared/theme';
 import { addNewest } from '@/shared/utils/pagedCache';
 import { readAgain } from '@/shared/utils/readAgain';
 import { requireValid } from '@/shared/utils/requireValid';
-import { changePost, deleteListed, postPath } from '../utils/postCache';
+import { useSuspension } from '../hooks/useSuspension';
+import { changePost, dropPost, deleteListed, postPath } from '../utils/postCache';
 import { Byline } from './Byline';
 import { DeleteAction } from './DeleteAction';
+import { ReportAction } from './ReportAction';
 
-function CommentCard({ comment, onDelete }) {
+function CommentCard({ comment, post, onDelete }) {
   const { memberId } = useMemberData();
+  const queryClient = useQueryClient();
   return (
     <Card style={styles.comment}>
       <View style={arrange.row}>
         <Byline writing={comment} avatarSize={36} />
-        {comment.authorId === memberId && (
+        {comment.authorId !== memberId && (
+          <ReportAction
+            thing="comment"
+            path={`/comments/${comment.id}`}
+            onGone={() => readAgain(queryClient, postPath(post.id))}
+          />
+        )}
+        {[comment.authorId, post.authorId].includes(memberId) && (
           <DeleteAction thing="comment" message="This can’t be undone." onDelete={onDelete} />
         )}
       </View>
-      <Text selectable style={text.body}>
+      {comment.hidden && (
+        <Notice tone="warning" icon={EyeOff} message={communityCopy.commentHidden} />
+      )}
+      <Text selectable style={text.written}>
         {comment.text}
       </Text>
     </Card>
@@ -53,7 +68,11 @@ function useComments(post) {
   return {
     ...usePagedQuery(path, { staleTime: 0 }),
     async add(draft) {
-      addNewest(queryClient, path, await api.post(path, requireValid(commentSchema, draft)));
+      const comment = await api.post(path, requireValid(commentSchema, draft)).catch((error) => {
+        if (error.status === 404) dropPost(queryClient, post.id);
+        throw error;
+      });
+      addNewest(queryClient, path, comment);
       recount(1);
     },
     async remove(id) {
@@ -63,9 +82,17 @@ function useComments(post) {
   };
 }
 
+/** Where she writes, or the reason that she can't. */
+function CommentField({ post, ...composer }) {
+  const { entitled } = useEntitlement();
+  const suspension = useSuspension();
+  if (suspension) return <Notice tone="warning" message={suspension} />;
+  if (!entitled) return <PlanNotice message={communityCopy.planToComment} />;
+  return <Composer label="Add a comment" draftName={`comment:${post.id}`} {...composer} />;
+}
+
 export function Comments({ post }) {
   const { query, items, loadMore, add, remove } = useComments(post);
-  const { entitled } = useEntitlement();
   const online = useOnline();
 
   return (
@@ -85,21 +112,17 @@ export function Comments({ post }) {
             <MoreStatus error={query.error} onRetry={query.refetch} />
             {items.length === 0 && <Text style={text.secondary}>{communityCopy.noComments}</Text>}
             {[...items].reverse().map((comment) => (
-              <CommentCard key={comment.id} comment={comment} onDelete={() => remove(comment.id)} />
+              <CommentCard
+                key={comment.id}
+                comment={comment}
+                post={post}
+                onDelete={() => remove(comment.id)}
+              />
             ))}
           </>
         )}
       </Loaded>
-      {entitled ? (
-        <Composer
-          label="Add a comment"
-          draftName={`comment:${post.id}`}
-          isOff={!online}
-          onSend={add}
-        />
-      ) : (
-        <PlanNotice message={communityCopy.planToComment} />
-      )}
+      <CommentField post={post} published={items} isOff={!online} onSend={add} />
     </Section>
   );
 }

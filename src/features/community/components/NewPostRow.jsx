@@ -12,6 +12,7 @@ import { FieldError } from '@/shared/components/forms/FieldError';
 import { TextField } from '@/shared/components/forms/TextField';
 import { PlanNotice } from '@/shared/components/plans/PlanNotice';
 import { Sheet } from '@/shared/components/sheets/Sheet';
+import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { communityCopy } from '@/shared/copy/community';
 import { useAction } from '@/shared/hooks/useAction';
@@ -22,15 +23,15 @@ import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, radius, sizes } from '@/shared/theme';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { usePosting } from '../hooks/usePosts';
+import { useSuspension } from '../hooks/useSuspension';
 
 /** Closing it keeps her draft, photo included. */
-function NewPostSheet({ writing: { draft, edit, clear }, onClose }) {
+function NewPostSheet({ writing: { draft, edit, send }, onClose }) {
   const online = useOnline();
   const { publish } = usePosting();
   const upload = usePhotoUpload((photoUrl) => edit({ photoUrl }));
   const post = useAction(async () => {
-    await publish(draft);
-    clear(draft);
+    await send(publish);
     onClose();
   });
 
@@ -79,12 +80,14 @@ function NewPostSheet({ writing: { draft, edit, clear }, onClose }) {
   );
 }
 
-export function NewPostRow() {
+export function NewPostRow({ posts }) {
+  const suspension = useSuspension();
   const { profile } = useProfile();
   const { entitled } = useEntitlement();
-  const writing = useDraft('post');
+  const writing = useDraft('post', posts);
   const [isOpen, setIsOpen] = useState(false);
 
+  if (suspension) return <Notice tone="warning" message={suspension} />;
   if (!entitled) return <PlanNotice message={communityCopy.planToPost} />;
   return (
     <>

@@ -1,9 +1,7 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { describeFailure } from '@/shared/copy/failures';
@@ -12,10 +10,10 @@ import { useMemberData } from '@/shared/state/useMemberData';
 import { useServices } from '@/shared/state/useServices';
 import { arrange, spacing } from '@/shared/theme';
 import { usePosting } from '../hooks/usePosts';
-import { changePost, postPath } from '../utils/postCache';
+import { changePost, dropPost, postPath } from '../utils/postCache';
 import { DeleteAction } from './DeleteAction';
 import { IconAction } from './IconAction';
-import { ReportSheet } from './ReportSheet';
+import { ReportAction } from './ReportAction';
 
 /** A post's like as she last set it, shown before the server has answered. */
 function useLike(post) {
@@ -28,6 +26,7 @@ function useLike(post) {
     scope: { id: path },
     mutationFn: (wanted) => (wanted ? api.put(path) : api.delete(path)),
     onSuccess: ({ isLiked, likeCount }) => changePost(queryClient, post.id, { isLiked, likeCount }),
+    onError: ({ status }) => status === 404 && dropPost(queryClient, post.id),
   });
 
   const isLiked = isPending ? variables : post.isLiked;
@@ -44,7 +43,7 @@ export function PostActions({ post, onOpen, onDeleted }) {
   const online = useOnline();
   const like = useLike(post);
   const { remove } = usePosting();
-  const [isReporting, setIsReporting] = useState(false);
+  const queryClient = useQueryClient();
 
   return (
     <>
@@ -74,17 +73,14 @@ export function PostActions({ post, onOpen, onDeleted }) {
             onDelete={() => remove(post.id).then(onDeleted)}
           />
         ) : (
-          <IconAction icon={Flag} label="Report post" onPress={() => setIsReporting(true)} />
+          <ReportAction
+            thing="post"
+            path={postPath(post.id)}
+            onGone={() => dropPost(queryClient, post.id)}
+          />
         )}
       </View>
       <FieldError message={like.failure} />
-      {isReporting && (
-        <ReportSheet
-          title="Report this post"
-          path={postPath(post.id)}
-          onClose={() => setIsReporting(false)}
-        />
-      )}
     </>
   );
 }

@@ -30,7 +30,7 @@ export const PostCard = memo(function PostCard({ post, whole, onDeleted }) {
       <Text
         selectable={whole}
         numberOfLines={isFolded ? FOLDED_LINES : undefined}
-        style={text.body}
+        style={text.written}
       >
         {post.text}
       </Text>

@@ -12,13 +12,16 @@ import { useAction } from '@/shared/hooks/useAction';
 import { useServices } from '@/shared/state/useServices';
 import { arrange } from '@/shared/theme';
 
-/** Reports the post or the member at `path`. */
-export function ReportSheet({ title, path, onClose }) {
+/** Reports the post, comment or member at `path`. `onGone` is called if the server no longer has it. */
+export function ReportSheet({ title, path, onGone, onClose }) {
   const { api } = useServices();
   const [reason, setReason] = useState(null);
   const [isSent, setIsSent] = useState(false);
   const report = useAction(async () => {
-    await api.post(`${path}/report`, { reason });
+    await api.post(`${path}/report`, { reason }).catch((error) => {
+      if (error.status === 404) onGone?.();
+      throw error;
+    });
     setIsSent(true);
   });
 

@@ -1,7 +1,9 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Users from 'lucide-react-native/icons/users';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { MessagesButton } from '@/features/messages/components/MessagesButton';
 import { RecentConversations } from '@/features/messages/components/RecentConversations';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Card } from '@/shared/components/layout/Card';
 import { PagedList } from '@/shared/components/layout/PagedList';
 import { PageTitle } from '@/shared/components/layout/PageTitle';
@@ -17,6 +19,19 @@ import { PostCard } from '../components/PostCard';
 import { useFeed } from '../hooks/usePosts';
 
 const renderPost = ({ item }) => <PostCard post={item} />;
+
+/** A browser has no pull to refresh. */
+function RefreshButton({ query }) {
+  if (Platform.OS !== 'web') return null;
+  return (
+    <RoundButton
+      icon={RefreshCw}
+      label="Refresh"
+      active={query.isRefetching}
+      onPress={query.refetch}
+    />
+  );
+}
 
 function HouseRules() {
   return (
@@ -47,10 +62,15 @@ export function CommunityScreen() {
               <PageTitle
                 eyebrow="Stronger together"
                 title="Community"
-                actions={<MessagesButton />}
+                actions={
+                  <>
+                    <RefreshButton query={feed.query} />
+                    <MessagesButton />
+                  </>
+                }
               />
               {feed.query.data && <OfflineNotice />}
-              <NewPostRow />
+              <NewPostRow posts={feed.items} />
             </>
           }
           empty={<EmptyCard icon={Users} {...communityCopy.noPosts} />}

@@ -1,4 +1,5 @@
 import { changePages, removeItem } from '@/shared/utils/pagedCache';
+import { readAgain } from '@/shared/utils/readAgain';
 
 export const POSTS_PATH = '/posts';
 
@@ -17,4 +18,10 @@ export async function deleteListed({ api, queryClient }, { path, listPath, id })
     if (error.status !== 404) throw error;
   });
   removeItem(queryClient, listPath, id);
+}
+
+/** For a post that the server says is gone: it leaves the feed, and its own page says so. */
+export function dropPost(queryClient, id) {
+  removeItem(queryClient, POSTS_PATH, id);
+  readAgain(queryClient, postPath(id));
 }

@@ -29,7 +29,7 @@ const MessageBubble = memo(function MessageBubble({
       {showsTime && <Timestamp instant={message.sentAt} style={styles.time} />}
       <View style={[styles.bubble, isMine && highlight(colors.accent), isFilled && styles.filled]}>
         {isMine && <View accessible role="img" aria-label="You" style={styles.speaker} />}
-        <Text selectable style={[text.body, isFilled && styles.onFilled]}>
+        <Text selectable style={[text.written, isFilled && styles.onFilled]}>
           {message.text}
         </Text>
       </View>

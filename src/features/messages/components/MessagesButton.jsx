@@ -1,42 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
-import { arrange, colors, radius, sizes, spacing, text } from '@/shared/theme';
-import { useConversations } from '../hooks/useConversations';
+import { CountBadge } from '@/shared/components/status/CountBadge';
+import { spacing } from '@/shared/theme';
+import { useMessagesBadge } from '../hooks/useConversations';
 
-/** Opens Messages, and shows how many conversations are unread. */
+/** Opens Messages, and shows what waits there. */
 export function MessagesButton() {
   const navigation = useNavigation();
-  const { unreadCount } = useConversations();
+  const badge = useMessagesBadge();
   return (
     <View>
       <RoundButton
         icon={MessageCircle}
-        label={unreadCount > 0 ? `Messages, ${unreadCount} unread` : 'Messages'}
+        label={badge ? `Messages, ${badge.meaning}` : 'Messages'}
         onPress={() => navigation.navigate('Messages')}
       />
-      {unreadCount > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Text style={styles.count}>{unreadCount}</Text>
-        </View>
-      )}
+      {badge && <CountBadge aria-hidden badge={badge} style={styles.badge} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    ...arrange.center,
-    position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.xs,
-    minWidth: sizes.icon,
-    minHeight: sizes.icon,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-    pointerEvents: 'none',
-  },
-  count: { ...text.captionStrong, color: colors.onColor },
+  badge: { top: -spacing.xs, right: -spacing.xs },
 });

@@ -5,7 +5,7 @@ import { LIVE_PATH } from '@/shared/state/useLiveSchedule';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useServices } from '@/shared/state/useServices';
 import { readAgain } from '@/shared/utils/readAgain';
-import { chatListeners } from '../utils/threadCache';
+import { chatListeners, refreshConversations } from '../utils/threadCache';
 
 /** Keeps her connected for as long as the device is online. */
 export function useChatConnection() {
@@ -18,6 +18,12 @@ export function useChatConnection() {
     const onLiveChange = () => readAgain(queryClient, LIVE_PATH);
     return chat.connect(memberId, { ...chatListeners(queryClient), onLiveChange });
   }, [chat, memberId, queryClient, online]);
+
+  // A dropped socket is the first sign of an unreachable server, and a call finds out whether it is one.
+  const isDropped = useChatStatus() === 'offline';
+  useEffect(() => {
+    if (isDropped) refreshConversations(queryClient);
+  }, [isDropped, queryClient]);
 }
 
 /** 'connecting', 'online' or 'offline'. */

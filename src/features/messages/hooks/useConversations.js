@@ -5,10 +5,36 @@ import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useListedItem, usePagedQuery } from '@/shared/state/usePagedQuery';
 import { useServices } from '@/shared/state/useServices';
 import { conversationPath, CONVERSATIONS_PATH } from '../utils/threadCache';
+import { useFailedConversations } from './useFailedConversations';
 
+/** Her conversations. Those with a message that wasn't sent come first, even if it is their only one. */
 export function useConversations() {
   const list = usePagedQuery(CONVERSATIONS_PATH);
-  return { ...list, unreadCount: list.query.data?.pages[0].unreadCount ?? 0 };
+  const failed = useFailedConversations();
+  const listedAs = (conversation) =>
+    list.items.find(({ id }) => id === conversation.id) ?? conversation;
+  return {
+    ...list,
+    items: [
+      ...failed.map((conversation) => ({ ...listedAs(conversation), hasFailed: true })),
+      ...list.items.filter((conversation) => !failed.some(({ id }) => id === conversation.id)),
+    ],
+    unreadCount: list.query.data?.pages[0].unreadCount ?? 0,
+  };
+}
+
+/** The badge for whatever leads to Messages, or null while nothing waits there. */
+export function useMessagesBadge() {
+  const { items, unreadCount } = useConversations();
+  const hasFailed = items[0]?.hasFailed;
+  if (!hasFailed && unreadCount === 0) return null;
+  const count = unreadCount > 9 ? '9+' : String(unreadCount);
+  return {
+    mark: hasFailed ? '!' : count,
+    meaning: [unreadCount > 0 && `${unreadCount} unread`, hasFailed && 'a message wasn’t sent']
+      .filter(Boolean)
+      .join(', '),
+  };
 }
 
 export const useConversation = (id) => useListedItem(CONVERSATIONS_PATH, id);

@@ -9,6 +9,7 @@ import { useMemberData } from '@/shared/state/useMemberData';
 import { useServices } from '@/shared/state/useServices';
 import { requireValid } from '@/shared/utils/requireValid';
 import { addMessages } from '../utils/threadCache';
+import { outboxKeyOf, whileSending } from './useFailedConversations';
 
 const NONE = [];
 const SENDING = { state: 'sending' };
@@ -21,7 +22,7 @@ export function useOutbox(conversationId, thread) {
   const { chat, clock } = useServices();
   const { memberId } = useMemberData();
   const queryClient = useQueryClient();
-  const [drafts = NONE, setDrafts] = useDeviceValue(`outbox:${conversationId}`);
+  const [drafts = NONE, setDrafts] = useDeviceValue(outboxKeyOf(conversationId));
   const [attempts, setAttempts] = useState({});
 
   const unsent = useMemo(
@@ -33,9 +34,8 @@ export function useOutbox(conversationId, thread) {
   );
 
   const forget = useCallback(
-    (...messages) => {
-      setDrafts((held = NONE) => held.filter(notAmong(messages))).catch(reportProblem);
-    },
+    (...messages) =>
+      setDrafts((held = NONE) => held.filter(notAmong(messages))).catch(reportProblem),
     [setDrafts],
   );
 
@@ -49,13 +49,16 @@ export function useOutbox(conversationId, thread) {
       const note = (attempt) => setAttempts((others) => ({ ...others, [id]: attempt }));
       note(SENDING);
       try {
-        addMessages(queryClient, conversationId, [await chat.send({ id, conversationId, text })]);
+        await whileSending(id, async () => {
+          addMessages(queryClient, conversationId, [await chat.send({ id, conversationId, text })]);
+          await forget({ id });
+        });
       } catch (error) {
         reportProblem(error);
         note({ state: 'failed', failure: describeFailure(error) });
       }
     },
-    [chat, queryClient, conversationId],
+    [chat, queryClient, conversationId, forget],
   );
 
   async function send(draft) {

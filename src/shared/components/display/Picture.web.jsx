@@ -1,22 +1,22 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePictureRetry } from '../../hooks/usePictureRetry';
 import { colors } from '../../theme';
 
 const COVER = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 export function Picture({ uri, label = '', style }) {
   // Offline, a plain frame looks better than the browser's broken-image mark.
-  const [failedUri, setFailedUri] = useState(null);
+  const { source, onError } = usePictureRetry(uri);
   return (
     <View style={[styles.frame, style]}>
-      {uri && uri !== failedUri ? (
+      {source ? (
         <img
-          src={uri}
+          src={source}
           alt={label}
           loading="lazy"
           decoding="async"
           style={COVER}
-          onError={() => setFailedUri(uri)}
+          onError={onError}
         />
       ) : null}
     </View>

@@ -13,15 +13,14 @@ const IS_WEB = Platform.OS === 'web';
  * A growing field with Send beside it. What she types is kept under `draftName` until it is sent.
  *
  * @param {(draft: {id, text}) => Promise} props.onSend - Throws to keep the text and show why.
+ * @param [props.published] - As `useDraft` takes it.
  * @param {boolean} [props.isOff] - She can write but not send.
  */
-export function Composer({ label, draftName, isOff, onSend }) {
+export function Composer({ label, draftName, published, isOff, onSend }) {
   const { isDesktop } = useFormFactor();
-  const { draft, edit, clear } = useDraft(draftName);
-  const send = useAction(async () => {
-    await onSend(draft);
-    clear(draft);
-  });
+  const writing = useDraft(draftName, published);
+  const { draft, edit } = writing;
+  const send = useAction(() => writing.send(onSend));
   const canSend = !isOff && !send.busy && draft.text.trim() !== '';
 
   function sendOnEnter(event) {

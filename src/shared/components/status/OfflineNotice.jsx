@@ -1,8 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useOnline } from '../../hooks/useOnline';
+import { useServerReach } from '../../hooks/useServerReach';
 import { Notice } from './Notice';
 
-/** Shows only while the device is offline. */
+/** Shows only while the device is offline, or the server doesn't answer. */
 export function OfflineNotice({ message = 'Offline' }) {
-  return useOnline() ? null : <Notice tone="warning" icon={WifiOff} message={message} />;
+  return useServerReach() ? null : <Notice tone="warning" icon={WifiOff} message={message} />;
 }
