@@ -33,3 +33,12 @@ export function collectionsOf(classes, profile) {
       return cover ? { tag, cover } : [];
     });
 }
+
+/** `classes`, led by the first of each category that she hasn't done. */
+export function variedFirst(classes, isDone) {
+  const firsts = new Map();
+  for (const lesson of classes) {
+    if (!isDone(lesson) && !firsts.has(lesson.category)) firsts.set(lesson.category, lesson);
+  }
+  return [...new Set([...firsts.values(), ...classes])];
+}

@@ -140,6 +140,17 @@ test('eggs added on two devices all count; she edits the row, clears the list an
   await expectStoredList(member, ['Eggs, 12', 'Kale, ']);
 });
 
+test('a long name wraps, clear of its buttons', async () => {
+  const member = await app.signUp();
+  const name = 'Wholegrain'.repeat(12);
+  await storeRecords(member, 'shoppingItem', [{ name }]);
+  const page = await app.open({ member, path: '/shopping-list' });
+  const textEnd = await page
+    .getByText(name)
+    .evaluate((text) => text.getBoundingClientRect().left + text.scrollWidth);
+  assert.ok(textEnd <= (await button(page, `Edit ${name}`).boundingBox()).x);
+});
+
 test('her week follows her pregnancy, diet, swap, table and units', async () => {
   const answers = { goEasyOn: ['pregnancy'], units: 'imperial' };
   const member = await app.signUp({ subscribed: true, answers });

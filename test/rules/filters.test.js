@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { collectionsOf, inHerVersions } from '@fourte/rules/classes/browsing';
+import { collectionsOf, inHerVersions, variedFirst } from '@fourte/rules/classes/browsing';
 import { CHOICE_FILTERS, filterClasses } from '@fourte/rules/classes/filters';
 import fc from 'fast-check';
 import { lessonOf, viewOfSamples } from '../support/catalogView.js';
@@ -62,6 +62,15 @@ test('browsing shows each workout once, in her version, and her own collection f
   assert.deepEqual(
     collectionsOf(classes, profile).map(({ tag }) => tag),
     ['menopause', 'pregnancy', 'postnatal', 'recovery', 'travel'],
+  );
+});
+
+test('new classes start with one of each category that she hasn’t done', () => {
+  const classes = ['yoga', 'yoga', 'yoga', 'hiit'].map((category, id) => ({ category, id }));
+  const ordered = variedFirst(classes, ({ id }) => id === 0);
+  assert.deepEqual(
+    ordered.map(({ id }) => id),
+    [1, 3, 0, 2],
   );
 });
 

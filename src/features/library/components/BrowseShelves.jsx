@@ -1,5 +1,5 @@
 import { countOf } from '@fourte/rules/basics/text';
-import { collectionsOf } from '@fourte/rules/classes/browsing';
+import { collectionsOf, variedFirst } from '@fourte/rules/classes/browsing';
 import { BODY_PARTS, TAGS } from '@fourte/rules/vocabulary';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
@@ -29,14 +29,18 @@ function NewClasses({ classes, viewer, columns }) {
   );
 }
 
-function Collections({ library: { listed, counts, change }, profile }) {
+function Collections({ library: { listed, counts, change }, profile, columns }) {
   const collections = collectionsOf(listed, profile);
   if (collections.length === 0) return null;
   return (
     <Section title="Collections">
       <Shelf>
         {collections.map(({ tag, cover }) => (
-          <Card key={tag} style={styles.collection} onPress={() => change({ tags: [tag] })}>
+          <Card
+            key={tag}
+            style={[styles.collection, columns > 1 ? styles.sharingRow : styles.onShelf]}
+            onPress={() => change({ tags: [tag] })}
+          >
             <Picture uri={cover.thumbUrl} style={styles.cover} />
             <View style={styles.collectionName}>
               <Text style={text.label}>{TAGS[tag]}</Text>
@@ -52,7 +56,7 @@ function Collections({ library: { listed, counts, change }, profile }) {
 /** What she sees above the whole list while nothing is chosen. */
 export function BrowseShelves({ library, viewer, columns }) {
   const { listed, counts, change } = library;
-  const newClasses = listed.filter(viewer.isNew);
+  const newClasses = variedFirst(listed.filter(viewer.isNew), viewer.isDone);
   return (
     <>
       {newClasses.length > 0 && (
@@ -65,7 +69,7 @@ export function BrowseShelves({ library, viewer, columns }) {
           <NewClasses classes={newClasses} viewer={viewer} columns={columns} />
         </Section>
       )}
-      <Collections library={library} profile={viewer.profile} />
+      <Collections library={library} profile={viewer.profile} columns={columns} />
       <Section title="By body part">
         <Shelf>
           {Object.entries(BODY_PARTS).map(([part, label], index) => (
@@ -89,8 +93,10 @@ export function BrowseShelves({ library, viewer, columns }) {
 
 const styles = StyleSheet.create({
   newClass: { width: 230 },
-  collection: { flexGrow: 1, minWidth: 140, maxWidth: 260, gap: 0, padding: spacing.sm },
-  cover: { height: 80, borderRadius: radius.md },
+  collection: { gap: 0, padding: spacing.sm },
+  onShelf: { minWidth: 140 },
+  sharingRow: { flexGrow: 1, minWidth: '18.5%', maxWidth: 260 },
+  cover: { aspectRatio: 3 / 2, borderRadius: radius.md },
   collectionName: { padding: spacing.xs, paddingTop: spacing.sm },
   bodyPart: { gap: 0, paddingVertical: sizes.rowGap },
 });
