@@ -61,9 +61,13 @@ function strongestUpTo(lastDay, history) {
   return strongest;
 }
 
+// Her first weights are light on purpose, so a set that was too easy says nothing about her strength.
+const firstRealTestFrom = (entry, history) =>
+  entry && history.slice(history.lastIndexOf(entry)).find(({ felt }) => felt !== 'too_easy');
+
 function liftsComparedOver(weeks, histories, { today }) {
   return histories.flatMap(([exercise, history]) => {
-    const from = strongestUpTo(addDays(today, -7 * weeks), history);
+    const from = firstRealTestFrom(strongestUpTo(addDays(today, -7 * weeks), history), history);
     const to = strongestUpTo(today, history);
     const isComparable = from && to && from.kg > 0 === to.kg > 0;
     return isComparable ? { exercise, from, to, gain: strengthOf(to) / strengthOf(from) - 1 } : [];

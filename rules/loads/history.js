@@ -20,7 +20,12 @@ export function historiesByExercise(logs) {
   const latestLogs = new Map();
   for (const log of logs) {
     for (const { exercise, name, kg, reps, targetReps, askedReps, felt, eased } of log.loads) {
-      if (reps === 0) continue;
+      if (reps === 0) {
+        // A skipped move makes no entry, but pain that made her skip it still counts.
+        if (felt === 'hurt' && histories.has(exercise))
+          histories.get(exercise).at(-1).hasHurt = true;
+        continue;
+      }
       if (!histories.has(exercise)) histories.set(exercise, []);
       const history = histories.get(exercise);
       if (latestLogs.get(exercise) === log) history.pop();
@@ -32,6 +37,7 @@ export function historiesByExercise(logs) {
         targetReps,
         askedReps: askedReps ?? targetReps ?? reps,
         felt,
+        hasHurt: felt === 'hurt',
         eased: eased || isLowDay(log),
         effort: EFFORT_BY_FEELING[felt] ?? log.rpe,
         day: log.day,
@@ -56,7 +62,7 @@ export function entriesToBuildOn(history, profile) {
   const kept = [];
   for (const entry of history) {
     const before = kept.at(-1);
-    const wasExcused = (entry.eased || wasDuringBreak(entry, profile)) && entry.felt !== 'hurt';
+    const wasExcused = (entry.eased || wasDuringBreak(entry, profile)) && !entry.hasHurt;
     const didAsWell = before
       ? beats(entry, before) || (!beats(before, entry) && wasEasy(entry))
       : true;

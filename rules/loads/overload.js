@@ -63,7 +63,7 @@ function withHerOwnDumbbells(last, lift, mayRise) {
 function lowerLoad(entries, lift, { hold, timeOff }) {
   const last = entries.at(-1);
   const tookAllTwice = last.effort === 10 && entries.at(-2)?.effort === 10;
-  const replacement = withHerOwnDumbbells(last, lift, !hold && !timeOff && last.felt !== 'hurt');
+  const replacement = withHerOwnDumbbells(last, lift, !hold && !timeOff && !last.hasHurt);
   return [
     timeOff?.share < 1 && easeBackIn(last, lift, timeOff),
     tookAllTwice && stepDown(last, lift, 'The last two took all you had'),
@@ -84,19 +84,25 @@ function followEffort(last, lift) {
   return { kg: last.kg, reps, reason: 'That was hard work, so nothing goes up yet.' };
 }
 
+function steadyLoad(last, { mostReps, isLighter }, reason) {
+  const reps = Math.min(last.reps, mostReps);
+  if (reps === last.reps) return { kg: last.kg, reps, reason };
+  const because = isLighter ? 'This is a lighter week' : 'This class has shorter sets';
+  return { kg: last.kg, reps, reason: `${because}, so do fewer reps.` };
+}
+
 function nextLoad(entries, lift, { hold, timeOff }) {
   const last = entries.at(-1);
   const lower = lowerLoad(entries, lift, { hold, timeOff });
-  const steady = { kg: last.kg, reps: Math.min(last.reps, lift.mostReps) };
   const withNoMoreReps = lower && { ...lower, reps: Math.min(lower.reps, last.reps) };
 
-  if (last.felt === 'hurt') {
-    const { kg, reps } = withNoMoreReps ?? steady;
+  if (last.hasHurt) {
+    const { kg, reps } = withNoMoreReps ?? steadyLoad(last, lift);
     return { kg, reps, offer: 'swap', reason: AFTER_PAIN };
   }
-  if (hold) return withNoMoreReps ?? { ...steady, reason: hold };
+  if (hold) return withNoMoreReps ?? steadyLoad(last, lift, hold);
   if (lower) return lower;
-  if (timeOff) return { ...steady, reason: `${timeOff.because}, keep it steady this time.` };
+  if (timeOff) return steadyLoad(last, lift, `${timeOff.because}, keep it steady this time.`);
   return followEffort(last, lift);
 }
 
@@ -108,10 +114,10 @@ function withSuggestion({ suggestedKg, ...advice }, last, { format }) {
   return { ...advice, suggestedKg, reason: `Suggested ${format(suggestedKg)}. ${advice.reason}` };
 }
 
-function holdFor(step, last, profile) {
+function holdFor(lift, last, profile) {
   const hold = reasonToHold(profile);
   if (hold) return hold;
-  if (step.isLighter) return 'This is a lighter week, so keep it steady.';
+  if (lift.isLighter) return 'This is a lighter week, so keep it steady.';
   const isJustBack =
     wasDuringBreak(last, profile) && !wasDuringBreak({ day: profile.today }, profile);
   return isJustBack ? 'You’re just back from a break, so keep it steady this time.' : null;
@@ -129,7 +135,7 @@ function advise(step, lift, histories, profile) {
   const recent = sinceBirth(wholeHistory, profile);
   // Sets that she was told to do empty-handed say nothing about which dumbbell to take.
   const history = recent.filter(
-    ({ kg, eased, felt }) => !(lift.takesDumbbells && kg === 0 && eased && felt !== 'hurt'),
+    ({ kg, eased, hasHurt }) => !(lift.takesDumbbells && kg === 0 && eased && !hasHurt),
   );
   const entries = entriesToBuildOn(history, profile);
   const last = entries.at(-1);
@@ -138,11 +144,11 @@ function advise(step, lift, histories, profile) {
     return firstLoad(lift, { isSwap: step.change === 'swap', isRestart }, profile);
   }
 
-  const load = nextLoad(entries, step.isLighter ? { ...lift, mostReps: lift.targetReps } : lift, {
-    hold: holdFor(step, history.at(-1), profile),
+  const load = nextLoad(entries, lift, {
+    hold: holdFor(lift, history.at(-1), profile),
     timeOff: timeOffSince(last, histories, profile),
   });
-  return { ...withSuggestion(load, last, lift), last, eased: Boolean(step.isLighter) };
+  return { ...withSuggestion(load, last, lift), last, eased: lift.isLighter };
 }
 
 function changeFrom(last, load) {

@@ -30,17 +30,18 @@ function goesWithoutDumbbells(profile) {
 }
 
 /** What the load rules need to know of a class's step and of her. */
-export function liftOf({ move, reps, harder }, profile) {
+export function liftOf({ move, reps, harder, isLighter = false }, profile) {
   const lacksDumbbells = usesDumbbells(move) && goesWithoutDumbbells(profile);
   const takesDumbbells = usesDumbbells(move) && !lacksDumbbells;
   return {
     move,
     harder,
+    isLighter,
     level: profile.level,
     lacksDumbbells,
     takesDumbbells,
     targetReps: reps[profile.level],
-    mostReps: reps[profile.level] + MOST_REPS_OVER_TARGET,
+    mostReps: reps[profile.level] + (isLighter ? 0 : MOST_REPS_OVER_TARGET),
     ownedKg: takesDumbbells ? profile.dumbbellsKg : [],
     units: profile.units,
     format: WEIGHT_UNITS[profile.units].format,
@@ -62,16 +63,16 @@ function nextDumbbellAfter(kg, { ownedKg, units }) {
   return kg > 0 ? nextSizeAfter(kg, units) : undefined;
 }
 
-function withoutMoreWeight({ kg }, nextKg, { harder, mostReps, units, format }) {
+function withoutMoreWeight({ kg, reps }, nextKg, { harder, mostReps, units, format }) {
   const way = harder ? `try the harder option, ${harder.name}` : 'take three counts to lower';
   const pairKg = (kg > 0 || nextKg) && nextSizeAfter(kg || FIRST_PAIR_OVER_KG, units);
   const sentences = [
     nextKg
       ? `Your ${format(nextKg)} is too big a jump, so ${way}.`
-      : `That’s enough reps, so ${way}.`,
+      : `You reached ${reps} reps, so ${way}.`,
     pairKg &&
       (!nextKg || isHeavier(nextKg, pairKg)) &&
-      `A pair of ${format(pairKg)} would be your next step.`,
+      `A pair of ${format(pairKg)} dumbbells would be your next step.`,
   ];
   return {
     kg,
@@ -99,12 +100,13 @@ export function stepUp(last, lift) {
   const size = nextKg && sizeOfStep(last.kg, nextKg, lift);
   const wasTooEasy = last.felt === 'too_easy';
   const isAtMostReps = last.reps >= mostReps;
+  const moveUp = `move up to your ${last.kg > 0 ? 'next' : 'lightest'} dumbbell`;
   if (size === 'near' && (wasTooEasy || isAtMostReps)) {
     const fewerReps = Math.min(targetReps - REPS_UNDER_TARGET_AFTER_A_STEP, last.reps);
     return suggest({
       kg: nextKg,
       reps: Math.max(FEWEST_REPS, fewerReps),
-      reason: `${wasTooEasy ? 'That was too easy' : `You reached ${last.reps} reps`}, so move up to ${format(nextKg)}.`,
+      reason: `${wasTooEasy ? 'That was too easy' : `You reached ${last.reps} reps`}, so ${moveUp}.`,
     });
   }
   if (!isAtMostReps) {
@@ -119,13 +121,13 @@ export function stepUp(last, lift) {
       ? {
           kg: nextKg,
           reps: FEWEST_REPS,
-          reason: `That was too easy, so move up to ${format(nextKg)} for a short set.`,
+          reason: `That was too easy, so ${moveUp} for a short set.`,
         }
       : {
           kg: last.kg,
           reps: mostReps,
           isSlower: true,
-          reason: `${format(nextKg)} is a big jump, so take three counts to lower. Tap Too easy when you’re ready.`,
+          reason: `Your ${format(nextKg)} is a big jump, so take three counts to lower. Tap Too easy when you’re ready.`,
         },
   );
 }

@@ -53,6 +53,15 @@ test('her gain compares her strongest sets now and eight weeks ago', () => {
   assert.equal(gainOf(logs, { birthDate: daysAgo(50) }), null);
 });
 
+test('finding her weight isn’t counted as a gain', () => {
+  const logs = [
+    lifted(4, 12, { ago: 58, felt: 'too_easy' }),
+    lifted(10, 12, { ago: 51 }),
+    lifted(12, 12),
+  ];
+  assert.equal(gainOf(logs).percent, 20);
+});
+
 test('a newer member is compared with her start, and nobody is told of a loss', () => {
   const { weeks, percent } = gainOf([lifted(0, 10, { ago: 23 }), lifted(0, 14)]);
   assert.deepEqual([weeks, percent], [3, 10]);

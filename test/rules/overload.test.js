@@ -55,7 +55,7 @@ test('hard work holds the load, and two workouts at effort 10 lower it', () => {
 test('she moves up to a near dumbbell by herself, or at once after Too easy', () => {
   assert.equal(
     read([lifted(10, 16)]),
-    '12 kg × 8 | Suggested 10.5 kg. You reached 16 reps, so move up to 12 kg.',
+    '12 kg × 8 | Suggested 10.5 kg. You reached 16 reps, so move up to your next dumbbell.',
   );
   assert.equal(next([lifted(10, 16, { ago: 5 }), lifted(12, 8)]), '12 kg × 10');
   assert.equal(next([lifted(10, 12, { felt: 'too_easy', rpe: 9 })]), '12 kg × 8');
@@ -75,7 +75,7 @@ test('with too big a jump or nothing heavier, she gets a harder way and the pair
   const logs = [lifted(lb(8), 16, { felt: 'too_easy' })];
   assert.equal(
     read(logs, inPounds(8, 20)),
-    '8 lb × 16 | Suggested 8.5 lb. Your 20 lb is too big a jump, so try the harder option, Pause squat. A pair of 10 lb would be your next step.',
+    '8 lb × 16 | Suggested 8.5 lb. Your 20 lb is too big a jump, so try the harder option, Pause squat. A pair of 10 lb dumbbells would be your next step.',
   );
   assert.equal(adviceAfter(logs, inPounds(8, 20)).offer, 'harder');
   assert.equal(next(logs, inPounds(8), { harder: null }), '8 lb × 16, slower');
@@ -92,6 +92,11 @@ test('all reps means the reps that she was asked for', () => {
 
 test('a move at 0 reps was skipped, and changes nothing', () => {
   assert.equal(next([lifted(10, 12, { ago: 5 }), lifted(6, 0, { rpe: 10 })]), '10 kg × 14');
+});
+
+test('a move that she skipped because it hurt doesn’t rise', () => {
+  const advice = adviceAfter([lifted(10, 12, { ago: 5 }), lifted(10, 0, { felt: 'hurt' })]);
+  assert.deepEqual([advice.instruction, advice.offer], ['10 kg × 12', 'swap']);
 });
 
 test('her answer for a move stands in for the class’s effort', () => {
@@ -145,7 +150,7 @@ test('a dumbbell that is too heavy for a move is never her way into it, and she 
   assert.match(read([], owns, RAISE), /^12 reps .* so start without\.$/);
   assert.match(
     read([lifted(0, 16, { felt: 'too_easy' })], owns, RAISE),
-    /^16 reps \| Your 10 kg is too big a jump.* A pair of 2 kg would be your next step\.$/,
+    /^16 reps \| Your 10 kg is too big a jump.* A pair of 2 kg dumbbells would be your next step\.$/,
   );
   assert.equal(next([lifted(0, 16)], owns), '10 kg × 8');
   const struggles = [4, 2].map((ago) => lifted(10, 5, { ago, felt: 'too_hard' }));

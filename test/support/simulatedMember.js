@@ -71,7 +71,7 @@ function attempt({ kg, reps }, strength, { chance }) {
   ];
   return {
     spareReps,
-    reps: chance(0.01) ? 0 : clamp(possibleReps, 1, reps),
+    reps: chance(0.01) && !feelings[0] ? 0 : clamp(possibleReps, 1, reps),
     felt: feelings.find(Boolean) ?? null,
   };
 }

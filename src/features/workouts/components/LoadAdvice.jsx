@@ -28,9 +28,12 @@ function Advice({ instruction, reason, beside, large }) {
  */
 export function LoadAdvice({ step, large, onlyWithHistory }) {
   const profile = useTrainingProfile();
-  const { instruction, reason, last } = prescribeLoad(step, useExerciseHistories(), profile);
+  const histories = useExerciseHistories();
+  const { instruction, reason, last } = prescribeLoad(step, histories, profile);
   if (onlyWithHistory && !last) return null;
-  const beside = last && `Last time ${formatLoad(last, profile.units)}`;
+  // After an easier day, the advice builds on the workout before it.
+  const when = last === histories.get(step.move.id)?.at(-1) ? 'Last time' : 'Your usual';
+  const beside = last && `${when} ${formatLoad(last, profile.units)}`;
   return <Advice large={large} instruction={instruction} reason={reason} beside={beside} />;
 }
 
