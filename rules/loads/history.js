@@ -22,8 +22,9 @@ export function historiesByExercise(logs) {
     for (const { exercise, name, kg, reps, targetReps, askedReps, felt, eased } of log.loads) {
       if (reps === 0) {
         // A skipped move makes no entry, but pain that made her skip it still counts.
-        if (felt === 'hurt' && histories.has(exercise))
+        if (felt === 'hurt' && histories.has(exercise)) {
           histories.get(exercise).at(-1).hasHurt = true;
+        }
         continue;
       }
       if (!histories.has(exercise)) histories.set(exercise, []);

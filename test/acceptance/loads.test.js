@@ -30,7 +30,7 @@ async function memberWith(logs, answers) {
 test('a personal best opens with advice that follows from her history', async () => {
   const member = { ...TEST_LOGINS.subscriber, password: TEST_PASSWORD };
   const page = await app.open({ member, path: '/progress' });
-  await see(page, /\d+% stronger than 8 weeks ago/);
+  await see(page, /\d+% stronger\sthan 8 weeks ago/);
   await button(page, / kg × \d+ · /)
     .first()
     .click();

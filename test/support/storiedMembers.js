@@ -49,7 +49,7 @@ export async function signUpWithStory(server, story, week = 8) {
   const answers = { ...profile, equipment: profile.ownEquipment };
   const member = await server.signUp({ subscribed: true, answers });
   await storeRecords(member, 'break', profile.breaks);
-  let logIds;
+  let lastLogId;
   for (const block of catalog.blocks) {
     const done = logs.splice(0, block.days.length);
     if (done.length === 0) break;
@@ -57,7 +57,8 @@ export async function signUpWithStory(server, story, week = 8) {
       enrollmentOf(block.id, done[0].day),
     ]);
     const counted = done.map((log, index) => ({ ...log, enrollmentId, dayIndex: index + 1 }));
-    logIds = await storeRecords(member, 'workoutLog', counted);
+    const logIds = await storeRecords(member, 'workoutLog', counted);
+    lastLogId = logIds[done.findLastIndex(({ loads }) => loads.length > 0)];
   }
-  return { ...member, lastLogId: logIds?.at(-1) };
+  return { ...member, lastLogId };
 }

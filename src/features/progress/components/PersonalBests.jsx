@@ -15,7 +15,7 @@ import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
 
 const FIRST_SHOWN = 6;
 
-/** How much stronger she has become, and her best load for each exercise, the most recent first. */
+/** How much stronger she has become, and her best load for each exercise: the most recent first, and single tries last. */
 export function PersonalBests({ units }) {
   const navigation = useNavigation();
   const histories = useExerciseHistories();
@@ -23,8 +23,12 @@ export function PersonalBests({ units }) {
   const bests = useMemo(
     () =>
       [...histories]
-        .map(([exercise, history]) => ({ ...bestOf(history), exercise }))
-        .sort((a, b) => daysBetween(a.day, b.day) || b.kg - a.kg),
+        .map(([exercise, history]) => ({
+          ...bestOf(history),
+          exercise,
+          isOnlyTry: history.length === 1,
+        }))
+        .sort((a, b) => a.isOnlyTry - b.isOnlyTry || daysBetween(a.day, b.day) || b.kg - a.kg),
     [histories],
   );
 

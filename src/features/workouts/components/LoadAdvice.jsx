@@ -7,7 +7,14 @@ import { colors, spacing, text } from '@/shared/theme';
 import { formatLoad } from '@/shared/utils/format';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 
-function Advice({ instruction, reason, beside, large }) {
+function Advice({ step, profile, large, onlyWithHistory, showsLast }) {
+  const histories = useExerciseHistories();
+  const { instruction, reason, last } = prescribeLoad(step, histories, profile);
+  if (onlyWithHistory && !last) return null;
+  // After an easier day, the advice builds on the workout before it.
+  const isLatest = last === histories.get(step.move.id)?.at(-1);
+  const label = isLatest ? showsLast && 'Last time' : 'Your usual';
+  const beside = last && label && `${label} ${formatLoad(last, profile.units)}`;
   return (
     <View style={styles.advice}>
       <View style={styles.loads}>
@@ -26,22 +33,14 @@ function Advice({ instruction, reason, beside, large }) {
  *
  * @param {boolean} [props.large] - Readable from the mat.
  */
-export function LoadAdvice({ step, large, onlyWithHistory }) {
-  const profile = useTrainingProfile();
-  const histories = useExerciseHistories();
-  const { instruction, reason, last } = prescribeLoad(step, histories, profile);
-  if (onlyWithHistory && !last) return null;
-  // After an easier day, the advice builds on the workout before it.
-  const when = last === histories.get(step.move.id)?.at(-1) ? 'Last time' : 'Your usual';
-  const beside = last && `${when} ${formatLoad(last, profile.units)}`;
-  return <Advice large={large} instruction={instruction} reason={reason} beside={beside} />;
+export function LoadAdvice(props) {
+  return <Advice showsLast profile={useTrainingProfile()} {...props} />;
 }
 
 /** The same for the next time that she does a logged `exercise`, which today's energy and equipment don't touch. */
 export function NextTimeAdvice({ exercise, large }) {
   const today = useTrainingProfile();
-  const histories = useExerciseHistories();
-  const history = histories.get(exercise);
+  const history = useExerciseHistories().get(exercise);
   // A lighter class's target isn't the one that she will meet next.
   const usual = history.filter(({ eased }) => !eased).at(-1) ?? history.at(-1);
   const step = useStepOfLoad()({ ...usual, exercise, eased: false });
@@ -54,8 +53,7 @@ export function NextTimeAdvice({ exercise, large }) {
     );
   }
   const profile = { ...today, energy: 'good', equipment: today.ownEquipment };
-  const { instruction, reason } = prescribeLoad(step, histories, profile);
-  return <Advice large={large} instruction={instruction} reason={reason} />;
+  return <Advice large={large} step={step} profile={profile} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ function GainCard({ gain: { percent, weeks, count, lifts }, units }) {
     <Card>
       <Text style={text.secondary}>
         <Text style={styles.percent}>{`${percent}% stronger`}</Text>
-        {` than ${weeks} weeks ago`}
+        {`\nthan ${weeks} weeks ago`}
       </Text>
       {lifts.slice(0, LIFTS_SHOWN).map(({ exercise, from, to }) => (
         <View key={exercise}>
