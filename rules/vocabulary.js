@@ -39,7 +39,7 @@ export const DEMANDS = {
   deep_knee_bend: 'deep knee bends',
   weight_on_wrists: 'weight on your wrists',
   lying_on_back: 'lying on your back',
-  lying_on_front: 'lying on your front',
+  lying_on_front: 'lying on your stomach',
   abdominal_pressure: 'strong abdominal pressure',
   kneeling: 'kneeling',
   floor: 'getting down to the floor',

@@ -108,7 +108,7 @@ function obstacleAfterBirth(lesson, phase) {
   }
   if (phase !== 'rebuilding') return null;
   const isLowImpact = lesson.category !== 'hiit' && !lesson.demands.includes('jumping');
-  return isLowImpact && isAtLevel(lesson, 'beginner') ? null : 'For later in your return';
+  return isLowImpact && isAtLevel(lesson, 'beginner') ? null : 'For when you’ve built back up';
 }
 
 function verdictOn(obstacles, { met, unchecked, swapCount }, stageNote) {

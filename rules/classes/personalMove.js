@@ -20,7 +20,7 @@ const SWAP_REASONS = {
   deep_knee_bend: 'to go easy on your knees',
   weight_on_wrists: 'to keep weight off your wrists',
   lying_on_back: 'to keep you off your back',
-  lying_on_front: 'to keep you off your front',
+  lying_on_front: 'to keep you off your stomach',
   abdominal_pressure: 'to go easy on your belly and pelvic floor',
   kneeling: 'to keep you off your knees',
   floor: 'to keep you off the floor',

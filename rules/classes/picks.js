@@ -20,7 +20,7 @@ const AREAS_OF_ACTIVITIES = { run: ['lower body'], ride: ['lower body'] };
 
 const STAGE_REASONS = {
   pregnancy: 'Made for pregnancy, at a pace where you can talk.',
-  postnatal: 'Made for your return after a birth.',
+  postnatal: 'Made for easing back in after a birth.',
 };
 
 function areasOf({ bodyParts }) {
@@ -93,7 +93,7 @@ function explainStage(lesson, { stage, leadingTag }) {
 }
 
 function explain({ lesson, fits }, member) {
-  if (!fits) return 'The closest match for you just now.';
+  if (!fits) return 'The closest match for you right now.';
   const restReason =
     isLowDay(member.profile) && isGentle(lesson)
       ? 'Something gentle, for how you feel today.'

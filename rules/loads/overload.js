@@ -66,7 +66,7 @@ function lowerLoad(entries, lift, { hold, timeOff }) {
   const replacement = withHerOwnDumbbells(last, lift, !hold && !timeOff && !last.hasHurt);
   return [
     timeOff?.share < 1 && easeBackIn(last, lift, timeOff),
-    tookAllTwice && stepDown(last, lift, 'The last two took all you had'),
+    tookAllTwice && stepDown(last, lift, 'Your last two workouts took all you had'),
   ]
     .filter((load) => load && !(replacement && load.kg === last.kg))
     .concat(replacement ?? [])
@@ -128,7 +128,11 @@ function advise(step, lift, histories, profile) {
     const load = { kg: 0, reps: lift.targetReps, eased: true };
     return lifeStageOf(profile).phase === 'recovery'
       ? { ...load, reason: 'No dumbbells while you recover. Do what feels gentle.' }
-      : { ...load, isSlower: true, reason: 'No dumbbells today, so take three counts to lower.' };
+      : {
+          ...load,
+          isSlower: true,
+          reason: 'No dumbbells today, so lower slowly, for a count of three.',
+        };
   }
 
   const wholeHistory = histories.get(step.move.id) ?? [];

@@ -64,7 +64,9 @@ function nextDumbbellAfter(kg, { ownedKg, units }) {
 }
 
 function withoutMoreWeight({ kg, reps }, nextKg, { harder, mostReps, units, format }) {
-  const way = harder ? `try the harder option, ${harder.name}` : 'take three counts to lower';
+  const way = harder
+    ? `try the harder option, ${harder.name}`
+    : 'lower slowly, for a count of three';
   const pairKg = (kg > 0 || nextKg) && nextSizeAfter(kg || FIRST_PAIR_OVER_KG, units);
   const sentences = [
     nextKg
@@ -127,7 +129,7 @@ export function stepUp(last, lift) {
           kg: last.kg,
           reps: mostReps,
           isSlower: true,
-          reason: `Your ${format(nextKg)} is a big jump, so take three counts to lower. Tap Too easy when you’re ready.`,
+          reason: `Your ${format(nextKg)} is a big jump, so lower slowly, for a count of three. Tap Too easy when you’re ready.`,
         },
   );
 }

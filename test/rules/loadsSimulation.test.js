@@ -77,7 +77,7 @@ function checkReason({ reason, instruction, kg, reps, last, offer }, { units }, 
     [/nothing goes up|ease back|hurt/, () => !rises({ kg, reps }, last)],
     [/aim for/, () => reason.includes(`aim for ${reps}.`)],
     [/so take \d/, () => reason.includes(WEIGHT_UNITS[units].format(kg))],
-    [/three counts/, () => instruction.endsWith('slower')],
+    [/count of three/, () => instruction.endsWith('slower')],
     [/harder option/, () => offer === 'harder'],
   ];
   for (const [words, isTrue] of claims) if (words.test(reason)) rule(words.source, isTrue());

@@ -47,7 +47,10 @@ test('hard work holds the load, and two workouts at effort 10 lower it', () => {
     '10 kg × 14 | That was hard work, so nothing goes up yet.',
   );
   assert.equal(next([lifted(12, 12, { rpe: 10 })]), '12 kg × 12');
-  assert.equal(read(twiceAtTen(12)), '10 kg × 12 | The last two took all you had, so go lighter.');
+  assert.equal(
+    read(twiceAtTen(12)),
+    '10 kg × 12 | Your last two workouts took all you had, so go lighter.',
+  );
   const { instruction, offer } = adviceAfter(twiceAtTen(6));
   assert.deepEqual([instruction, offer], ['6 kg × 10', 'easier']);
 });

@@ -23,7 +23,7 @@ export const legalPages = {
       'Pregnancy, birth and menopause':
         'If you choose to tell us, we keep that you’re pregnant and your due date; when you gave birth, whether by cesarean, whether you’ve had your check and whether you’ve brought jumping back; or that you’re in perimenopause or menopause. We use this only to fit classes, weights and recipes to you. You can remove it in one step in your training profile, and we won’t ask why.',
       'What it’s for':
-        'To fit classes to you, show your progress and keep your devices in step. Fourte has no ads and no trackers. Card details stay with the store. We email you only a code that was asked for, or to say that your email was changed.',
+        'To fit classes to you, show your progress and keep your devices in sync. Fourte has no ads and no trackers. Card details stay with the store. We email you only a code that was asked for, or to say that your email was changed.',
       'What others see':
         'Other members see your name, your photo, and what you post or comment. Your answers, workouts and measurements are never shown to them. If a post or comment of yours is reported, our moderators keep a copy of its text until you delete your account. Messages are stored by Fourte and shown only to you and the member you write to.',
       'On your device':

@@ -18,7 +18,7 @@ export const messagesCopy = {
   },
   blockMeans: 'You can’t message each other, or see each other’s posts and comments.',
   blockWarning:
-    'You won’t be able to message each other, or see each other’s posts. Her comments leave your posts, and she won’t see your photo or any new name. You can unblock her in Settings.',
+    'You won’t be able to message each other, or see each other’s posts. Her comments will be removed from your posts, and she won’t see your photo or any new name. You can unblock her in Settings.',
   planNeeded: 'Messaging comes with a plan.',
   notSent: 'Not sent',
 };

@@ -15,13 +15,13 @@ export const paywallCopy = {
   allSet: { title: 'You’re all set', message: 'Your plan is active, and everything is unlocked.' },
   ended: 'Your plan has ended. Your workouts and progress are right where you left them.',
   unconfirmed:
-    'The store took your purchase, but we couldn’t unlock it yet. You won’t be charged again.',
+    'Your purchase went through, but we couldn’t unlock it yet. You won’t be charged again.',
   unreachable: 'We can’t reach Fourte. You weren’t charged.',
   alreadyHers: 'You already have a plan. You weren’t charged.',
   cancelAfterBuying:
     'This starts today, and doesn’t end your subscription. Cancel that in your store account once you’ve bought it.',
   stillRenewing:
-    'Your subscription still renews beside this plan. Cancel it in your store account if you no longer need it.',
+    'Your subscription still renews, on top of this plan. Cancel it in your store account if you no longer need it.',
   nothingToRestore: 'We found no purchase on this store account.',
   purchaseEnded: 'That purchase has ended. Choose a plan to keep going.',
 };

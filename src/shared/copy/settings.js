@@ -5,7 +5,7 @@ export const settingsCopy = {
   signOut: {
     title: 'Sign out?',
     message:
-      'Your history, messages and reminders leave this device. Downloads, and anything that hasn’t been sent yet, stay here until you sign in again.',
+      'Your history, messages and reminders will be removed from this device. Downloads, and anything that hasn’t been sent yet, stay here until you sign in again.',
     confirmLabel: 'Sign out',
   },
   signOutOthers: {

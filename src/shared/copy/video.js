@@ -2,10 +2,10 @@ export const videoCopy = {
   failure: {
     offline: 'Offline. We’ll pick up right here when you’re back.',
     slow: 'The video isn’t coming through. Your connection may be slow. We’re still trying.',
-    unreachable: 'We can’t reach the video. Check your connection. Your place is kept.',
+    unreachable: 'We can’t reach the video. Check your connection. We’ve saved your place.',
     missing: 'This class’s video is missing on our side. Please try again later.',
     refused: 'Our server wouldn’t send this video. Please try again in a moment.',
-    serverDown: 'Our server is having trouble sending this video. Your place is kept.',
+    serverDown: 'Our server is having trouble sending this video. We’ve saved your place.',
     unplayable: 'This video couldn’t be played on this device.',
     damaged: 'This download can’t be played. Remove it and download it again.',
     plan_needed: 'This class needs an active plan.',

@@ -9,7 +9,7 @@ export function ConfirmEmailNotice() {
   if (emailConfirmed !== false) return null;
   return (
     <Notice
-      message={`Is ${email} your email? Confirm it to keep your account yours.`}
+      message={`Is ${email} your email? Confirm it to protect your account.`}
       action={{ label: 'Confirm or correct', onPress: () => navigation.navigate('Email') }}
     />
   );

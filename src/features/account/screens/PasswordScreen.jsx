@@ -45,7 +45,7 @@ function ByOldPassword({ email, onCodeSent, onDone }) {
       after={
         <>
           <Button
-            label="Forgot it, or have none? Email me a code"
+            label="Don’t know it? Email me a code"
             variant="quiet"
             busy={asking.busy}
             onPress={asking.run}

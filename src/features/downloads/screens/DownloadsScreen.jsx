@@ -71,7 +71,7 @@ function RoomCard({ downloads }) {
         </Text>
       </View>
       <ProgressBar
-        label="Room used"
+        label="Storage used"
         share={Math.max(count / MAX_DOWNLOADS, bytes / MAX_DOWNLOAD_BYTES)}
       />
       {oldest && <LicenseNote download={oldest} />}

@@ -50,7 +50,7 @@ export function KeptWorkoutPage({ lesson, onResume, onStartOver }) {
         onPress={() => setIsLogging(true)}
       />
       <Text style={text.caption}>
-        {`If you play now, it counts today. If you log what you did, it counts on ${day}. Starting over drops that unlogged workout.`}
+        {`If you play now, it counts today. If you log what you did, it counts on ${day}. If you start over, that workout won’t be saved.`}
       </Text>
       {isLogging && <LogSheet draft={draft} sets={sets} onClose={() => setIsLogging(false)} />}
     </Page>

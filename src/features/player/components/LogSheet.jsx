@@ -103,7 +103,7 @@ export function LogSheet({ draft, sets = NO_SETS, onClose }) {
     >
       {isRejoined && <Notice message="This adds to the workout that you logged for this class." />}
       {isSecond && (
-        <Notice message="You’ve logged this class for this day already. Saving adds a second workout." />
+        <Notice message="You’ve already logged this class on this day. Saving adds a second workout." />
       )}
       {!hasPlayedWhole(workout) && (
         <ExtentChoice control={form.control} workout={workout} onChange={chooseExtent} />

@@ -26,7 +26,7 @@ function LeaveSheet({ player: { draft, finish, closeSheet } }) {
   return (
     <Sheet title="Leave this class?" onClose={closeSheet}>
       <Text style={text.secondary}>
-        If you keep it for later, it waits on Today, on all your devices.
+        If you keep it for later, you can pick it up from Today, on any device.
       </Text>
       <FieldError message={discard.failure} />
       <Button label="Log it" onPress={finish} />

@@ -14,7 +14,7 @@ import { CheckChip } from './CheckChip';
 const PACES = {
   2: 'The method’s four workouts, in order, over two weeks.',
   3: 'The method’s four workouts, in order, running into the next week.',
-  4: 'The method as written: all four workouts each week.',
+  4: 'The full method: all four workouts each week.',
   5: 'All four workouts, and an optional short class for your goal.',
 };
 

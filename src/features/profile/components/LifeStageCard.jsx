@@ -26,9 +26,9 @@ import { formatDay, joinFacts } from '@/shared/utils/format';
 
 const WHAT_CHANGES = {
   pregnant:
-    'Pregnancy classes lead, and your loads stay steady. Work at an effort that lets you talk.',
+    'Pregnancy classes come first, and your weights stay steady. Work at an effort that lets you talk.',
   menopause:
-    'Strength work leads your picks. Lifting helps keep muscle and bone through these years.',
+    'We’ll suggest strength classes first. Lifting helps keep muscle and bone through these years.',
 };
 
 function describeDates({ kind, weeks }, { dueDate, hadCesarean }) {
@@ -60,8 +60,8 @@ function phasesOfReturn(profile) {
       phase: 'later',
       title: 'Get stronger',
       detail: profile.resumedImpact
-        ? 'Your loads rise as usual, and jumping and strong abdominal work are back.'
-        : 'Your loads rise as usual. You choose when to bring back jumping and strong abdominal work.',
+        ? 'Your weights go up as usual, and jumping and strong abdominal work are back.'
+        : 'Your weights go up as usual. You choose when to bring back jumping and strong abdominal work.',
     },
   ];
 }

@@ -13,7 +13,7 @@ import { useCheckInSnooze } from '../hooks/useCheckInSnooze';
 const CHECK_INS = {
   recentBirth: {
     title: 'Have you given birth lately?',
-    detail: 'You go easy on your pelvic floor. If that follows a birth, we’ll pace your return.',
+    detail: 'You go easy on your pelvic floor. If that follows a birth, we’ll ease you back in.',
     answers: {
       'Yes, I have': ({ open }) => open('birth'),
       No: ({ changeProfile }) => changeProfile({ answeredLifeStage: true }),

@@ -18,7 +18,7 @@ const FURTHEST_DUE_DAYS = 300;
 const TITLES = { ...LIFE_STAGES, none: 'None of these' };
 
 const DETAILS = {
-  pregnant: { detail: 'Steady loads, and classes made for pregnancy' },
+  pregnant: { detail: 'Steady weights, and classes made for pregnancy' },
   after_birth: { detail: 'A gentle return, one stage at a time' },
   menopause: { detail: 'Strength first, for your muscles and bones' },
   none: {},
@@ -62,7 +62,7 @@ function BirthAnswers({ control }) {
   return (
     <Card>
       <FormDayField control={control} name="birthDate" label="Day of the birth" latest={today} />
-      <Text style={text.caption}>A rough date is fine. It sets the pace of your return.</Text>
+      <Text style={text.caption}>A rough date is fine. It sets how fast we ease you back in.</Text>
       <YesOrNo control={control} name="hadCesarean" title="It was a cesarean" />
       {isRecent && (
         <YesOrNo control={control} name="hadPostnatalCheck" title="I’ve had my postnatal check" />

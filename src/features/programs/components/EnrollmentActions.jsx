@@ -24,7 +24,7 @@ export function EnrollmentActions({ enrollment, days, agenda }) {
         <ConfirmSheet
           destructive
           title={`Leave ${nameOf(enrollment.program)}?`}
-          message="Your workouts and loads stay in your history. If you come back, you’ll start from day 1."
+          message="Your workouts and weights stay in your history. If you come back, you’ll start from day 1."
           confirmLabel="Leave"
           onConfirm={() => agenda.leave(enrollment)}
           onClose={() => setIsLeaving(false)}

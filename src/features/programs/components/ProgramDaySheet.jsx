@@ -26,7 +26,7 @@ function SlotNote({ slot, lesson }) {
     <Text style={text.secondary}>
       {former
         ? `The instructor has taken ${former.title} down${lesson ? ', and chose this class in its place' : ''}.`
-        : 'This class isn’t available just now.'}
+        : 'This class isn’t available right now.'}
     </Text>
   );
 }

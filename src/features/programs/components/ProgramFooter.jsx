@@ -26,7 +26,7 @@ function questionBeforeJoining(program, { enrollment: current, enrollments }) {
   return {
     title: `Pause ${toPause}?`,
     message:
-      'You follow one program at a time. Its progress is kept, and you can resume it whenever you like.',
+      'You follow one program at a time. Your progress is saved, and you can resume it whenever you like.',
     confirmLabel: 'Pause it and switch',
   };
 }

@@ -10,7 +10,7 @@ const IDEAS = {
   'Two weeks a block':
     'You begin at block 1. Week one teaches you its four workouts, and week two repeats them so that you can do a little more. Each block has its own focus. A new one arrives every two weeks, and waits until you’re ready.',
   'A little more each time':
-    'After a workout, you say how it felt. When you finish every rep with some to spare, we suggest more reps or the next weight that you own. Your loads carry over from block to block.',
+    'After a workout, you say how it felt. When you finish every rep with some to spare, we suggest more reps or the next weight that you own. Your weights carry over from block to block.',
   'Made to fit you':
     'Each workout comes with no equipment, with bands and with dumbbells. Your level sets the reps, and anything you go easy on gets a swap.',
   'Room for real life':

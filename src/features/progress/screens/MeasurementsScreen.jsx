@@ -75,7 +75,7 @@ export function MeasurementsScreen() {
         <ConfirmSheet
           destructive
           title="Delete this measurement?"
-          message={`Your entry for ${formatDay(toDelete.date, 'year')} will leave your charts.`}
+          message={`Your entry for ${formatDay(toDelete.date, 'year')} will be removed from your charts.`}
           confirmLabel="Delete"
           onConfirm={() => remove(toDelete.id)}
           onClose={() => setToDelete(null)}

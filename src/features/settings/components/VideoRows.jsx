@@ -20,7 +20,7 @@ export function VideoRows() {
         role="switch"
         icon={Gauge}
         title="Data saver"
-        detail="Streams a softer picture, and loads no video until you tap Play"
+        detail="Streams at lower quality, and loads no video until you tap Play"
         selected={savesData}
         onPress={toggleDataSaver}
       />

@@ -27,14 +27,14 @@ const WORKOUT = {
   Fields: LogFields,
   deleteLabel: 'Delete workout',
   deleteQuestion:
-    'Delete this workout? Its minutes and loads leave your history, and its program day opens again.',
+    'Delete this workout? Its minutes and weights will no longer count, and its program day goes back to not done.',
 };
 
 const ACTIVITY = {
   row: { icon: Footprints, iconColor: colors.success },
   Fields: ActivityFields,
   deleteLabel: 'Delete activity',
-  deleteQuestion: 'Delete this activity? Its minutes leave your week.',
+  deleteQuestion: 'Delete this activity? Its minutes will no longer count.',
 };
 
 const kindOf = (log) => (log.activity ? ACTIVITY : WORKOUT);
