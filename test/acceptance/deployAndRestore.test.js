@@ -17,7 +17,10 @@ test('a first visit that a deploy cuts in two loads the new release by itself', 
     '**/app/sign-up',
     async (route) => {
       const response = await route.fetch();
-      await route.fulfill({ response, body: (await response.text()).replace('.js"', '.js?old"') });
+      await route.fulfill({
+        response,
+        body: (await response.text()).replace('.js" defer', '.js?old" defer'),
+      });
     },
     { times: 1 },
   );
