@@ -1,22 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useMemberData } from './useMemberData';
-
-/** A screen that is out of sight catches up when it returns, so that it doesn't slow the one in front. */
-function useSubscription(records) {
-  const screen = useContext(NavigationContext);
-  return useCallback(
-    (listener) => {
-      const stopWatchingFocus = screen?.addListener('focus', listener);
-      const unsubscribe = records.subscribe(() => screen?.isFocused() !== false && listener());
-      return () => {
-        stopWatchingFocus?.();
-        unsubscribe();
-      };
-    },
-    [records, screen],
-  );
-}
 
 /**
  * Her synced records of one kind, in no set order, each as `{...data, id, updatedAt, syncState, rejection}`.
@@ -24,7 +7,7 @@ function useSubscription(records) {
  */
 export function useRecords(kind) {
   const { records } = useMemberData();
-  const items = useSyncExternalStore(useSubscription(records), () => records.list(kind));
+  const items = useSyncExternalStore(records.subscribe, () => records.list(kind));
   const verbs = useMemo(
     () => ({
       save: (...changed) => records.save(kind, changed),
