@@ -1,12 +1,10 @@
 import * as v from 'valibot';
+import { MAX_ACCOUNTS_ON_DEVICE } from '../accounts.js';
 import { countCharacters } from '../basics/text.js';
 import { atMostCharacters, keyword, listUpTo, optional, syncCursor, text, uuid } from './fields.js';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
-
-/** The most accounts that one device can ask about at a time. */
-export const MAX_ACCOUNTS_ON_DEVICE = 50;
 
 export const DELETE_WORD = 'DELETE';
 

@@ -1,4 +1,4 @@
-import { MAX_ACCOUNTS_ON_DEVICE } from '@fourte/rules/schemas/account';
+import { MAX_ACCOUNTS_ON_DEVICE } from '@fourte/rules/accounts';
 import { resentEntry } from '@fourte/rules/sync';
 import pLimit from 'p-limit';
 import { downloadFolderOf, memberIdsOnDevice, openMemberStore } from '@/storage/memberStorage';
