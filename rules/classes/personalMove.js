@@ -3,7 +3,7 @@ import { isLowDay } from '../workouts/logAnswers.js';
 import { avoidedDemands } from './demands.js';
 import { asLinkedMove, extraEquipment, rungsFrom } from './linkedMoves.js';
 
-const REST = {
+export const REST = {
   id: 'rest',
   name: 'Rest',
   cue: 'Breathe, sip some water and stay loose',
@@ -60,6 +60,9 @@ function pickMove(filmed, options, avoided, profile) {
     !profile.movesChosenToday?.includes(filmed.id) &&
     !['easier', 'swap'].includes(chosen?.kind);
 
+  if (!chosen && profile.moveChoices?.[filmed.id] === REST.id) {
+    return { move: REST, change: 'rest', note: `You chose to sit out ${filmed.name}.` };
+  }
   if (chosen && chosen.move !== filmed && !easesOff) {
     return { move: chosen.move, change: 'chosen', note: `Your choice, instead of ${filmed.name}.` };
   }

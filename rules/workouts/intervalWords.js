@@ -28,6 +28,15 @@ function placeOf(interval, units) {
   return [step.section, rounds > 1 && step.round && `Round ${step.round} of ${rounds}`];
 }
 
+// Why her move was changed leads only while it is new to her. After that it would hide a suggested weight, or a warning of pain.
+function notesOn({ note, move }, advice) {
+  const leading = advice?.change === 'first' ? [note, advice.reason] : [advice?.reason, note];
+  return [...leading, move.cue].filter(Boolean);
+}
+
+export const describeSet = ({ advice, load }, units) =>
+  advice?.instruction ?? formatLoad(load, units);
+
 /**
  * Where she is (`place`), her move's `name`, `side` and `tempo`, her `load`, a `badge` for the picture,
  * and `notes` on it, the weightiest first.
@@ -40,9 +49,9 @@ export function describeInterval(interval, units) {
     name: step.move.name,
     side: SIDES[step.side],
     tempo: set && step.tempo,
-    load: set && (set.advice?.instruction ?? formatLoad(set.load, units)),
+    load: set && describeSet(set, units),
     badge: kind === 'rest' ? 'Up next' : BADGES[step.change],
-    notes: [step.note, set?.advice?.reason, step.move.cue].filter(Boolean),
+    notes: notesOn(step, set?.advice),
   };
 }
 

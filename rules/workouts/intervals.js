@@ -59,5 +59,11 @@ export const secondsLeftIn = (interval, clockSec) =>
 /** Whether the video shows, or is about to show, another move than hers. */
 export const differsFromVideo = ({ step }) => Boolean(step?.change);
 
-/** Whether the instructor's words may be about another move than hers. */
-export const hidesCaptions = (interval) => differsFromVideo(interval) || Boolean(interval.hasSkip);
+const avoidsFilmedMove = ({ options }) => !options.some(({ kind }) => kind === 'filmed');
+
+/**
+ * Whether the instructor's words may be about a move that she avoids or skips. Under an option that she
+ * chose, or an easier one for the day, they still coach her, and a member who can't hear them needs them most.
+ */
+export const hidesCaptions = ({ step, hasSkip }) =>
+  Boolean(hasSkip || (step && avoidsFilmedMove(step)));

@@ -6,11 +6,25 @@ import { overlapOf } from './timeRanges.js';
 // A set is one counted step of a class. A draft's `sets` holds those that she corrected or answered for,
 // by where they start in the video. Its `loads` holds what she changed in the Log sheet, by move.
 
-const UNTIMED_REPS = { beginner: 10, intermediate: 10, advanced: 10 };
+const UNTIMED_REPS = { beginner: 10, intermediate: 12, advanced: 15 };
 
-/** The `exercises` of a class without timings, as steps that each span the class. */
-export const untimedStepsOf = ({ exercises, lengthSec }) =>
-  exercises.map((move) => ({ move, reps: UNTIMED_REPS, startSec: 0, lengthSec }));
+/**
+ * The `exercises` of a class without timings, as steps that each span the class. It sets no reps,
+ * so each move keeps the target that it last had for her, and she is asked for what her last recap promised.
+ */
+export function untimedStepsOf({ exercises, lengthSec }, histories, { level }) {
+  return exercises.map((move) => {
+    const last = histories.get(move.id)?.findLast(({ targetReps, eased }) => targetReps && !eased);
+    const reps = { [level]: last?.targetReps ?? UNTIMED_REPS[level] };
+    return { move, reps, startSec: 0, lengthSec };
+  });
+}
+
+/** The steps of her class that have reps to count, whether or not it has timings. */
+export const countedStepsOf = (personal, histories, profile) => [
+  ...personal.moves.filter(({ reps }) => reps),
+  ...untimedStepsOf(personal, histories, profile),
+];
 
 /** She did a step if at least half of it played. */
 export const hasPlayed = (step, { played }) =>
@@ -56,7 +70,7 @@ function withHerChanges(set, noted, logged) {
 export function setsOf(personal, { sets: noted, loads: logged }, histories, profile) {
   const sets = new Map();
   const latestByMove = new Map();
-  for (const step of [...personal.moves.filter(({ reps }) => reps), ...untimedStepsOf(personal)]) {
+  for (const step of countedStepsOf(personal, histories, profile)) {
     const { id } = step.move;
     const previous = latestByMove.get(id);
     const planned = previous

@@ -179,6 +179,19 @@ test('It hurt offers another move at once, and her other devices remember the on
   await see(heading(laptop, 'Goblet squat'));
 });
 
+test('she can sit out a move that hurts, and later take it up again', async () => {
+  const { page } = await play();
+  await pauseAt(page, endOf(squats));
+  await byRole(page, 'radio', 'It hurt').click();
+  await byRole(page, 'radio', /^Sit it out/).click();
+  await seeNo(page.getByRole('dialog'));
+  await pauseAt(page, secondSquats.startSec + 1);
+  await see(page, 'You chose to sit out Goblet squat.');
+  await button(page, 'Change move').click();
+  await byRole(page, 'radio', /^Chair squat/).click();
+  await see(heading(page, 'Chair squat'));
+});
+
 test('her shorter version skips what it leaves out and ends where it ends, also from a download', async () => {
   const member = await app.signUp({ subscribed: true });
   const page = await app.open({ member });
@@ -237,8 +250,10 @@ test('a class without timings offers short classes, plays by its chapters and lo
   const { chapters, exercises } = await member.ask('GET /classes/strong-together-replay');
   const page = await app.open({ member, path: '/classes/strong-together-replay' });
   await see(page, 'Less time today?');
+  await see(page, /^A mat and your 6\skg dumbbells/);
   assert.equal(await byRole(page, 'radio', '15 min').count(), 0);
   await playClass(page);
+  await see(byRole(page, 'list', 'Your loads').getByRole('listitem').first(), '6 kg × 12');
   await button(page, 'Next section').click();
   await see(page.getByRole('heading', { name: chapters[1].name }));
   await videoPasses(page, chapters[1].startSec);

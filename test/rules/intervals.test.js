@@ -8,6 +8,7 @@ import { differsFromVideo, hidesCaptions, intervalAt } from '@fourte/rules/worko
 import { describeInterval, speechFor } from '@fourte/rules/workouts/intervalWords';
 import fc from 'fast-check';
 import { lessonOf, viewOfSamples } from '../support/catalogView.js';
+import { logOf } from '../support/records.js';
 import { CIRCUIT, guideOf, LIFTER, NOW } from '../support/workouts.js';
 
 const { intervals } = guideOf(CIRCUIT, LIFTER);
@@ -43,6 +44,27 @@ test('a rest previews her next move, and says which dumbbells to pick up', () =>
   assert.deepEqual(summaryAt(130), ['Circuit · Round 1 of 2', 'Goblet squat', '6 kg × 12']);
   assert.deepEqual(summaryAt(170), ['Rest · Up next', 'Row', '6 kg × 12']);
   assert.equal(wordsAt(1195).name, 'Well done');
+});
+
+const squatFor = (answers, logs) =>
+  intervalAt(guideOf(CIRCUIT, { ...LIFTER, ...answers }, undefined, logs).intervals, 130);
+
+test('why a move was swapped leads the first time, and after that its suggestion or her pain does', () => {
+  const knees = { goEasyOn: ['knees'] };
+  const { load } = squatFor(knees).set;
+  const firstNote = (logs) => describeInterval(squatFor(knees, logs), 'metric').notes[0];
+  const after = (felt) => [logOf({ day: '2027-01-07', loads: [{ ...load, felt }] })];
+  assert.equal(firstNote([]), 'Instead of Goblet squat, to go easy on your knees.');
+  assert.match(firstNote(after(null)), /^Suggested 6\.5\skg/);
+  assert.match(firstNote(after('hurt')), /^This hurt last time/);
+});
+
+test('captions hide for a move that she avoids, and stay for an option that she chose or an easier day', () => {
+  const knees = squatFor({ goEasyOn: ['knees'] });
+  const chosen = squatFor({ moveChoices: { 'goblet-squat': knees.step.move.id } });
+  const changed = [knees, chosen, squatFor({ energy: 'low' })];
+  assert.deepEqual(changed.map(differsFromVideo), [true, true, true]);
+  assert.deepEqual(changed.map(hidesCaptions), [true, false, false]);
 });
 
 test('Next goes to the coming move, and Previous to the start of this one unless it has just begun', () => {

@@ -5,6 +5,7 @@ import { logFormSchema } from '@fourte/rules/schemas/workoutDraft';
 import { continuing, logFormOf, withEdits, withExtent } from '@fourte/rules/workouts/logForm';
 import { withSet, withSetsKept } from '@fourte/rules/workouts/sets';
 import { lessonOf } from '../support/catalogView.js';
+import { logOf } from '../support/records.js';
 import { CIRCUIT, draftAfter, guideOf, LIFTER } from '../support/workouts.js';
 
 const formOf = (draft, profile = LIFTER, lesson = CIRCUIT) =>
@@ -117,9 +118,16 @@ test('a swap is logged under its own name, and a change of move keeps the sets a
 test('a class without timings logs the exercises that it lists', () => {
   const untimed = lessonOf({ moves: undefined, exercises: ['goblet-squat'] });
   assert.deepEqual(liftsOf(formOf(draftAfter([0, 1200]), LIFTER, untimed)), [
-    'Goblet squat 6 × 10',
+    'Goblet squat 6 × 12',
   ]);
   assert.deepEqual(liftsOf(formOf(draftAfter([0, 90]), LIFTER, untimed)), []);
+});
+
+test('a class without timings keeps the target that a move last had, so no weight rises early', () => {
+  const untimed = lessonOf({ moves: undefined, exercises: ['goblet-squat'] });
+  const loads = [{ exercise: 'goblet-squat', kg: 8, reps: 16, targetReps: 15 }];
+  const { sets } = guideOf(untimed, LIFTER, draftAfter(), [logOf({ day: '2027-01-07', loads })]);
+  assert.deepEqual(liftsOf(logFormOf(draftAfter([0, 1200]), sets)), ['Goblet squat 8 × 18']);
 });
 
 test('rejoining a live class adds to its log', () => {

@@ -153,3 +153,9 @@ test('a move that was downloaded with the first release still has its swap', () 
   const { move } = personalMove(moveOf(), profileOf({ goEasyOn: ['knees'] }));
   assert.deepEqual([move.id, move.name], ['goblet-squat--easier', 'Chair squat']);
 });
+
+test('she can sit a move out, and its options stay open for her to come back to', () => {
+  const { change, reps, note, options } = stepFor(choosing('rest'));
+  assert.deepEqual([change, reps, note], ['rest', null, 'You chose to sit out Goblet squat.']);
+  assert.deepEqual(options, stepFor().options);
+});

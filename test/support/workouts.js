@@ -1,4 +1,5 @@
 import { personalClass } from '@fourte/rules/classes/personalClass';
+import { historiesByExercise } from '@fourte/rules/loads/history';
 import { intervalsOf } from '@fourte/rules/workouts/intervals';
 import { setsOf } from '@fourte/rules/workouts/sets';
 import { afterPlaying, newDraft } from '@fourte/rules/workouts/workoutDraft';
@@ -57,9 +58,9 @@ export const draftAfter = (...stretches) =>
     },
   );
 
-/** What the Player follows, for a member with no history. */
-export function guideOf(lesson, profile, draft = draftAfter()) {
+/** What the Player follows, for a member with these earlier `logs`. */
+export function guideOf(lesson, profile, draft = draftAfter(), logs = []) {
   const personal = personalClass(lesson, profile);
-  const sets = setsOf(personal, draft, new Map(), profile);
+  const sets = setsOf(personal, draft, historiesByExercise(logs), profile);
   return { personal, sets, intervals: intervalsOf(personal, sets) };
 }

@@ -38,7 +38,7 @@ export const BODYWEIGHT_LOWER_MOVES = {
     demands: ['deep_knee_bend'],
     baseReps: 8,
     isOneSided: true,
-    swaps: ['split-stance-dip'],
+    swaps: ['split-stance-dip', 'side-shift'],
     easier: 'split-stance-dip',
     harder: ['Slow split squat', 'Take four counts to lower'],
   },

@@ -69,7 +69,7 @@ export const DUMBBELL_LOWER_MOVES = {
     demands: ['deep_knee_bend'],
     baseReps: 8,
     isOneSided: true,
-    swaps: ['split-stance-dip'],
+    swaps: ['split-stance-dip', 'side-shift'],
     easier: 'split-squat',
     harder: ['Pause reverse lunge', 'Hold for two counts at the bottom'],
   },

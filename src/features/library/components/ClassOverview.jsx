@@ -3,6 +3,7 @@ import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { judgeFit } from '@fourte/rules/classes/fit';
 import { dumbbellsToSetOut } from '@fourte/rules/loads/overload';
 import { BODY_PARTS, DEMANDS, describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
+import { countedStepsOf } from '@fourte/rules/workouts/sets';
 import { Text, View } from 'react-native';
 import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Card } from '@/shared/components/layout/Card';
@@ -13,9 +14,11 @@ import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutL
 import { text } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 
-function describeSetUp(lesson, steps, histories, profile) {
+function describeSetUp(lesson, personal, histories, profile) {
+  const steps = personal?.moves ?? [];
+  const lifts = personal ? countedStepsOf(personal, histories, profile) : [];
   const { show, symbol } = WEIGHT_UNITS[profile.units];
-  const weights = dumbbellsToSetOut(steps, histories, profile).map((kg) => String(show(kg)));
+  const weights = dumbbellsToSetOut(lifts, histories, profile).map((kg) => String(show(kg)));
   const things = {
     bands: 'a band',
     dumbbells: weights.length > 0 ? `your ${listOf(weights)} ${symbol} dumbbells` : 'dumbbells',
@@ -38,8 +41,10 @@ export function ClassOverview({ lesson, personal, children }) {
   );
   const facts = {
     Works: lesson.bodyParts.map((part) => BODY_PARTS[part]).join(', '),
-    'You’ll need': describeSetUp(lesson, personal?.moves ?? [], histories, profile),
+    'You’ll need': describeSetUp(lesson, personal, histories, profile),
     'As filmed': demands.length > 0 && `Includes ${listOf(demands)}`,
+    // A class that was downloaded before captions existed doesn't say.
+    Captions: { true: 'Available', false: 'None for this class' }[lesson.hasCaptions],
     'Your last time':
       lastLog &&
       joinFacts(formatDay(lastLog.day), `${lastLog.minutes} min`, `Effort ${lastLog.rpe}/10`),
@@ -70,7 +75,7 @@ export function ClassOverview({ lesson, personal, children }) {
             </View>
           ))}
       </Card>
-      <ClinicianNote goEasyOn={profile.goEasyOn} />
+      <ClinicianNote />
     </>
   );
 }

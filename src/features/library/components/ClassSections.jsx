@@ -12,6 +12,8 @@ import { Disc } from '@/shared/components/display/Disc';
 import { Card } from '@/shared/components/layout/Card';
 import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
+import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
+import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 
@@ -34,7 +36,7 @@ function MoveSheet({ step, onClose }) {
     <Sheet eyebrow="How to" title={move.name} onClose={onClose}>
       <HowTo move={move} />
       {step.reps && <Button label="Your history" variant="secondary" onPress={openHistory} />}
-      {options.some((option) => option.move.id !== move.id) && (
+      {options.length > 0 && (
         <Section title="Change move">
           <MoveOptions step={step} />
         </Section>
@@ -75,7 +77,7 @@ function MoveRow({ step, isTimed, number, color }) {
 
 /** A class without timings has its video's chapters, and the exercises that the instructor listed. */
 function UntimedSections({ personal, color }) {
-  const steps = untimedStepsOf(personal);
+  const steps = untimedStepsOf(personal, useExerciseHistories(), useTrainingProfile());
   return (
     <>
       <Section title="In this class">

@@ -1,4 +1,4 @@
-import { describeInterval } from '@fourte/rules/workouts/intervalWords';
+import { describeInterval, describeSet } from '@fourte/rules/workouts/intervalWords';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { useProfile } from '@/shared/state/useProfile';
@@ -52,7 +52,7 @@ function MoveChips({ player }) {
   );
   return (
     <View style={arrange.wrap}>
-      {step.options.some(({ move }) => move.id !== step.move.id) && chip('Change move', 'change')}
+      {step.options.length > 0 && chip('Change move', 'change')}
       {step.change !== 'rest' && chip('How to', 'howTo')}
       {kind === 'rest' ? <ExtraRestButton clock={player.clock} /> : set && chip('Edit set', 'set')}
     </View>
@@ -100,12 +100,35 @@ export function NextCard({ player }) {
   );
 }
 
+/** A class without timings can't say which move is under way, so it lists all her loads. */
+function LoadList({ sets, units, scale }) {
+  return (
+    <View role="list" aria-label="Your loads" style={arrange.tight}>
+      {sets.map((set) => (
+        <View key={set.load.exercise} role="listitem" style={arrange.row}>
+          <Text style={[scaled(text.body, scale), arrange.fill]}>{set.load.name}</Text>
+          <Text style={scaled(text.subheading, scale)}>{describeSet(set, units)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** Her move, load and countdown. Below them are its note and buttons, or after a lift the question of how it felt. */
 export function Guide({ player }) {
   const { units } = useProfile().profile;
-  const { interval, personal } = player.guide;
+  const { interval, personal, sets } = player.guide;
   const { scale, isRoomy } = player.size;
   const words = describeInterval(interval, units);
+  if (personal.moves.length === 0 && sets.size > 0) {
+    return (
+      <>
+        <Headline player={player} words={words} />
+        <LoadList sets={[...sets.values()]} units={units} scale={scale} />
+      </>
+    );
+  }
+
   const notes = personal.moves.length > 0 ? words.notes : [personal.description];
   return (
     <>

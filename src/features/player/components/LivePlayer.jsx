@@ -1,7 +1,6 @@
 import { wholeVideo } from '@fourte/rules/workouts/workoutDraft';
 import { useEffect } from 'react';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
-import { useProfile } from '@/shared/state/useProfile';
 import { useLiveSource } from '../hooks/useLiveSource';
 import { useWorkoutDraft } from '../hooks/useWorkoutDraft';
 import { LiveGuide } from './LiveGuide';
@@ -9,7 +8,6 @@ import { WorkoutPlayer } from './WorkoutPlayer';
 
 export function LivePlayer({ session }) {
   const { id, title, durationMin } = session;
-  const { goEasyOn } = useProfile().profile;
   const draft = useWorkoutDraft({
     classId: null,
     liveSessionId: id,
@@ -26,7 +24,7 @@ export function LivePlayer({ session }) {
       source={source}
       liveGuide={
         <LiveGuide session={session}>
-          <ClinicianNote goEasyOn={goEasyOn} />
+          <ClinicianNote />
         </LiveGuide>
       }
     />

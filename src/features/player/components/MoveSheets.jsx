@@ -1,3 +1,4 @@
+import { REST } from '@fourte/rules/classes/personalMove';
 import { nextRound } from '@fourte/rules/loads/nextRound';
 import { withSetsKept } from '@fourte/rules/workouts/sets';
 import { StyleSheet, Text, View } from 'react-native';
@@ -15,6 +16,11 @@ import { joinFacts } from '@/shared/utils/format';
 import { MoveClip } from './MoveClip';
 
 const KINDS = { easier: 'Easier', filmed: 'As filmed', harder: 'Harder', swap: 'Another way' };
+
+// A move that hurts may be the only one that is open to her.
+const SITTING_OUT = {
+  move: { ...REST, name: 'Sit it out', cue: 'Rest while the class does this move' },
+};
 
 /** A move's clip and the points to watch. */
 export function HowTo({ move }) {
@@ -49,7 +55,7 @@ export function MoveOptions({ step, onChoosing, onChosen }) {
   return (
     <>
       <View role="radiogroup" aria-label="Ways to do it" style={styles.options}>
-        {step.options.map(({ kind, move }) => (
+        {[...step.options, SITTING_OUT].map(({ kind, move }) => (
           <OptionRow
             key={move.id}
             title={move.name}

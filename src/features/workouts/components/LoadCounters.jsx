@@ -2,10 +2,10 @@ import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { nextWeight, usesDumbbells } from '@fourte/rules/loads/dumbbells';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { FormCounter } from '@/shared/components/forms/FormCounter';
 import { useProfile } from '@/shared/state/useProfile';
-import { arrange } from '@/shared/theme';
+import { arrange, text } from '@/shared/theme';
 
 /**
  * The weight and reps of one load in a form. A band or bodyweight move has reps alone.
@@ -13,28 +13,37 @@ import { arrange } from '@/shared/theme';
  * @param {string} [props.path] - Where the load is in the form, such as "loads.0.".
  */
 export function LoadCounters({ control, path = '', move, name }) {
-  const { units, dumbbellsKg } = useProfile().profile;
+  const { profile } = useProfile();
+  const { units, dumbbellsKg } = profile;
   const kg = useWatch({ control, name: `${path}kg` });
   const [hadWeight] = useState(kg !== 0);
+  // With no list of her dumbbells, the app can't fill in a first weight for her.
+  const needsWeight =
+    !hadWeight && [move, profile].every(usesDumbbells) && dumbbellsKg.length === 0;
   return (
-    <View style={styles.counters}>
-      {(usesDumbbells(move) || hadWeight) && (
-        <FormCounter
-          decimal
-          control={control}
-          name={`${path}kg`}
-          label={`${name} weight`}
-          unit={WEIGHT_UNITS[units]}
-          step={(from, direction) => nextWeight(from, direction, { units, dumbbellsKg })}
-        />
+    <>
+      {needsWeight && (
+        <Text style={text.caption}>Enter the weight that you used, and we’ll build on it.</Text>
       )}
-      <FormCounter
-        control={control}
-        name={`${path}reps`}
-        label={`${name} reps`}
-        unit={{ symbol: 'reps' }}
-      />
-    </View>
+      <View style={styles.counters}>
+        {(usesDumbbells(move) || hadWeight) && (
+          <FormCounter
+            decimal
+            control={control}
+            name={`${path}kg`}
+            label={`${name} weight`}
+            unit={WEIGHT_UNITS[units]}
+            step={(from, direction) => nextWeight(from, direction, { units, dumbbellsKg })}
+          />
+        )}
+        <FormCounter
+          control={control}
+          name={`${path}reps`}
+          label={`${name} reps`}
+          unit={{ symbol: 'reps' }}
+        />
+      </View>
+    </>
   );
 }
 

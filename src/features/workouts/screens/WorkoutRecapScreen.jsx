@@ -2,6 +2,7 @@ import { mondayOf } from '@fourte/rules/basics/days';
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { firstsIn } from '@fourte/rules/loads/bests';
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
+import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -78,12 +79,17 @@ function Firsts({ log, logs }) {
   );
 }
 
-function NextTime({ loads, classId }) {
-  const isLighter = useClasses().classesById.get(classId)?.isLighter;
+function NextTime({ loads, log }) {
+  const isLighter = useClasses().classesById.get(log.classId)?.isLighter;
   const { units } = useProfile().profile;
   const nameOf = useExerciseName();
   return (
     <Section title={isLighter ? 'In your next full workout' : 'Next time'}>
+      {isLowDay(log) && (
+        <Text style={text.secondary}>
+          Today was lighter, and sets nothing back. Your usual moves return in your next workout.
+        </Text>
+      )}
       <Grid desktopColumns={2}>
         {loads.map((load) => (
           <Card key={load.exercise} style={[arrange.tight, styles.cell]}>
@@ -115,7 +121,7 @@ function RecapBody({ log, logs }) {
       <RecapWeek day={log.day} logs={logs} />
       <Firsts log={log} logs={logs} />
       <ReminderOffer />
-      {lifted.length > 0 && <NextTime loads={lifted} classId={log.classId} />}
+      {lifted.length > 0 && <NextTime loads={lifted} log={log} />}
     </>
   );
 }
