@@ -47,6 +47,7 @@ const SWITCHES = {
   express: isExpress,
   noJumping: (lesson) => isFreeOf(lesson, 'jumping'),
   standing: (lesson) => isFreeOf(lesson, 'floor'),
+  captions: (lesson) => Boolean(lesson.hasCaptions),
   free: (lesson) => !lesson.premium,
 };
 

@@ -82,6 +82,9 @@ const EVERYDAY_WORDS = {
   express: isExpress,
   'quick, short': (lesson) => (lesson.durationMin <= QUICK_MINUTES ? 1 : 0.5 * isExpress(lesson)),
   long: (lesson) => !isExpress(lesson),
+  'captions, captioned, closed captions, subtitles, subtitled, cc, deaf, hard of hearing': (
+    lesson,
+  ) => Boolean(lesson.hasCaptions),
   'free, for free': (lesson) => !lesson.premium,
 
   'dumbbells, weights, hand weights, free weights, db': uses('dumbbells'),

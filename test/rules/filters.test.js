@@ -43,6 +43,11 @@ test('No jumping and Standing only pass no class whose demands are unknown', () 
   assert.equal(idsWith({ categories: ['strength'], lengths: ['15to30'] }).length, 3);
 });
 
+test('With captions passes only the classes that have them', () => {
+  const classes = [true, false].map((hasCaptions) => ({ ...lessonOf(), hasCaptions }));
+  assert.deepEqual(filterClasses(classes, { captions: true }).matches, [classes[0]]);
+});
+
 test('browsing shows each workout once, in her version, and her own collection first', () => {
   const { classes, classesById, programs, blocks } = viewOfSamples(Date.parse('2027-01-09'));
   const profile = {

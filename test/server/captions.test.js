@@ -68,7 +68,8 @@ test('a same-named file comes with its video, in any usual encoding', async (t) 
     assert.equal(await captionsAfter(t, { ...ONE_CLASS, [name]: bytes }), VTT, name);
   }
   const visitor = await server.signUp();
-  assert.equal((await visitor.ask('GET /classes/squat-school')).captionsUrl, null);
+  const { captionsUrl, hasCaptions } = await visitor.ask('GET /classes/squat-school');
+  assert.deepEqual([captionsUrl, hasCaptions], [null, true]);
 });
 
 test('captions outlast a change of title, but not a new cut of the video', async (t) => {

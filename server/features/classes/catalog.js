@@ -32,6 +32,7 @@ export function createCatalog(context) {
       ...summarizeDemands({ ...fields, exercises }, movesById),
       shorterMin: fields.shorterMin ?? shorterMinutesOf({ ...fields, moves }),
       isExpress: isExpress(fields),
+      hasCaptions: Boolean(captions),
       thumbUrl: thumbnail && mediaLinks.urlOf(thumbnail),
       videoUrl: null,
     };

@@ -7,6 +7,7 @@ export const SWITCH_LABELS = {
   fitsMe: 'Fits me',
   noJumping: 'No jumping',
   standing: 'Standing only',
+  captions: 'With captions',
   saved: 'Saved',
   notDone: 'Not done yet',
   free: 'Free',
