@@ -11,7 +11,7 @@ const GOAL_CATEGORIES = {
   strength: ['strength', 'band', 'sculpt'],
 };
 
-const STAGE_NOTES = {
+export const STAGE_NOTES = {
   pregnancy: 'Made for pregnancy',
   postnatal: 'Made for after a birth',
   menopause: 'Made for menopause',
@@ -34,6 +34,11 @@ const COSTS = {
 export const LEVEL_ORDER = Object.keys(LEVELS);
 
 export const isAtLevel = (lesson, level) => lesson.allLevels || lesson.level === level;
+
+/** Whether a class is made for a life stage that isn't hers. */
+export function isForOtherStage({ tags }, profile) {
+  return !tags.includes(needsOf(profile).stage.tag) && tags.some((tag) => tag in STAGE_NOTES);
+}
 
 /** How many levels a class is above `level`; negative if it is below. */
 export const stepsUpFrom = (level, lesson) =>
@@ -147,11 +152,10 @@ export function judgeFit(preview, profile) {
   ].filter(Boolean);
 
   const isForHerStage = lesson.tags.includes(stage.tag);
-  const isForOtherStage = !isForHerStage && lesson.tags.some((tag) => tag in STAGE_NOTES);
   const [verdict, reasons] = verdictOn(
     obstacles,
     demands,
-    isForHerStage ? STAGE_NOTES[stage.tag] : null,
+    STAGE_NOTES[isForHerStage ? stage.tag : lesson.tags.find((tag) => tag in STAGE_NOTES)],
   );
   return {
     verdict,
@@ -164,7 +168,7 @@ export function judgeFit(preview, profile) {
       (stepsUp > 0 ? COSTS.levelUp * stepsUp : COSTS.levelDown * -stepsUp) +
       COSTS.obstacle * bodyObstacles.length +
       COSTS.unchecked * (demands.unchecked.length > 0) +
-      COSTS.otherStage * isForOtherStage +
+      COSTS.otherStage * isForOtherStage(lesson, profile) +
       COSTS.notHerStage * (stage.tag !== null && stage.phase !== 'later' && !isForHerStage) +
       COSTS.swap * demands.swapCount +
       COSTS.tiring * (isLowDay(profile) && !lesson.tags.includes('recovery')) +

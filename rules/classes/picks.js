@@ -36,18 +36,21 @@ function areasTiredBy({ classId, activity }, classesById) {
   return isLight || isGentle(lesson) ? [] : areasOf(lesson);
 }
 
-/** The areas that she trained yesterday or today, and `when` to say that was. */
+const nameAreas = (areas) => (areas.length === ALL_AREAS.length ? 'whole body' : listOf(areas));
+
+/** The `areas` that she trained yesterday or today, and a `summary` such as "your core yesterday". */
 function recentWork(logs, today, classesById) {
-  const yesterday = addDays(today, -1);
-  const tiredOn = (date) =>
-    logs.filter(({ day }) => day === date).flatMap((log) => areasTiredBy(log, classesById));
-  const byDay = Object.entries({ yesterday: tiredOn(yesterday), today: tiredOn(today) }).filter(
-    ([, tired]) => tired.length > 0,
-  );
-  return {
-    areas: ALL_AREAS.filter((area) => byDay.some(([, tired]) => tired.includes(area))),
-    when: listOf(byDay.map(([name]) => name)),
-  };
+  const [before, now] = [addDays(today, -1), today].map((date) => {
+    const tired = logs
+      .filter(({ day }) => day === date)
+      .flatMap((log) => areasTiredBy(log, classesById));
+    return ALL_AREAS.filter((area) => tired.includes(area));
+  });
+  const phrases = [
+    before.some((area) => !now.includes(area)) && `your ${nameAreas(before)} yesterday`,
+    now.length > 0 && `your ${nameAreas(now)} today`,
+  ];
+  return { areas: [...before, ...now], summary: listOf(phrases.filter(Boolean)) };
 }
 
 const rests = (lesson, areas) => !areasOf(lesson).some((area) => areas.includes(area));
@@ -77,10 +80,9 @@ function byDrawbacks({ drawbacks: a }, { drawbacks: b }) {
   return index < 0 ? 0 : a[index] - b[index];
 }
 
-function explainRest(lesson, { areas, when }) {
+function explainRest(lesson, { areas, summary }) {
   if (areas.length === 0) return null;
-  const trained = areas.length === ALL_AREAS.length ? 'whole body' : listOf(areas);
-  const opening = `You trained your ${trained} ${when}, so`;
+  const opening = `You trained ${summary}, so`;
   if (rests(lesson, areas)) return `${opening} here is one for your ${listOf(areasOf(lesson))}.`;
   return isGentle(lesson) ? `${opening} here is something gentle.` : null;
 }

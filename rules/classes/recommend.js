@@ -1,11 +1,11 @@
-import { judgeFit, stepsUpFrom } from './fit.js';
+import { isForOtherStage, judgeFit, stepsUpFrom } from './fit.js';
 
 const SHORTEST_WORKOUT_MIN = 10;
 const LONGEST_SHORT_CLASS_MIN = 20;
 const STAND_IN_COUNT = 3;
 
 // What counts against a stand-in, where 1 is the worth of sharing every body part.
-const STAND_IN_COSTS = { levelDown: 0.35, otherKind: 0.5, adapted: 0.25 };
+const STAND_IN_COSTS = { levelDown: 0.35, otherKind: 0.5, adapted: 0.25, otherStage: 3 };
 
 export const STRENGTH_CATEGORIES = ['strength', 'sculpt', 'toning', 'band'];
 
@@ -62,6 +62,7 @@ export function standInsFor(lesson = ANY_WORKOUT, classes, profile) {
       shared / Math.max(lesson.bodyParts.length, other.bodyParts.length) +
       STAND_IN_COSTS.levelDown * stepsUpFrom(profile.level, other) -
       STAND_IN_COSTS.otherKind * !isSameKind(lesson, other) -
+      STAND_IN_COSTS.otherStage * isForOtherStage(other, profile) -
       STAND_IN_COSTS.adapted * (verdict === 'adapted')
     );
   }

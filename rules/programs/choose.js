@@ -1,4 +1,4 @@
-import { judgeFit } from '../classes/fit.js';
+import { isForOtherStage, judgeFit, STAGE_NOTES } from '../classes/fit.js';
 import { classesOfDay } from '../classes/recommend.js';
 import { goalOf, lifeStageOf } from '../profile/lifeStage.js';
 import { enrollmentIn, isUnderWay } from './enrollments.js';
@@ -61,11 +61,11 @@ export function judgeProgramFit(program, profile, classesById) {
   const avoided = describeAvoided(fitsByDay);
   const isMostlyAvoided = fits.filter((fit) => fit.avoided.length > 0).length > fits.length / 2;
 
-  let [verdict, reasons] = ['fits', ['Fits you']];
+  let [verdict, reasons] = ['fits', [STAGE_NOTES[program.lifeStage] ?? 'Fits you']];
   if (misfits.length > 0) {
     [{ verdict }] = misfits;
     reasons = isMostlyAvoided ? [avoided, ...obstacles] : [...obstacles, avoided].filter(Boolean);
-  } else if (avoided) {
+  } else if (avoided && !isForOtherStage({ tags: [program.lifeStage] }, profile)) {
     [verdict, reasons] = [
       'adapted',
       ['Adapted for you', `${avoided}. You get others in their place.`],
@@ -95,15 +95,30 @@ function needsStageProgram(profile) {
   return kind === 'pregnant' || (kind === 'after_birth' && phase !== 'later');
 }
 
+/** Whether a program is all recovery classes, and her recovery after a birth is over. */
+function isOutgrown(fit, profile) {
+  const { phase } = lifeStageOf(profile);
+  const isAllRecovery = fit?.lessons.every(({ tags }) => tags.includes('recovery'));
+  return Boolean(isAllRecovery) && (phase === 'rebuilding' || phase === 'later');
+}
+
 /**
  * The program that one tap starts: one for her life stage, or else her place in the method, which
  * for a newcomer is block 1. In pregnancy and soon after a birth, she is offered her stage's program
- * again when she has finished it.
+ * again when she has finished it. At other times, a member who has chosen the method stays with it.
  */
 export function suggestedProgram(programs, { profile, enrollments, classesById }) {
+  const latest = enrollments.find(({ state }) => state !== 'abandoned');
+  if (latest?.program.blockNumber && !needsStageProgram(profile)) {
+    return blockFor(programs, enrollments);
+  }
+
   const stage = programStageOf(profile);
-  const forStage = programs.filter((each) => stage && each.lifeStage === stage && isOut(each));
-  const fitting = forStage.filter((each) => judgeProgramFit(each, profile, classesById)?.fits);
+  const fitOf = (program) => judgeProgramFit(program, profile, classesById);
+  const forStage = programs.filter(
+    (each) => stage && each.lifeStage === stage && isOut(each) && !isOutgrown(fitOf(each), profile),
+  );
+  const fitting = forStage.filter((each) => fitOf(each)?.fits);
   const choices = fitting.length > 0 ? fitting : forStage;
   return (
     choices.find((program) => !hasFinished(program, enrollments)) ??

@@ -24,7 +24,14 @@ function countPlanned(enrollment, member) {
     day.doneOn >= since ? { ...day, isDone: false, doneOn: null } : day,
   );
   const schedule = scheduleWorkouts({ ...enrollment, days }, { ...member, done, today: since });
-  return inWeekOf(monday, [...done, ...schedule]).length;
+  const count = inWeekOf(monday, [...done, ...schedule]).length;
+  if (!enrollment.program.blockNumber) return count;
+
+  // The method goes on after a block that ends midweek, so her later days are planned too.
+  const laterDays = usualDatesOf(member.profile, monday).filter(
+    (date) => date > schedule.at(-1)?.date,
+  );
+  return Math.max(count, Math.min(count + laterDays.length, methodDaysPerWeek(member.profile)));
 }
 
 /**

@@ -150,6 +150,7 @@ test('a break keeps her streak and holds her workouts until she is back', async 
   await fill(page, { 'Last day': addDays(monday, 8) });
   await button(page, 'Save break').click();
   await see(page, 'Rest and get well');
+  await seeNo(page, 'Picked for you');
   await see(page, '2-week streak');
   await see(mark(page, 'Saturday · on a break'));
 
@@ -189,4 +190,7 @@ test('for a member who picks freely, Today leads with a class that rests yesterd
   );
   await button(page, 'Start workout').click();
   await videoPasses(page, 0);
+  await finishAndLog(page);
+  await button(page, 'Done').click();
+  await see(page, 'Done for today');
 });

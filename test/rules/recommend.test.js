@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { judgeFit } from '@fourte/rules/classes/fit';
 import { picksFor } from '@fourte/rules/classes/picks';
 import { gentleClassFor, standInsFor } from '@fourte/rules/classes/recommend';
 import { judgeProgramFit, programsInOrder, suggestedProgram } from '@fourte/rules/programs/choose';
@@ -28,6 +29,13 @@ test('stand-ins fit her, her minutes and what she has with her, the most alike f
     idsOf(standInsFor(usual, classes, profileOf({ minutes: 20, ...answers })));
   assert.deepEqual(standIns(), ['legs', 'arms']);
   assert.deepEqual(standIns({ equipment: [] }), ['arms']);
+});
+
+test('a class for another life stage is her last stand-in, and says whom it is made for', () => {
+  const bump = classOf('bump', { tags: ['pregnancy'] });
+  const classes = [bump, classOf('arms', { category: 'yoga', bodyParts: ['arms'] })];
+  assert.deepEqual(idsOf(standInsFor(classOf('usual'), classes, profileOf())), ['arms', 'bump']);
+  assert.deepEqual(judgeFit(bump, profileOf()).reasons, ['Made for pregnancy']);
 });
 
 test('a pregnant member’s stand-ins and gentle class have no jumping', () => {
@@ -64,6 +72,10 @@ test('her first pick rests what she trained yesterday, and says so', () => {
   assert.equal(
     lead({}, [did('everything', 4)]),
     'stretch: You trained your whole body yesterday, so here is something gentle.',
+  );
+  assert.equal(
+    lead({}, [did('legs', 4), did('arms', 5)]),
+    'stretch: You trained your lower body yesterday and your upper body today, so here is something gentle.',
   );
   assert.match(lead({}, [did(null, 4, { activity: 'run' })]), /^arms/);
 });
@@ -127,6 +139,20 @@ test('the method comes first, from block 1, after only the program for her life 
   assert.equal(suggested(PREGNANT, bump), 'pregnancy');
   assert.equal(suggested({ inMenopause: true }), 'menopause');
   assert.equal(suggested({ inMenopause: true }, bones), 'block-1');
+  assert.equal(suggested({ inMenopause: true }, blocks[2]), 'block-2');
+  assert.equal(suggested(PREGNANT, blocks[2]), 'pregnancy');
+});
+
+test('after a birth, one tap starts the program for the stage that she has reached', () => {
+  const { programs, classesById } = samples;
+  const suggested = (answers) =>
+    suggestedProgram(programs, { profile: profileOf(answers), classesById, enrollments: [] }).id;
+  assert.equal(suggested({ birthDate: '2026-11-03' }), 'first-weeks-after-a-birth');
+  assert.equal(
+    suggested({ birthDate: '2026-11-03', hadPostnatalCheck: true }),
+    'return-to-strength',
+  );
+  assert.equal(suggested({ birthDate: '2026-03-01' }), 'return-to-strength');
 });
 
 test('no step up in level is offered in pregnancy or soon after a birth, but a step down is', () => {

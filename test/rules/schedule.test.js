@@ -177,6 +177,14 @@ test('the week’s planned days are her program’s, and never the optional fift
   assert.equal(weekOn(4, 'method', { daysPerWeek: 5, weekdays: [1, 2, 4, 5, 6] }), '0 of 4');
 });
 
+test('her week has the same planned days before and after a block ends in it', () => {
+  const dates = [4, 5, 7, 9, 11, 12, 18, 19];
+  const logs = [...'abcdabcd'].map((id, index) => did(id, dates[index]));
+  assert.equal(weekOn(18, 'method', { logs: logs.slice(0, 6) }), '0 of 4');
+  assert.equal(weekOn(18, 'method', { logs: logs.slice(0, 7) }), '1 of 4');
+  assert.equal(weekOn(19, 'method', { logs }), '2 of 4');
+});
+
 test('a done day lasts as long as she logged', () => {
   const [day] = agendaOn(5, 'method', { logs: [did('a', 4, { minutes: 12 })] }).enrollment.days;
   assert.equal(lessonsOfDay(day, USUAL_ANSWERS, classesById)[0].minutes, 12);

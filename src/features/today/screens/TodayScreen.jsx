@@ -30,18 +30,19 @@ import { SyncProblems } from '@/shared/components/status/SyncProblems';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useEntitlement } from '@/shared/state/useEntitlement';
-import { arrange } from '@/shared/theme';
+import { arrange, colors } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 import { BreakCard } from '../components/BreakCard';
 import { LevelOffer } from '../components/LevelOffer';
 import { PickedClasses } from '../components/PickedClasses';
 import { ResumeRows } from '../components/ResumeRows';
 import { StageProgramRow } from '../components/StageProgramRow';
+import { TodayCard } from '../components/TodayCard';
 import { TodaysProgram } from '../components/TodaysProgram';
 import { WeekCard } from '../components/WeekCard';
 import { WorkoutCard } from '../components/WorkoutCard';
 import { usePicks } from '../hooks/usePicks';
-import { scheduledWorkoutOf } from '../utils/scheduledLessons';
+import { scheduledWorkoutOf, todaysLessonOf } from '../utils/scheduledLessons';
 
 const CORNER_LINKS = { Downloads: Download, Settings };
 const NAMED_LINKS = { Programs: CalendarDays, Progress: ChartLine };
@@ -93,6 +94,27 @@ function ComingUp({ agenda: { enrollment, schedule, today } }) {
   );
 }
 
+/** In place of her pick, once she has trained. */
+function DoneCard({ logs }) {
+  const navigation = useNavigation();
+  const lines = logs.map(({ title, minutes }) => joinFacts(title, describeMinutes(minutes)));
+  return (
+    <TodayCard
+      color={colors.success}
+      eyebrow="Well done"
+      title="Done for today"
+      detail={lines.join('\n')}
+    >
+      <View style={arrange.wrap}>
+        <Chip
+          label="See your workout"
+          onPress={() => navigation.navigate('WorkoutRecap', { logId: logs.at(-1).id })}
+        />
+      </View>
+    </TodayCard>
+  );
+}
+
 /** Wider screens have these in the side rail. */
 function PhoneLinks() {
   const navigation = useNavigation();
@@ -115,10 +137,13 @@ function PhoneLinks() {
 export function TodayScreen({ navigation, secondLoad }) {
   const { isPhone } = useFormFactor();
   const agenda = useAgenda();
-  const { lead, others } = usePicks(agenda);
+  const { lead, doneLogs, others } = usePicks(agenda);
   const [sheet, setSheet] = useState(null);
   const { profile, today } = agenda;
   const currentBreak = breakOn(profile.breaks, today);
+  // Without a workout's tall card, the first column is the shorter one.
+  const hasWorkoutCard = Boolean(todaysLessonOf(agenda));
+  const comingUp = !isPhone && <ComingUp agenda={agenda} />;
 
   return (
     <Page
@@ -161,10 +186,16 @@ export function TodayScreen({ navigation, secondLoad }) {
                 onAdjust={() => setSheet('adjust')}
               />
             )}
+            {doneLogs.length > 0 && <DoneCard logs={doneLogs} />}
             {!isDayOff(profile.breaks, today) && (
-              <TodaysProgram agenda={agenda} leads={!lead} onOpenSheet={setSheet} />
+              <TodaysProgram
+                agenda={agenda}
+                leads={!lead && doneLogs.length === 0}
+                onOpenSheet={setSheet}
+              />
             )}
             <LevelOffer />
+            {!hasWorkoutCard && comingUp}
           </>
         }
         second={
@@ -172,7 +203,7 @@ export function TodayScreen({ navigation, secondLoad }) {
             <WeekCard agenda={agenda} onOpenSheet={setSheet} />
             {agenda.week.isComplete && <StrengthGain />}
             <NextLiveRow />
-            {!isPhone && <ComingUp agenda={agenda} />}
+            {hasWorkoutCard && comingUp}
           </>
         }
       />
