@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { HOUR_MS } from '@fourte/rules/basics/days';
+import { personalClass } from '@fourte/rules/classes/personalClass';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
-import { importFootage, makeFootage, needsFfmpeg } from '../support/footage.js';
+import { film, importFootage, needsFfmpeg } from '../support/footage.js';
 import { button, byRole, see, seeNo, words } from '../support/page.js';
 import { playClass, seekVideo, videoPasses, videoTime } from '../support/training.js';
 
@@ -21,12 +22,14 @@ const app = await startApp();
 afterEach(app.closePages);
 after(app.close);
 
+// Small and silent, so that a whole class converts in seconds.
+const tinyFilm = (seconds) =>
+  film('.mov', ['-f', 'lavfi', '-i', 'testsrc2=96x54:5', '-t', seconds, '-c:v', 'mpeg4']);
+
 const lightVideo = new URL('../fixtures/five-minutes.mp4', import.meta.url).pathname;
 await importFootage(app.context, { id: 'light', file: lightVideo, captions: CAPTIONS });
 if (!needsFfmpeg.skip) {
-  const size = { width: 320, height: 180, frameRate: 5 };
-  const file = await makeFootage({ kind: 'phone', seconds: 300, ...size });
-  await importFootage(app.context, { id: 'filmed', file });
+  await importFootage(app.context, { id: 'filmed', file: await tinyFilm(300) });
 }
 
 /** A page whose `fetched` lists the name of each piece of video that it asks for. */
@@ -73,6 +76,29 @@ test('a stream whose link has expired goes on at the same place', needsFfmpeg, a
   await page.getByRole('slider').click({ position: { x: 0.8 * width, y: 20 } });
   await videoPasses(page, 240);
   assert.ok((await videoTime(page)) < 280);
+});
+
+test('the far side of a skip is fetched before the video gets there', needsFfmpeg, async () => {
+  const { moves, durationMin } = await app.context.db.Class.findByPk('squat-school');
+  const file = await tinyFilm(durationMin * 60);
+  await importFootage(app.context, { id: 'timed', file, moves, durationMin });
+  const member = await app.signUp({ subscribed: true });
+  const [lesson, profile] = [
+    await member.ask('GET /classes/timed'),
+    await member.ask('GET /profile'),
+  ];
+  const [first, second] = personalClass(lesson, profile, 15).parts;
+
+  const page = await app.open({ member, path: '/classes/timed?minutes=15' });
+  await playClass(page);
+  const farSegment = `${String(Math.floor(second.startSec / 2)).padStart(5, '0')}.m4s`;
+  await Promise.all([
+    page.waitForRequest(
+      (request) => request.resourceType() === 'fetch' && request.url().endsWith(farSegment),
+    ),
+    seekVideo(page, first.endSec - 3),
+  ]);
+  await videoPasses(page, second.startSec);
 });
 
 for (const [id, options] of Object.entries({ light: {}, filmed: needsFfmpeg })) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { execa } from 'execa';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins.js';
@@ -7,10 +8,12 @@ import { launchChromium } from '../support/chromium.js';
 import { runAdmin, runScript } from '../support/commands.js';
 import { folderOf, ONE_CLASS } from '../support/contentFolder.js';
 import { eventually } from '../support/eventually.js';
-import { button, byRole, fill, see, words } from '../support/page.js';
+import { makeFootage, needsFfmpeg, untimedClassOf } from '../support/footage.js';
+import { button, byRole, fill, see, signInAs, words } from '../support/page.js';
 import { startProduction } from '../support/production.js';
 import { storedRecords } from '../support/records.js';
-import { finishAndLog, playClass } from '../support/training.js';
+import { LINKS, throttle } from '../support/throttle.js';
+import { finishAndLog, playClass, videoPasses } from '../support/training.js';
 
 const EMPTY_TABS = {
   Today: '0 / 180 min',
@@ -158,3 +161,64 @@ test('from an empty server to a logged workout, with no error in the browser', a
   });
   assert.deepEqual(faults, []);
 });
+
+test(
+  'a phone’s HEVC film is imported, streamed slowly, downloaded, played offline and logged',
+  needsFfmpeg,
+  async (t) => {
+    const [studio, browser] = await Promise.all([startProduction(), launchChromium()]);
+    t.after(() => browser.close().then(studio.close));
+    const member = await studio.signUp();
+    const film = await makeFootage({ kind: 'phone', seconds: 8, width: 960, height: 540 });
+    const folder = await folderOf(t, {
+      'classes.json': untimedClassOf({ video: 'IMG_0042.MOV' }),
+      'IMG_0042.MOV': await readFile(film),
+      'IMG_0042.srt': '1\r\n00:00:00,000 --> 00:00:08,000\r\nSit right back.\r\n',
+    });
+    const { PATH, FFMPEG_PATH } = process.env;
+    for (const command of [
+      ['import', folder],
+      ['grant', member.email],
+    ]) {
+      const { exitCode, all } = await runAdmin(
+        { ...studio.environment, PATH, FFMPEG_PATH },
+        ...command,
+      );
+      assert.equal(exitCode, 0, all);
+    }
+
+    const page = await browser.newPage({ baseURL: studio.url, viewport: VIEWPORTS.phone });
+    await page.goto('/app/');
+    await signInAs(page, member);
+    await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+    const setLink = await throttle(page);
+    await setLink(LINKS.slow);
+    await page.goto('/app/classes/squat-school');
+    await Promise.all([page.waitForResponse(/00001\.m4s$/), playClass(page)]);
+    await videoPasses(page, 2);
+
+    await setLink();
+    await page.goto('/app/classes/squat-school');
+    await button(page, 'Download').click();
+    await see(button(page, 'Remove download'));
+    await page.goto('/app/settings');
+    await page.getByRole('switch', { name: 'Captions' }).click();
+    await see(page.getByRole('switch', { name: 'Captions', checked: true }));
+    await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+    await page.context().setOffline(true);
+    await page.goto('/app/classes/squat-school');
+    await playClass(page);
+    await see(page, 'Sit right back.');
+    await page.getByRole('radio', { name: /\b6$/ }).click();
+    await fill(page, { Minutes: '5' });
+    await button(page, 'Save workout').click();
+    await see(page, 'Workout saved');
+    assert.deepEqual(await storedRecords(member, 'workoutLog'), []);
+
+    await page.context().setOffline(false);
+    await eventually(async () => {
+      const [{ classId, minutes, rpe }] = await storedRecords(member, 'workoutLog');
+      assert.deepEqual([classId, minutes, rpe], ['squat-school', 5, 6]);
+    });
+  },
+);

@@ -26,6 +26,17 @@ export async function tour(app, visit) {
   await stage('countdown', '/live/soon', { json: liveSessionOf('Evening Barre', 10) }, 'Starts in');
   await stage('waiting', '/live/late', { json: liveSessionOf('Evening Barre', -1) }, 'any moment');
   await stage('ended', '/live/over', { json: ended }, 'Watch the replay');
+  const canceled = { ...liveSessionOf('Evening Barre', 60), isCanceled: true };
+  await stage('canceled', '/live/off', { json: canceled }, 'This class was canceled');
+  await stage('changed', '/live', { json: [canceled, liveSessionOf('Core', 200)] }, /^Canceled/);
+
+  const onAir = (file) => ({
+    ...liveSessionOf('Barre', -1),
+    streamUrl: `${app.url}/sample-live/${file}`,
+  });
+  await page.route('**/presence', (route) => route.fulfill({ json: { otherCount: 23 } }));
+  await stage('in-class', '/live/on', { json: onAir('stream.m3u8') }, '23 others are training');
+  await stage('trouble', '/live/down', { json: onAir('gone.m3u8') }, 'lost the instructor’s');
   await stage('empty', '/live', { json: [] }, 'No live classes scheduled');
 
   await page.goto('/app/live/unknown');

@@ -11,9 +11,7 @@ export const videoCopy = {
     plan_needed: 'This class needs an active plan.',
     liveOver: 'This class is over. Tap Finish to log what you did.',
     liveOffline: 'Offline. You’ll rejoin the class as soon as you’re back.',
-    liveStalled:
-      'The stream has stalled, at the studio or on your connection. Keep moving: we’re still trying.',
-    liveDown:
-      'We’ve lost the instructor’s stream. Keep moving: you’ll rejoin as soon as it’s back.',
+    liveStalled: 'The stream has stalled, at the studio or on your connection. We’re still trying.',
+    liveDown: 'We’ve lost the instructor’s stream. Keep moving while we reconnect.',
   },
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { VideoView } from 'expo-video';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Disc } from '@/shared/components/display/Disc';
 import { videoCopy } from '@/shared/copy/video';
@@ -19,7 +19,9 @@ function Sign({ message, isWaiting, action, style }) {
   return (
     <View role="status" style={[styles.sign, style]}>
       {isWaiting && <ActivityIndicator aria-hidden color={colors.text} />}
-      <Text style={styles.message}>{message}</Text>
+      <ScrollView style={styles.words}>
+        <Text style={styles.message}>{message}</Text>
+      </ScrollView>
       {action && <Chip {...action} />}
     </View>
   );
@@ -82,6 +84,7 @@ export function VideoStage({
   children,
 }) {
   const [wantsCaptions] = useCaptionsSwitch();
+  const hasFailed = usePlaybackValue(playback, ({ failure }) => Boolean(failure));
   return (
     <View ref={hostRef} style={[styles.stage, style]}>
       <VideoView
@@ -96,7 +99,9 @@ export function VideoStage({
       />
       {overlay}
       {wantsCaptions && source.hasCaptions && (
-        <View style={[styles.layer, styles.untouchable, hideCaptions && styles.hidden]}>
+        <View
+          style={[styles.layer, styles.untouchable, (hideCaptions || hasFailed) && styles.hidden]}
+        >
           <Captions playback={playback} source={source} large={large} inset={captionInset} />
         </View>
       )}
@@ -122,7 +127,8 @@ const styles = StyleSheet.create({
   sign: {
     ...arrange.center,
     gap: spacing.sm,
-    maxWidth: 300,
+    maxWidth: '72%',
+    maxHeight: '100%',
     padding: spacing.md,
     borderRadius: radius.lg,
     backgroundColor: colors.background,
@@ -135,5 +141,6 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     padding: spacing.sm,
   },
+  words: { flexGrow: 0, alignSelf: 'stretch', maxWidth: 320 },
   message: { ...text.label, textAlign: 'center' },
 });
