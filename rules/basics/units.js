@@ -1,4 +1,5 @@
 import { roundTo } from './numbers.js';
+import { countOf } from './text.js';
 
 export const UNIT_SYSTEMS = { metric: 'kg and cm', imperial: 'lb and in' };
 
@@ -31,6 +32,11 @@ export const WEIGHT_UNITS = {
   metric: defineUnit('kg', 1, KG_PER_POUND),
   imperial: defineUnit('lb', KG_PER_POUND, 1),
 };
+
+/** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
+export function formatLoad({ kg, reps }, units) {
+  return kg > 0 ? `${WEIGHT_UNITS[units].format(kg)} × ${reps}` : countOf(reps, 'rep');
+}
 
 export const LENGTH_UNITS = {
   metric: defineUnit('cm', 1, CM_PER_INCH),

@@ -1,6 +1,5 @@
 // One step up or down from a load. A `lift` is a move as she meets it today; see `liftOf`.
-import { countOf } from '../basics/text.js';
-import { WEIGHT_UNITS } from '../basics/units.js';
+import { formatLoad, WEIGHT_UNITS } from '../basics/units.js';
 import { lifeStageOf } from '../profile/lifeStage.js';
 import {
   isHeavier,
@@ -16,11 +15,6 @@ const MOST_REPS_OVER_TARGET = 4;
 const REPS_UNDER_TARGET_AFTER_A_STEP = 4;
 const FEWEST_REPS = 6;
 const FIRST_PAIR_OVER_KG = 1.75;
-
-/** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
-export function formatLoad({ kg, reps }, units) {
-  return kg > 0 ? `${WEIGHT_UNITS[units].format(kg)} × ${reps}` : countOf(reps, 'rep');
-}
 
 // A member who never said that she has dumbbells may still log a weight, and is taken at her word.
 function goesWithoutDumbbells(profile) {

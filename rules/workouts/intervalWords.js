@@ -1,6 +1,5 @@
 import { countOf } from '../basics/text.js';
-import { WEIGHT_UNITS } from '../basics/units.js';
-import { formatLoad } from '../loads/steps.js';
+import { formatLoad, WEIGHT_UNITS } from '../basics/units.js';
 import { SIDES } from '../vocabulary.js';
 
 // All that the Player shows and says of an interval.

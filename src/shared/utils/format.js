@@ -1,9 +1,6 @@
 import { daysBetween, weekdayOf, WEEKDAYS } from '@fourte/rules/basics/days';
 import { roundTo } from '@fourte/rules/basics/numbers';
 
-// The load rules word their own instructions with it.
-export { formatLoad } from '@fourte/rules/loads/steps';
-
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** A calendar day as "Jan 7" (short), "Thursday, Jan 7" (weekday) or "Jan 7, 2027" (year). */

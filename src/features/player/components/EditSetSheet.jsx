@@ -1,3 +1,4 @@
+import { formatLoad } from '@fourte/rules/basics/units';
 import { usesDumbbells } from '@fourte/rules/loads/dumbbells';
 import { loadSchema } from '@fourte/rules/schemas/workoutLog';
 import { withSet } from '@fourte/rules/workouts/sets';
@@ -10,7 +11,7 @@ import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
-import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 
 const RECENT_ENTRIES = 4;
 

@@ -1,3 +1,4 @@
+import { formatLoad } from '@fourte/rules/basics/units';
 import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
 import { withSet } from '@fourte/rules/workouts/sets';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,7 +8,7 @@ import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, radius, scaled, sizes, spacing, surfaces, text } from '@/shared/theme';
-import { formatLoad, joinFacts } from '@/shared/utils/format';
+import { joinFacts } from '@/shared/utils/format';
 import { EXTRA_REST_SEC } from '../utils/classClock';
 
 const EXTRA_REST_LABEL = `+${EXTRA_REST_SEC} s rest`;

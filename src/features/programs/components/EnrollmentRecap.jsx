@@ -1,3 +1,4 @@
+import { formatLoad } from '@fourte/rules/basics/units';
 import { recapEnrollment } from '@fourte/rules/programs/recap';
 import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -9,7 +10,6 @@ import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { colors } from '@/shared/theme';
-import { formatLoad } from '@/shared/utils/format';
 
 export function EnrollmentRecap({ title, enrollment }) {
   const navigation = useNavigation();

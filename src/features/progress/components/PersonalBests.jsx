@@ -1,4 +1,5 @@
 import { daysBetween } from '@fourte/rules/basics/days';
+import { formatLoad } from '@fourte/rules/basics/units';
 import { bestOf } from '@fourte/rules/loads/bests';
 import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -11,7 +12,7 @@ import { Grid } from '@/shared/components/layout/Grid';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { progressCopy } from '@/shared/copy/progress';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
-import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 
 const FIRST_SHOWN = 6;
 

@@ -1,10 +1,10 @@
+import { formatLoad } from '@fourte/rules/basics/units';
 import { avoidedDemands, describeDemands } from '@fourte/rules/classes/demands';
 import { prescribeLoad } from '@fourte/rules/loads/overload';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { colors, spacing, text } from '@/shared/theme';
-import { formatLoad } from '@/shared/utils/format';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 
 function Advice({ step, profile, large, onlyWithHistory, showsLast }) {

@@ -1,4 +1,5 @@
 import { countOf } from '@fourte/rules/basics/text';
+import { formatLoad } from '@fourte/rules/basics/units';
 import { strengthGain } from '@fourte/rules/loads/bests';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -6,7 +7,6 @@ import { Card } from '@/shared/components/layout/Card';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { colors, text } from '@/shared/theme';
-import { formatLoad } from '@/shared/utils/format';
 import { useExerciseName } from '../hooks/useExerciseName';
 
 const LIFTS_SHOWN = 3;

@@ -1,4 +1,4 @@
-import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { formatLoad, WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { bestOf } from '@fourte/rules/loads/bests';
 import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -13,7 +13,7 @@ import { trainingCopy } from '@/shared/copy/training';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, text } from '@/shared/theme';
-import { joinFacts, formatDay, formatLoad } from '@/shared/utils/format';
+import { joinFacts, formatDay } from '@/shared/utils/format';
 import { NextTimeAdvice } from '../components/LoadAdvice';
 import { useExerciseName } from '../hooks/useExerciseName';
 

@@ -1,5 +1,5 @@
 import { mondayOf } from '@fourte/rules/basics/days';
-import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { formatLoad, WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { firstsIn } from '@fourte/rules/loads/bests';
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
@@ -20,7 +20,7 @@ import { useClasses } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, text } from '@/shared/theme';
-import { formatDay, formatLoad } from '@/shared/utils/format';
+import { formatDay } from '@/shared/utils/format';
 import { AddedWeightsNotice } from '../components/AddedWeightsNotice';
 import { NextTimeAdvice } from '../components/LoadAdvice';
 import { useExerciseName } from '../hooks/useExerciseName';
