@@ -40,11 +40,19 @@ function useTurn(isWanted) {
   return isNewest && (wasNewest || Platform.OS !== 'ios');
 }
 
-const InsideSheet = createContext(false);
+/** Inside a sheet, the function that tells it whether another sheet covers it. */
+const InsideSheet = createContext(null);
 
 /** The layer that a sheet stands on. The device's Back button calls `onClose`. */
 export function SheetModal({ title, onClose, children }) {
-  const isNested = useContext(InsideSheet);
+  const coverParent = useContext(InsideSheet);
+  const isNested = Boolean(coverParent);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
+
   const isFocused = useIsFocused();
   // A sheet leaves with its screen, unless it opened from behind, as LeaveGuard's question can.
   const [openedBehind] = useState(!isFocused);
@@ -58,10 +66,12 @@ export function SheetModal({ title, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // In a browser the two are siblings in the page, and the covered one is no longer a dialog.
+      aria-hidden={(isCovered && Platform.OS === 'web') || undefined}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <InsideSheet value>{children}</InsideSheet>
+      <InsideSheet value={setIsCovered}>{children}</InsideSheet>
     </Modal>
   );
 }
