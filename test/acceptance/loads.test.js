@@ -6,7 +6,7 @@ import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, fill, see, seeNo } from '../support/page.js';
 import { logOf, storedRecords, storeRecords } from '../support/records.js';
-import { finishAndLog, playClass } from '../support/training.js';
+import { chooseWholeClass, finishAndLog, playClass } from '../support/training.js';
 
 const app = await startApp();
 afterEach(app.closePages);
@@ -37,6 +37,19 @@ test('a personal best opens with advice that follows from her history', async ()
   await see(page, 'Next time');
   await see(page, /, so .*\.$/);
   await seeNo(page, /First time/);
+});
+
+test('the 5% suggestion is in sight on the exercise’s page, Class Detail and the Log sheet', async () => {
+  const reason = 'Suggested 10.5 kg. You don’t own that, so add two reps.';
+  const member = await memberWith([liftOn(2)]);
+  const page = await app.open({ member, path: '/exercises/goblet-squat' });
+  await see(page, reason);
+  await page.goto('/app/classes/squat-school');
+  await see(page, reason);
+  await playClass(page);
+  await button(page, 'Finish').click();
+  await chooseWholeClass(page);
+  await see(page.getByRole('dialog'), reason);
 });
 
 test('missed reps never raise her load', async () => {

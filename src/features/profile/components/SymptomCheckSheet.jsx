@@ -37,7 +37,7 @@ export function SymptomCheckSheet({ onClose }) {
       footer={
         <>
           {hasSymptoms && (
-            <Notice message="These are common, and a clinician or pelvic floor therapist can help. See one before you add jumping or strong abdominal work." />
+            <Notice message="A clinician or pelvic floor therapist can help with this. See one before you add jumping or strong abdominal work." />
           )}
           <FieldError message={finish.failure} />
           <Button
