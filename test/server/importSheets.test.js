@@ -91,6 +91,8 @@ test('the sheets give the same records however they are saved', async (t) => {
   const ways = {
     'semicolons, with a byte order mark': (rows) =>
       `\uFEFF${Papa.unparse(rows, { delimiter: ';' })}`.replace('21.5', '21,5 g'),
+    'a column of her own': (rows) =>
+      Papa.unparse(rows.map((row, index) => [...row, index ? 'Sam' : 'Filmed by'])),
     'UTF-16 with tabs': (rows) =>
       Buffer.from(`\uFEFF${Papa.unparse(rows, { delimiter: '\t' })}`, 'utf16le'),
     'a title, empty rows and spare columns': (rows) =>
@@ -172,7 +174,7 @@ test('a fault names its file, row and column, and causes no other', async (t) =>
     [edited('classes.csv', 'example-legs', ''), 'classes.csv, row 2: column "Id": Fill this in.'],
     [
       edited('moves.csv', 'Demands', 'Demmands'),
-      'moves.csv: column "Demmands": No field has this name.',
+      'moves.csv: column "Demmands": If this is "demands", name it so.',
     ],
     [
       edited('moves.csv', 'Press through', '"Press through'),
@@ -205,6 +207,10 @@ test('a fault names its file, row and column, and causes no other', async (t) =>
     [
       edited('recipes.csv', '250', 'lots'),
       'recipes.csv, row 2: column "Kcal": Enter a whole number',
+    ],
+    [
+      edited('timings.csv', 'Start', 'Start (min)'),
+      'timings.csv: column "Start (min)": If this is "startSec"',
     ],
     [{ 'classes.xlsx': 'id,title' }, 'classes.xlsx: This can’t be read (it is damaged'],
   ]) {

@@ -34,7 +34,11 @@ export const KIND_NAMES = {
 };
 
 /** Letters and digits alone, so that "Body parts", "body_parts" and "bodyParts" are one name. */
-export const bareName = (text) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+export const bareName = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
 
 /** The kind that a word names: "classes", "class", "Meal plans", "live". */
 export function kindNamed(word) {

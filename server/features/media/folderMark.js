@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { SetupError } from '../../settings.js';
 
 // The database remembers the server's media folder by a mark that is kept in it. A path wouldn't do:
@@ -14,7 +14,11 @@ async function readMark(media) {
 
 /** Makes this context's media folder the one that commands must use. */
 export async function markMediaFolder({ db, media, log }) {
-  if (!(await readMark(media))) await media.save(MARK, (file) => writeFile(file, randomUUID()));
+  await mkdir(media.root, { recursive: true });
+  // Of processes that start together, the first one's mark stays.
+  await writeFile(await media.locate(MARK), randomUUID(), { flag: 'wx' }).catch((error) => {
+    if (error.code !== 'EEXIST') throw error;
+  });
   const folder = { id: await readMark(media), path: media.root };
   await db.MediaFolder.upsert(folder);
   for (const former of await db.MediaFolder.findAll()) {

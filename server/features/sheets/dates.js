@@ -65,6 +65,11 @@ export function dateReader(cells, { timeZone, note }) {
   const order = findOrder(cells);
 
   return (cell) => {
+    if (/^\d{5}([.,]\d+)?$/.test(cell)) {
+      throw new CellFault(
+        `"${cell}" isn’t a date, but a spreadsheet’s number for one. Format the column as dates.`,
+      );
+    }
     const spaced = cell.replace(/\s+/g, ' ').replace(WEEKDAY, '');
     const [writtenZone, offsetHours = '+00', offsetMinutes = '00'] = ZONE.exec(spaced) ?? [];
     const local = spaced.replace(ZONE, '');

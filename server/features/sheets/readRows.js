@@ -1,10 +1,8 @@
 import { bareName } from '../content/kinds.js';
 import { CellFault } from './cells.js';
+import { findHeader, readHeader } from './header.js';
 import { SHEET_LAYOUTS } from './layouts.js';
 
-export const HEADER_WITHIN_ROWS = 20;
-
-const OWN_NOTES = /^(#|notes?\b|comments?\b)/i;
 const MEANS_EMPTY = /^([-–—]|n\/a)$/i;
 const FAILED_FORMULA = /^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|ERROR!)$/;
 
@@ -14,40 +12,10 @@ const UNREADABLE = NaN;
 function tidy(cell = '') {
   const text = cell
     .replace(/[\u200b\ufeff\r]/g, '')
+    .replaceAll('\u00a0', ' ')
     .trim()
     .normalize();
   return MEANS_EMPTY.test(text) ? '' : text;
-}
-
-/** The field that a heading names. "Protein (g)" and "Duration (min)" name protein and durationMin. */
-function fieldNamed(heading, sheet) {
-  const { columns, aliases = {} } = SHEET_LAYOUTS[sheet];
-  const names = [heading, heading.replace(/\(.*\)/, '')].map(bareName);
-  const found = Object.keys({ ...columns, ...aliases }).find((name) =>
-    names.includes(bareName(name)),
-  );
-  return aliases[found] ?? found;
-}
-
-/** The index of the row that names the columns, which may be below a title. */
-export const findHeader = (cells, sheet) =>
-  cells
-    .slice(0, HEADER_WITHIN_ROWS)
-    .findIndex((row) => row.filter((cell) => fieldNamed(cell, sheet)).length >= 2);
-
-function* headerFaults(columns, sheet) {
-  const known = Object.keys(SHEET_LAYOUTS[sheet].columns).join(', ');
-  for (const column of columns) {
-    const twin = columns.find(({ field }) => field === column.field);
-    if (!column.field) {
-      yield [
-        column,
-        `No field has this name. Start it with "Note" to have it passed over, or choose from: ${known}.`,
-      ];
-    } else if (twin !== column) {
-      yield [column, `The column "${twin.heading}" holds this already.`];
-    }
-  }
 }
 
 /** A column's reader, which gives `{value}` or `{fault}`. Most cells repeat, so each text is read once. */
@@ -77,15 +45,13 @@ export function readRows({ source, sheet, cells }, { timeZone }) {
     return { rows: null, notes: [], problems: [{ source, message }] };
   }
   const headings = cells[start].map(tidy);
-  const columns = headings
-    .map((heading, index) => ({ heading, index, field: fieldNamed(heading, sheet) }))
-    .filter(({ heading, field }) => field || (heading && !OWN_NOTES.test(heading)));
+  const { columns, faults, unused } = readHeader(headings, sheet);
   const problemAt = (number, column, message) => ({
     source: number ? `${source}, row ${number}` : source,
     field: column && `column "${column.heading}"`,
     message,
   });
-  const problems = [...headerFaults(columns, sheet)].map((fault) => problemAt(null, ...fault));
+  const problems = faults.map((fault) => problemAt(null, ...fault));
 
   const isFilled = (row) =>
     columns.some(({ index, heading }) => row[index] && ![heading, ''].includes(tidy(row[index])));
@@ -103,7 +69,11 @@ export function readRows({ source, sheet, cells }, { timeZone }) {
   }
   if (problems.length > 0) return { rows: null, notes: [], problems };
 
-  const notes = new Set();
+  const notes = new Set(
+    unused.map(
+      (heading) => `Passed over the column "${heading}" of ${source}: No field has this name.`,
+    ),
+  );
   const columnOf = (field) => columns.find((column) => bareName(column.field) === bareName(field));
   const wholeSheet = {
     timeZone,

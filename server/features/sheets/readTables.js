@@ -3,8 +3,8 @@ import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 import { bareName, kindNamed } from '../content/kinds.js';
 import { readText, readUpTo } from '../content/readText.js';
+import { findHeader, HEADER_WITHIN_ROWS } from './header.js';
 import { SHEET_LAYOUTS } from './layouts.js';
-import { findHeader, HEADER_WITHIN_ROWS } from './readRows.js';
 
 const MAX_CSV_MB = 100;
 const MAX_XLSX_MB = 20;
