@@ -144,7 +144,6 @@ test('a backup brings everything back on a new machine', needsPgDump, async (t) 
   assert.match(await admin('restore-backup nightly/fourte', { fails: true }), /already holds/);
 
   const { environment, remove } = await createScratch();
-  await (await createDevServer(environment)).close();
   await admin('restore-backup nightly/fourte', environment);
   const restored = await createDevServer(environment);
   t.after(() => restored.close().then(remove));

@@ -2,7 +2,6 @@ import { statSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
-import { QueryTypes } from 'sequelize';
 import { connect } from '../../db/connection.js';
 import { SetupError } from '../../settings.js';
 
@@ -10,9 +9,6 @@ import { SetupError } from '../../settings.js';
 // Nothing in it is ever removed, so a backup of a broken server can't spoil an earlier one.
 const DUMP_NAME = /^fourte-.*\.dump$/;
 const MEDIA = 'media';
-
-// What a server writes merely by starting.
-const OWN_TABLES = ['migrations', 'media_folders', 'rate_limits'];
 
 /** Runs pg_dump or pg_restore. The password goes by the environment, since anyone can read a command line. */
 async function runClient(program, databaseUrl, options) {
@@ -73,23 +69,16 @@ export async function backUp({ settings, media, now }, folder) {
   }
 }
 
-/** Drops the tables of a database that nobody has used yet, and refuses any other. */
-async function clearUnusedDatabase(databaseUrl) {
+async function requireEmptyDatabase(databaseUrl) {
   const sequelize = await connect(databaseUrl);
-  const schema = sequelize.getQueryInterface();
-  try {
-    const tables = await schema.showAllTables();
-    for (const table of tables.filter((name) => !OWN_TABLES.includes(name))) {
-      const rows = await schema.select(null, table, { limit: 1, type: QueryTypes.SELECT });
-      if (rows.length > 0) {
-        throw new SetupError(
-          `This database already holds ${table}. Set DATABASE_URL to a new, empty one.`,
-        );
-      }
-    }
-    if (tables.includes('members')) await schema.dropAllTables();
-  } finally {
-    await sequelize.close();
+  const tables = await sequelize
+    .getQueryInterface()
+    .showAllTables()
+    .finally(() => sequelize.close());
+  if (tables.includes('migrations')) {
+    throw new SetupError(
+      'This database already holds Fourte’s tables. Set DATABASE_URL to a new one, and restore before you start the server or run another command.',
+    );
   }
 }
 
@@ -104,7 +93,7 @@ export async function restoreBackup({ settings, media }, place) {
     .findLast((file) => !isDump || file === place);
   if (!dump) throw new SetupError(`There is no backup at ${place}.`);
 
-  await clearUnusedDatabase(settings.databaseUrl);
+  await requireEmptyDatabase(settings.databaseUrl);
   const newFiles = await copyNewFiles(path.join(folder, MEDIA), media.root);
   await runClient('pg_restore', settings.databaseUrl, [
     '--no-owner',
