@@ -84,11 +84,16 @@ function splitIntoTerms(words, language) {
   return terms;
 }
 
+const isOftenAvoided = (term) => term?.meanings.some(({ isAbsent }) => isAbsent);
+
 /** The terms from `start` that are joined like "squats or lunges", reading forward or backward by `step`. */
 function listFrom(terms, start, step) {
   if (!terms[start]) return [];
-  const goesOn = JOINERS.includes(terms[start + step]?.phrase);
-  return [terms[start], ...(goesOn ? listFrom(terms, start + 2 * step, step) : [])];
+  const [term, neighbor] = [terms[start], terms[start + step]];
+  if (JOINERS.includes(neighbor?.phrase)) return [term, ...listFrom(terms, start + 2 * step, step)];
+  // "No nuts, dairy or eggs" is one list, and "no jumping, legs" isn't.
+  const goesOn = step > 0 && [term, neighbor].every(isOftenAvoided);
+  return [term, ...(goesOn ? listFrom(terms, start + step, step) : [])];
 }
 
 /** What the term at `index` rules out, as "no" and "free" do. */

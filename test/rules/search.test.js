@@ -172,7 +172,13 @@ describe('recipes', () => {
   const found = (text) => titlesOf([...createRecipeSearch(few)(text).scores.keys()]);
 
   test('only a recipe’s own tag says that an allergen is absent', () => {
-    for (const text of ['nut free', 'no peanuts', 'nut allergy', 'gluten and nut free']) {
+    for (const text of [
+      'nut free',
+      'no peanuts',
+      'nut allergy',
+      'gluten and nut free',
+      'no gluten, nuts',
+    ]) {
       assert.deepEqual(found(text), ['No-Bake Beet Bars'], text);
     }
     assert.deepEqual(found('nuts'), ['Walnut Salad']);
