@@ -41,6 +41,7 @@ test('her workouts go to the share sheet, and signing out removes that copy and 
 
   await tap('Back');
   await tap('Sign out');
+  await screen.findByText('Sign out?');
   await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
   await waitFor(async () => expect(await memberIdsOnDevice()).toEqual([]));
   expect(new File(uri).exists).toBe(false);

@@ -86,6 +86,7 @@ test.each([
   await expectTriggers(HER_DAYS);
   await tap('Back');
   await tap(action);
+  await screen.findByText(/^(Sign out\?|Delete your account)$/);
   await fill(typed);
   await fireEventAsync.press(screen.getAllByRole('button', { name: confirmation }).at(-1));
   await screen.findByRole('button', { name: 'Create account' });

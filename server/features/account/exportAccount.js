@@ -83,6 +83,12 @@ async function otherLists({ db, mediaLinks }, memberId) {
       where: { conversationId: conversations.map(({ id }) => id) },
       order: ['conversationId', 'position'],
     },
+    liveReminders: {
+      model: db.LiveReminder,
+      key: 'liveSessionId',
+      attributes: ['liveSessionId', 'timeZone'],
+      where: { memberId },
+    },
     blocks: {
       model: db.Block,
       key: 'blockedId',
