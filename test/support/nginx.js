@@ -52,21 +52,28 @@ async function writeConfiguration(folder, port, upstreams) {
   return file;
 }
 
-/** The documented nginx on the loopback address, in front of two server processes with these settings. */
-export async function startProxy(environment) {
+/**
+ * The documented nginx on the loopback address, in front of two server processes with these settings.
+ *
+ * @param [options.isMetered] - Passes their replies through this process, for `bytesSent`.
+ */
+export async function startProxy(environment, { isMetered = true } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'fourte-nginx-'));
   // Under root, its workers run as nobody.
   await chmod(folder, 0o755);
   const startOne = async () => startServerProcess({ ...environment, ...(await freeAddress()) });
   const servers = await Promise.all([startOne(), startOne()]);
-  const meters = await Promise.all(servers.map((server) => startRelay(server.url)));
+  const meters = isMetered
+    ? await Promise.all(servers.map((server) => startRelay(server.url)))
+    : [];
   const [port, ca] = [await getPort(), await makeCertificate(folder)];
-  const configuration = await writeConfiguration(folder, port, meters);
+  const configuration = await writeConfiguration(folder, port, isMetered ? meters : servers);
   const nginx = execa(NGINX, ['-p', folder, '-e', 'stderr', '-c', configuration], {
     reject: false,
     stderr: 'inherit',
   });
   const secureContext = createSecureContext({ ca });
+  const newAgent = () => new https.Agent({ keepAlive: true, secureContext });
   const url = `https://127.0.0.1:${port}`;
 
   /** One request on a connection of its own. Resolves to Node's response, unread. */
@@ -93,8 +100,8 @@ export async function startProxy(environment) {
     open,
     servers,
     /** For `open`'s options, to keep one connection as a device does. */
-    newAgent: () => new https.Agent({ keepAlive: true }),
-    connectChat: (member) => connectChat(url, member, { ca, reconnection: false }),
+    newAgent,
+    connectChat: (member) => connectChat(url, member, { agent: newAgent(), reconnection: false }),
     /** What each server process has sent so far. */
     bytesSent: () => meters.map((meter) => meter.bytesReplied()),
     close,
