@@ -253,7 +253,10 @@ test('a class without timings offers short classes, plays by its chapters and lo
   await see(page, /^A mat and your 6\skg dumbbells/);
   assert.equal(await byRole(page, 'radio', '15 min').count(), 0);
   await playClass(page);
-  await see(byRole(page, 'list', 'Your loads').getByRole('listitem').first(), '6 kg × 12');
+  await see(
+    byRole(page, 'list', 'Your weights and reps').getByRole('listitem').first(),
+    '6 kg × 12',
+  );
   await button(page, 'Next section').click();
   await see(page.getByRole('heading', { name: chapters[1].name }));
   await videoPasses(page, chapters[1].startSec);

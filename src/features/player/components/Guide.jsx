@@ -103,7 +103,7 @@ export function NextCard({ player }) {
 /** A class without timings can't say which move is under way, so it lists all her loads. */
 function LoadList({ sets, units, scale }) {
   return (
-    <View role="list" aria-label="Your loads" style={arrange.tight}>
+    <View role="list" aria-label="Your weights and reps" style={arrange.tight}>
       {sets.map((set) => (
         <View key={set.load.exercise} role="listitem" style={arrange.row}>
           <Text style={[scaled(text.body, scale), arrange.fill]}>{set.load.name}</Text>

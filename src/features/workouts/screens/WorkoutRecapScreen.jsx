@@ -87,7 +87,7 @@ function NextTime({ loads, log }) {
     <Section title={isLighter ? 'In your next full workout' : 'Next time'}>
       {isLowDay(log) && (
         <Text style={text.secondary}>
-          Today was lighter, and sets nothing back. Your usual moves return in your next workout.
+          A lighter day won’t set you back. Your usual moves return in your next workout.
         </Text>
       )}
       <Grid desktopColumns={2}>
