@@ -2,6 +2,16 @@ import { createListeners } from '@/lib/listeners';
 import { openStream, playsHlsItself } from './hlsStream';
 import { takeOpenedStream } from './opening.web';
 
+/** Has the browser fetch a plain file around `seconds`, by seeking there in a video that is never shown. */
+function fetchAround(uri, seconds) {
+  const scout = Object.assign(document.createElement('video'), { preload: 'metadata', src: uri });
+  scout.onloadedmetadata = () => (scout.currentTime = seconds);
+  scout.onseeked = () => {
+    scout.removeAttribute('src');
+    scout.load();
+  };
+}
+
 /**
  * Works on the element inside the view at `hostRef`, because on the web expo-video has no HLS
  * library, leaves a refused `play()` uncaught, and waits for a `canplay` that WebKit may never fire.
@@ -67,8 +77,9 @@ export function createVideoDriver(player, hostRef) {
         (error) => error.name !== 'NotAllowedError',
       ),
 
-    /** Puts the segment that hls.js will ask for in the browser's cache. */
+    /** Puts what a jump to `seconds` will ask for in the browser's cache. */
     async prepareJumpTo(seconds) {
+      if (!hls && video.src.startsWith('http')) fetchAround(video.src, seconds);
       const segment = hls?.levels[0]?.details?.fragments.find(({ end }) => end > seconds + 0.25);
       // If this fails, so will the jump, and that says why.
       if (segment) await Promise.allSettled([fetch(segment.url).then((reply) => reply.blob())]);
