@@ -30,7 +30,7 @@ export const isSameWeight = (kg, otherKg) => Math.abs(kg - otherKg) <= SAME_KG;
 export const isListed = (kg, ownedKg) => ownedKg.some((owned) => isSameWeight(owned, kg));
 
 /** To the nearest half kilogram, or half pound. */
-export function roundWeight(kg, units) {
+export function toNearestHalf(kg, units) {
   const { store } = WEIGHT_UNITS[units];
   // The nudge keeps an exact half, such as 5.25, from falling just short in binary.
   return store(Math.round((kg / store(1)) * 2 + 1e-9) / 2);

@@ -5,7 +5,7 @@ import {
   isHeavier,
   isSameWeight,
   nextSizeAfter,
-  roundWeight,
+  toNearestHalf,
   sizeOfStep,
   usesDumbbells,
 } from './dumbbells.js';
@@ -82,7 +82,7 @@ function withoutMoreWeight({ kg, reps }, nextKg, { harder, mostReps, units, form
 /** What follows a set that was easy: the suggested 5% if she owns it, more reps, her next dumbbell, or a harder way. */
 export function stepUp(last, lift) {
   const { targetReps, mostReps, format } = lift;
-  const raisedKg = roundWeight(last.kg * 1.05, lift.units);
+  const raisedKg = toNearestHalf(last.kg * 1.05, lift.units);
   const isRaised = isHeavier(raisedKg, last.kg);
   const suggestedKg = isRaised ? raisedKg : last.kg;
   const suggest = (advice) => ({ suggestedKg, ...advice });
@@ -131,7 +131,7 @@ export function stepUp(last, lift) {
 /** What follows sets that were too hard: about 10% less, or fewer reps. `because` opens its reason. */
 export function stepDown(last, lift, because) {
   const { ownedKg, targetReps, units } = lift;
-  const loweredKg = roundWeight(last.kg * 0.9, units);
+  const loweredKg = toNearestHalf(last.kg * 0.9, units);
   const suggestedKg = isHeavier(last.kg, loweredKg) ? loweredKg : last.kg;
   const lighter = (ownedKg.length > 0 ? ownedKg : [suggestedKg]).filter((kg) =>
     isHeavier(last.kg, kg),

@@ -1,5 +1,5 @@
 import { daysBetween } from '../basics/days.js';
-import { isHeavier, roundWeight } from './dumbbells.js';
+import { isHeavier, toNearestHalf } from './dumbbells.js';
 import { longestTimeOffSince } from './history.js';
 import { REPS_STEP } from './steps.js';
 
@@ -33,7 +33,7 @@ export function timeOffSince({ day }, histories, { today }) {
 /** The dumbbell nearest to that share of her last, or two reps fewer if it is the same one. */
 export function easeBackIn(last, { ownedKg, targetReps, units }, { share, because }) {
   const wantedKg = last.kg * share;
-  const choices = ownedKg.length > 0 ? ownedKg : [roundWeight(wantedKg, units)];
+  const choices = ownedKg.length > 0 ? ownedKg : [toNearestHalf(wantedKg, units)];
   const [kg = last.kg] = choices
     .filter((choice) => !isHeavier(choice, last.kg))
     .sort((a, b) => Math.abs(a - wantedKg + 1e-9) - Math.abs(b - wantedKg + 1e-9));

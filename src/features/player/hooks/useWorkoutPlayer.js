@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reportProblem } from '@/services/reportProblem';
-import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
 import { colorOfWorkout, colors } from '@/shared/theme';
 import { playerSize } from '../utils/playerSize';
@@ -75,7 +75,7 @@ export function useWorkoutPlayer(draft, source) {
   const [hasCaptionsOn, toggleCaptions] = useCaptionsSwitch();
   const transport = guide && transportFor(clock, guide.intervals);
   useScreenAwake();
-  useHardwareBack(sheets.askToLeave);
+  useBackButton(sheets.askToLeave);
 
   const { back, forward, previousMove, nextMove } = transport ?? {};
   useKeys(

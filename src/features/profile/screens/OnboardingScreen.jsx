@@ -6,7 +6,7 @@ import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Page } from '@/shared/components/layout/Page';
 import { PageTitle } from '@/shared/components/layout/PageTitle';
-import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { useServices } from '@/shared/state/useServices';
 import { arrange, colors, radius, spacing } from '@/shared/theme';
 import { WeekPreview } from '../components/WeekPreview';
@@ -19,7 +19,7 @@ export function OnboardingScreen() {
   const { auth } = useServices();
   const { form, index, isLast, goOn, goBack } = useOnboarding(STEPS);
   const { title, intro, Answers, Note } = STEPS[index];
-  useHardwareBack(goBack);
+  useBackButton(goBack);
 
   return (
     <Page

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /** Asks before she leaves a screen, `when` it holds changes that aren't saved. */
@@ -11,7 +11,7 @@ export function LeaveGuard({ when }) {
   usePreventRemove(when, ({ data }) => setHeldAction(data.action));
   // Also where a link opened this screen, and the browser's Back would leave the app.
   const goBack = useGoBack();
-  useHardwareBack(when ? goBack : undefined);
+  useBackButton(when ? goBack : undefined);
   if (!heldAction) return null;
   return (
     <ConfirmSheet

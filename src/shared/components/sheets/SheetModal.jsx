@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { Modal, Platform } from 'react-native';
 import { createListeners } from '@/lib/listeners';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useBackButton } from '../../hooks/useBackButton';
 
 const openIds = [];
 const listeners = createListeners();
@@ -57,7 +57,7 @@ export function SheetModal({ title, onClose, children }) {
   // A sheet leaves with its screen, unless it opened from behind, as LeaveGuard's question can.
   const [openedBehind] = useState(!isFocused);
   const hasTurn = useTurn(!isNested && (isFocused || openedBehind));
-  useHardwareBack(onClose);
+  useBackButton(onClose);
 
   return (
     <Modal

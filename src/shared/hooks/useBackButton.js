@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Gives Android's Back button to `onBack`, while there is one and this screen is in front. */
-export function useHardwareBack(onBack) {
+export function useBackButton(onBack) {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (Platform.OS !== 'android' || !onBack || !isFocused) return undefined;
