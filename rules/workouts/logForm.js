@@ -32,12 +32,12 @@ export function hasPlayedWhole({ liveSessionId, parts, played, playedSec }) {
 }
 
 /** How much of the class to log, as a key of EXTENTS. Null while it is for her to say. */
-export function extentOf(draft) {
+function extentOf(draft) {
   if (hasPlayedWhole(draft)) return 'whole';
   return draft.answers.extent ?? (draft.playedSec >= PRESELECT_FROM_SEC ? 'played' : null);
 }
 
-export const minutesOf = (draft, extent) =>
+const minutesOf = (draft, extent) =>
   Math.max(1, Math.round((extent === 'whole' ? secondsOf(draft.parts) : draft.playedSec) / 60));
 
 /** Her last set of each move, then what she changed, added or took out in the Log sheet. */
