@@ -45,6 +45,8 @@ export async function seedOnce(context) {
   if (!isCurrent) await publishSamples(context, catalog);
 
   const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
-  if (await Member.count({ where: { email: emails } })) return;
+  // Those in a database from release 1 would be asked for a code.
+  const [found] = await Member.update({ emailConfirmed: true }, { where: { email: emails } });
+  if (found > 0) return;
   await seedCommunity(context, await seedTestLogins(context, catalog));
 }

@@ -132,8 +132,14 @@ test('from an empty server to a logged workout, with no error in the browser', a
   await fill(page, { Code: await server.inbox.takeCode(ana.email) });
   await button(page, 'Confirm email').click();
   await answerOnboarding(page);
-  await see(page, 'Plans can’t be bought here yet');
+  await see(page, 'Plans are sold on our website');
   await see(page, 'coach@fourte.test');
+  const [shop] = await Promise.all([
+    page.context().waitForEvent('page'),
+    button(page, 'See plans and prices').click(),
+  ]);
+  await shop.waitForURL(server.environment.JOIN_URL);
+  await shop.close();
   await button(page, 'Close').click();
 
   for (const [tab, emptyText] of Object.entries(EMPTY_TABS)) {
