@@ -88,7 +88,7 @@ test('she changes her email and her password, and then a password that she forgo
   await app.signIn({ email, password: 'second password' });
 
   await button(page, 'Change password').click();
-  await button(page, /^Forgot it/).click();
+  await button(page, /Email me a code$/).click();
   await see(page, 'Your Fourte sign-in code');
   await button(page, 'Fill in the code').click();
   await fill(page, { 'New password': 'third password' });

@@ -23,7 +23,7 @@ export const legalPages = {
       'Pregnancy, birth and menopause':
         'If you choose to tell us, we keep that you’re pregnant and your due date; when you gave birth, whether by cesarean, whether you’ve had your check and whether you’ve brought jumping back; or that you’re in perimenopause or menopause. We use this only to fit classes, weights and recipes to you. You can remove it in one step in your training profile, and we won’t ask why.',
       'What it’s for':
-        'To fit classes to you, show your progress and keep your devices in sync. Fourte has no ads and no trackers. Card details stay with the store. We email you only a code that was asked for, or to say that your email was changed.',
+        'To fit classes to you, show your progress and keep your devices in sync. Fourte has no ads and no trackers. Card details stay with the store. We email you only codes, news of a live class that you asked to be reminded of, and a notice if your email is changed.',
       'What others see':
         'Other members see your name, your photo, and what you post or comment. Your answers, workouts and measurements are never shown to them. If a post or comment of yours is reported, our moderators keep a copy of its text until you delete your account. Messages are stored by Fourte and shown only to you and the member you write to.',
       'On your device':
@@ -31,7 +31,7 @@ export const legalPages = {
       'Taking it with you':
         'Download your data, in Settings, gives you a copy of all of it, and your workouts and measurements as spreadsheets.',
       'Deleting it all':
-        'Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone. Your other devices clear themselves when they next connect. For that we keep a hash of your account’s id: a scrambled form that says nothing about you. If we ever revoked a purchase of yours, we keep a hash of its id too, so that it stays revoked.',
+        'Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone. Your other devices clear themselves when they next connect. For that we keep a hash of your account’s id: a scrambled form that says nothing about you. If we ever revoked a purchase of yours, we keep a hash of its id too, so that it stays revoked. Reports that you sent stay, without your name.',
     },
   },
 };
