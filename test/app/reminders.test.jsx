@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { addDays, daysBetween, localDay, MINUTE_MS } from '@fourte/rules/basics/days';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { liveSessionOf } from '../support/live';
@@ -61,6 +61,15 @@ test('reminders outlast the app, and follow her hour and her training days', asy
   ]);
   await tap(/Remind me to train/, 'switch');
   await expectTriggers([]);
+});
+
+test('no reminder comes during a break, and they are already set for after it', async () => {
+  const today = localDay(Date.now());
+  const ill = changeOf('break', { reason: 'ill', from: today, to: addDays(today, 9) });
+  const synced = { cursor: '1', changes: [ill], rejected: [], serverTime: new Date() };
+  await turnRemindersOn(anyPasswordServer({ replies: { 'POST /sync': synced } }));
+  await expectTriggers(Array(32).fill({ type: 'date' }));
+  expect([10, 11]).toContain(daysBetween(today, localDay(triggers()[0].date)));
 });
 
 test('a denial links to the system’s settings, and allowing them there sets the reminders', async () => {

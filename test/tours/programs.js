@@ -32,7 +32,7 @@ async function tourToday(app, visit) {
   await byRole(page, 'radio', 'Away').click();
   await byRole(page, 'checkbox', /^Keep training/).click();
   await visit(page, 'break');
-  await byRole(page, 'radio', 'Ill').click();
+  await byRole(page, 'radio', 'Unwell').click();
   await button(page, 'Save break').click();
   await words(page, 'Rest and get well').scrollIntoViewIfNeeded();
   await visit(page, 'today-break');

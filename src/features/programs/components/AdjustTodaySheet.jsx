@@ -5,6 +5,7 @@ import { SHORTER_LENGTHS } from '@fourte/rules/profile/answers';
 import { ENERGY_LEVELS, isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
+import { Chip } from '@/shared/components/controls/Chip';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Section } from '@/shared/components/layout/Section';
@@ -21,11 +22,6 @@ import { numberOfDay } from '../utils/programWords';
 import { workoutLinkOf } from '../utils/workoutLink';
 import { EquipmentChips } from './EquipmentChips';
 import { GentleClass, StandIns } from './OtherClasses';
-
-const LENGTHS = {
-  ...Object.fromEntries(SHORTER_LENGTHS.map((minutes) => [minutes, `${minutes} min`])),
-  all: 'All of it',
-};
 
 /** Such as "Warm-up, 2 rounds of Circuit 1 and Cool-down." */
 function describeSections({ sections }) {
@@ -99,12 +95,18 @@ export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
       }
     >
       <Section title="I have">
-        <ChipChoice
-          label="I have"
-          options={LENGTHS}
-          value={String(profile.minutes ?? 'all')}
-          onChange={(length) => adjust.run({ minutes: Number(length) || null })}
-        />
+        <View role="radiogroup" aria-label="I have" style={arrange.wrap}>
+          {[...SHORTER_LENGTHS, null].map((minutes) => (
+            <Chip
+              key={minutes}
+              role="radio"
+              label={minutes ? `${minutes} min` : 'All of it'}
+              selected={minutes === profile.minutes}
+              style={styles.length}
+              onPress={() => adjust.run({ minutes })}
+            />
+          ))}
+        </View>
       </Section>
       <Section title="I feel">
         <ChipChoice
@@ -127,5 +129,6 @@ export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  length: { flexGrow: 1, paddingHorizontal: spacing.sm },
   outcome: { ...surfaces.field, ...arrange.tight, marginTop: spacing.sm, padding: spacing.md },
 });

@@ -86,7 +86,10 @@ function ProgramPage({ program }) {
     >
       {fit && <FitNote fit={fit} />}
       {Boolean(program.whatsNew) && (
-        <Notice icon={Sparkles} message={`What’s new: ${program.whatsNew}`} />
+        <Notice
+          icon={Sparkles}
+          message={`New in this ${isBlock ? 'block' : 'program'}\n${program.whatsNew}`}
+        />
       )}
       {finished && !isUnderWay(enrollment) && (
         <EnrollmentRecap title="What you did" enrollment={finished} />
