@@ -20,3 +20,6 @@ export const LIFE_STAGES = {
 
 /** Enough for every setting of the finest adjustable pair. */
 export const MOST_DUMBBELLS = 100;
+
+/** The `minutes` of a link to a class, for all of it. */
+export const WHOLE_CLASS = 'all';

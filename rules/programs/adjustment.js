@@ -11,6 +11,7 @@ export function circumstancesOf(profile, { adjustment, breaks, today }) {
     adjustment && adjustment.day === today ? adjustment.answers : {};
   return {
     minutes: minutes === undefined ? (profile.usualMinutes ?? null) : minutes,
+    hasSetMinutesToday: minutes !== undefined,
     energy: energy ?? 'good',
     equipment: equipment ?? breakOn(breaks, today)?.equipment ?? profile.equipment,
     ownEquipment: profile.equipment,

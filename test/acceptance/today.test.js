@@ -81,6 +81,18 @@ test('Adjust today fits the workout to her time, energy and equipment, and it co
   await see(button(page, /Upper Body \+ Core Saturday · (2[1-9]|3\d) min/));
 });
 
+test('Adjust today also shortens a workout that she has begun', async () => {
+  const page = await app.open({ member: await memberInMethod([]) });
+  await button(page, 'Start workout').click();
+  await videoPasses(page, 0);
+  await button(page, 'Leave class').click();
+  await button(page, 'Keep for later').click();
+  await button(page, 'Adjust today').click();
+  await byRole(page, 'radio', '15 min').click();
+  await button(sheetOf(page), /^Resume at/).click();
+  await see(page, 'Your 15-minute version');
+});
+
 test('a class that can’t be shortened gives way to a short one, which completes the day', async () => {
   const { video, thumbnail } = await app.context.db.Class.findByPk('squat-school');
   const basics = { description: 'No timings.', publishedAt: '2026-01-05T00:00:00Z' };

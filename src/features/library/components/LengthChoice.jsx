@@ -1,8 +1,8 @@
 import { shortAlternativesTo } from '@fourte/rules/classes/recommend';
 import { shorterLengthsOf } from '@fourte/rules/classes/shorterVersion';
+import { WHOLE_CLASS } from '@fourte/rules/profile/answers';
 import { useMemo } from 'react';
 import { Text } from 'react-native';
-import { WHOLE_CLASS } from '@/features/player/hooks/useClassLink';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { Section } from '@/shared/components/layout/Section';
 import { ClassCard } from '@/shared/components/training/ClassCard';

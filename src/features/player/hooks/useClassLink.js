@@ -3,9 +3,6 @@ import { check } from '@fourte/rules/schemas/check';
 import { programDayLinkSchema } from '@fourte/rules/schemas/workoutLog';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 
-/** The `minutes` of a link to a class, for all of it. */
-export const WHOLE_CLASS = 'all';
-
 /**
  * What a link to a class asks for: its `programDay`, if any, and `limitMin`, her length or null for the whole class.
  * That is the link's own, then her kept workout's, then for a program's workout the time that she has today.
