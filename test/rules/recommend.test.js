@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sumOf } from '@fourte/rules/basics/numbers';
 import { judgeFit } from '@fourte/rules/classes/fit';
 import { picksFor } from '@fourte/rules/classes/picks';
 import { gentleClassFor, standInsFor } from '@fourte/rules/classes/recommend';
+import { lessonsOfDay } from '@fourte/rules/programs/agenda';
 import { judgeProgramFit, programsInOrder, suggestedProgram } from '@fourte/rules/programs/choose';
+import { daysWithProgress } from '@fourte/rules/programs/progress';
 import { adviseLevel } from '@fourte/rules/workouts/levelAdvice';
 import { lessonOf, viewOfSamples } from '../support/catalogView.js';
 import { USUAL_ANSWERS } from '../support/client.js';
@@ -167,4 +170,14 @@ test('no step up in level is offered in pregnancy or soon after a birth, but a s
   assert.equal(offer(4, PREGNANT), undefined);
   assert.equal(offer(4, { birthDate: '2026-11-20' }), undefined);
   assert.equal(offer(9, PREGNANT), 'beginner');
+});
+
+test('no day of a sample program for after a birth takes a mother with 15 minutes any longer', () => {
+  const profile = profileOf({ minutes: 15, birthDate: '2026-09-01' });
+  const minutesOf = (day) =>
+    sumOf(lessonsOfDay(day, profile, samples.classesById), ({ minutes }) => minutes);
+  const days = samples.programs
+    .filter(({ lifeStage }) => lifeStage === 'postnatal')
+    .flatMap((program) => daysWithProgress(program));
+  assert.equal(Math.max(...days.map(minutesOf)), 15);
 });

@@ -32,7 +32,7 @@ function recoveryDays() {
 function returnDays() {
   const core = day('Deep core', 'deep-core-after-a-birth');
   const strength = strengthFor('postnatal', 'Start light');
-  const cardio = day('Get your breath back', 'postnatal-cardio', 'five-minute-pelvic-floor');
+  const cardio = day('Get your breath back', 'postnatal-cardio');
   const longer = byEquipment(
     'A little more',
     'back-on-your-feet',
