@@ -114,7 +114,7 @@ describe('npm run admin', { concurrency: 2 }, () => {
     for (const part of [post.id, author.email, reader.email, String.raw`'Buy\n\x1B[2Jnow'`]) {
       assert.ok(listed.includes(part), listed);
     }
-    assert.equal((await fetch(listed.match(/Photo: +(.*)/)[1])).status, 200);
+    assert.equal((await fetch(listed.split(post.id)[1].match(/Photo: +(.*)/)[1])).status, 200);
 
     await done({ MEDIA_DIR }, 'hide', post.id);
     assert.equal(await feedSize(), 0);
