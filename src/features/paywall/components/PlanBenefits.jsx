@@ -11,6 +11,9 @@ import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useApiQuery } from '@/shared/state/useApiQuery';
 import { arrange, sizes, spacing, text, trainingColors } from '@/shared/theme';
 
+const HEIGHT_ON_A_PHONE = 302;
+const HEIGHT_ELSEWHERE = 354;
+
 const ICONS = {
   method: Dumbbell,
   classes: Radio,
@@ -21,12 +24,14 @@ const ICONS = {
 
 /** A class, the instructor, and what a plan opens. It promises nothing until the server has said what there is. */
 export function PlanBenefits() {
-  const { isPhone, isDesktop } = useFormFactor();
-  const { data: showcase } = useApiQuery('/showcase');
+  const { isPhone } = useFormFactor();
+  const { data: showcase, isLoading } = useApiQuery('/showcase');
+  // Its room is kept while it loads, so that the plans don't move under her thumb.
+  if (isLoading) return <View style={{ height: isPhone ? HEIGHT_ON_A_PHONE : HEIGHT_ELSEWHERE }} />;
   if (!showcase) return null;
   return (
     <>
-      {showcase.lesson && <ShowcaseCard showcase={showcase} compact={isPhone || isDesktop} />}
+      {showcase.lesson && <ShowcaseCard showcase={showcase} compact />}
       <View role="list" style={isPhone ? styles.close : styles.roomy}>
         {benefitsOf(showcase.published).map(({ kind, title, detail }, index) => (
           <View key={kind} role="listitem" style={styles.benefit}>
