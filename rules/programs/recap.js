@@ -1,5 +1,6 @@
 import { sumOf } from '../basics/numbers.js';
 import { beats, historiesByExercise } from '../loads/history.js';
+import { datesDone } from './progress.js';
 
 /** What an enrollment added up to: its workouts, its minutes, and each lift that ended above where it began. */
 export function recapEnrollment({ days }, allLogs) {
@@ -11,7 +12,7 @@ export function recapEnrollment({ days }, allLogs) {
     to: history.at(-1),
   }));
   return {
-    workouts: logs.length,
+    workouts: datesDone(days).length,
     minutes: sumOf(logs, ({ minutes }) => minutes),
     risenLifts: lifts.filter(({ from, to }) => beats(to, from)),
   };
