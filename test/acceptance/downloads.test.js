@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { DAY_MS, localDay } from '@fourte/rules/basics/days';
+import { DAY_MS, localDay, MINUTE_MS } from '@fourte/rules/basics/days';
 import { startApp } from '../support/app.js';
 import {
   downloadClass,
@@ -10,7 +10,7 @@ import {
   storedFileSizes,
 } from '../support/downloads.js';
 import { eventually } from '../support/eventually.js';
-import { button, see, seeNo, signInAs } from '../support/page.js';
+import { button, see, seeNo, signInAs, words } from '../support/page.js';
 import { enrollmentOf, storedRecords, storeRecords } from '../support/records.js';
 import { chooseWholeClass, classVideo, playClass, seekVideo } from '../support/training.js';
 import { openWithWorker } from '../support/worker.js';
@@ -156,7 +156,8 @@ test('she downloads her week, which the next member doesn’t see, then removes 
   await storeRecords(member, 'enrollment', [enrollmentOf('method-block-5', localDay(Date.now()))]);
   const page = await app.open({ member, path: '/programs/method-block-5', size: 'desktop' });
   await button(page, 'Download this week').click();
-  await see(page, 'This week is downloaded.');
+  // The sample server makes each of the week's videos and clips at its first request.
+  await words(page, 'This week is downloaded.').waitFor({ timeout: 2 * MINUTE_MS });
   await page.goto('/app/library?downloaded=1');
   await see(page, /^4 classes/);
 

@@ -1,4 +1,5 @@
 import { sumOf } from '@fourte/rules/basics/numbers';
+import { inRowsOf } from '@/lib/lists';
 import { ReadableError } from '@/lib/ReadableError';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { classPath } from '@/shared/state/useCatalog';
@@ -9,6 +10,9 @@ import {
   downloadPath,
   picturePathOf,
 } from './downloadShelf';
+
+// A class has some thirty small clips, and one by one they would mostly wait for round trips.
+const CLIPS_AT_ONCE = 5;
 
 /** The clips of a class's moves and of all their options, since she may change her move offline. */
 function clipUrlsIn(value) {
@@ -47,8 +51,13 @@ export async function fetchClassFiles({ api, folder }, download, { signal, onPer
     const sizes = [];
     await save(picturePathOf(localPath), lesson.thumbUrl);
     if (lesson.captionsUrl) sizes.push(await save(captionsPathOf(localPath), lesson.captionsUrl));
-    for (const clipUrl of clipUrls) {
-      sizes.push(await save(clipPathOf(localPath, clipNameOf(clipUrl)), clipUrl));
+    for (const batch of inRowsOf(CLIPS_AT_ONCE, clipUrls)) {
+      const saving = batch.map((clipUrl) =>
+        save(clipPathOf(localPath, clipNameOf(clipUrl)), clipUrl),
+      );
+      // After a failure, no file may still be being written when they are removed.
+      await Promise.allSettled(saving);
+      sizes.push(...(await Promise.all(saving)));
     }
     const saved = await save(localPath, url, reportProgress);
     // A Wi-Fi login page also arrives as a complete reply.
