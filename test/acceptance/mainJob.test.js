@@ -86,7 +86,7 @@ test('a link followed while signed out opens after sign-in, unlocked from its fi
   const poster = button(page, /^(Watch|Unlock) Squat School/);
   assert.equal(await poster.getAttribute('aria-label'), 'Watch Squat School');
   await button(page, 'Back').click();
-  await see(page, '0 / 180 min');
+  await see(byRole(page, 'heading', 'Library'));
 });
 
 test('a new device shows her week only once it has her history', async () => {

@@ -4,7 +4,7 @@ import { DOUBLE_TAP } from '../../theme';
  * Keeps a second tap on this spot from landing on whatever the first one opens, be it a button,
  * a field or a link, by covering the spot for a moment.
  */
-export function shieldSpot({ nativeEvent: { clientX, clientY, detail } }) {
+export function shieldSpot({ clientX, clientY, detail }) {
   // The keyboard's presses count no clicks, and have no spot.
   if (!detail) return;
   const { radius, withinMs } = DOUBLE_TAP;
