@@ -60,7 +60,12 @@ test('check 4: Pilates and Express list only Pilates classes under 30 minutes, o
 });
 
 test('Back returns to the same filters at the same place in the list', async () => {
-  const page = await app.open({ member, path: '/library?express=1' });
+  const page = await app.open({ member });
+  // Chromium can put off idle callbacks for as long as the wheel turns, so the list must do without.
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 1;
+  });
+  await page.goto('/app/library?express=1');
   const cardInView = () =>
     page.evaluate(
       () =>
