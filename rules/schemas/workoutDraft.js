@@ -19,7 +19,11 @@ import { loadSchema, workoutLogSchema } from './workoutLog.js';
 const amount = numberBetween(0, 1e12);
 const ranges = (max, whenEmpty) =>
   listUpTo(max, v.object({ startSec: amount, endSec: amount }), whenEmpty);
-const loadsBy = (key, load) => v.pipe(v.record(key, load), v.maxEntries(300, 'Give at most 300.'));
+const loadsBy = (key, load) =>
+  v.pipe(
+    v.record(key, load, 'This isn’t in the right form.'),
+    v.maxEntries(300, 'Give at most 300.'),
+  );
 const extent = v.picklist(['whole', 'played'], 'Choose how much of the class to log.');
 
 // An answer that she is halfway through typing doesn't stop the rest from syncing.
