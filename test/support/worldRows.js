@@ -42,7 +42,11 @@ export function contentOf(rows) {
       premium: true,
       sections: [{ heading: 'Protein', body: PAID }],
     })),
-    mealPlans: numbered('meals', rows / 10, () => mealPlans[0]),
+    mealPlans: numbered('meals', rows / 10, (index) => {
+      const [plan] = mealPlans;
+      const month = `${2000 + index}-01`;
+      return index === 0 ? plan : { month, days: [{ ...plan.days[0], date: `${month}-01` }] };
+    }),
     liveSessions: numbered('live', rows / 10, (index) => ({
       title: 'Strength Live',
       startsAt: new Date(Date.now() + index * DAY_MS).toISOString(),
