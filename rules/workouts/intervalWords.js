@@ -14,9 +14,8 @@ const BADGES = {
 };
 
 /** "Pick up your 12s", when her next move needs other dumbbells than her last. */
-function describePickUp({ set, previous }, units) {
-  const kg = set?.load.kg;
-  return kg > 0 && kg !== previous?.set?.load.kg && `Pick up your ${WEIGHT_UNITS[units].show(kg)}s`;
+function describePickUp({ kg, previous }, units) {
+  return kg > 0 && kg !== previous?.kg && `Pick up your ${WEIGHT_UNITS[units].show(kg)}s`;
 }
 
 function placeOf(interval, units) {
@@ -33,6 +32,8 @@ function notesOn({ note, move }, advice) {
   return [...leading, move.cue].filter(Boolean);
 }
 
+const describeWeight = (kg, units) => (kg > 0 ? WEIGHT_UNITS[units].format(kg) : undefined);
+
 export const describeSet = ({ advice, load }, units) =>
   advice?.instruction ?? formatLoad(load, units);
 
@@ -41,28 +42,28 @@ export const describeSet = ({ advice, load }, units) =>
  * and `notes` on it, the weightiest first.
  */
 export function describeInterval(interval, units) {
-  const { kind, step, set } = interval;
+  const { kind, step, set, kg } = interval;
   if (!step) return { place: 'Now', name: interval.name, notes: [] };
   return {
     place: placeOf(interval, units).filter(Boolean).join(' · '),
     name: step.move.name,
     side: SIDES[step.side],
     tempo: set && step.tempo,
-    load: set && describeSet(set, units),
+    load: set ? describeSet(set, units) : describeWeight(kg, units),
     badge: kind === 'rest' ? 'Up next' : BADGES[step.change],
     notes: notesOn(step, set?.advice),
   };
 }
 
-function speakLoad({ load: { kg, reps }, advice }, units) {
+function speakLoad(kg, set, units) {
   const weight = kg > 0 && countOf(WEIGHT_UNITS[units].show(kg), SPOKEN_UNITS[units]);
-  return [weight, countOf(reps, 'rep'), advice?.isSlower && 'slowly'];
+  return [weight, set && countOf(set.load.reps, 'rep'), set?.advice?.isSlower && 'slowly'];
 }
 
 /** What the voice says of an interval's move, or null. Over an instructor's own voice, it says only what is hers. */
-export function speechFor({ kind, step, set, previous }, { units, hasSound }) {
+export function speechFor({ kind, step, set, kg, previous }, { units, hasSound }) {
   if (!step) return null;
-  const load = set ? speakLoad(set, units) : [];
+  const load = speakLoad(kg, set, units);
   const sentence = (...words) => `${words.filter(Boolean).join(', ')}.`;
   const move =
     step.change === 'rest'
@@ -71,7 +72,7 @@ export function speechFor({ kind, step, set, previous }, { units, hasSound }) {
 
   if (hasSound) {
     if (step.change) return `For you: ${move}`;
-    return set ? `For you: ${sentence(...load)}` : null;
+    return load.some(Boolean) ? `For you: ${sentence(...load)}` : null;
   }
   if (kind === 'work') return move;
   return previous ? `Rest. Next: ${move}` : `First: ${move}`;
