@@ -84,8 +84,11 @@ test('on a tablet, a double tap on Delete account only asks', async () => {
     hasTouch: true,
     viewport: { width: 768, height: 1024 },
   });
-  await tapTwice(page, button(page, 'Delete account'), () => see(page.getByRole('dialog')));
-  await button(page.getByRole('dialog'), 'Cancel').click();
+  await tapTwice(page, button(page, 'Delete account'), () =>
+    see(heading(page, 'Delete your account')),
+  );
+  await button(page, 'Back').click();
+  await see(heading(page, 'Settings'));
   assert.equal((await member.call('GET /profile')).status, 200);
 });
 
