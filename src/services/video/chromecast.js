@@ -67,6 +67,7 @@ export function playOnTv(client, { findMedia, startSec, onFailure }) {
   let media;
   let showsCaptions = false;
   let wakeTimer;
+  let isReleased = false;
 
   const whileLoaded = (command) => phase === 'loaded' && command().catch(reportProblem);
   // Android's side of the library drops the active tracks of a load request, so they follow it.
@@ -79,11 +80,14 @@ export function playOnTv(client, { findMedia, startSec, onFailure }) {
     media = undefined;
     try {
       media = await find();
+      // She can leave the class, or disconnect, during either wait.
+      if (isReleased) return;
       await client.loadMedia(loadRequest(media, heard.positionSec));
+      if (isReleased) return;
       phase = 'loaded';
       sendCaptions();
     } catch (error) {
-      fail(error);
+      if (!isReleased) fail(error);
     }
   }
 
@@ -152,6 +156,7 @@ export function playOnTv(client, { findMedia, startSec, onFailure }) {
     },
 
     release() {
+      isReleased = true;
       catchUp();
       clearTimeout(wakeTimer);
       for (const subscription of subscriptions) subscription.remove();

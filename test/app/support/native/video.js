@@ -90,5 +90,5 @@ class VideoPlayer extends globalThis.expo.SharedObject {
 
 globalThis.expo.modules.ExpoVideo = { VideoPlayer };
 
-/** The player that the app made last. */
-export const videoPlayer = () => players.at(-1);
+/** The last player that the app made for a class. Those that loop are her moves' clips. */
+export const videoPlayer = () => players.findLast(({ loop }) => !loop);
