@@ -6,7 +6,7 @@ import { useRecords } from './useRecords';
 
 const oldestFirst = oncePer((logs) => [...logs].sort(byWhenDone));
 const classIdsOf = oncePer((logs) => new Set(logs.map(({ classId }) => classId)));
-const historiesOf = oncePer(historiesByExercise);
+export const historiesOf = oncePer(historiesByExercise);
 
 const useLogs = () => oldestFirst(useRecords('workoutLog').items);
 

@@ -6,7 +6,7 @@ import { countRises } from '@fourte/rules/loads/overload';
 import { describeEquipment } from '@fourte/rules/vocabulary';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { workoutLinkOf } from '@/features/programs/utils/workoutLink';
 import { Chip } from '@/shared/components/controls/Chip';
@@ -15,19 +15,20 @@ import { PlayButton } from '@/shared/components/training/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClassQuery } from '@/shared/state/useCatalog';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { historiesOf, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { TodayCard } from './TodayCard';
 
 function useRiseCount({ id }, profile) {
-  const histories = useExerciseHistories();
+  // The count reads her whole history, so it waits until her workout is on the screen.
+  const logs = useDeferredValue(useWorkoutLogs().logs, null);
   // Fetching its moves here also means that Start has the video's address at hand.
   const { data: detail } = useClassQuery(id);
-  return useMemo(
-    () => (detail ? countRises(personalClass(detail, profile).moves, histories, profile) : 0),
-    [detail, histories, profile],
-  );
+  return useMemo(() => {
+    if (!detail || !logs) return 0;
+    return countRises(personalClass(detail, profile).moves, historiesOf(logs), profile);
+  }, [detail, logs, profile]);
 }
 
 /**

@@ -4,7 +4,7 @@ import { firstsIn } from '@fourte/rules/loads/bests';
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { ReminderOffer } from '@/features/reminders/components/ReminderOffer';
 import { Button } from '@/shared/components/controls/Button';
@@ -106,6 +106,8 @@ function NextTime({ loads, log }) {
 }
 
 function RecapBody({ log, logs }) {
+  // Firsts and advice read her whole history, so they wait until she has seen that it is saved.
+  const hasDrawnFigures = useDeferredValue(true, false);
   const lifted = log.loads.filter(({ reps }) => reps > 0);
   const figures = [
     { value: log.minutes, label: log.minutes === 1 ? 'Minute' : 'Minutes' },
@@ -119,9 +121,13 @@ function RecapBody({ log, logs }) {
       <FigureTiles figures={figures.filter(({ value }) => value !== null)} />
       <AddedWeightsNotice logId={log.id} />
       <RecapWeek day={log.day} logs={logs} />
-      <Firsts log={log} logs={logs} />
-      <ReminderOffer />
-      {lifted.length > 0 && <NextTime loads={lifted} log={log} />}
+      {hasDrawnFigures && (
+        <>
+          <Firsts log={log} logs={logs} />
+          <ReminderOffer />
+          {lifted.length > 0 && <NextTime loads={lifted} log={log} />}
+        </>
+      )}
     </>
   );
 }
