@@ -64,19 +64,31 @@ const withFormerClasses = (classIds, { replaced = {} }) => [
   ...Object.keys(replaced).filter((formerId) => classIds.includes(replaced[formerId])),
 ];
 
+// Years of training hold many enrollments in the same few programs.
+const acceptedByProgram = new WeakMap();
+
+/** The classes that fill each slot, `byDay`, and `all` of them. */
+export function acceptedClassesOf(program) {
+  if (!acceptedByProgram.has(program)) {
+    const byDay = program.days.map((day) => slotsOf(day).map((ids) => withFormerClasses(ids, day)));
+    acceptedByProgram.set(program, { byDay, all: new Set(byDay.flat(2)) });
+  }
+  return acceptedByProgram.get(program);
+}
+
 /**
  * A program's days as `{…, slots: [{classIds, log}], isDone, doneOn}`. Each of an enrollment's logs,
  * oldest first, fills at most one slot.
  */
 export function daysWithProgress(program, logs = [], enrollment = {}) {
-  const days = program.days.map((day) => ({
+  const { byDay, all } = acceptedClassesOf(program);
+  const days = program.days.map((day, index) => ({
     id: day.dayIndex,
     ...day,
-    slots: slotsOf(day).map((ids) => ({ classIds: withFormerClasses(ids, day), log: null })),
+    slots: byDay[index].map((classIds) => ({ classIds, log: null })),
   }));
-  const classIds = new Set(days.flatMap(({ slots }) => slots.flatMap((slot) => slot.classIds)));
 
-  for (const log of logs.filter(({ dayIndex, classId }) => dayIndex || classIds.has(classId))) {
+  for (const log of logs.filter(({ dayIndex, classId }) => dayIndex || all.has(classId))) {
     const slot = slotFor(log, days, enrollment);
     if (slot) slot.log = log;
   }
