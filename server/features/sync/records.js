@@ -104,7 +104,13 @@ export async function pullChanges({ db }, memberId, cursor, { storedBytes }) {
   });
   const page = rows.slice(0, size);
   return {
-    changes: page.map(({ revision, ...change }) => change),
+    changes: page.map(({ kind, id, updatedAt, deleted, data }) => ({
+      kind,
+      id,
+      updatedAt: updatedAt.toISOString(),
+      deleted,
+      data,
+    })),
     cursor: page.at(-1)?.revision ?? cursor,
     hasMore: rows.length > page.length,
   };
