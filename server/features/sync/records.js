@@ -90,15 +90,13 @@ async function countFitting({ Record }, query) {
 }
 
 /** A page of what changed after `cursor`. */
-export async function pullChanges({ db }, memberId, cursor, { storedBytes, latestRevision }) {
+export async function pullChanges({ db }, memberId, cursor, { storedBytes }) {
   const query = {
     where: { memberId, revision: { [Op.gt]: cursor } },
     order: ['revision'],
     raw: true,
   };
-  // A device that was up to date gets back only what it has just sent.
-  const mayOverflow = storedBytes > PAGE_BYTES && Number(cursor) < latestRevision;
-  const size = mayOverflow ? await countFitting(db, query) : SYNC_BATCH_SIZE;
+  const size = storedBytes > PAGE_BYTES ? await countFitting(db, query) : SYNC_BATCH_SIZE;
   const rows = await db.Record.findAll({
     ...query,
     attributes: { exclude: ['memberId'] },
