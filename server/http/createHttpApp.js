@@ -75,15 +75,16 @@ export function createHttpApp(context, webApp) {
   app.disable('x-powered-by').disable('etag').set('trust proxy', context.settings.trustedProxies);
   app.use(securityHeaders(context.settings));
 
-  function mount(features, ...guards) {
+  function mount(features, middlewareFor = () => []) {
     for (const [route, handlers] of features.flatMap((routesOf) =>
       Object.entries(routesOf(context)),
     )) {
       const [method, path] = route.split(' ');
-      app[method.toLowerCase()](path, ...guards, handlers);
+      app[method.toLowerCase()](path, ...middlewareFor(handlers), handlers);
     }
   }
-  mount(MEMBER_FEATURES, requireMember(context), compressReply);
+  const guard = requireMember(context);
+  mount(MEMBER_FEATURES, ({ isCompressed }) => (isCompressed ? [guard] : [guard, compressReply]));
   mount(OPEN_FEATURES);
 
   app.get('/', (request, response) => response.redirect('/app/'));

@@ -37,5 +37,6 @@ export function packedRoute({ contentCache }, build) {
     const { value, staleAt } = await build();
     return { value: await packJson(value), staleAt };
   });
-  return async (request, response) => sendPacked(request, response, await readPacked());
+  const handler = async (request, response) => sendPacked(request, response, await readPacked());
+  return Object.assign(handler, { isCompressed: true });
 }
