@@ -44,7 +44,7 @@ export function contentOf(rows) {
     })),
     mealPlans: numbered('meals', rows / 10, (index) => {
       const [plan] = mealPlans;
-      const month = `${2000 + index}-01`;
+      const month = `${2100 + index}-01`;
       return index === 0 ? plan : { month, days: [{ ...plan.days[0], date: `${month}-01` }] };
     }),
     liveSessions: numbered('live', rows / 10, (index) => ({
