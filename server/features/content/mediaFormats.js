@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { readCues, toWebVtt } from '../media/captions.js';
 import { convertClip, convertVideo, takeStill } from '../media/convertVideo.js';
 import { probeVideo, readChapters } from '../media/probeVideo.js';
-import { readMp4 } from '../media/readMp4.js';
+import { mayHaveChapters, readMp4 } from '../media/readMp4.js';
 import { convertedKey } from '../media/streamFiles.js';
 import { readText } from './readText.js';
 
@@ -27,7 +27,9 @@ const toConvert = async (ffmpeg, file) => ({ ...(await probeVideo(ffmpeg, file))
 
 async function inspectVideo(file, ffmpeg) {
   const light = await readIfLight(file);
-  return light ? { ...light, chapters: await readChapters(ffmpeg, file) } : toConvert(ffmpeg, file);
+  if (!light) return toConvert(ffmpeg, file);
+  const chapters = (await mayHaveChapters(file)) ? await readChapters(ffmpeg, file) : [];
+  return { ...light, chapters };
 }
 
 async function inspectClip(file, ffmpeg) {

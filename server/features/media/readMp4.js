@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { FilePathSource, Input, MP4 } from 'mediabunny';
 
 // H.264's Baseline, Main and High profiles. Phones and TVs can't decode the 10-bit and 4:4:4 ones.
@@ -18,6 +18,33 @@ async function isLight(input, { picture, sound, bitsPerSec }) {
     (await picture.computePacketStats()).averagePacketRate <= LIGHT.frameRate &&
     !Object.keys(tags).some((name) => LOCATION_TAG.test(name))
   );
+}
+
+// Chapters are a list in the index, or a track that the index refers to.
+const CHAPTER_BOXES = ['chpl', 'chap'];
+
+/** False only if an MP4 surely has no chapters, which saves starting ffprobe to ask. */
+export async function mayHaveChapters(file) {
+  const handle = await open(file);
+  const read = async (position, length) =>
+    (await handle.read(Buffer.alloc(length), 0, length, position)).buffer;
+  try {
+    const { size } = await handle.stat();
+    // An MP4 is a row of boxes, each starting with its length and its name. "moov" is the index.
+    for (let start = 0; start < size;) {
+      const head = await read(start, 8);
+      const length = head.readUInt32BE();
+      if (length < 8 || start + length > size) break;
+      if (head.toString('latin1', 4) === 'moov') {
+        const index = await read(start, length);
+        return CHAPTER_BOXES.some((name) => index.includes(name));
+      }
+      start += length;
+    }
+    return true;
+  } finally {
+    await handle.close();
+  }
 }
 
 /**
