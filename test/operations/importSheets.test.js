@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -124,21 +125,22 @@ function typedIntoExcel(cell) {
   return /^[\d.]+$/.test(cell) ? Number(cell) : cell || null;
 }
 
-test('one Excel workbook, with a tab for each kind, gives the same records', async (t) => {
-  async function asWorkbook(sheets) {
+test('one Excel workbook, with a tab for each kind, gives the same records, small or large', async (t) => {
+  const asWorkbook = (ideas) => async (sheets) => {
     const tabs = sheets.map(([sheet, rows]) => ({
       sheet,
       data: rows.map((row) => row.map(typedIntoExcel)),
     }));
     return [
-      [
-        'Classes.xlsx',
-        await writeExcelFile([{ sheet: 'Ideas', data: [['Tango?']] }, ...tabs]).toBuffer(),
-      ],
+      ['Classes.xlsx', await writeExcelFile([{ sheet: 'Ideas', data: ideas }, ...tabs]).toBuffer()],
       ['~$Classes.xlsx', ''],
     ];
+  };
+  const megabyteOfIdeas = Array.from({ length: 100 }, () => [randomBytes(10_000).toString('hex')]);
+  const expected = await recordsOf(t, asCsv(Papa.unparse));
+  for (const ideas of [[['Tango?']], megabyteOfIdeas]) {
+    assert.deepEqual(await recordsOf(t, asWorkbook(ideas)), expected);
   }
-  assert.deepEqual(await recordsOf(t, asWorkbook), await recordsOf(t, asCsv(Papa.unparse)));
 });
 
 test('a fault names its file, row and column, and causes no other', async (t) => {
@@ -213,6 +215,7 @@ test('a fault names its file, row and column, and causes no other', async (t) =>
       'timings.csv: column "Start (min)": If this is "startSec"',
     ],
     [{ 'classes.xlsx': 'id,title' }, 'classes.xlsx: This can’t be read (it is damaged'],
+    [{ 'classes.xlsx': 'x'.repeat(1e6) }, 'classes.xlsx: This can’t be read (it is damaged'],
   ]) {
     const { message } = await changesOf(t, fresh(files)).then(assert.fail, (error) => error);
     assert.ok(

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { DAY_MS } from '@fourte/rules/basics/days';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
@@ -8,6 +10,7 @@ import { SHEET_LAYOUTS } from './layouts.js';
 
 const MAX_CSV_MB = 100;
 const MAX_XLSX_MB = 20;
+const OWN_THREAD_FROM_BYTES = 500_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** The sheet that a file's or a tab's name stands for: one of `SHEET_LAYOUTS`, or undefined. */
@@ -27,8 +30,16 @@ function textOfDate(date) {
 
 const textOf = (cell) => (cell instanceof Date ? textOfDate(cell) : String(cell ?? ''));
 
+/** A large workbook takes seconds to parse, so it gets a thread while the other files are read. */
+async function readTabs(bytes) {
+  if (bytes.length < OWN_THREAD_FROM_BYTES) return readExcelFile(bytes);
+  const thread = new Worker(new URL('workbookThread.js', import.meta.url), { workerData: bytes });
+  const [tabs] = await once(thread, 'message');
+  return tabs;
+}
+
 async function readWorkbook(file, source, sheet) {
-  const tabs = await readExcelFile(await readUpTo(file, MAX_XLSX_MB)).catch((cause) => {
+  const tabs = await readTabs(await readUpTo(file, MAX_XLSX_MB)).catch((cause) => {
     throw new Error('it is damaged, locked with a password, or not an .xlsx file', { cause });
   });
   const filled = tabs.filter(({ data }) => data.length > 0);
