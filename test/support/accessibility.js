@@ -16,7 +16,8 @@ async function findAxeFaults(page) {
 
 // Runs in the page: doubles every text's size, as a phone's setting would, and lists what an edge then cuts off.
 function findTextClippedWhenDoubled() {
-  const texts = [...document.querySelectorAll('[dir]')].filter(
+  // A phone's setting leaves `data-fitted` text alone.
+  const texts = [...document.querySelectorAll('[dir]:not([data-fitted])')].filter(
     (element) => element.checkVisibility({ visibilityProperty: true }) && element.innerText,
   );
   const before = texts.map((element) => [

@@ -37,9 +37,14 @@ function SideShades() {
   );
 }
 
+/** It is already as large as the screen allows, so the phone's text size would only push it off the edge. */
+function FittedText(props) {
+  return <Text allowFontScaling={false} dataSet={{ fitted: true }} {...props} />;
+}
+
 function TimeLeft({ clock, lengthSec, style }) {
   const leftSec = usePlaybackValue(clock, ({ positionSec }) => lengthSec - Math.floor(positionSec));
-  return <Text style={style}>{`${formatSeconds(leftSec)} left`}</Text>;
+  return <FittedText style={style}>{`${formatSeconds(leftSec)} left`}</FittedText>;
 }
 
 /** Her guide over the picture, in its four corners. It grows with the screen. */
@@ -59,15 +64,21 @@ export function FullScreenGuide({ player }) {
       <View style={[styles.corners, { padding: spacing.lg * scale }]}>
         <View style={styles.top}>
           <View aria-live="polite" style={column}>
-            <Text style={[eyebrow, interval.kind === 'rest' && { color }]}>{words.place}</Text>
-            <Text role="heading" aria-level={1} style={scaled(text.display, 0.88 * scale)}>
+            <FittedText style={[eyebrow, interval.kind === 'rest' && { color }]}>
+              {words.place}
+            </FittedText>
+            <FittedText role="heading" aria-level={1} style={scaled(text.display, 0.88 * scale)}>
               {words.name}
-            </Text>
+            </FittedText>
             {words.load && (
-              <Text style={[scaled(text.figureLarge, scale), { color }]}>{words.load}</Text>
+              <FittedText style={[scaled(text.figureLarge, scale), { color }]}>
+                {words.load}
+              </FittedText>
             )}
-            {words.side && <Text style={small}>{words.side}</Text>}
-            {Boolean(words.tempo) && <Text style={scaled(text.label, scale)}>{words.tempo}</Text>}
+            {words.side && <FittedText style={small}>{words.side}</FittedText>}
+            {Boolean(words.tempo) && (
+              <FittedText style={scaled(text.label, scale)}>{words.tempo}</FittedText>
+            )}
           </View>
           <Countdown clock={clock} interval={interval} color={color} size={140 * scale} />
         </View>
@@ -75,18 +86,18 @@ export function FullScreenGuide({ player }) {
           <View style={arrange.shrink}>
             <TimeLeft clock={clock} lengthSec={personal.lengthSec} style={[small, styles.time]} />
             {isSideways && interval.previous?.set && (
-              <Text style={scaled(text.label, scale)}>How did that last set feel?</Text>
+              <FittedText style={scaled(text.label, scale)}>How did that last set feel?</FittedText>
             )}
           </View>
           {next && (
             <View style={column}>
-              <Text style={[eyebrow, styles.right]}>
+              <FittedText style={[eyebrow, styles.right]}>
                 {interval.kind === 'rest' ? 'Then' : 'Next'}
-              </Text>
-              <Text style={[small, styles.right]}>{next.name}</Text>
-              <Text style={[scaled(text.label, scale), styles.right]}>
+              </FittedText>
+              <FittedText style={[small, styles.right]}>{next.name}</FittedText>
+              <FittedText style={[scaled(text.label, scale), styles.right]}>
                 {joinFacts(next.load, next.side)}
-              </Text>
+              </FittedText>
             </View>
           )}
         </View>
