@@ -4,7 +4,7 @@ import { HOUR_MS } from '@fourte/rules/basics/days';
 import { personalClass } from '@fourte/rules/classes/personalClass';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
-import { film, importFootage, needsFfmpeg } from '../support/footage.js';
+import { film, importFootage, makeFootage, needsFfmpeg } from '../support/footage.js';
 import { button, byRole, see, seeNo, words } from '../support/page.js';
 import { playClass, seekVideo, videoPasses, videoTime } from '../support/training.js';
 
@@ -188,4 +188,19 @@ test('a TV is given an address that it can fetch, and her download takes over ag
   assert.match(await page.evaluate(() => window.givenToTv), /^http.*\.mp4$/);
   await eventually(async () => assert.match(await addressOf(page), /^blob:/));
   await videoPasses(page, 150);
+});
+
+test('a slide show of one frame a second, with sound, plays as a stream', needsFfmpeg, async () => {
+  const file = await makeFootage({
+    kind: 'phone',
+    seconds: 30,
+    width: 320,
+    height: 180,
+    frameRate: 1,
+  });
+  await importFootage(app.context, { id: 'slides', title: 'Slides', file });
+  const member = await app.signUp({ subscribed: true });
+  const page = await app.open({ member, path: '/classes/slides' });
+  await playClass(page);
+  await videoPasses(page, 3);
 });

@@ -39,7 +39,7 @@ async function publish(t, id, file) {
 
 test('a ladder never enlarges a picture, and stays within 1080p at 30 frames a second', () => {
   const side = fc.integer({ min: 2, max: 8192 });
-  const holds = fc.property(side, side, fc.integer({ min: 1, max: 240 }), (width, height, rate) => {
+  const holds = fc.property(side, side, fc.integer({ min: 5, max: 240 }), (width, height, rate) => {
     for (const rung of ladderFor({ width, height })) {
       assert.ok(rung.width <= Math.min(width, 1920) && rung.height <= Math.min(height, 1080));
       assert.deepEqual([rung.width % 2, rung.height % 2], [0, 0]);
@@ -47,7 +47,7 @@ test('a ladder never enlarges a picture, and stays within 1080p at 30 frames a s
     assert.ok(frameRateFor(rate) <= Math.min(rate, 30) && frameRateFor(rate) >= Math.min(rate, 24));
   });
   fc.assert(holds, { seed: 11 });
-  assert.deepEqual([24, 50, 59.94, 120].map(frameRateFor), [24, 25, 29.97, 30]);
+  assert.deepEqual([0.2, 1, 24, 50, 59.94, 120].map(frameRateFor), [5, 5, 24, 25, 29.97, 30]);
 });
 
 describe('converting', needsFfmpeg, () => {

@@ -10,6 +10,7 @@ export const SOUND_KBPS = 96;
 // The top rung for data saver and for downloads. At its cap, twenty half-hours come to 4.8 GB.
 const LIGHT_RUNG = 540;
 const MAX_FRAME_RATE = 30;
+const MIN_FRAME_RATE = 5;
 const MIN_SMOOTH_RATE = 23.9;
 
 const evenOf = (pixels) => Math.max(2, 2 * Math.floor(Math.round(pixels) / 2));
@@ -32,6 +33,8 @@ export function ladderFor(picture) {
 
 /** Keeping every second or third frame moves evenly, so 50 becomes 25 and 59.94 becomes 29.97. */
 export function frameRateFor(filmedRate) {
+  // A slide show's frames are repeated: at one a second, its stream never starts in Chromium.
+  if (filmedRate < MIN_FRAME_RATE) return MIN_FRAME_RATE;
   const divided = filmedRate / Math.ceil(filmedRate / MAX_FRAME_RATE);
   return filmedRate > MAX_FRAME_RATE && divided < MIN_SMOOTH_RATE ? MAX_FRAME_RATE : divided;
 }
