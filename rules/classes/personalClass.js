@@ -1,3 +1,4 @@
+import { sumOf } from '../basics/numbers.js';
 import { SHORTER_LENGTHS } from '../profile/answers.js';
 import { personalMove } from './personalMove.js';
 import { secondsOf, shorterVersion } from './shorterVersion.js';
@@ -15,10 +16,7 @@ export function toVideoSec({ parts }, clockSec) {
 
 /** Her clock at a second of the video. Through a skipped stretch, it stands at the start of what follows. */
 export const toClockSec = ({ parts }, videoSec) =>
-  parts.reduce(
-    (total, { startSec, endSec }) => total + Math.max(0, Math.min(videoSec, endSec) - startSec),
-    0,
-  );
+  sumOf(parts, ({ startSec, endSec }) => Math.max(0, Math.min(videoSec, endSec) - startSec));
 
 function versionWithin(lesson, limit) {
   for (const minutes of SHORTER_LENGTHS.filter((length) => limit && length >= limit)) {

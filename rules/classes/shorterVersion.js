@@ -1,5 +1,6 @@
 // A shorter version plays some parts of a class's video, each `{startSec, endSec}`, and skips the rest.
 
+import { sumOf } from '../basics/numbers.js';
 import { SHORTER_LENGTHS } from '../profile/answers.js';
 import { endOf, lengthSecOf, sectionsOf } from './timeline.js';
 
@@ -7,10 +8,9 @@ const MIN_WARM_UP_SEC = 120;
 const MIN_COOL_DOWN_SEC = 60;
 const MAX_UNDER_LIMIT_SEC = 180;
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-export const secondsOf = (parts) => sum(parts.map(({ startSec, endSec }) => endSec - startSec));
+export const secondsOf = (parts) => sumOf(parts, ({ startSec, endSec }) => endSec - startSec);
 const movingSecOf = (pieces) =>
-  sum(pieces.flatMap(({ steps }) => steps.map(({ lengthSec }) => lengthSec)));
+  sumOf(pieces, ({ steps }) => sumOf(steps, ({ lengthSec }) => lengthSec));
 const isSameRound = (a, b) => a.section === b.section && a.round === b.round;
 
 /** For each step, the index of the later one that works its other side, or else its own. */
