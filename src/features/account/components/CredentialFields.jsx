@@ -1,6 +1,18 @@
 import { FormField } from '@/shared/components/forms/FormField';
 import { useServices } from '@/shared/state/useServices';
 
+export function NameField(props) {
+  return (
+    <FormField
+      name="displayName"
+      label="Name"
+      autoComplete="given-name"
+      autoCapitalize="words"
+      {...props}
+    />
+  );
+}
+
 export function EmailField(props) {
   return (
     <FormField

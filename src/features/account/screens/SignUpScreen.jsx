@@ -1,13 +1,12 @@
 import { signUpSchema } from '@fourte/rules/schemas/account';
 import { StyleSheet, Text } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
-import { FormField } from '@/shared/components/forms/FormField';
 import { LegalLinks } from '@/shared/components/plans/LegalLinks';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useServices } from '@/shared/state/useServices';
 import { text } from '@/shared/theme';
 import { AccountForm } from '../components/AccountForm';
-import { EmailField, PasswordField } from '../components/CredentialFields';
+import { EmailField, NameField, PasswordField } from '../components/CredentialFields';
 
 export function SignUpScreen({ navigation }) {
   const { auth } = useServices();
@@ -35,13 +34,7 @@ export function SignUpScreen({ navigation }) {
         </>
       }
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        label="Name"
-        autoComplete="given-name"
-        autoCapitalize="words"
-      />
+      <NameField control={form.control} />
       <EmailField control={form.control} />
       <PasswordField control={form.control} isNew onSubmitEditing={form.submit} />
     </AccountForm>

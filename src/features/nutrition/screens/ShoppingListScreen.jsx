@@ -9,10 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '@/shared/components/controls/Chip';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { FormField } from '@/shared/components/forms/FormField';
-import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { ListPage } from '@/shared/components/layout/ListPage';
 import { Section } from '@/shared/components/layout/Section';
-import { Sheet } from '@/shared/components/sheets/Sheet';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { SyncProblems } from '@/shared/components/status/SyncProblems';
@@ -37,15 +36,10 @@ function EditRowSheet({ row, onSave, onClose }) {
   });
   const field = { control: form.control, onSubmitEditing: form.submit };
   return (
-    <Sheet
-      title="Edit item"
-      hasChanges={form.formState.isDirty}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" />}
-    >
+    <FormSheet form={form} title="Edit item" onClose={onClose} submitLabel="Save">
       <FormField {...field} name="name" label="Item" />
       <FormField {...field} name="qty" label="Quantity" autoCapitalize="none" autoCorrect={false} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

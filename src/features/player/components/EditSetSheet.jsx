@@ -4,9 +4,8 @@ import { loadSchema } from '@fourte/rules/schemas/workoutLog';
 import { withSet } from '@fourte/rules/workouts/sets';
 import { Text } from 'react-native';
 import { LoadCounters } from '@/features/workouts/components/LoadCounters';
-import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { Section } from '@/shared/components/layout/Section';
-import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useProfile } from '@/shared/state/useProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
@@ -38,12 +37,7 @@ export function EditSetSheet({ player: { draft, closeSheet }, step, set: { load,
     );
 
   return (
-    <Sheet
-      title={move.name}
-      hasChanges={form.formState.isDirty}
-      onClose={closeSheet}
-      footer={<SubmitButton form={form} label="Save set" />}
-    >
+    <FormSheet form={form} title={move.name} onClose={closeSheet} submitLabel="Save set">
       <Text style={text.secondary}>
         {usesDumbbells(move) ? 'The weight of one dumbbell, and your reps.' : 'Your reps.'}
       </Text>
@@ -54,6 +48,6 @@ export function EditSetSheet({ player: { draft, closeSheet }, step, set: { load,
           <Text style={text.secondary}>{recent.map(describeEntry).join('\n')}</Text>
         </Section>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

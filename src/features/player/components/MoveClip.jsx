@@ -1,10 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClipAddress } from '@/features/downloads/hooks/useClipAddress';
 import { createVideoDriver } from '@/services/video/videoDriver';
 import { colors } from '@/shared/theme';
+import { BareVideo } from './BareVideo';
 
 function setUpLoop(player) {
   player.loop = true;
@@ -46,15 +47,7 @@ function ClipLoop({ uri, isPlaying, contentFit, onFailure }) {
 
   return (
     <View ref={hostRef} style={styles.fill}>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        playsInline
-        contentFit={contentFit}
-        surfaceType="textureView"
-        allowsVideoFrameAnalysis={false}
-        style={styles.fill}
-      />
+      <BareVideo player={player} contentFit={contentFit} style={styles.fill} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { VideoView } from 'expo-video';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useOnline } from '@/shared/hooks/useOnline';
 import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { usePlaybackValue } from '../hooks/usePlayback';
+import { BareVideo } from './BareVideo';
 import { Captions } from './Captions';
 
 // Most starts and seeks are over sooner, and a sign that only flashes is a distraction.
@@ -87,16 +87,7 @@ export function VideoStage({
   const hasFailed = usePlaybackValue(playback, ({ failure }) => Boolean(failure));
   return (
     <View ref={hostRef} style={[styles.stage, style]}>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        playsInline
-        contentFit={contentFit}
-        // On Android, only this kind of surface can be cropped or overlap another video.
-        surfaceType="textureView"
-        allowsVideoFrameAnalysis={false}
-        style={styles.layer}
-      />
+      <BareVideo player={player} contentFit={contentFit} style={styles.layer} />
       {overlay}
       {wantsCaptions && source.hasCaptions && (
         <View

@@ -4,12 +4,12 @@ import { USUAL_WEEKDAYS } from '@fourte/rules/programs/schedule';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 import { toggled } from '@/lib/lists';
+import { CheckChip } from '@/shared/components/controls/CheckChip';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { Tile } from '@/shared/components/controls/Tile';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Section } from '@/shared/components/layout/Section';
 import { arrange, text } from '@/shared/theme';
-import { CheckChip } from './CheckChip';
 
 const PACES = {
   2: 'The method’s four workouts, in order, over two weeks.',

@@ -6,16 +6,15 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 import { toggled } from '@/lib/lists';
-import { Button } from '@/shared/components/controls/Button';
+import { CheckChip } from '@/shared/components/controls/CheckChip';
 import { Chip } from '@/shared/components/controls/Chip';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { FormField } from '@/shared/components/forms/FormField';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { Section } from '@/shared/components/layout/Section';
-import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { arrange, text } from '@/shared/theme';
-import { CheckChip } from './CheckChip';
 
 const COMMON_WEIGHTS = {
   metric: [1, 2, 3, 4, 5, 6, 8, 10, 12],
@@ -52,12 +51,7 @@ function AddWeightsSheet({ way: { title, fields, schemaFor, submitLabel }, unit,
     },
   });
   return (
-    <Sheet
-      title={title}
-      hasChanges={form.formState.isDirty}
-      onClose={onClose}
-      footer={<Button label={submitLabel} onPress={form.submit} />}
-    >
+    <FormSheet form={form} title={title} onClose={onClose} submitLabel={submitLabel}>
       {names.map((name, index) => (
         <FormField
           key={name}
@@ -71,7 +65,7 @@ function AddWeightsSheet({ way: { title, fields, schemaFor, submitLabel }, unit,
           }
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }
 

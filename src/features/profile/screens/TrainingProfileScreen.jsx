@@ -5,9 +5,9 @@ import { trainingAnswersSchema } from '@fourte/rules/schemas/profile';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { Row } from '@/shared/components/controls/Row';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { Page } from '@/shared/components/layout/Page';
-import { Sheet } from '@/shared/components/sheets/Sheet';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
@@ -34,9 +34,9 @@ function AnswerSheet({ profile, question, preset, onClose }) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={title}
-      hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
         <>
@@ -47,7 +47,7 @@ function AnswerSheet({ profile, question, preset, onClose }) {
     >
       <Text style={text.secondary}>{intro}</Text>
       <Answers form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

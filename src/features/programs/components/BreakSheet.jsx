@@ -10,10 +10,9 @@ import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { OptionRow } from '@/shared/components/controls/OptionRow';
 import { Row } from '@/shared/components/controls/Row';
 import { FormDayField } from '@/shared/components/forms/FormDayField';
-import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { Section } from '@/shared/components/layout/Section';
 import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
-import { Sheet } from '@/shared/components/sheets/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useRecords } from '@/shared/state/useRecords';
@@ -121,11 +120,11 @@ export function BreakSheet({ edited, onClose }) {
     );
   }
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={editedId ? 'Your break' : 'Take a break'}
-      hasChanges={isDirty}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save break" />}
+      submitLabel="Save break"
     >
       <BreakFields control={form.control} />
       {editedId && (
@@ -134,6 +133,6 @@ export function BreakSheet({ edited, onClose }) {
       {!editedId && !isDirty && breaks.length > 0 && (
         <BreakList breaks={breaks} today={today} onEdit={edit} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { newId } from '@/lib/newId';
 import { FormDayField } from '@/shared/components/forms/FormDayField';
 import { FormField } from '@/shared/components/forms/FormField';
-import { SubmitButton } from '@/shared/components/forms/SubmitButton';
-import { Sheet } from '@/shared/components/sheets/Sheet';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useProfile } from '@/shared/state/useProfile';
@@ -36,11 +35,11 @@ export function MeasurementSheet({ measurement, onClose }) {
   const { form, units } = useMeasurementForm(measurement ?? { date: today }, onClose);
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={measurement ? 'Edit measurement' : 'Add measurement'}
-      hasChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save measurement" />}
+      submitLabel="Save measurement"
     >
       <FormDayField control={form.control} name="date" label="Date" latest={today} />
       {MEASURES.map(({ field, label, unitIn }) => (
@@ -53,6 +52,6 @@ export function MeasurementSheet({ measurement, onClose }) {
           onSubmitEditing={form.submit}
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,10 +4,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
+import { NameField } from '@/features/account/components/CredentialFields';
 import { AvatarPicker } from '@/features/community/components/AvatarPicker';
 import { Button } from '@/shared/components/controls/Button';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
-import { FormField } from '@/shared/components/forms/FormField';
 import { LeaveGuard } from '@/shared/components/forms/LeaveGuard';
 import { Page } from '@/shared/components/layout/Page';
 import { Notice } from '@/shared/components/status/Notice';
@@ -48,14 +48,7 @@ export function EditProfileScreen() {
       intro="Other members see only your name and photo."
     >
       <AvatarPicker />
-      <FormField
-        control={form.control}
-        name="displayName"
-        label="Name"
-        autoComplete="given-name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submit}
-      />
+      <NameField control={form.control} onSubmitEditing={form.submit} />
       <View style={arrange.tight}>
         <Text style={text.label}>Units</Text>
         <ChipChoice

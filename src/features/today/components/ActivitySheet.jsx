@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 import { ActivityFields } from '@/features/workouts/components/ActivityFields';
 import { newId } from '@/lib/newId';
-import { SubmitButton } from '@/shared/components/forms/SubmitButton';
-import { Sheet } from '@/shared/components/sheets/Sheet';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useServices } from '@/shared/state/useServices';
@@ -29,16 +28,11 @@ export function ActivitySheet({ onClose }) {
   });
 
   return (
-    <Sheet
-      title="Log an activity"
-      hasChanges={form.formState.isDirty}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Save activity" />}
-    >
+    <FormSheet form={form} title="Log an activity" onClose={onClose} submitLabel="Save activity">
       <Text style={text.secondary}>
         It counts toward your minutes and your streak. Your workouts stay where they are.
       </Text>
       <ActivityFields control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

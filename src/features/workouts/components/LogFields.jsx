@@ -7,16 +7,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tile } from '@/shared/components/controls/Tile';
 import { FieldError } from '@/shared/components/forms/FieldError';
-import { FormCounter } from '@/shared/components/forms/FormCounter';
-import { FormDayField } from '@/shared/components/forms/FormDayField';
 import { FormField } from '@/shared/components/forms/FormField';
 import { Section } from '@/shared/components/layout/Section';
 import { EFFORT_WORDS } from '@/shared/copy/training';
-import { useToday } from '@/shared/hooks/useToday';
 import { useMoveName } from '@/shared/state/useCatalog';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, spacing, text } from '@/shared/theme';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
+import { DayAndMinutesFields } from './DayAndMinutesFields';
 import { ExerciseAdder } from './ExerciseAdder';
 import { FeelingPicker } from './FeelingPicker';
 import { LoadAdvice } from './LoadAdvice';
@@ -61,29 +59,13 @@ function EffortPicker({ control }) {
 export const LogFields = memo(function LogFields({ control, withAdvice }) {
   const { errors } = useFormState({ control, name: 'loads' });
   const { fields: loads, append, remove } = useFieldArray({ control, name: 'loads' });
-  const today = useToday();
   const moveNameOf = useMoveName();
   const nameOf = ({ name, exercise }) => name ?? moveNameOf(exercise);
   const stepOf = useStepOfLoad();
 
   return (
     <>
-      <View style={styles.when}>
-        <View style={styles.half}>
-          <FormDayField control={control} name="day" label="Day" latest={today} />
-        </View>
-        <View style={styles.half}>
-          <Text style={text.label}>Minutes</Text>
-          <View style={arrange.row}>
-            <FormCounter
-              control={control}
-              name="minutes"
-              label="Minutes"
-              unit={{ symbol: 'min' }}
-            />
-          </View>
-        </View>
-      </View>
+      <DayAndMinutesFields control={control} />
       <EffortPicker control={control} />
       <Section
         title={
@@ -133,8 +115,6 @@ export const LogFields = memo(function LogFields({ control, withAdvice }) {
 });
 
 const styles = StyleSheet.create({
-  when: { ...arrange.wrap, alignItems: 'flex-start' },
-  half: { ...arrange.tight, flexGrow: 1, flexBasis: 150 },
   load: { gap: spacing.xs },
   remove: { alignSelf: 'flex-start', borderColor: colors.clear },
 });

@@ -7,9 +7,9 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useMemo, useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { Row } from '@/shared/components/controls/Row';
+import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { SubmitButton } from '@/shared/components/forms/SubmitButton';
 import { ListPage } from '@/shared/components/layout/ListPage';
-import { Sheet } from '@/shared/components/sheets/Sheet';
 import { SheetQuestion } from '@/shared/components/sheets/SheetQuestion';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
@@ -69,9 +69,9 @@ function EditLogSheet({ log, title, onClose }) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={title}
-      hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
         isDeleting ? (
@@ -89,7 +89,7 @@ function EditLogSheet({ log, title, onClose }) {
     >
       <Fields control={form.control} />
       <Button label={deleteLabel} variant="danger" onPress={() => setIsDeleting(true)} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
