@@ -39,7 +39,7 @@ async function showMembers(context, { csv }) {
   const waiting = await context.db.WaitingGrant.findAll({ order: ['email'] });
   return [
     tableOf(rows),
-    ...waiting.map(({ email }) => `A plan waits for ${email} to sign up.`),
+    ...waiting.map(({ email }) => `A plan waits until ${email} is confirmed.`),
   ].join('\n');
 }
 

@@ -1,6 +1,6 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { findByEmail } from '../features/auth/credentials.js';
-import { grantOnSignUp, grantPlan } from '../features/operations/grants.js';
+import { addWaitingGrant, grantPlan } from '../features/operations/grants.js';
 import { SetupError } from '../settings.js';
 import { EMAIL, findMember, parseDays, withContext } from './commandParts.js';
 import { billingNote, timeIn } from './output.js';
@@ -9,17 +9,18 @@ async function grantLater(context, email, options) {
   // Without the option, a mistyped address would look like success.
   if (!options.wait) {
     throw new SetupError(
-      `No member has the email ${email}. Add --wait to keep the plan until it signs up.`,
+      `No member has the email ${email}. Add --wait to keep the plan until she signs up and confirms it.`,
     );
   }
-  const { days } = await grantOnSignUp(context, email, options);
-  return `A plan ${days ? `of ${countOf(days, 'day')}` : 'with no end'} waits for ${email} to sign up.`;
+  const { days } = await addWaitingGrant(context, email, options);
+  return `A plan ${days ? `of ${countOf(days, 'day')}` : 'with no end'} waits until ${email} is confirmed.`;
 }
 
 async function grant(context, email, options) {
   if (options.extend && !options.days) throw new SetupError('--extend needs --days.');
   const member = await findByEmail(context, email);
-  if (!member) return grantLater(context, email, options);
+  if (!member || (options.wait && !member.emailConfirmed))
+    {return grantLater(context, email, options);}
 
   const entitlement = await grantPlan(context, member.id, options);
   const { expiresAt } = entitlement;
@@ -31,13 +32,13 @@ async function grant(context, email, options) {
 }
 
 async function revoke(context, email) {
-  if (await context.db.WaitingGrant.destroy({ where: { email } })) {
-    return `No plan waits for ${email} any more.`;
+  const wasWaiting = await context.db.WaitingGrant.destroy({ where: { email } });
+  const member = await (wasWaiting ? findByEmail : findMember)(context, email);
+  const entitlement = member && (await context.entitlements.read(member.id));
+  if (!entitlement?.active) {
+    return wasWaiting ? `No plan waits for ${email} any more.` : `${email} has no plan to end.`;
   }
-  const { id: memberId } = await findMember(context, email);
-  const entitlement = await context.entitlements.read(memberId);
-  if (!entitlement.active) return `${email} has no plan to end.`;
-  await context.entitlements.revoke(memberId);
+  await context.entitlements.revoke(member.id);
   return `The plan of ${email} has ended.${billingNote(entitlement)}`;
 }
 
@@ -48,7 +49,7 @@ export function addPlanCommands(program) {
     .argument(...EMAIL)
     .option('--days <count>', 'how long it lasts from now (default: no end)', parseDays)
     .option('--extend', 'add the days to those that she has left')
-    .option('--wait', 'if the address has no account, start the plan when it signs up')
+    .option('--wait', 'start the plan once a member has confirmed this address')
     .action(withContext(grant));
   program
     .command('revoke')

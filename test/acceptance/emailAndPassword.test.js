@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import { addWaitingGrant } from '@fourte/server/features/operations/grants';
 import { startApp } from '../support/app.js';
 import { button, byRole, confirmEmail, field, fill, see, seeNo, signOut } from '../support/page.js';
 
@@ -54,7 +55,20 @@ test('a member of the first release is asked to confirm, and can carry on meanwh
   await seeNo(page, 'your email?');
 });
 
-test('until then a code works on a device that she signed out of, and on no other', async () => {
+test('a plan that waited for her address shows as soon as she confirms it', async () => {
+  const member = await app.signUp({ confirmed: false });
+  await addWaitingGrant(app.context, member.email, {});
+  const page = await app.open({ member });
+  await button(page, 'Confirm or correct').click();
+  await button(page, 'Email me a code').click();
+  const [reply] = await Promise.all([page.waitForResponse('**/entitlement'), confirmEmail(page)]);
+  assert.equal((await reply.json()).active, true);
+  await button(page, 'Done').click();
+  await button(page, 'Settings').click();
+  await see(page, 'Active, with no end date');
+});
+
+test('until she confirms, a code works on a device that she signed out of, and on no other', async () => {
   const member = await app.signUp({ confirmed: false });
   const stranger = await app.open();
   await signInByCode(stranger, member.email);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
+import { addWaitingGrant } from '@fourte/server/features/operations/grants';
 import { createLog } from '@fourte/server/services/log';
 import { runAdmin } from '../support/commands.js';
 import { startInbox } from '../support/inbox.js';
@@ -47,6 +48,15 @@ describe('an address that isn’t proven', () => {
     assert.equal(body.profile.emailConfirmed, true);
     await server.ask('GET /profile', undefined, { token: body.accessToken });
     assert.deepEqual([await isSignedIn(mistyper), await passwordWorks(mistyper)], [false, false]);
+  });
+
+  test('gets a waiting plan only once its owner has proven it', async () => {
+    const email = newEmail();
+    await addWaitingGrant(server.context, email, { days: 30 });
+    const stranger = await server.signUp({ email, answers: null, confirmed: false });
+    assert.equal((await stranger.ask('GET /entitlement')).active, false);
+    const token = (await signInByCode(email)).body.accessToken;
+    assert.equal((await server.ask('GET /entitlement', undefined, { token })).active, true);
   });
 
   for (const [data, options] of Object.entries({

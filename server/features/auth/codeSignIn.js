@@ -1,4 +1,5 @@
 import { Refusal } from '../../services/refusal.js';
+import { takeWaitingGrant } from '../operations/grants.js';
 import { findByEmail, replacePassword } from './credentials.js';
 import { WRONG_CODE } from './mailedCodes.js';
 
@@ -39,5 +40,6 @@ export async function signInByCode(context, codes, { newPassword, deviceMarks, .
   // An empty account goes to the address's owner, and whoever made it loses the way in.
   if (newPassword || isUnclaimed) await replacePassword(context, member.id, newPassword);
   await context.db.Member.update({ emailConfirmed: true }, { where: { id: member.id } });
+  await takeWaitingGrant(context, member);
   return member.id;
 }

@@ -2,7 +2,6 @@ import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { UniqueConstraintError } from 'sequelize';
 import { Refusal } from '../../services/refusal.js';
-import { takeWaitingGrant } from '../operations/grants.js';
 
 export const findByEmail = ({ db }, email) => db.Member.findOne({ where: { email }, raw: true });
 
@@ -31,16 +30,11 @@ export function refuseIfEmailTaken(error) {
   throw error instanceof UniqueConstraintError ? emailTaken() : error;
 }
 
-export async function createMember(context, { password, ...details }) {
-  const { db, now } = context;
+export async function createMember({ db, now }, { password, ...details }) {
   const passwordHash = await hashPassword(password);
-  const member = await db.Member.create({
-    ...details,
-    passwordHash,
-    createdAt: new Date(now()),
-  }).catch(refuseIfEmailTaken);
-  await takeWaitingGrant(context, member);
-  return member;
+  return db.Member.create({ ...details, passwordHash, createdAt: new Date(now()) }).catch(
+    refuseIfEmailTaken,
+  );
 }
 
 const wrongCredentials = () =>

@@ -16,8 +16,8 @@ export async function grantPlan({ entitlements, now }, memberId, { days, extend 
   });
 }
 
-/** Keeps a plan for an address that has no account yet. Resolves to its `days`, which are null for no end. */
-export async function grantOnSignUp({ db }, email, { days = Infinity, extend }) {
+/** Keeps a plan until a member confirms the address. Resolves to its `days`, which are null for no end. */
+export async function addWaitingGrant({ db }, email, { days = Infinity, extend }) {
   const waiting = await db.WaitingGrant.findByPk(email);
   const kept = waiting ? (waiting.days ?? Infinity) : 0;
   const total = extend ? kept + days : Math.max(kept, days);
@@ -25,7 +25,7 @@ export async function grantOnSignUp({ db }, email, { days = Infinity, extend }) 
   return grant;
 }
 
-/** Starts the plan that was waiting for a member's address, if there is one. */
+/** Starts any plan that was waiting for an address that she has confirmed. Anyone can sign up with one. */
 export async function takeWaitingGrant(context, { id, email }) {
   const waiting = await context.db.WaitingGrant.findByPk(email);
   if (!waiting) return;

@@ -3,6 +3,7 @@ import { CODE_MINUTES } from '@fourte/rules/schemas/account';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDeviceValue } from '@/shared/state/useDeviceValue';
+import { ENTITLEMENT_PATH } from '@/shared/state/useEntitlement';
 import { PROFILE_PATH } from '@/shared/state/useProfile';
 import { useServices } from '@/shared/state/useServices';
 
@@ -30,6 +31,8 @@ export function useEmailProof() {
       const profile = await api.put('/account/email', proof);
       await queryClient.cancelQueries({ queryKey: [PROFILE_PATH] });
       queryClient.setQueryData([PROFILE_PATH], profile);
+      // A plan may have been waiting for this address.
+      queryClient.invalidateQueries({ queryKey: [ENTITLEMENT_PATH] });
       await setSent(undefined);
     },
   };
