@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createContext } from './createContext.js';
+import { reconcileTombstones } from './features/account/deleteAccount.js';
 import { startLiveMail } from './features/live/reminders.js';
 import { markMediaFolder } from './features/media/folderMark.js';
 import { startChat } from './features/messages/chat.js';
@@ -25,6 +26,7 @@ const BACKLOG = 4096;
 export async function createServer({ webApp, ...parts }) {
   const context = await createContext(parts);
   await markMediaFolder(context);
+  await reconcileTombstones(context);
   const httpServer = http.createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
     oneRequestAtATime(createHttpApp(context, webApp)),

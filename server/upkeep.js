@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@fourte/rules/basics/days';
 import { Op } from 'sequelize';
+import { reconcileTombstones } from './features/account/deleteAccount.js';
 import { removeExpiredFiles } from './features/content/storedMedia.js';
 import { discardAbandonedPhotos } from './features/photos/photos.js';
 import { removeInterruptedUploads } from './features/photos/uploads.js';
@@ -17,6 +18,7 @@ const CHORES = [
   { everyMs: MINUTE_MS, run: ({ entitlements }) => entitlements.recheckDue() },
   { everyMs: HOUR_MS, run: sweep },
   { everyMs: HOUR_MS, run: removeExpiredFiles },
+  { everyMs: HOUR_MS, run: reconcileTombstones },
 ];
 
 /** Repeats the work that no request asks for. Every process does, so each chore is safe to do twice. Returns `stop`. */

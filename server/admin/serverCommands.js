@@ -1,4 +1,6 @@
+import { BACKUP_DAYS } from '@fourte/rules/accounts';
 import { countOf } from '@fourte/rules/basics/text';
+import { reconcileTombstones } from '../features/account/deleteAccount.js';
 import { markMediaFolder } from '../features/media/folderMark.js';
 import { backUp, restoreBackup } from '../features/operations/backups.js';
 import { checkSetup } from '../features/operations/checkSetup.js';
@@ -15,8 +17,14 @@ async function check(context) {
 }
 
 async function runBackup(context, folder) {
-  const { dump, newFiles } = await backUp(context, folder);
-  return `Backed up to ${dump}, with ${countOf(newFiles, 'new media file')}.`;
+  const { dump, newFiles, removedCount, spared } = await backUp(context, folder);
+  const lines = [`Backed up to ${dump}, with ${countOf(newFiles, 'new media file')}.`];
+  if (removedCount > 0) lines.push(`Removed ${countOf(removedCount, 'old backup')}.`);
+  if (spared.length === 0) return lines.join('\n');
+  lines.push(
+    `The database has lost accounts, so these dumps are kept past ${BACKUP_DAYS} days. Restore the last, or delete them:`,
+  );
+  throw new SetupError([...lines, ...spared].join('\n'));
 }
 
 // The context comes afterward, since opening one migrates the database.
@@ -28,7 +36,10 @@ async function runRestore(place, options, command) {
   const finish = withContext(
     async (context) => {
       await markMediaFolder(context);
-      return `Restored ${dump}, with ${countOf(newFiles, 'media file')}.`;
+      const deletedCount = await reconcileTombstones(context);
+      const deletions =
+        deletedCount > 0 ? ` Left out ${countOf(deletedCount, 'account')} deleted since.` : '';
+      return `Restored ${dump}, with ${countOf(newFiles, 'media file')}.${deletions}`;
     },
     ['MEDIA_DIR'],
   );
@@ -42,7 +53,9 @@ export function addServerCommands(program) {
     .action(withContext(check, ['MEDIA_DIR']));
   program
     .command('backup')
-    .description('copy the database and the media; run again, it adds only what is new')
+    .description(
+      `copy the database and any new media, and remove backups over ${BACKUP_DAYS} days old`,
+    )
     .argument('<folder>', 'where to keep them', parsePath)
     .action(withServersMedia(runBackup));
   program

@@ -8,6 +8,7 @@ import { DAY_MS } from '@fourte/rules/basics/days';
 import Papa from 'papaparse';
 import { SMTPServer } from 'smtp-server';
 import { createDevServer } from '../../dev/createDevServer.js';
+import { needsPgTools } from '../support/backup.js';
 import { createClient } from '../support/client.js';
 import { runAdmin, runScript } from '../support/commands.js';
 import { folderOf, videoWith, writeFiles } from '../support/contentFolder.js';
@@ -15,7 +16,6 @@ import { needsFfmpeg } from '../support/footage.js';
 import { uploadPhoto } from '../support/photos.js';
 import { enrollmentOf, logOf, storeRecords } from '../support/records.js';
 import { createScratch, startServer } from '../support/server.js';
-import { needs } from '../support/systemTools.js';
 
 // These follow one another, as the instructor's first weeks do.
 
@@ -23,7 +23,6 @@ const server = await startServer();
 after(server.close);
 const desk = await folderOf({ after }, {});
 const ana = await server.signUp({ displayName: '=HYPERLINK("x")', subscribed: true });
-const needsPgDump = await needs('pg_dump', '--version');
 
 async function admin(command, { fails = false, ...settings } = {}) {
   const { PATH, FFMPEG_PATH } = process.env;
@@ -106,12 +105,26 @@ test('members and stats tell standings and finished classes, and no health answe
   assert.doesNotMatch(csv + stats, /pregnan|pelvic/i);
 });
 
-test('a grant waits for its address, and can add to the days that are left', async () => {
+test('a grant waits until its address is confirmed, and can add to the days that are left', async () => {
   await admin('grant Friend@fourte.test --days 30 --wait');
-  const friend = await server.signUp({ email: 'friend@fourte.test' });
-  assert.equal(await daysLeft(friend), 30);
+  const friend = await server.signUp({ email: 'friend@fourte.test', confirmed: false });
+  assert.equal(
+    await admin('grant friend@fourte.test --days 5 --wait --extend'),
+    'A plan of 35 days waits until friend@fourte.test is confirmed.',
+  );
+  assert.equal((await friend.ask('GET /entitlement')).active, false);
+  await admin('confirm friend@fourte.test');
+  assert.equal(await daysLeft(friend), 35);
   await admin('grant friend@fourte.test --days 10 --extend');
-  assert.equal(await daysLeft(friend), 40);
+  assert.equal(await daysLeft(friend), 45);
+});
+
+test('revoke ends both a plan that she has and one that waits', async () => {
+  const member = await server.signUp({ confirmed: false, subscribed: true });
+  await admin(`grant ${member.email} --wait`);
+  await admin(`revoke ${member.email}`);
+  await admin(`confirm ${member.email}`);
+  assert.equal((await member.ask('GET /entitlement')).active, false);
 });
 
 test('a member’s address is corrected, her data exported, and her account deleted', async () => {
@@ -137,7 +150,7 @@ test('an import into another MEDIA_DIR is refused, and ~ is her home', async () 
   assert.ok(!existsSync(new URL('../support/~', import.meta.url)));
 });
 
-test('a backup brings everything back on a new machine', needsPgDump, async (t) => {
+test('a backup brings everything back on a new machine', needsPgTools, async (t) => {
   await admin('backup nightly/fourte');
   await ana.ask('POST /posts', { text: 'Day one', photoUrl: await uploadPhoto(ana) });
   assert.match(await admin('backup nightly/fourte'), /with [12] new media files?\.$/);

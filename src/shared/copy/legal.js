@@ -1,3 +1,5 @@
+import { BACKUP_DAYS } from '@fourte/rules/accounts';
+
 /** Each page's title, and its paragraphs by heading. */
 export const legalPages = {
   terms: {
@@ -30,8 +32,7 @@ export const legalPages = {
         'Fourte asks for Bluetooth or notifications only when you use something that needs them, and sees only the photos that you pick. Location data is removed from the photos you share. Signing out clears your history and messages from the device, and leaves your downloads and anything not yet sent.',
       'Taking it with you':
         'Download your data, in Settings, gives you a copy of all of it, and your workouts and measurements as spreadsheets.',
-      'Deleting it all':
-        'Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone. Your other devices clear themselves when they next connect. For that we keep a hash of your account’s id: a scrambled form that says nothing about you. If we ever revoked a purchase of yours, we keep a hash of its id too, so that it stays revoked. Reports that you sent stay, without your name.',
+      'Deleting it all': `Delete account, in Settings, removes your profile, workouts, measurements, photos, posts and messages at once. It can’t be undone. Copies in our backups are erased about ${BACKUP_DAYS} days later. Your other devices clear themselves when they next connect. For that, and to leave you out if we restore a backup, we keep a hash of your account’s id: a scrambled form that says nothing about you. If we ever revoked a purchase of yours, we keep a hash of its id too, so that it stays revoked. Reports that you sent stay, without your name.`,
     },
   },
 };
