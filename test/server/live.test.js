@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, beforeEach, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@fourte/rules/basics/days';
+import { reinstate, withdraw } from '@fourte/server/features/content/withdrawals';
 import {
   attachReplay,
   cancelLive,
@@ -179,8 +180,8 @@ test('whoever has a reminder is mailed each change once, in her time zone', asyn
   await goLive(context, 'barre', STREAM);
   await moveLive(context, 'barre', '2999-01-04T23:30:00Z');
   await eventually(() => assert.match(sent()[0].text, /Friday, Jan 4.*6:30\sPM EST/));
-  await cancelLive(context, 'barre');
   await closeSecondProcess();
+  await cancelLive(context, 'barre');
   await eventually(() =>
     assert.deepEqual(
       sent().map(({ to, subject }) => [to, subject]),
@@ -190,6 +191,60 @@ test('whoever has a reminder is mailed each change once, in her time zone', asyn
       ],
     ),
   );
+});
+
+async function signUpWithReminder(id = 'barre') {
+  const member = await server.signUp();
+  await member.ask(`PUT /live/${id}/reminder`, { timeZone: 'UTC' });
+  return member;
+}
+
+const expectSubjects = ({ email }, expected) =>
+  eventually(() =>
+    assert.deepEqual(
+      mails.filter(({ to }) => to === email).map(({ subject }) => subject),
+      expected,
+    ),
+  );
+
+test('withdrawing a class mails its cancellation, unless it is over', async () => {
+  await server.publish({ liveSessions: [liveSessionOf('Over', -60)] });
+  const [member, earlier] = [await signUpWithReminder(), await signUpWithReminder('over')];
+  await withdraw(context, 'liveSessions', 'over');
+  await withdraw(context, 'liveSessions', 'barre');
+  await expectSubjects(member, ['Barre is canceled']);
+  await reinstate(context, 'liveSessions', 'barre');
+  await expectSubjects(member, ['Barre is canceled', 'Barre is back on']);
+  await expectSubjects(earlier, []);
+});
+
+test('a new start in an import is mailed too', async () => {
+  const member = await signUpWithReminder();
+  await server.publish({ liveSessions: [liveSessionOf('Barre', 90)] });
+  await expectSubjects(member, ['Barre has a new time']);
+});
+
+test('a mail that the mail server refuses is sent later, and only to her', async (t) => {
+  const [unlucky, other] = [await signUpWithReminder(), await signUpWithReminder()];
+  const warn = t.mock.method(context.log, 'warn', () => {});
+  const send = t.mock.method(context.mailer, 'send', async (mail) => {
+    if (mail.to === unlucky.email) throw new Error('451');
+    mails.push(mail);
+  });
+  await cancelLive(context, 'barre');
+  const where = { lastTold: 'canceled' };
+  await eventually(async () =>
+    assert.deepEqual(
+      [warn.mock.callCount(), await context.db.LiveReminder.count({ where })],
+      [1, 1],
+    ),
+  );
+  send.mock.restore();
+
+  server.shiftClock(2 * MINUTE_MS);
+  const close = startLiveMail(context);
+  await expectSubjects(unlucky, ['Barre is canceled']).finally(close);
+  await expectSubjects(other, ['Barre is canceled']);
 });
 
 test('she is told how many others are in the class: each once, and none who has gone', async () => {

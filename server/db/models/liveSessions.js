@@ -31,5 +31,8 @@ export function define(sequelize) {
     timeZone: TEXT,
     // The start that she last heard of, or "canceled".
     lastTold: TEXT,
+    // Of the mail that she is owed.
+    tries: INTEGER,
+    retryAt: DATE,
   });
 }

@@ -10,9 +10,15 @@ const replacedKeysOf = ({ kind, stored, record }) =>
     .filter((field) => stored?.[field] && stored[field] !== record[field])
     .map((field) => stored[field]);
 
+/** Has every server process follow a change to content of these kinds. */
+export async function announceChange({ signals }, kinds) {
+  await signals.send('contentChanged');
+  if (kinds.includes('liveSessions')) await signals.send('liveChanged');
+}
+
 /** Writes checked entries, all of them or none. */
 export async function writeContent(context, entries) {
-  const { db, signals } = context;
+  const { db } = context;
   await db.transaction(async (transaction) => {
     for (const [kind, definition] of Object.entries(CONTENT_KINDS)) {
       const { model, toRow = (record) => record, mergeWithStored } = definition;
@@ -27,7 +33,10 @@ export async function writeContent(context, entries) {
     }
     await keepWhileLinked(context, entries.flatMap(replacedKeysOf), transaction);
   });
-  await signals.send('contentChanged');
+  await announceChange(
+    context,
+    entries.map(({ kind }) => kind),
+  );
 }
 
 /** Checks and writes whole records, each as `{kind, source, record}`, whose files are stored already. */

@@ -1,5 +1,6 @@
 import { SetupError } from '../../settings.js';
 import { findConflicts } from './conflicts.js';
+import { announceChange } from './importContent.js';
 import { CONTENT_KINDS, KIND_NAMES } from './kinds.js';
 import { withStoredRecords } from './storedRecords.js';
 
@@ -38,7 +39,7 @@ export async function withdraw(context, kind, id, replacementId) {
     await row.update({ replacementId });
   }
   await row.destroy();
-  await context.signals.send('contentChanged');
+  await announceChange(context, [kind]);
   return row;
 }
 
@@ -53,6 +54,6 @@ export async function reinstate(context, kind, id) {
   if (conflict) throw new SetupError(conflict.message);
   await row.restore();
   if (kind === 'classes') await context.db.Class.update({ replacementId: null }, { where: { id } });
-  await context.signals.send('contentChanged');
+  await announceChange(context, [kind]);
   return row;
 }
