@@ -13,6 +13,9 @@ async function replace(target, source) {
   await rename(`${target}.part`, target);
 }
 
+const isHashed = ({ url }) => HASHED_NAME.test(path.basename(url));
+const isPage = ({ url }) => url === '/index.html';
+
 /** Copies a build into the `folder` that is being served, so that at every moment the page there can load. */
 export async function putInPlace(build, folder) {
   const entries = await filesIn(build, /./);
@@ -22,12 +25,11 @@ export async function putInPlace(build, folder) {
   const [page] = await filesIn(folder, /^\/index\.html$/);
   const lastBuiltAt = page ? (await stat(page.file)).mtimeMs : 0;
 
-  // The page and the service worker name the hashed files, so they come after them.
-  const isHashed = ({ url }) => HASHED_NAME.test(path.basename(url));
-  for (const { file, url } of files.sort((a, b) => isHashed(b) - isHashed(a))) {
-    await replace(path.join(folder, url), file);
-  }
   for (const { file } of (await filesIn(folder, HASHED_NAME)).filter(isHashed)) {
     if ((await stat(file)).mtimeMs < lastBuiltAt - KEPT_MS) await rm(file);
   }
+  // The page and the service worker name the hashed files, so they come after them.
+  // A running server lists the folder again when the page changes, so that is the very last.
+  files.sort((a, b) => isHashed(b) - isHashed(a) || isPage(a) - isPage(b));
+  for (const { file, url } of files) await replace(path.join(folder, url), file);
 }

@@ -4,13 +4,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { serveWebApp } from '@fourte/server/http/webApp';
+import { precompress } from '../../scripts/web/precompress.js';
 import { putInPlace } from '../../scripts/web/putInPlace.js';
 import { writeAppLinks } from '../../scripts/web/writeAppLinks.js';
 import { startServer } from '../support/server.js';
 
 const chunkOf = (release) => `app-${String(release).repeat(32)}.js`;
 
-test('a build leaves the served app whole throughout, and drops only long-outdated chunks', async (t) => {
+test('a build leaves the served app whole and compressed, and drops only long-outdated chunks', async (t) => {
   const folder = await mkdtemp(path.join(tmpdir(), 'fourte-deploy-'));
   const dist = path.join(folder, 'dist');
   async function deploy(release) {
@@ -18,6 +19,7 @@ test('a build leaves the served app whole throughout, and drops only long-outdat
     await mkdir(build);
     await writeFile(path.join(build, 'index.html'), chunkOf(release));
     await writeFile(path.join(build, chunkOf(release)), 'code');
+    await precompress(build);
     await putInPlace(build, dist);
   }
   await deploy(1);
@@ -32,7 +34,19 @@ test('a build leaves the served app whole throughout, and drops only long-outdat
   assert.deepEqual([await read('app/'), await read(chunkOf(1))], [chunkOf(2), 'code']);
 
   await deploy(3);
-  assert.deepEqual(await readdir(dist), [chunkOf(2), chunkOf(3), 'index.html']);
+  assert.deepEqual(
+    await readdir(dist),
+    [chunkOf(2), chunkOf(3), 'index.html'].flatMap((name) => [name, `${name}.br`, `${name}.gz`]),
+  );
+  for (const [release, expected] of [
+    [1, [404, null]],
+    [3, [200, 'br']],
+  ]) {
+    const reply = await fetch(`${server.url}/${chunkOf(release)}`, {
+      headers: { 'Accept-Encoding': 'br' },
+    });
+    assert.deepEqual([reply.status, reply.headers.get('Content-Encoding')], expected);
+  }
 });
 
 test('phones find out that the web app’s links may open the app', async (t) => {
