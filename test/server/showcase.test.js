@@ -36,3 +36,23 @@ test('anyone sees a released class and the instructor, and nothing that is still
     assert.deepEqual(promisesOf(showcase), ['1 class', '1 recipe', 'Downloads and community']);
   });
 });
+
+test('the class shown is the newest that suits any newcomer', async () => {
+  const lessons = [
+    ['older', { level: 'beginner' }],
+    ['open', { level: 'advanced', allLevels: true }],
+    ['tagged', { level: 'beginner', tags: ['pregnancy'] }],
+    ['hard', { level: 'advanced' }],
+  ];
+  await server.publish({
+    classes: lessons.map(([id, fields], order) =>
+      classOf({
+        id,
+        title: id,
+        publishedAt: new Date(Date.now() - 60_000 + order * 1000).toISOString(),
+        ...fields,
+      }),
+    ),
+  });
+  assert.equal((await readShowcase()).lesson.title, 'open');
+});

@@ -8,13 +8,11 @@ import {
 } from '@fourte/rules/classes/linkedMoves';
 import { shorterMinutesOf } from '@fourte/rules/classes/shorterVersion';
 import { LRUCache } from 'lru-cache';
-import { literal, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import { notFound } from '../../services/refusal.js';
 import { describeVideo, linksTo, NO_LINKS } from './classVideo.js';
 
 const KEPT_CLASSES = 500;
-// The list needs a class's steps only where the first release stored it, without its shorter lengths.
-const MOVES_IF_NEEDED = [literal('CASE WHEN shorter_min IS NULL THEN moves END'), 'moves'];
 
 /** The classes whose `publishedAt` has come, by the server's clock. The others don't exist for members. */
 export function createCatalog(context) {
@@ -36,6 +34,14 @@ export function createCatalog(context) {
       thumbUrl: thumbnail && mediaLinks.urlOf(thumbnail),
       videoUrl: null,
     };
+  }
+
+  /** The list needs a class's steps only where the first release stored it, without its shorter lengths. */
+  async function withNeededSteps(rows) {
+    const id = rows.filter(({ shorterMin }) => !shorterMin).map((row) => row.id);
+    const wholeRows = await db.Class.findAll({ where: { id }, raw: true });
+    const wholeById = new Map(wholeRows.map((row) => [row.id, row]));
+    return rows.map((row) => wholeById.get(row.id) ?? row);
   }
 
   async function loadClass(id) {
@@ -68,11 +74,11 @@ export function createCatalog(context) {
     async listClasses() {
       const time = new Date(now());
       const rows = await db.Class.findAll({
-        attributes: { exclude: ['moves'], include: [MOVES_IF_NEEDED] },
+        attributes: { exclude: ['moves'] },
         where: { publishedAt: { [Op.lte]: time } },
         order: [['publishedAt', 'DESC'], 'id'],
         raw: true,
-      });
+      }).then(withNeededSteps);
       const nextReleaseAt = await db.Class.min('publishedAt', {
         where: { publishedAt: { [Op.gt]: time } },
       });

@@ -4,25 +4,24 @@ import { packedRoute } from '../../http/packedJson.js';
 
 const DAYS_BETWEEN_BLOCKS = 14;
 
+const SUITS_ANY_NEWCOMER = { tags: [], [Op.or]: [{ allLevels: true }, { level: 'beginner' }] };
+
 /** What Welcome and the Paywall show. Anyone may read it, so it holds nothing that is unreleased or paid for. */
 export function showcaseRoutes(context) {
   const { db, mediaLinks, now } = context;
 
   async function readNewestClass(isOut) {
-    const row = await db.Class.findOne({
-      attributes: ['title', 'category', 'durationMin', 'level', 'allLevels', 'thumbnail'],
-      // One that suits a newcomer, and isn't made for a single life stage.
-      where: { ...isOut, thumbnail: { [Op.ne]: null } },
-      order: [
-        [
-          db.sequelize.literal("cardinality(tags) = 0 AND (all_levels OR level = 'beginner')"),
-          'DESC',
+    const findNewest = (where) =>
+      db.Class.findOne({
+        attributes: ['title', 'category', 'durationMin', 'level', 'allLevels', 'thumbnail'],
+        where: { ...isOut, thumbnail: { [Op.ne]: null }, ...where },
+        order: [
+          ['publishedAt', 'DESC'],
+          ['id', 'DESC'],
         ],
-        ['publishedAt', 'DESC'],
-        ['id', 'DESC'],
-      ],
-      raw: true,
-    });
+        raw: true,
+      });
+    const row = (await findNewest(SUITS_ANY_NEWCOMER)) ?? (await findNewest());
     if (!row) return null;
     const { thumbnail, ...lesson } = row;
     return { ...lesson, thumbUrl: mediaLinks.urlOf(thumbnail) };
