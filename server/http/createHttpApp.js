@@ -18,6 +18,7 @@ import { programRoutes } from '../features/programs/routes.js';
 import { purchaseRoutes } from '../features/purchases/routes.js';
 import { showcaseRoutes } from '../features/showcase/routes.js';
 import { syncRoutes } from '../features/sync/routes.js';
+import { limitedBy } from '../services/rateLimits.js';
 import { notFound, signedOut } from '../services/refusal.js';
 import { sendErrors } from './errors.js';
 import { securityHeaders } from './securityHeaders.js';
@@ -56,13 +57,14 @@ const BEARER = 'Bearer ';
 
 /** Refuses anyone who isn't signed in, and sets `request.memberId` and `request.sessionId`. */
 function requireMember({ sessions, rateLimits }) {
+  const reads = rateLimits.local({ count: 6000, seconds: 60 });
   const writes = rateLimits.local({ count: 3000, seconds: 60 });
 
   return async (request, response, next) => {
     const { authorization } = request.headers;
     if (!authorization?.startsWith(BEARER)) throw signedOut();
     const { memberId, sessionId } = await sessions.identify(authorization.slice(BEARER.length));
-    if (request.method !== 'GET') await writes.spend(memberId);
+    await (request.method === 'GET' ? reads : writes).spend(memberId);
     request.memberId = memberId;
     request.sessionId = sessionId;
     response.setHeader('Cache-Control', 'no-store');
@@ -85,6 +87,8 @@ export function createHttpApp(context, webApp) {
   }
   const guard = requireMember(context);
   mount(MEMBER_FEATURES, ({ isCompressed }) => (isCompressed ? [guard] : [guard, compressReply]));
+  // A campus shares one address, and each viewer there asks for about 30 parts of a video a minute.
+  app.use(limitedBy(context.rateLimits.local({ count: 60_000, seconds: 60 })));
   mount(OPEN_FEATURES);
 
   app.get('/', (request, response) => response.redirect('/app/'));

@@ -25,6 +25,14 @@ function allowance(limiter, toKey) {
   };
 }
 
+/** Middleware that spends from an allowance, for the caller's address. */
+export const limitedBy =
+  ({ spend }) =>
+  async (request, response, next) => {
+    await spend(request.ip);
+    next();
+  };
+
 /** Allowances of `count` uses in `seconds`, for a subject such as a member, an email or an address. */
 export function createRateLimits({ db }) {
   return {

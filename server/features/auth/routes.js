@@ -8,6 +8,7 @@ import {
 } from '@fourte/rules/schemas/account';
 import cookieParser from 'cookie-parser';
 import { smallJsonBody } from '../../http/jsonBody.js';
+import { limitedBy } from '../../services/rateLimits.js';
 import { validate } from '../../services/refusal.js';
 import { withTombstones } from '../../services/tombstones.js';
 import { requireKindWords } from '../community/wordFilter.js';
@@ -28,10 +29,6 @@ export function authRoutes(context) {
   const wrongPasswords = limitWrongPasswords(context);
   const refreshesByAddress = rateLimits.local({ count: 3000, seconds: 60 });
 
-  const limitedBy = (allowance) => async (request, response, next) => {
-    await allowance.spend(request.ip);
-    next();
-  };
   const withCredentials = (handler) => [limitedBy(callsByAddress), smallJsonBody, handler];
   const withRefreshToken = (handler) => [
     limitedBy(refreshesByAddress),
