@@ -51,12 +51,21 @@ function roundsOf(program, records, logsOf) {
   return rounds;
 }
 
+const hasPausedBy = (date, lastActiveOn) => daysBetween(lastActiveOn, date) >= IDLE_DAYS_TO_PAUSE;
+
+/** The day from which a program has run without a pause. She ends one with Resume, or by doing a workout. */
+export function activeSince({ starts, days }) {
+  const startedOn = starts.at(-1).day;
+  const dates = [startedOn, ...datesDone(days).filter((date) => date > startedOn)].sort();
+  return dates.findLast((date, index) => index === 0 || hasPausedBy(date, dates[index - 1]));
+}
+
 function stateOf({ state, program, days, starts }, { isLatest, today }) {
   if (state === 'abandoned') return 'abandoned';
   if (program.released === false) return 'unavailable';
   if (finishedAt(days)) return 'completed';
   const lastActiveOn = latestOf([starts.at(-1).day, ...datesDone(days)]);
-  return isLatest && daysBetween(lastActiveOn, today) < IDLE_DAYS_TO_PAUSE ? 'active' : 'paused';
+  return isLatest && !hasPausedBy(today, lastActiveOn) ? 'active' : 'paused';
 }
 
 const withdrawnProgram = (id) => ({ id, title: 'Your program', released: false, days: [] });

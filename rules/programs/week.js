@@ -3,6 +3,7 @@ import { sumOf } from '../basics/numbers.js';
 import { METHOD_WORKOUTS } from '../vocabulary.js';
 import { logsOfWeek, minutesFreeAfter } from '../workouts/activity.js';
 import { isDayOff } from './breaks.js';
+import { activeSince } from './enrollments.js';
 import { inWeekOf, methodDaysPerWeek, scheduleWorkouts } from './schedule.js';
 
 const classLogsOfWeek = (logs, today) =>
@@ -14,10 +15,10 @@ const usualDatesOf = (profile, today) =>
     (date) => profile.weekdays.includes(weekdayOf(date)) && !isDayOff(profile.breaks, date),
   );
 
-/** How many workouts the week held as it began, or as she joined it. Missing one doesn't lower that. */
+/** How many workouts the week held as it began, or as she joined or came back to it. Missing one doesn't lower that. */
 function countPlanned(enrollment, member) {
   const monday = mondayOf(member.today);
-  const startedOn = enrollment.starts.at(-1).day;
+  const startedOn = activeSince(enrollment);
   const since = startedOn > monday ? startedOn : monday;
   const done = member.done.filter(({ date }) => date < since);
   const days = enrollment.days.map((day) =>

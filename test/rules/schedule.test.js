@@ -190,3 +190,12 @@ test('a done day lasts as long as she logged', () => {
   assert.equal(lessonsOfDay(day, USUAL_ANSWERS, classesById)[0].minutes, 12);
   assert.equal(lessonsOfDay(day, USUAL_ANSWERS, new Map())[0].minutes, 12);
 });
+
+test('days on which her program was paused weren’t planned', () => {
+  const cameBackOn = (date) => ({ logs: [did('a', 4), did('b', date)] });
+  assert.equal(weekOn(24, 'challenge', cameBackOn(24)), '1 of 1, complete');
+  assert.equal(weekOn(24, 'method', cameBackOn(24)), '1 of 1, complete');
+  assert.equal(weekOn(21, 'method', cameBackOn(21)), '1 of 2');
+  assert.equal(weekOn(24, 'method', cameBackOn(21)), '1 of 2');
+  assert.equal(weekOn(17, 'challenge', cameBackOn(17)), '1 of 5');
+});
