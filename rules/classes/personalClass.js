@@ -1,7 +1,6 @@
 import { sumOf } from '../basics/numbers.js';
-import { SHORTER_LENGTHS } from '../profile/answers.js';
 import { personalMove } from './personalMove.js';
-import { secondsOf, shorterVersion } from './shorterVersion.js';
+import { lengthsFrom, secondsOf, shorterVersion } from './shorterVersion.js';
 import { lengthSecOf, sectionsOf } from './timeline.js';
 
 /** The second of the video that plays at `clockSec` on her clock. */
@@ -19,7 +18,7 @@ export const toClockSec = ({ parts }, videoSec) =>
   sumOf(parts, ({ startSec, endSec }) => Math.max(0, Math.min(videoSec, endSec) - startSec));
 
 function versionWithin(lesson, limit) {
-  for (const minutes of SHORTER_LENGTHS.filter((length) => limit && length >= limit)) {
+  for (const minutes of lengthsFrom(limit)) {
     const parts = shorterVersion(lesson, minutes);
     if (parts) return { minutes, parts };
   }

@@ -8,6 +8,9 @@ const MIN_WARM_UP_SEC = 120;
 const MIN_COOL_DOWN_SEC = 60;
 const MAX_UNDER_LIMIT_SEC = 180;
 
+/** The lengths that she can choose, and the shares of them that a class can get on a day with several. */
+export const VERSION_LENGTHS = [5, 6, 7, 8, 9, 10, 12, 15, 20, 25, 30];
+
 export const secondsOf = (parts) => sumOf(parts, ({ startSec, endSec }) => endSec - startSec);
 const movingSecOf = (pieces) =>
   sumOf(pieces, ({ steps }) => sumOf(steps, ({ lengthSec }) => lengthSec));
@@ -113,22 +116,29 @@ function joinPieces(pieces) {
   return parts;
 }
 
-/** The parts that make a class last `minutes`. Null if it is that short already, or can't be cut by the rules. */
-export function shorterVersion(lesson, minutes) {
-  const limitSec = minutes * 60;
+/** Returns `cutTo(minutes)`, so that a class is taken apart once for all its lengths. */
+function cutterOf(lesson) {
   const moves = lesson.moves.filter(({ startSec }) => startSec < lengthSecOf(lesson));
-  if (moves.length === 0 || lengthSecOf(lesson) <= limitSec) return null;
+  if (moves.length === 0) return () => null;
   const split = splitClass({ ...lesson, moves });
   const frames = framesOf(split);
-  for (const work of workChoicesOf(split.work)) {
-    const freeSec = limitSec - secondsOf(work);
-    const frame = frames.find(
-      ({ seconds }) => seconds <= freeSec && seconds >= freeSec - MAX_UNDER_LIMIT_SEC,
-    );
-    if (frame) return joinPieces([...frame.before, ...work, ...frame.after]);
-  }
-  return null;
+  const workChoices = workChoicesOf(split.work).map((work) => ({ work, workSec: secondsOf(work) }));
+  return (minutes) => {
+    const limitSec = minutes * 60;
+    if (lengthSecOf(lesson) <= limitSec) return null;
+    for (const { work, workSec } of workChoices) {
+      const freeSec = limitSec - workSec;
+      const frame = frames.find(
+        ({ seconds }) => seconds <= freeSec && seconds >= freeSec - MAX_UNDER_LIMIT_SEC,
+      );
+      if (frame) return joinPieces([...frame.before, ...work, ...frame.after]);
+    }
+    return null;
+  };
 }
+
+/** The parts that make a class last `minutes`. Null if it is that short already, or can't be cut by the rules. */
+export const shorterVersion = (lesson, minutes) => cutterOf(lesson)(minutes);
 
 /** The limits for which a class has a shorter version. */
 export const shorterLengthsOf = (lesson) =>
@@ -136,20 +146,24 @@ export const shorterLengthsOf = (lesson) =>
 
 /** How many minutes each shorter version of a stored class lasts, such as `{15: 14, 20: 19}`. */
 export function shorterMinutesOf(row) {
-  const lesson = {
+  const cutTo = cutterOf({
     ...row,
     moves: row.moves.map((step) => ({ ...step, move: { id: step.moveId } })),
-  };
+  });
   return Object.fromEntries(
-    SHORTER_LENGTHS.flatMap((limit) => {
-      const parts = shorterVersion(lesson, limit);
+    VERSION_LENGTHS.flatMap((limit) => {
+      const parts = cutTo(limit);
       return parts ? [[limit, Math.round(secondsOf(parts) / 60)]] : [];
     }),
   );
 }
 
+/** A limit, and then the longer ones to fall back on. None for the whole class. */
+export const lengthsFrom = (limit) =>
+  limit ? [limit, ...SHORTER_LENGTHS.filter((length) => length > limit)] : [];
+
 /** How many minutes a class takes with her `limit`, from its preview alone. */
 export function minutesWithin({ shorterMin, durationMin }, limit) {
-  const length = limit && SHORTER_LENGTHS.find((one) => one >= limit && shorterMin?.[one]);
+  const length = lengthsFrom(limit).find((one) => shorterMin?.[one]);
   return length ? shorterMin[length] : durationMin;
 }

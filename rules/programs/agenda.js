@@ -1,11 +1,11 @@
 import { addDays, mondayOf } from '../basics/days.js';
 import { sumOf } from '../basics/numbers.js';
 import { classesOfDay, shortClassFor } from '../classes/recommend.js';
-import { minutesWithin } from '../classes/shorterVersion.js';
 import { profileOn } from './adjustment.js';
 import { isDayOff } from './breaks.js';
+import { minutesOfAll, shareTime } from './dayLength.js';
 import { currentEnrollment } from './enrollments.js';
-import { datesDone } from './progress.js';
+import { datesDone, logsOf } from './progress.js';
 import { scheduleWorkouts } from './schedule.js';
 import { fifthDay, weekStanding } from './week.js';
 
@@ -13,14 +13,19 @@ const DAYS_TO_MOVE_WITHIN = 7;
 
 /**
  * Each of a day's slots as `{isDone, lesson, minutes}`: what she did and logged, or what she will do,
- * at her length. `lesson` is undefined for a class that has left the catalog.
+ * with the `limit` that is its share of her time. `lesson` is undefined for a class that has left the catalog.
  */
 export function lessonsOfDay(day, profile, classesById) {
   const usualClasses = classesOfDay(day, profile, classesById);
+  const shares = shareTime(
+    day.slots.flatMap(({ log }, index) => (log ? [] : [usualClasses[index]])),
+    profile.minutes,
+    minutesOfAll(logsOf([day]).filter((log) => log.day === profile.today)),
+  );
   return day.slots.map(({ log }, index) => {
-    const lesson = classesById.get(log?.classId) ?? usualClasses[index];
-    const minutes = log?.minutes ?? (lesson ? minutesWithin(lesson, profile.minutes) : 0);
-    return { isDone: Boolean(log), lesson, minutes };
+    if (!log) return { isDone: false, ...shares.shift() };
+    const lesson = classesById.get(log.classId) ?? usualClasses[index];
+    return { isDone: true, lesson, minutes: log.minutes };
   });
 }
 

@@ -38,9 +38,12 @@ function dayStartedFrom(log, days) {
   return candidates.find((day) => day && hasClassOf(log, day)) ?? candidates[0];
 }
 
-/** A class that isn't one of the day's own stands in for its first open one. */
+/** A class that isn't one of the day's own takes its first open slot. */
 const slotInDay = (log, day) =>
   hasClassOf(log, day) ? openSlotFor(log, day.slots) : day.slots.find(isOpen);
+
+/** A stand-in counts as all that was left of its day. In version 1, whose logs have no title, it counted as one class. */
+const standsInForDay = ({ log, classIds }) => log?.title && !classIds.includes(log.classId);
 
 function slotFor(log, days, enrollment) {
   const startedFrom = log.dayIndex && dayStartedFrom(log, days);
@@ -95,6 +98,7 @@ export function daysWithProgress(program, logs = [], enrollment = {}) {
 
   let isAllDoneSoFar = true;
   for (const day of days) {
+    if (day.slots.some(standsInForDay)) day.slots = day.slots.filter(({ log }) => log);
     day.isDone = day.restDay ? isAllDoneSoFar : day.slots.length > 0 && !day.slots.some(isOpen);
     day.doneOn = day.isDone && !day.restDay ? latestOf(day.slots.map(({ log }) => log.day)) : null;
     isAllDoneSoFar &&= day.isDone;

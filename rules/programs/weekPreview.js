@@ -3,6 +3,7 @@ import { classesOfDay, shortClassFor } from '../classes/recommend.js';
 import { minutesWithin } from '../classes/shorterVersion.js';
 import { METHOD_WORKOUTS } from '../vocabulary.js';
 import { minutesFreeAfter } from '../workouts/activity.js';
+import { minutesOfAll, shareTime } from './dayLength.js';
 import { workoutsOf } from './progress.js';
 
 /** What a first week of the method would be with these answers. Without a `block`, its days have no `lesson`. */
@@ -38,7 +39,7 @@ export function previewProgramWeek(answers, program, classesById) {
   return workoutsOf(program.days.slice(0, 7)).flatMap((day) => {
     const lessons = classesOfDay(day, answers, classesById).filter(Boolean);
     if (lessons.length === 0) return [];
-    const minutes = sumOf(lessons, (lesson) => minutesWithin(lesson, answers.usualMinutes));
+    const minutes = minutesOfAll(shareTime(lessons, answers.usualMinutes));
     const [lesson] = lessons;
     return { dayIndex: day.dayIndex, title: day.title ?? lesson.title, lesson, minutes };
   });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { avoidedDemands } from '@fourte/rules/classes/demands';
+import { shorterLengthsOf } from '@fourte/rules/classes/shorterVersion';
 import { endOf, nextMoveStart, previousMoveStart } from '@fourte/rules/classes/timeline';
 import { GO_EASY_CHOICES, LEVELS } from '@fourte/rules/vocabulary';
 import { nextCues, NO_CUES_YET } from '@fourte/rules/workouts/cues';
@@ -188,7 +189,7 @@ test('in every sample class, at every length, she is never shown or told a move 
   }
 
   for (const lesson of classes) {
-    for (const minutes of [null, ...Object.keys(lesson.shorterMin).map(Number)]) {
+    for (const minutes of [null, ...shorterLengthsOf(lesson)]) {
       for (const goEasyOn of [...choices.map((choice) => [choice]), null]) {
         checkClass(lesson, minutes, goEasyOn);
       }

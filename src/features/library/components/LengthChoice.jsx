@@ -14,8 +14,10 @@ import { text } from '@/shared/theme';
 /** The lengths that a timed class comes in. `onChange` gets the `minutes` of a link to it. */
 export function LengthChoice({ lesson, minutes, onChange }) {
   const lengths = useMemo(() => shorterLengthsOf(lesson), [lesson]);
-  if (lengths.length === 0) return null;
-  const options = Object.fromEntries(lengths.map((length) => [length, `${length} min`]));
+  // On a day with several classes, its share of her time can be another length.
+  const offered = minutes ? [...lengths, minutes] : lengths;
+  if (offered.length === 0) return null;
+  const options = Object.fromEntries(offered.map((length) => [length, `${length} min`]));
   return (
     <Section title="I have">
       <ChipChoice

@@ -1,7 +1,9 @@
+import { sumOf } from '@fourte/rules/basics/numbers';
 import { countOf, listOf } from '@fourte/rules/basics/text';
 import { personalClass } from '@fourte/rules/classes/personalClass';
-import { minutesWithin } from '@fourte/rules/classes/shorterVersion';
 import { SHORTER_LENGTHS } from '@fourte/rules/profile/answers';
+import { minutesOfAll } from '@fourte/rules/programs/dayLength';
+import { programDayOf } from '@fourte/rules/programs/enrollments';
 import { ENERGY_LEVELS, isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
@@ -19,7 +21,12 @@ import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { arrange, spacing, surfaces, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { numberOfDay } from '../utils/programWords';
-import { workoutLinkOf } from '../utils/workoutLink';
+import {
+  describeLaterLessons,
+  describeOvertime,
+  lessonsLeftIn,
+  workoutLinkOf,
+} from '../utils/workoutLink';
 import { EquipmentChips } from './EquipmentChips';
 import { GentleClass, StandIns } from './OtherClasses';
 
@@ -36,16 +43,19 @@ const missingFor = ({ equipment }, profile) =>
   equipment.filter((item) => !profile.equipment.includes(item));
 
 /** What her answers make of the workout. */
-function Outcome({ workout: { lesson, enrollment, day }, profile }) {
+function Outcome({ workout, profile }) {
+  const { lesson, enrollment, day } = workout;
   const { data: detail } = useClassQuery(lesson.id);
-  const minutes = minutesWithin(lesson, profile.minutes);
+  const left = lessonsLeftIn(workout, profile);
+  const [{ limit, minutes }] = left;
   const missing = missingFor(lesson, profile);
   const isLighter = isLowDay(profile);
   const sentences = [
     minutes < lesson.durationMin
-      ? detail && describeSections(personalClass(detail, profile))
+      ? detail && describeSections(personalClass(detail, profile, limit))
       : 'The whole class.',
-    minutes > (profile.minutes ?? Infinity) && `It has no ${profile.minutes}-minute version.`,
+    describeLaterLessons(workout, profile),
+    describeOvertime(workout, profile),
     missing.length > 0 && `It needs ${listOf(missing)}.`,
     isLighter && 'Easier options come first, and no weight goes up.',
     day && `It counts as day ${numberOfDay(enrollment.program, day)}.`,
@@ -53,7 +63,7 @@ function Outcome({ workout: { lesson, enrollment, day }, profile }) {
   return (
     <View role="status" style={styles.outcome}>
       <Text style={text.subheading}>
-        {minutes} minutes{isLighter && ', a little lighter'}
+        {minutesOfAll(left)} minutes{isLighter && ', a little lighter'}
       </Text>
       <Text style={text.secondary}>{sentences.filter(Boolean).join(' ')}</Text>
     </View>
@@ -63,18 +73,20 @@ function Outcome({ workout: { lesson, enrollment, day }, profile }) {
 /**
  * Fits a workout to her time, energy and equipment. Each answer holds at once, until midnight.
  *
- * @param props.workout - `{lesson, enrollment?, day?}`. Its class follows her answers.
+ * @param props.workout - `{lesson, enrollment?, day?, left?}`. Its class follows her answers.
  * @param [props.onMove] - Given if the workout has a date that she can move.
  */
 export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
-  const { lesson, day } = workout;
+  const { lesson, enrollment, day } = workout;
   const profile = useTrainingProfile();
   const play = usePlayClass();
   const adjust = useAction(useAdjustment().adjust);
   const link = workoutLinkOf(workout, profile);
-  const needsStandIn =
-    minutesWithin(lesson, profile.minutes) > (profile.minutes ?? Infinity) ||
-    missingFor(lesson, profile).length > 0;
+  const needsStandIn = describeOvertime(workout, profile) || missingFor(lesson, profile).length > 0;
+  const wholeMinutes = sumOf(
+    lessonsLeftIn(workout, profile),
+    (each) => each.lesson?.durationMin ?? 0,
+  );
 
   function start() {
     onClose();
@@ -83,7 +95,7 @@ export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
 
   return (
     <Sheet
-      eyebrow={joinFacts(day?.title ?? lesson.title, `${lesson.durationMin} min`)}
+      eyebrow={joinFacts(day?.title ?? lesson.title, `${wholeMinutes} min`)}
       title="Adjust today"
       onClose={onClose}
       footer={
@@ -121,7 +133,9 @@ export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
         onChange={(equipment) => adjust.run({ equipment })}
       />
       <Outcome workout={workout} profile={profile} />
-      {day && needsStandIn && <StandIns lesson={lesson} programDay={link} onLeave={onClose} />}
+      {day && needsStandIn && (
+        <StandIns lesson={lesson} programDay={programDayOf(enrollment, day)} onLeave={onClose} />
+      )}
       {day && isLowDay(profile) && <GentleClass onLeave={onClose} />}
       {onMove && <Button variant="secondary" label="Move to another day" onPress={onMove} />}
     </Sheet>

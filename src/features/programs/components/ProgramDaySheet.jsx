@@ -12,6 +12,7 @@ import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useWithdrawnClasses } from '@/shared/state/useCatalog';
 import { arrange, text } from '@/shared/theme';
 import { describeDay } from '../utils/programWords';
+import { workoutLinkOf } from '../utils/workoutLink';
 import { StandIns } from './OtherClasses';
 import { WorkoutSheets } from './WorkoutSheets';
 
@@ -39,23 +40,29 @@ export function ProgramDaySheet({ program, enrollment, day, agenda, onClose }) {
   const [sheet, setSheet] = useState(null);
   const programDay = programDayOf(enrollment, day);
   const isOpen = isUnderWay(enrollment) && !day.restDay && !day.isDone;
-  const next = isOpen ? agenda.nextLessonOf(day) : undefined;
+  const workout = agenda.workoutOf(enrollment, day);
+  const next = isOpen ? workout.lesson : undefined;
 
-  function open({ id }) {
+  function open(lesson) {
+    const left = workout.left.filter((each) => each.lesson === lesson);
+    const link =
+      isOpen && left.length > 0
+        ? workoutLinkOf({ ...workout, lesson, left }, agenda.profile)
+        : programDay;
     onClose();
-    navigation.navigate('ClassDetail', { classId: id, ...programDay });
+    navigation.navigate('ClassDetail', { classId: lesson.id, ...link });
   }
 
   function start() {
     onClose();
-    play(next, programDay);
+    play(next, workoutLinkOf(workout, agenda.profile));
   }
 
   if (sheet) {
     return (
       <WorkoutSheets
         sheet={sheet}
-        workout={{ lesson: next, enrollment, day }}
+        workout={workout}
         agenda={agenda}
         onChange={(other) => (other ? setSheet(other) : onClose())}
       />

@@ -1,5 +1,5 @@
 import { blockAfter } from '@fourte/rules/programs/choose';
-import { enrollmentIn, isOpenToHer, programDayOf } from '@fourte/rules/programs/enrollments';
+import { enrollmentIn, isOpenToHer } from '@fourte/rules/programs/enrollments';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
@@ -10,6 +10,7 @@ import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { useProgramGate } from '../hooks/useProgramGate';
 import { nameOf, numberOfDay } from '../utils/programWords';
+import { workoutLinkOf } from '../utils/workoutLink';
 
 /** What to ask before she joins, if that repeats a program or pauses another. */
 function questionBeforeJoining(program, { enrollment: current, enrollments }) {
@@ -91,13 +92,14 @@ export function ProgramFooter({ program, enrollment, nextDay, agenda }) {
   }
   if (enrollment.state === 'paused') return <JoinButton {...joining} label="Resume" />;
   if (enrollment.state === 'active') {
-    const lesson = agenda.nextLessonOf(nextDay);
+    const workout = agenda.workoutOf(enrollment, nextDay);
+    const { lesson } = workout;
     return (
       lesson && (
         <PlayButton
           lesson={lesson}
           label={`Start day ${numberOfDay(program, nextDay)}`}
-          onPress={() => play(lesson, programDayOf(enrollment, nextDay))}
+          onPress={() => play(lesson, workoutLinkOf(workout, agenda.profile))}
         />
       )
     );

@@ -64,9 +64,11 @@ export function useAgenda() {
     profile,
     classesById,
     today: profile.today,
-    /** The class that she would do for this day now. Undefined if it has left the catalog, or the day is done. */
-    nextLessonOf: (day) =>
-      lessonsOfDay(day, profile, classesById).find(({ isDone }) => !isDone)?.lesson,
+    /** A day's classes that are `left`, and the `lesson` to do now, unless that has left the catalog. */
+    workoutOf(enrollment, day) {
+      const left = lessonsOfDay(day, profile, classesById).filter(({ isDone }) => !isDone);
+      return { enrollment, day, left, lesson: left[0]?.lesson };
+    },
     move: ({ day, date }, to) =>
       saveMove({ id: newId(), enrollmentId: agenda.enrollment.id, dayId: day.id, from: date, to }),
   };

@@ -9,6 +9,7 @@ import {
   nameOf,
   titleOfDay,
 } from '@/features/programs/utils/programWords';
+import { describeOvertime, workoutLinkOf } from '@/features/programs/utils/workoutLink';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
@@ -29,8 +30,9 @@ function explainRest({ week, schedule: [next], schedule, today }) {
   return 'Rest is when you get stronger.';
 }
 
-function RestCard({ agenda, workout: { lesson, enrollment, day }, onOpenSheet, children }) {
-  const { today, schedule } = agenda;
+function RestCard({ agenda, workout, onOpenSheet, children }) {
+  const { lesson, enrollment, day } = workout;
+  const { today, schedule, profile } = agenda;
   const play = usePlayClass();
   const hasTrained = useWorkoutLogs().logs.some((log) => log.day === today && !log.activity);
   const [{ date, minutes }] = schedule;
@@ -44,7 +46,10 @@ function RestCard({ agenda, workout: { lesson, enrollment, day }, onOpenSheet, c
     >
       <View style={arrange.wrap}>
         {lesson && (
-          <Chip label="Train anyway" onPress={() => play(lesson, programDayOf(enrollment, day))} />
+          <Chip
+            label="Train anyway"
+            onPress={() => play(lesson, workoutLinkOf(workout, profile))}
+          />
         )}
         {children}
         <Chip label="Move next workout" onPress={() => onOpenSheet('move')} />
@@ -104,6 +109,9 @@ export function ActiveProgram({ agenda, onOpenProgram, onOpenSheet }) {
       <WorkoutCard {...heading} workout={workout} onAdjust={adjust}>
         {programChip}
       </WorkoutCard>
+      {describeOvertime(workout, agenda.profile) && (
+        <StandIns lesson={lesson} programDay={programDayOf(enrollment, day)} />
+      )}
       {isLowDay(agenda.profile) && <GentleClass />}
     </>
   );

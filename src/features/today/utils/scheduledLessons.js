@@ -1,13 +1,8 @@
-/** What her active program has for today, as `{lesson, enrollment?, day?}`; on a rest day, its next workout. */
-export function scheduledWorkoutOf({ enrollment, schedule: [next], extra, today, nextLessonOf }) {
+/** What her active program has for today, as `{lesson, enrollment?, day?, left?}`; on a rest day, its next workout. */
+export function scheduledWorkoutOf({ enrollment, schedule: [next], extra, today, workoutOf }) {
   if (!next) return undefined;
   if (next.date !== today && extra?.date === today) return { lesson: extra.lesson, isToday: true };
-  return {
-    lesson: nextLessonOf(next.day),
-    enrollment,
-    day: next.day,
-    isToday: next.date === today,
-  };
+  return { ...workoutOf(enrollment, next.day), isToday: next.date === today };
 }
 
 /** The class that her program puts on Today's main card, if it has one. */
