@@ -33,9 +33,12 @@ export const WEIGHT_UNITS = {
   imperial: defineUnit('lb', KG_PER_POUND, 1),
 };
 
-/** A load in her units: "10 kg × 12", or "12 reps" without a weight. */
-export function formatLoad({ kg, reps }, units) {
-  return kg > 0 ? `${WEIGHT_UNITS[units].format(kg)} × ${reps}` : countOf(reps, 'rep');
+/** A load in her units: "10 kg × 12", "10 kg × 40 sec", or "12 reps" without a weight. */
+export function formatLoad({ kg, reps, seconds }, units) {
+  const time = seconds && `${seconds} sec`;
+  return kg > 0
+    ? `${WEIGHT_UNITS[units].format(kg)} × ${time || reps}`
+    : time || countOf(reps, 'rep');
 }
 
 export const LENGTH_UNITS = {

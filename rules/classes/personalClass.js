@@ -1,4 +1,5 @@
 import { sumOf } from '../basics/numbers.js';
+import { usesDumbbells } from '../loads/dumbbells.js';
 import { personalMove } from './personalMove.js';
 import { lengthsFrom, secondsOf, shorterVersion } from './shorterVersion.js';
 import { lengthSecOf, sectionsOf } from './timeline.js';
@@ -41,6 +42,17 @@ function personalSteps({ moves: steps, isLighter = false }, parts, profile) {
   });
 }
 
+/** A log holds one load for each move, so a move that the class also counts in reps has no timed set. */
+function withTimedSets(steps, profile) {
+  if (!usesDumbbells(profile)) return steps;
+  const countedIds = new Set(steps.filter(({ reps }) => reps).map(({ move }) => move.id));
+  return steps.map((step) =>
+    usesDumbbells(step.move) && !countedIds.has(step.move.id)
+      ? { ...step, seconds: step.lengthSec }
+      : step,
+  );
+}
+
 function sectionsOnHerClock(lesson, parts) {
   return sectionsOf(lesson).map((section) => {
     const startSec = toClockSec({ parts }, section.startSec);
@@ -59,7 +71,7 @@ function sectionsOnHerClock(lesson, parts) {
  */
 export function personalClass(lesson, profile, limit = profile.minutes) {
   const { minutes, parts } = versionWithin(lesson, limit);
-  const moves = personalSteps(lesson, parts, profile);
+  const moves = withTimedSets(personalSteps(lesson, parts, profile), profile);
   const exercises = (lesson.exercises ?? [])
     .map((move) => personalMove(move, profile))
     .flatMap(({ move, change }) => (change === 'rest' ? [] : [[move.id, move]]));

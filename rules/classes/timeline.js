@@ -48,5 +48,8 @@ export const roundsOf = (steps) => Math.max(1, ...steps.map(({ round }) => round
 export const distinctMoves = (steps) =>
   steps.filter((step) => step === steps.find(({ move }) => move.id === step.move.id));
 
-/** The moves that are counted in reps, which are the ones that she logs. */
+/** Whether a step, or a logged load, is a set: it has reps, or `seconds` with dumbbells. */
+export const isSet = ({ reps, seconds }) => Boolean(reps || seconds);
+
+/** The moves that are counted in reps. */
 export const countedMoves = (steps) => distinctMoves(steps.filter(({ reps }) => reps));

@@ -1,5 +1,6 @@
 import { roundTo } from '../basics/numbers.js';
 import { WEIGHT_UNITS } from '../basics/units.js';
+import { isSet } from '../classes/timeline.js';
 
 // Less than any two dumbbells differ by, and more than a change of units shifts one.
 const SAME_KG = 0.06;
@@ -75,6 +76,6 @@ export function settingsOf({ from, to, step }) {
 /** The weights in `loads` that her list lacks. With no list she can lift any weight, so none is missing. */
 export function unlistedWeights(loads, { dumbbellsKg }) {
   if (dumbbellsKg.length === 0) return [];
-  const lifted = loads.filter(({ kg, reps }) => kg >= 0.25 && reps > 0).map(({ kg }) => kg);
+  const lifted = loads.filter((load) => load.kg >= 0.25 && isSet(load)).map(({ kg }) => kg);
   return [...new Set(lifted)].filter((kg) => !isListed(kg, dumbbellsKg)).sort((a, b) => a - b);
 }

@@ -1,4 +1,5 @@
 import { daysBetween } from '../basics/days.js';
+import { isSet } from '../classes/timeline.js';
 import { isLowDay } from '../workouts/logAnswers.js';
 import { isHeavier, isSameWeight } from './dumbbells.js';
 
@@ -12,29 +13,31 @@ export const beats = (load, other) =>
   isHeavier(load.kg, other.kg) || (isSameWeight(load.kg, other.kg) && load.reps > other.reps);
 
 /**
- * Each exercise's entries, one a log, from logs that are oldest first. An entry is the logged load
+ * Each exercise's counted entries, one a log, from logs that are oldest first. An entry is the logged load
  * with its `day` and its `effort`: her answer for that move, or else for the class.
+ * Sets done for time can't be compared with those, and are in a map of their own, `timed`.
  */
 export function historiesByExercise(logs) {
-  const histories = new Map();
+  const histories = Object.assign(new Map(), { timed: new Map() });
   const latestLogs = new Map();
   for (const log of logs) {
-    for (const { exercise, name, kg, reps, targetReps, askedReps, felt, eased } of log.loads) {
-      if (reps === 0) {
-        // A skipped move makes no entry, but pain that made her skip it still counts.
-        if (felt === 'hurt' && histories.has(exercise)) {
-          histories.get(exercise).at(-1).hasHurt = true;
-        }
-        continue;
+    for (const load of log.loads) {
+      const { exercise, name, kg, reps, seconds, targetReps, askedReps, felt, eased } = load;
+      // Pain that made her skip a move, or that came while she did it for time, still counts.
+      if (reps === 0 && felt === 'hurt' && histories.has(exercise)) {
+        histories.get(exercise).at(-1).hasHurt = true;
       }
-      if (!histories.has(exercise)) histories.set(exercise, []);
-      const history = histories.get(exercise);
-      if (latestLogs.get(exercise) === log) history.pop();
-      latestLogs.set(exercise, log);
+      if (!isSet(load)) continue;
+      const byExercise = seconds ? histories.timed : histories;
+      if (!byExercise.has(exercise)) byExercise.set(exercise, []);
+      const history = byExercise.get(exercise);
+      if (latestLogs.get(history) === log) history.pop();
+      latestLogs.set(history, log);
       history.push({
         name,
         kg,
         reps,
+        seconds,
         targetReps,
         askedReps: askedReps ?? targetReps ?? reps,
         felt,
@@ -47,6 +50,10 @@ export function historiesByExercise(logs) {
   }
   return histories;
 }
+
+/** Her entries for a step's move, done as that step does it: for time, or in reps. */
+export const historyOf = ({ move, seconds }, histories) =>
+  (seconds ? histories.timed : histories).get(move.id) ?? [];
 
 /** Loads from before a birth are never used. */
 export const sinceBirth = (history, { birthDate }) =>

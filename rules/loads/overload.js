@@ -1,4 +1,4 @@
-import { countedMoves } from '../classes/timeline.js';
+import { distinctMoves, isSet } from '../classes/timeline.js';
 import { isPregnant, lifeStageOf } from '../profile/lifeStage.js';
 import {
   isHeavier,
@@ -8,7 +8,14 @@ import {
   sizeOfStep,
   worksBigMuscles,
 } from './dumbbells.js';
-import { beats, entriesToBuildOn, sinceBirth, wasDuringBreak, wasEasy } from './history.js';
+import {
+  beats,
+  entriesToBuildOn,
+  historyOf,
+  sinceBirth,
+  wasDuringBreak,
+  wasEasy,
+} from './history.js';
 import { reasonToHold } from './holds.js';
 import { liftOf, stepDown, stepUp, withInstruction } from './steps.js';
 import { easeBackIn, timeOffSince } from './timeOff.js';
@@ -41,7 +48,10 @@ function firstLoad(lift, { isSwap, isRestart }, profile) {
   if (isTooHeavyToStart(kg, lift)) {
     return start(0, 'your dumbbells are heavy for this move, so start without');
   }
-  return lift.takesDumbbells && kg === 0
+  const needsWeight = lift.takesDumbbells && kg === 0;
+  if (lift.seconds)
+    {return start(kg, needsWeight ? 'pick a light weight' : 'find a pace that you can keep up');}
+  return needsWeight
     ? start(0, 'pick a light weight that leaves a few reps to spare')
     : start(kg, 'stop with a few reps to spare');
 }
@@ -91,6 +101,13 @@ function steadyLoad(last, { mostReps, isLighter }, reason) {
   return { kg: last.kg, reps, reason: `${because}, so do fewer reps.` };
 }
 
+/** How many of her latest entries were easy, at the weight of the last. */
+function countEasyRun(entries) {
+  const endsRun = (entry) =>
+    !wasEasy(entry) || entry.hasHurt || !isSameWeight(entry.kg, entries.at(-1).kg);
+  return entries.length - 1 - entries.findLastIndex(endsRun);
+}
+
 function nextLoad(entries, lift, { hold, timeOff }) {
   const last = entries.at(-1);
   const lower = lowerLoad(entries, lift, { hold, timeOff });
@@ -103,7 +120,7 @@ function nextLoad(entries, lift, { hold, timeOff }) {
   if (hold) return withNoMoreReps ?? steadyLoad(last, lift, hold);
   if (lower) return lower;
   if (timeOff) return steadyLoad(last, lift, `${timeOff.because}, keep it steady this time.`);
-  return followEffort(last, lift);
+  return followEffort({ ...last, easyRun: countEasyRun(entries) }, lift);
 }
 
 // The 5% or 10% figure opens the reason, unless she is to lift less than it.
@@ -135,7 +152,7 @@ function advise(step, lift, histories, profile) {
         };
   }
 
-  const wholeHistory = histories.get(step.move.id) ?? [];
+  const wholeHistory = historyOf(step, histories);
   const recent = sinceBirth(wholeHistory, profile);
   // Sets that she was told to do empty-handed say nothing about which dumbbell to take.
   const history = recent.filter(
@@ -181,19 +198,18 @@ export function prescribeLoad(step, histories, profile) {
 }
 
 /** The load to log for a step if she does as she is asked. */
-export const loadToLog = ({ move }, { kg, reps, targetReps, eased }) => ({
+export const loadToLog = ({ move }, { kg, reps, seconds, targetReps, eased }) => ({
   exercise: move.id,
   name: move.name,
   kg,
   reps,
-  targetReps,
-  askedReps: reps,
+  ...(seconds ? { seconds } : { targetReps, askedReps: reps }),
   felt: null,
   eased,
 });
 
 const loadsOf = (steps, histories, profile) =>
-  countedMoves(steps).map((step) => prescribeLoad(step, histories, profile));
+  distinctMoves(steps.filter(isSet)).map((step) => prescribeLoad(step, histories, profile));
 
 /** How many of a class's moves ask more of her than they did last time. */
 export const countRises = (steps, histories, profile) =>

@@ -1,4 +1,5 @@
 // One step up or down from a load. A `lift` is a move as she meets it today; see `liftOf`.
+import { countOf } from '../basics/text.js';
 import { formatLoad, WEIGHT_UNITS } from '../basics/units.js';
 import { lifeStageOf } from '../profile/lifeStage.js';
 import {
@@ -14,6 +15,8 @@ export const REPS_STEP = 2;
 const MOST_REPS_OVER_TARGET = 4;
 const REPS_UNDER_TARGET_AFTER_A_STEP = 4;
 const FEWEST_REPS = 6;
+// As many as a counted move takes to go from its target to the most reps, and past them.
+const EASY_TIMED_WORKOUTS = 3;
 const FIRST_PAIR_OVER_KG = 1.75;
 
 // A member who never said that she has dumbbells may still log a weight, and is taken at her word.
@@ -24,7 +27,7 @@ function goesWithoutDumbbells(profile) {
 }
 
 /** What the load rules need to know of a class's step and of her. */
-export function liftOf({ move, reps, harder, isLighter = false }, profile) {
+export function liftOf({ move, reps, seconds, harder, isLighter = false }, profile) {
   const lacksDumbbells = usesDumbbells(move) && goesWithoutDumbbells(profile);
   const takesDumbbells = usesDumbbells(move) && !lacksDumbbells;
   return {
@@ -34,8 +37,9 @@ export function liftOf({ move, reps, harder, isLighter = false }, profile) {
     level: profile.level,
     lacksDumbbells,
     takesDumbbells,
-    targetReps: reps[profile.level],
-    mostReps: reps[profile.level] + (isLighter ? 0 : MOST_REPS_OVER_TARGET),
+    seconds,
+    targetReps: seconds ? 0 : reps[profile.level],
+    mostReps: seconds ? 0 : reps[profile.level] + (isLighter ? 0 : MOST_REPS_OVER_TARGET),
     ownedKg: takesDumbbells ? profile.dumbbellsKg : [],
     units: profile.units,
     format: WEIGHT_UNITS[profile.units].format,
@@ -43,9 +47,10 @@ export function liftOf({ move, reps, harder, isLighter = false }, profile) {
 }
 
 /** Completes `{kg, reps, reason}` with the one `instruction` that she reads. */
-export function withInstruction(advice, { units }) {
-  const instruction = formatLoad(advice, units) + (advice.isSlower ? ', slower' : '');
-  return { isSlower: false, offer: null, ...advice, instruction };
+export function withInstruction(advice, { units, seconds }) {
+  const load = seconds ? { ...advice, reps: 0, seconds } : advice;
+  const instruction = formatLoad(load, units) + (advice.isSlower ? ', slower' : '');
+  return { isSlower: false, offer: null, ...load, instruction };
 }
 
 // Without a list she is taken to have whatever weight is asked for.
@@ -79,6 +84,24 @@ function withoutMoreWeight({ kg, reps }, nextKg, { harder, mostReps, units, form
   };
 }
 
+/** A set done for time has no reps to add, so her next dumbbell waits for a run of easy workouts. */
+function stepUpTimed({ kg, felt, easyRun = 0 }, { nextKg, size, moveUp }, { format }) {
+  const wasTooEasy = felt === 'too_easy';
+  const workoutsLeft = EASY_TIMED_WORKOUTS - easyRun;
+  const isReady = { near: wasTooEasy || workoutsLeft <= 0, far: wasTooEasy && workoutsLeft <= 0 };
+  if (isReady[size]) {
+    const because = wasTooEasy ? 'That was too easy' : `That’s ${easyRun} easy workouts in a row`;
+    return { kg: nextKg, reason: `${because}, so ${moveUp}.` };
+  }
+  if (!nextKg) return { kg, reason: 'That went well, so keep it up.' };
+  if (size === 'tooFar')
+    {return { kg, reason: `Your ${format(nextKg)} is too big a jump, so stay here.` };}
+  const more = countOf(workoutsLeft, 'more easy workout');
+  if (size === 'near') return { kg, reason: `After ${more}, you move up to ${format(nextKg)}.` };
+  const until = workoutsLeft > 0 ? ` for ${more}` : '. Tap Too easy when you’re ready';
+  return { kg, reason: `Your ${format(nextKg)} is a big jump, so stay here${until}.` };
+}
+
 /** What follows a set that was easy: the suggested 5% if she owns it, more reps, her next dumbbell, or a harder way. */
 export function stepUp(last, lift) {
   const { targetReps, mostReps, format } = lift;
@@ -89,7 +112,8 @@ export function stepUp(last, lift) {
   const ownedKg = isRaised && herDumbbellAt(raisedKg, lift);
   if (ownedKg) {
     const reps = Math.min(targetReps, last.reps);
-    return suggest({ kg: ownedKg, reps, reason: 'You had reps to spare, so go a little heavier.' });
+    const because = lift.seconds ? 'That went well' : 'You had reps to spare';
+    return suggest({ kg: ownedKg, reps, reason: `${because}, so go a little heavier.` });
   }
 
   const nextKg = nextDumbbellAfter(last.kg, lift);
@@ -97,6 +121,7 @@ export function stepUp(last, lift) {
   const wasTooEasy = last.felt === 'too_easy';
   const isAtMostReps = last.reps >= mostReps;
   const moveUp = `move up to your ${last.kg > 0 ? 'next' : 'lightest'} dumbbell`;
+  if (lift.seconds) return stepUpTimed(last, { nextKg, size, moveUp }, lift);
   if (size === 'near' && (wasTooEasy || isAtMostReps)) {
     const fewerReps = Math.min(targetReps - REPS_UNDER_TARGET_AFTER_A_STEP, last.reps);
     return suggest({

@@ -25,6 +25,8 @@ export const loadSchema = v.object({
   name: optional(text(80)),
   kg: numberBetween(0, 100, 'Enter a weight up to 100 kg (220 lb).'),
   reps: wholeBetween(0, 200, 'Enter up to 200 whole reps.'),
+  // A dumbbell move that is done for time has the length of its set, and 0 reps.
+  seconds: v.optional(wholeBetween(1, 18_000)),
   // The class's reps for her level, and the reps that she herself was asked for.
   targetReps: optional(wholeBetween(1, 200)),
   askedReps: optional(wholeBetween(1, 200)),

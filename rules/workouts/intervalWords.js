@@ -57,7 +57,11 @@ export function describeInterval(interval, units) {
 
 function speakLoad(kg, set, units) {
   const weight = kg > 0 && countOf(WEIGHT_UNITS[units].show(kg), SPOKEN_UNITS[units]);
-  return [weight, set && countOf(set.load.reps, 'rep'), set?.advice?.isSlower && 'slowly'];
+  return [
+    weight,
+    set?.load.reps && countOf(set.load.reps, 'rep'),
+    set?.advice?.isSlower && 'slowly',
+  ];
 }
 
 /** What the voice says of an interval's move, or null. Over an instructor's own voice, it says only what is hers. */

@@ -1,9 +1,8 @@
 import { toClockSec } from '../classes/personalClass.js';
 import { endOf, roundsOf } from '../classes/timeline.js';
-import { liftOf } from '../loads/steps.js';
 
 // The Player follows her class as intervals, end to end on her clock. Each has a `kind`, `startSec` and `lengthSec`:
-//   work     a `step` with her `kg`, and its `set` if it is counted
+//   work     a `step` with her `kg`, and its `set` if it is logged
 //   rest     the gap before one, with that coming `step` and `set`, and the `previous` work
 //   chapter  a stretch with only a `name`: a chapter of a class without timings, or what follows the last move
 // `next` is the move or chapter after the one that an interval shows.
@@ -27,11 +26,14 @@ function restBefore(work, previous) {
   return [{ ...work, kind: 'rest', startSec, lengthSec, previous, hasSkip }];
 }
 
-/** A move that is done for time isn't logged, so it has no history and takes her lightest dumbbell. */
-const timedWeightOf = ({ move }, profile) => liftOf({ move, reps: {} }, profile).ownedKg[0] ?? 0;
+/** A timed step of a move that the class also counts takes the weight of its nearest earlier set, or else its first. */
+function weightOf({ move, startSec }, sets) {
+  const ofMove = [...sets.values()].filter(({ step }) => step.move.id === move.id);
+  return (ofMove.findLast(({ step }) => step.startSec <= startSec) ?? ofMove[0])?.load.kg ?? 0;
+}
 
 /** @param sets - From `setsOf`. */
-export function intervalsOf(personal, sets, profile) {
+export function intervalsOf(personal, sets) {
   if (personal.moves.length === 0) return withNext(personal.sections.map(toChapter));
   const work = withNext(
     personal.sections.flatMap(({ steps }) =>
@@ -42,7 +44,7 @@ export function intervalsOf(personal, sets, profile) {
         rounds: roundsOf(steps),
         step,
         set: sets.get(step),
-        kg: sets.get(step)?.load.kg ?? timedWeightOf(step, profile),
+        kg: sets.get(step)?.load.kg ?? weightOf(step, sets),
       })),
     ),
   );

@@ -1,9 +1,9 @@
-import { endOf } from '../classes/timeline.js';
+import { endOf, isSet } from '../classes/timeline.js';
 import { nextRound } from '../loads/nextRound.js';
 import { loadToLog, prescribeLoad } from '../loads/overload.js';
 import { overlapOf } from './timeRanges.js';
 
-// A set is one counted step of a class. A draft's `sets` holds those that she corrected or answered for,
+// A set is one step of a class that has a load. A draft's `sets` holds those that she corrected or answered for,
 // by where they start in the video. Its `loads` holds what she changed in the Log sheet, by move.
 
 const UNTIMED_REPS = { beginner: 10, intermediate: 12, advanced: 15 };
@@ -20,9 +20,9 @@ export function untimedStepsOf({ exercises, lengthSec }, histories, { level }) {
   });
 }
 
-/** The steps of her class that have reps to count, whether or not it has timings. */
-export const countedStepsOf = (personal, histories, profile) => [
-  ...personal.moves.filter(({ reps }) => reps),
+/** The steps of her class that have a load, whether or not it has timings. */
+export const loadedStepsOf = (personal, histories, profile) => [
+  ...personal.moves.filter(isSet),
   ...untimedStepsOf(personal, histories, profile),
 ];
 
@@ -49,7 +49,7 @@ function laterSet(step, previous, profile) {
   const { kg, reps } = advice;
   // "Too easy" was said of the lighter load. A warning still holds.
   const felt = answer === 'too_easy' ? null : answer;
-  return { load: { ...load, kg, reps, askedReps: reps, felt }, advice, answer: null };
+  return { load: { ...load, kg, reps, askedReps: reps || null, felt }, advice, answer: null };
 }
 
 function withHerChanges(set, noted, logged) {
@@ -70,7 +70,7 @@ function withHerChanges(set, noted, logged) {
 export function setsOf(personal, { sets: noted, loads: logged }, histories, profile) {
   const sets = new Map();
   const latestByMove = new Map();
-  for (const step of countedStepsOf(personal, histories, profile)) {
+  for (const step of loadedStepsOf(personal, histories, profile)) {
     const { id } = step.move;
     const previous = latestByMove.get(id);
     const planned = previous

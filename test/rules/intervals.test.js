@@ -90,16 +90,6 @@ test('a class without timings is followed by its chapters, in silence', () => {
   assert.deepEqual([warmUp.next.name, endOf(flow), speechFor(flow, SILENT)], ['Flow', 1271, null]);
 });
 
-test('a dumbbell move that is done for time names her lightest, unless she has none with her', () => {
-  const step = { section: 'Finisher', moveId: 'goblet-squat', startSec: 0, lengthSec: 40 };
-  function wordsFor(profile) {
-    const [interval] = guideOf(lessonOf({ moves: [step] }), profile).intervals;
-    return [describeInterval(interval, 'metric').load, speechFor(interval, SILENT)];
-  }
-  assert.deepEqual(wordsFor(LIFTER), ['6 kg', 'Goblet squat, 6 kilos.']);
-  assert.deepEqual(wordsFor({ ...LIFTER, equipment: [] }), [undefined, 'Goblet squat.']);
-});
-
 test('each move is named once, and each change is counted 3-2-1', () => {
   assert.deepEqual(cuesOver(playing(0, 135)), [
     'March.',

@@ -62,5 +62,5 @@ export const draftAfter = (...stretches) =>
 export function guideOf(lesson, profile, draft = draftAfter(), logs = []) {
   const personal = personalClass(lesson, profile);
   const sets = setsOf(personal, draft, historiesByExercise(logs), profile);
-  return { personal, sets, intervals: intervalsOf(personal, sets, profile) };
+  return { personal, sets, intervals: intervalsOf(personal, sets) };
 }

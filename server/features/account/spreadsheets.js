@@ -37,8 +37,8 @@ export async function* workoutsCsv(context, memberId) {
   ]);
   const titleOf = ({ title, activity, classId, liveSessionId }) =>
     title || ACTIVITIES[activity] || liveClasses.get(liveSessionId) || classes.get(classId);
-  const describeLoad = ({ exercise, name, kg, reps }) =>
-    `${name ?? moves.get(exercise) ?? exercise}${kg > 0 ? ` ${WEIGHT_UNITS[units].format(kg)}` : ''} × ${reps}`;
+  const describeLoad = ({ exercise, name, kg, reps, seconds }) =>
+    `${name ?? moves.get(exercise) ?? exercise}${kg > 0 ? ` ${WEIGHT_UNITS[units].format(kg)}` : ''} × ${seconds ? `${seconds} sec` : reps}`;
 
   yield* csvOf(
     context,

@@ -3,7 +3,7 @@ import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { judgeFit } from '@fourte/rules/classes/fit';
 import { dumbbellsToSetOut } from '@fourte/rules/loads/overload';
 import { BODY_PARTS, DEMANDS, describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
-import { countedStepsOf } from '@fourte/rules/workouts/sets';
+import { loadedStepsOf } from '@fourte/rules/workouts/sets';
 import { Text, View } from 'react-native';
 import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Card } from '@/shared/components/layout/Card';
@@ -16,7 +16,7 @@ import { joinFacts, formatDay } from '@/shared/utils/format';
 
 function describeSetUp(lesson, personal, histories, profile) {
   const steps = personal?.moves ?? [];
-  const lifts = personal ? countedStepsOf(personal, histories, profile) : [];
+  const lifts = personal ? loadedStepsOf(personal, histories, profile) : [];
   const { show, symbol } = WEIGHT_UNITS[profile.units];
   const weights = dumbbellsToSetOut(lifts, histories, profile).map((kg) => String(show(kg)));
   const things = {

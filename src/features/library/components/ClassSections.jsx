@@ -1,5 +1,5 @@
 import { countOf } from '@fourte/rules/basics/text';
-import { roundsOf } from '@fourte/rules/classes/timeline';
+import { isSet, roundsOf } from '@fourte/rules/classes/timeline';
 import { untimedStepsOf } from '@fourte/rules/workouts/sets';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -52,7 +52,7 @@ function MoveRow({ step, isTimed, number, color }) {
   return (
     <>
       <Card style={styles.row} onPress={() => setIsOpen(true)}>
-        <Disc number={number} size={spacing.xl} color={reps ? color : undefined} />
+        <Disc number={number} size={spacing.xl} color={isSet(step) ? color : undefined} />
         <View style={styles.words}>
           <View style={styles.heading}>
             <Text style={[text.subheading, arrange.fill]}>{move.name}</Text>
@@ -60,14 +60,14 @@ function MoveRow({ step, isTimed, number, color }) {
           </View>
           <Text style={text.secondary}>
             {joinFacts(
-              isTimed && !reps && `${step.lengthSec} sec`,
+              isTimed && !isSet(step) && `${step.lengthSec} sec`,
               side && 'Each side',
               reps && step.tempo,
               move.cue,
             )}
           </Text>
           {note && <Text style={styles.note}>{note}</Text>}
-          {reps && <LoadAdvice step={step} onlyWithHistory={!isTimed} />}
+          {isSet(step) && <LoadAdvice step={step} onlyWithHistory={!isTimed} />}
         </View>
       </Card>
       {isOpen && <MoveSheet step={step} onClose={() => setIsOpen(false)} />}

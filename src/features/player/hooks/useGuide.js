@@ -23,7 +23,7 @@ export function useWorkoutClass(lesson, draft) {
   return useMemo(() => {
     if (!personal) return null;
     const sets = setsOf(personal, { sets: notedSets, loads }, histories, profile);
-    return { personal, sets, intervals: intervalsOf(personal, sets, profile) };
+    return { personal, sets, intervals: intervalsOf(personal, sets) };
   }, [personal, notedSets, loads, histories, profile]);
 }
 

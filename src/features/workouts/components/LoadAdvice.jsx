@@ -1,5 +1,6 @@
 import { formatLoad } from '@fourte/rules/basics/units';
 import { avoidedDemands, describeDemands } from '@fourte/rules/classes/demands';
+import { historyOf } from '@fourte/rules/loads/history';
 import { prescribeLoad } from '@fourte/rules/loads/overload';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
@@ -12,7 +13,7 @@ function Advice({ step, profile, large, onlyWithHistory, showsLast }) {
   const { instruction, reason, last } = prescribeLoad(step, histories, profile);
   if (onlyWithHistory && !last) return null;
   // After an easier day, the advice builds on the workout before it.
-  const isLatest = last === histories.get(step.move.id)?.at(-1);
+  const isLatest = last === historyOf(step, histories).at(-1);
   const label = isLatest ? showsLast && 'Last time' : 'Your usual';
   const beside = last && label && `${label} ${formatLoad(last, profile.units)}`;
   return (
@@ -38,9 +39,9 @@ export function LoadAdvice(props) {
 }
 
 /** The same for the next time that she does a logged `exercise`, which today's energy and equipment don't touch. */
-export function NextTimeAdvice({ exercise, large }) {
+export function NextTimeAdvice({ exercise, seconds, large }) {
   const today = useTrainingProfile();
-  const history = useExerciseHistories().get(exercise);
+  const history = historyOf({ move: { id: exercise }, seconds }, useExerciseHistories());
   // A lighter class's target isn't the one that she will meet next.
   const usual = history.filter(({ eased }) => !eased).at(-1) ?? history.at(-1);
   const step = useStepOfLoad()({ ...usual, exercise, eased: false });

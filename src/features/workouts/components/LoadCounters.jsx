@@ -8,14 +8,15 @@ import { useProfile } from '@/shared/state/useProfile';
 import { arrange, text } from '@/shared/theme';
 
 /**
- * The weight and reps of one load in a form. A band or bodyweight move has reps alone.
+ * The weight and reps of one load in a form. A band or bodyweight move has reps alone, and
+ * a move that is done for time its weight alone.
  *
  * @param {string} [props.path] - Where the load is in the form, such as "loads.0.".
  */
 export function LoadCounters({ control, path = '', move, name }) {
   const { profile } = useProfile();
   const { units, dumbbellsKg } = profile;
-  const kg = useWatch({ control, name: `${path}kg` });
+  const [kg, seconds] = useWatch({ control, name: [`${path}kg`, `${path}seconds`] });
   const [hadWeight] = useState(kg !== 0);
   // With no list of her dumbbells, the app can't fill in a first weight for her.
   const needsWeight =
@@ -36,12 +37,14 @@ export function LoadCounters({ control, path = '', move, name }) {
             step={(from, direction) => nextWeight(from, direction, { units, dumbbellsKg })}
           />
         )}
-        <FormCounter
-          control={control}
-          name={`${path}reps`}
-          label={`${name} reps`}
-          unit={{ symbol: 'reps' }}
-        />
+        {!seconds && (
+          <FormCounter
+            control={control}
+            name={`${path}reps`}
+            label={`${name} reps`}
+            unit={{ symbol: 'reps' }}
+          />
+        )}
       </View>
     </>
   );

@@ -13,12 +13,13 @@ export function useStepOfLoad() {
     return personal.change ? null : personal.harder;
   }
 
-  return ({ exercise, name, kg, reps, targetReps, eased }) => {
+  return ({ exercise, name, kg, reps, seconds, targetReps, eased }) => {
     const move = movesById.get(exercise);
     return {
       move: move ?? { id: exercise, name, bodyParts: [], equipment: kg === 0 ? [] : ['dumbbells'] },
       harder: move && harderThan(move),
       isLighter: eased,
+      seconds,
       reps: { [profile.level]: targetReps ?? reps },
     };
   };

@@ -1,5 +1,6 @@
 import { mondayOf } from '@fourte/rules/basics/days';
 import { formatLoad, WEIGHT_UNITS } from '@fourte/rules/basics/units';
+import { isSet } from '@fourte/rules/classes/timeline';
 import { firstsIn } from '@fourte/rules/loads/bests';
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
@@ -94,10 +95,10 @@ function NextTime({ loads, log }) {
         {loads.map((load) => (
           <Card key={load.exercise} style={[arrange.tight, styles.cell]}>
             <View style={styles.lift}>
-              <Text style={text.label}>{nameOf(load.exercise)}</Text>
+              <Text style={text.label}>{load.name ?? nameOf(load.exercise)}</Text>
               <Text style={text.caption}>{`You did ${formatLoad(load, units)}`}</Text>
             </View>
-            <NextTimeAdvice exercise={load.exercise} />
+            <NextTimeAdvice exercise={load.exercise} seconds={load.seconds} />
           </Card>
         ))}
       </Grid>
@@ -108,7 +109,7 @@ function NextTime({ loads, log }) {
 function RecapBody({ log, logs }) {
   // Firsts and advice read her whole history, so they wait until she has seen that it is saved.
   const hasDrawnFigures = useDeferredValue(true, false);
-  const lifted = log.loads.filter(({ reps }) => reps > 0);
+  const lifted = log.loads.filter(isSet);
   const figures = [
     { value: log.minutes, label: log.minutes === 1 ? 'Minute' : 'Minutes' },
     { value: log.rpe && `${log.rpe}/10`, label: 'Effort' },
