@@ -45,6 +45,7 @@ export function historiesByExercise(logs) {
         eased: eased || isLowDay(log),
         effort: EFFORT_BY_FEELING[felt] ?? log.rpe,
         day: log.day,
+        isFromVersion1: !log.title && !askedReps,
       });
     }
   }
@@ -54,6 +55,16 @@ export function historiesByExercise(logs) {
 /** Her entries for a step's move, done as that step does it: for time, or in reps. */
 export const historyOf = ({ move, seconds }, histories) =>
   (seconds ? histories.timed : histories).get(move.id) ?? [];
+
+/**
+ * Version 1 didn't add a logged weight to her list. Until she saves that weight again, in any move,
+ * she hasn't been asked about it, and so hasn't declined it.
+ */
+export const wasNeverOffered = ({ kg, isFromVersion1 }, histories) =>
+  isFromVersion1 &&
+  [...histories.values()].every((history) =>
+    history.every((entry) => entry.isFromVersion1 || !isSameWeight(entry.kg, kg)),
+  );
 
 /** Loads from before a birth are never used. */
 export const sinceBirth = (history, { birthDate }) =>

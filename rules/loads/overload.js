@@ -6,6 +6,7 @@ import {
   isSameWeight,
   isTooHeavyToStart,
   sizeOfStep,
+  unlistedWeights,
   worksBigMuscles,
 } from './dumbbells.js';
 import {
@@ -15,6 +16,7 @@ import {
   sinceBirth,
   wasDuringBreak,
   wasEasy,
+  wasNeverOffered,
 } from './history.js';
 import { reasonToHold } from './holds.js';
 import { liftOf, stepDown, stepUp, withInstruction } from './steps.js';
@@ -49,8 +51,9 @@ function firstLoad(lift, { isSwap, isRestart }, profile) {
     return start(0, 'your dumbbells are heavy for this move, so start without');
   }
   const needsWeight = lift.takesDumbbells && kg === 0;
-  if (lift.seconds)
-    {return start(kg, needsWeight ? 'pick a light weight' : 'find a pace that you can keep up');}
+  if (lift.seconds) {
+    return start(kg, needsWeight ? 'pick a light weight' : 'find a pace that you can keep up');
+  }
   return needsWeight
     ? start(0, 'pick a light weight that leaves a few reps to spare')
     : start(kg, 'stop with a few reps to spare');
@@ -67,6 +70,13 @@ function withHerOwnDumbbells(last, lift, mayRise) {
     reps: Math.min(last.reps, kg < last.kg ? mostReps : Math.ceil(targetReps / 2)),
     reason: `Your last weight isn’t among your dumbbells, so ${kg > 0 ? `take ${format(kg)}` : 'go without'}.`,
   };
+}
+
+/** She lifted it, so she is taken to own it. Saving it again adds it to her list, where she can decline. */
+function withWeightFromVersion1(lift, last, histories) {
+  const isUnlisted = unlistedWeights([last], { dumbbellsKg: lift.ownedKg }).length > 0;
+  if (!isUnlisted || !wasNeverOffered(last, histories)) return lift;
+  return { ...lift, ownedKg: [...lift.ownedKg, last.kg].sort((a, b) => a - b) };
 }
 
 /** The lightest of the loads that the reasons to go lower call for, if there is any such reason. */
@@ -165,7 +175,7 @@ function advise(step, lift, histories, profile) {
     return firstLoad(lift, { isSwap: step.change === 'swap', isRestart }, profile);
   }
 
-  const load = nextLoad(entries, lift, {
+  const load = nextLoad(entries, withWeightFromVersion1(lift, last, histories), {
     hold: holdFor(lift, history.at(-1), profile),
     timeOff: timeOffSince(last, histories, profile),
   });

@@ -187,3 +187,11 @@ test('a weight’s counter goes through her dumbbells, then by round steps', () 
   assert.deepEqual([...taps, nextWeight(0, -1, metric)], [10, 10.5, 6, 0]);
   assert.equal(WEIGHT_UNITS.imperial.format(nextWeight(7, 1, inPounds())), '16 lb');
 });
+
+test('an unlisted weight that version 1 logged is hers, until she declines it', () => {
+  const old = lifted(8, 12, { askedReps: undefined, ago: 4 });
+  assert.equal(adviceAfter([old]).instruction, '8 kg × 14');
+  assert.equal(adviceAfter([lifted(8, 16, { askedReps: undefined })]).instruction, '10 kg × 8');
+  assert.equal(adviceAfter([old, lifted(8, 14)]).instruction, '6 kg × 14');
+  assert.equal(adviceAfter([old, lifted(8, 12, { exercise: 'row' })]).instruction, '6 kg × 12');
+});
