@@ -3,8 +3,18 @@ import { useLiveAlertUpkeep } from '@/features/live/hooks/useLiveAlerts';
 import { useChatConnection } from '@/features/messages/hooks/useChatConnection';
 import { usePlanUpkeep } from '@/features/paywall/hooks/usePlanUpkeep';
 import { useOpeningUpkeep } from '@/features/player/hooks/useOpeningUpkeep';
-import { useTrainingReminders } from '@/features/reminders/hooks/useTrainingReminders';
+import { useAgenda } from '@/features/programs/hooks/useAgenda';
+import {
+  useAlertsEndAtSignOut,
+  useTrainingReminders,
+} from '@/features/reminders/hooks/useTrainingReminders';
+import { canAlertWhenClosed } from '@/services/device/alerts';
 import { useMoves } from '@/shared/state/useCatalog';
+
+function TrainingReminders() {
+  useTrainingReminders(useAgenda());
+  return null;
+}
 
 /** What runs for as long as she is signed in, whichever screen is open. */
 export function BackgroundWork() {
@@ -14,7 +24,7 @@ export function BackgroundWork() {
   useDownloadUpkeep();
   useOpeningUpkeep();
   useChatConnection();
-  useTrainingReminders();
+  useAlertsEndAtSignOut();
   useLiveAlertUpkeep();
-  return null;
+  return canAlertWhenClosed && <TrainingReminders />;
 }

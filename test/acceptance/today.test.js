@@ -206,3 +206,53 @@ test('for a member who picks freely, Today leads with a class that rests yesterd
   await button(page, 'Done').click();
   await see(page, 'Done for today');
 });
+
+test('a day’s two classes share her time, and where they can’t, one stand-in completes it', async () => {
+  const days = [
+    ['steady-on-your-feet', 'hip-mobility'],
+    ['ten-minute-glutes', 'bedtime-unwind'],
+  ].map((classIds, index) => ({ dayIndex: index + 1, classIds }));
+  await app.publish({
+    programs: [
+      {
+        id: 'pairs',
+        title: 'Pairs',
+        description: 'Two a day.',
+        publishedAt: '2026-01-05T00:00:00.000Z',
+        days,
+      },
+    ],
+  });
+  async function openAfter(classIds) {
+    const member = await app.signUp({ subscribed: true, answers: { usualMinutes: 15 } });
+    await storeRecords(member, 'enrollment', [enrollmentOf('pairs', monday)]);
+    await storeRecords(
+      member,
+      'workoutLog',
+      classIds.map((classId) => logOf({ day: tuesday, classId })),
+    );
+    return app.open({ member });
+  }
+
+  const page = await openAfter([]);
+  await button(page, /9 min · No equipment\s+Then Hip Mobility, 6 min\./).click();
+  await see(page, /^Your 1[02]-minute version/);
+  await playClass(page);
+  await finishAndLog(page);
+  await button(page, 'Done').click();
+  await button(page, 'Start workout').click();
+  await videoPasses(page, 0);
+  await finishAndLog(page);
+  await see(page, '15 of 180 minutes this week');
+
+  const later = await openAfter(days[0].classIds);
+  await see(later, 'Together they can’t be cut to 15 minutes.');
+  await see(later, 'Any of them counts as this workout.');
+  await button(later, /Glute Wake-Up/i)
+    .first()
+    .click();
+  await playClass(later);
+  await finishAndLog(later);
+  await button(later, 'Done').click();
+  await see(later, '2 of 2 workouts done. Well done.');
+});

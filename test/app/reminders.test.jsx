@@ -2,7 +2,8 @@ import { addDays, daysBetween, localDay, MINUTE_MS } from '@fourte/rules/basics/
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { liveSessionOf } from '../support/live';
-import { changeOf, logOf } from '../support/records';
+import { programOf } from '../support/programs';
+import { changeOf, enrollmentOf, logOf } from '../support/records';
 import { anyPasswordServer } from './support/anyPasswordServer';
 import { notificationCenter } from './support/native/notifications';
 import { fill, openApp, tap } from './support/openApp';
@@ -70,6 +71,20 @@ test('no reminder comes during a break, and they are already set for after it', 
   await turnRemindersOn(anyPasswordServer({ replies: { 'POST /sync': synced } }));
   await expectTriggers(Array(32).fill({ type: 'date' }));
   expect([10, 11]).toContain(daysBetween(today, localDay(triggers()[0].date)));
+});
+
+test('a reminder moves with its workout', async () => {
+  const today = localDay(Date.now());
+  const enrollment = changeOf('enrollment', enrollmentOf('one-day', today));
+  const move = { enrollmentId: enrollment.id, dayId: 1, from: today, to: addDays(today, 5) };
+  const changes = [enrollment, changeOf('movedWorkout', move)];
+  const replies = {
+    'GET /programs': [programOf('one-day', ['a'], { title: 'One day' })],
+    'POST /sync': { cursor: '2', changes, rejected: [], serverTime: new Date() },
+  };
+  await turnRemindersOn(anyPasswordServer({ replies }));
+  await expectTriggers(Array(32).fill({ type: 'date' }));
+  expect(localDay(triggers()[0].date)).toBe(move.to);
 });
 
 test('a denial links to the system’s settings, and allowing them there sets the reminders', async () => {

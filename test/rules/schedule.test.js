@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { reminderDates } from '@fourte/rules/live/reminders';
 import { circumstancesOf, profileOn } from '@fourte/rules/programs/adjustment';
 import { agendaOf, datesToMoveTo, lessonsOfDay } from '@fourte/rules/programs/agenda';
 import { followEnrollments } from '@fourte/rules/programs/enrollments';
@@ -198,4 +199,22 @@ test('days on which her program was paused weren’t planned', () => {
   assert.equal(weekOn(21, 'method', cameBackOn(21)), '1 of 2');
   assert.equal(weekOn(24, 'method', cameBackOn(21)), '1 of 2');
   assert.equal(weekOn(17, 'challenge', cameBackOn(17)), '1 of 5');
+});
+
+test('reminders follow a moved workout and a program’s own days, and then her weekdays', () => {
+  const remindedOn = (date, programId, facts) =>
+    reminderDates(agendaOn(date, programId, facts), {
+      ...USUAL_ANSWERS,
+      ...facts,
+      today: jan(date),
+    })
+      ?.slice(0, 8)
+      .map((day) => Number(day.slice(-2)))
+      .join(' ') ?? 'weekly';
+  assert.equal(remindedOn(4, null), 'weekly');
+  assert.equal(remindedOn(4, 'method'), 'weekly');
+  assert.equal(remindedOn(4, 'method', { movedWorkouts: [moved(1, 4, 6)] }), '5 6 7 9 11 12 14 16');
+  assert.equal(remindedOn(4, 'method', { logs: [did('a', 4)] }), '5 7 9 11 12 14 16 18');
+  assert.equal(remindedOn(4, 'challenge'), '4 5 6 8 9 11 12 14');
+  assert.equal(remindedOn(4, null, { breaks: [breakOf('ill', 5, 10)] }), '4 11 12 14 16 18 19 21');
 });
