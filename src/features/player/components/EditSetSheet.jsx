@@ -39,7 +39,9 @@ export function EditSetSheet({ player: { draft, closeSheet }, step, set: { load,
   return (
     <FormSheet form={form} title={move.name} onClose={closeSheet} submitLabel="Save set">
       <Text style={text.secondary}>
-        {usesDumbbells(move) ? 'The weight of one dumbbell, and your reps.' : 'Your reps.'}
+        {usesDumbbells(move)
+          ? `The weight of one dumbbell${load.seconds ? '' : ', and your reps'}.`
+          : 'Your reps.'}
       </Text>
       <LoadCounters control={form.control} move={move} name={move.name} />
       {Boolean(advice?.reason) && <Text style={text.caption}>{advice.reason}</Text>}
