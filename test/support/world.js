@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { setHidden } from '@fourte/server/features/community/moderation';
 import { goLive } from '@fourte/server/features/live/liveSessions';
+import { createLog } from '@fourte/server/services/log';
 import { say, startPair } from './chat.js';
 import { classOf } from './content.js';
 import { uploadPhoto } from './photos.js';
@@ -29,6 +30,8 @@ export async function startWorld(rows) {
   const lastMailTo = new Map();
   const server = await startServer({
     content: contentOf(rows),
+    // Calling every route reports a crash too, and that warning would look like a real one.
+    log: createLog({ level: 'error' }),
     mailer: { send: async ({ to, text }) => lastMailTo.set(to, text) },
   });
   await server.context.media.save(classOf().video, (file) => writeFile(file, `"${PAID}"`));
