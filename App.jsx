@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from '@/shared/state/useServices';
 import { AppRoot } from '@/shell/AppRoot';
@@ -11,7 +10,6 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <DeviceRoot>
         <SafeAreaProvider>
-          <StatusBar style="light" />
           <ErrorBoundary>
             <AppRoot />
           </ErrorBoundary>

@@ -1,22 +1,8 @@
-import { sumOf } from '../basics/numbers.js';
 import { usesDumbbells } from '../loads/dumbbells.js';
+import { toClockSec , lengthsFrom, secondsOf } from './classLength.js';
 import { personalMove } from './personalMove.js';
-import { lengthsFrom, secondsOf, shorterVersion } from './shorterVersion.js';
+import { shorterVersion } from './shorterVersion.js';
 import { lengthSecOf, sectionsOf } from './timeline.js';
-
-/** The second of the video that plays at `clockSec` on her clock. */
-export function toVideoSec({ parts }, clockSec) {
-  let leftSec = Math.max(0, clockSec);
-  for (const { startSec, endSec } of parts) {
-    if (leftSec < endSec - startSec) return startSec + leftSec;
-    leftSec -= endSec - startSec;
-  }
-  return parts.at(-1).endSec;
-}
-
-/** Her clock at a second of the video. Through a skipped stretch, it stands at the start of what follows. */
-export const toClockSec = ({ parts }, videoSec) =>
-  sumOf(parts, ({ startSec, endSec }) => Math.max(0, Math.min(videoSec, endSec) - startSec));
 
 function versionWithin(lesson, limit) {
   for (const minutes of lengthsFrom(limit)) {

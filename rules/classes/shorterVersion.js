@@ -2,16 +2,13 @@
 
 import { sumOf } from '../basics/numbers.js';
 import { SHORTER_LENGTHS } from '../profile/answers.js';
+import { secondsOf, VERSION_LENGTHS } from './classLength.js';
 import { endOf, lengthSecOf, sectionsOf } from './timeline.js';
 
 const MIN_WARM_UP_SEC = 120;
 const MIN_COOL_DOWN_SEC = 60;
 const MAX_UNDER_LIMIT_SEC = 180;
 
-/** The lengths that she can choose, and the shares of them that a class can get on a day with several. */
-export const VERSION_LENGTHS = [5, 6, 7, 8, 9, 10, 12, 15, 20, 25, 30];
-
-export const secondsOf = (parts) => sumOf(parts, ({ startSec, endSec }) => endSec - startSec);
 const movingSecOf = (pieces) =>
   sumOf(pieces, ({ steps }) => sumOf(steps, ({ lengthSec }) => lengthSec));
 const isSameRound = (a, b) => a.section === b.section && a.round === b.round;
@@ -156,14 +153,4 @@ export function shorterMinutesOf(row) {
       return parts ? [[limit, Math.round(secondsOf(parts) / 60)]] : [];
     }),
   );
-}
-
-/** A limit, and then the longer ones to fall back on. None for the whole class. */
-export const lengthsFrom = (limit) =>
-  limit ? [limit, ...SHORTER_LENGTHS.filter((length) => length > limit)] : [];
-
-/** How many minutes a class takes with her `limit`, from its preview alone. */
-export function minutesWithin({ shorterMin, durationMin }, limit) {
-  const length = lengthsFrom(limit).find((one) => shorterMin?.[one]);
-  return length ? shorterMin[length] : durationMin;
 }

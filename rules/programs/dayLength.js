@@ -1,5 +1,5 @@
 import { sumOf } from '../basics/numbers.js';
-import { minutesWithin, VERSION_LENGTHS } from '../classes/shorterVersion.js';
+import { minutesWithin, VERSION_LENGTHS } from '../classes/classLength.js';
 
 export const minutesOfAll = (lessons) => sumOf(lessons, ({ minutes }) => minutes);
 

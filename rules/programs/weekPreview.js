@@ -1,6 +1,6 @@
 import { sumOf } from '../basics/numbers.js';
+import { minutesWithin } from '../classes/classLength.js';
 import { classesOfDay, shortClassFor } from '../classes/recommend.js';
-import { minutesWithin } from '../classes/shorterVersion.js';
 import { METHOD_WORKOUTS } from '../vocabulary.js';
 import { minutesFreeAfter } from '../workouts/activity.js';
 import { minutesOfAll, shareTime } from './dayLength.js';

@@ -1,4 +1,4 @@
-import { toClockSec } from '../classes/personalClass.js';
+import { toClockSec } from '../classes/classLength.js';
 import { endOf, roundsOf } from '../classes/timeline.js';
 
 // The Player follows her class as intervals, end to end on her clock. Each has a `kind`, `startSec` and `lengthSec`:

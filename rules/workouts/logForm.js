@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../basics/days.js';
 import { sumOf } from '../basics/numbers.js';
-import { secondsOf } from '../classes/shorterVersion.js';
+import { secondsOf } from '../classes/classLength.js';
 import { check } from '../schemas/check.js';
 import { loadSchema } from '../schemas/workoutLog.js';
 import { summarizeHeartRate } from './heartRate.js';

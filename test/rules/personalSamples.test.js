@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { minutesWithin } from '@fourte/rules/classes/classLength';
 import { judgeFit } from '@fourte/rules/classes/fit';
 import { personalClass } from '@fourte/rules/classes/personalClass';
 import { personalMove } from '@fourte/rules/classes/personalMove';
-import { minutesWithin } from '@fourte/rules/classes/shorterVersion';
 import fc from 'fast-check';
 import { viewOfSamples } from '../support/catalogView.js';
 import { USUAL_ANSWERS } from '../support/client.js';

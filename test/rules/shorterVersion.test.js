@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { personalClass, toClockSec, toVideoSec } from '@fourte/rules/classes/personalClass';
-import { minutesWithin, shorterLengthsOf } from '@fourte/rules/classes/shorterVersion';
+import { toClockSec, toVideoSec , minutesWithin } from '@fourte/rules/classes/classLength';
+import { personalClass } from '@fourte/rules/classes/personalClass';
+import { shorterLengthsOf } from '@fourte/rules/classes/shorterVersion';
 import fc from 'fast-check';
 import { lessonOf } from '../support/catalogView.js';
 import { USUAL_ANSWERS } from '../support/client.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@fourte/rules/basics/days';
-import { secondsOf } from '@fourte/rules/classes/shorterVersion';
+import { secondsOf } from '@fourte/rules/classes/classLength';
 import { check } from '@fourte/rules/schemas/check';
 import { workoutDraftSchema } from '@fourte/rules/schemas/workoutDraft';
 import { logFormOf } from '@fourte/rules/workouts/logForm';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { toClockSec, toVideoSec } from '@fourte/rules/classes/personalClass';
+import { toClockSec, toVideoSec } from '@fourte/rules/classes/classLength';
 import { endOf } from '@fourte/rules/classes/timeline';
 
 const secondsIn = (steps, name) =>

@@ -1,5 +1,4 @@
-import { toClockSec } from '@fourte/rules/classes/personalClass';
-import { secondsOf } from '@fourte/rules/classes/shorterVersion';
+import { toClockSec , secondsOf } from '@fourte/rules/classes/classLength';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';

@@ -1,4 +1,4 @@
-import { secondsOf } from '@fourte/rules/classes/shorterVersion';
+import { secondsOf } from '@fourte/rules/classes/classLength';
 import { logFormSchema } from '@fourte/rules/schemas/workoutDraft';
 import { summarizeHeartRate } from '@fourte/rules/workouts/heartRate';
 import {

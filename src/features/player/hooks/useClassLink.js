@@ -1,4 +1,4 @@
-import { VERSION_LENGTHS } from '@fourte/rules/classes/shorterVersion';
+import { VERSION_LENGTHS } from '@fourte/rules/classes/classLength';
 import { check } from '@fourte/rules/schemas/check';
 import { programDayLinkSchema } from '@fourte/rules/schemas/workoutLog';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';

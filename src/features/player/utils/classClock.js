@@ -1,4 +1,4 @@
-import { toClockSec, toVideoSec } from '@fourte/rules/classes/personalClass';
+import { toClockSec, toVideoSec } from '@fourte/rules/classes/classLength';
 import { createListeners } from '@/lib/listeners';
 
 export const EXTRA_REST_SEC = 15;

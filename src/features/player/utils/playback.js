@@ -1,5 +1,5 @@
 import { clamp } from '@fourte/rules/basics/numbers';
-import { toClockSec, toVideoSec } from '@fourte/rules/classes/personalClass';
+import { toClockSec, toVideoSec } from '@fourte/rules/classes/classLength';
 import { createListeners } from '@/lib/listeners';
 import { startLocalVideo } from './localVideo';
 

@@ -1,4 +1,4 @@
-import { toClockSec } from '@fourte/rules/classes/personalClass';
+import { toClockSec } from '@fourte/rules/classes/classLength';
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
