@@ -74,7 +74,7 @@ function optionalClass(schedule, member) {
  */
 export function agendaOf(enrollments, known) {
   const enrollment = currentEnrollment(enrollments);
-  const member = { ...known, ...schedulingFacts(enrollment, enrollments, known) };
+  const member = { ...known, enrollments, ...schedulingFacts(enrollment, enrollments, known) };
   const isActive = enrollment?.state === 'active';
   const schedule = isActive ? scheduleWorkouts(enrollment, member) : [];
   return {

@@ -4,6 +4,7 @@ import { METHOD_WORKOUTS } from '../vocabulary.js';
 import { logsOfWeek, minutesFreeAfter } from '../workouts/activity.js';
 import { isDayOff } from './breaks.js';
 import { activeSince } from './enrollments.js';
+import { datesDone } from './progress.js';
 import { inWeekOf, methodDaysPerWeek, scheduleWorkouts } from './schedule.js';
 
 const classLogsOfWeek = (logs, today) =>
@@ -35,6 +36,15 @@ function countPlanned(enrollment, member) {
   return Math.max(count, Math.min(count + laterDays.length, methodDaysPerWeek(member.profile)));
 }
 
+/** On how many days this week she followed another program, before she changed to this one. */
+function countDaysBeforeSwitch(enrollment, { enrollments, done, today }) {
+  const [monday, since] = [mondayOf(today), activeSince(enrollment)];
+  const dates = enrollments
+    .flatMap(({ days }) => datesDone(days))
+    .filter((date) => date >= monday && date < since && !done.some((one) => one.date === date));
+  return new Set(dates).size;
+}
+
 /**
  * This week's `plannedDays`, how many of them she has done, and whether that makes it complete.
  * Another class makes up for a workout that she missed, but not for one that is still to come.
@@ -50,7 +60,9 @@ export function weekStanding(enrollment, schedule, member) {
   const isInMethod = Boolean(enrollment?.program.blockNumber);
   const hasJustFinished = enrollment?.state === 'completed' && workoutsDone > 0;
   if (enrollment?.state === 'active' || (hasJustFinished && !isInMethod)) {
-    plannedDays = Math.max(countPlanned(enrollment, member), workoutsDone + workoutsLeft);
+    plannedDays =
+      Math.max(countPlanned(enrollment, member), workoutsDone + workoutsLeft) +
+      countDaysBeforeSwitch(enrollment, member);
   } else if (isInMethod) plannedDays = Math.min(plannedDays, methodDaysPerWeek(profile));
 
   const daysCounted = workoutsLeft > 0 ? plannedDays - workoutsLeft : Infinity;

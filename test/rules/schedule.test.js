@@ -218,3 +218,21 @@ test('reminders follow a moved workout and a program’s own days, and then her 
   assert.equal(remindedOn(4, 'challenge'), '4 5 6 8 9 11 12 14');
   assert.equal(remindedOn(4, null, { breaks: [breakOf('ill', 5, 10)] }), '4 11 12 14 16 18 19 21');
 });
+
+test('changing programs midweek keeps the days that she did in the first', () => {
+  const enrollments = [
+    started({ id: 'first', programId: 'challenge' }, 4),
+    started({ id: 'hers', programId: 'method' }, 7),
+  ];
+  function weekAfter(logs, today) {
+    const followed = followEnrollments({ enrollments, programs, logs, today });
+    return agendaOf(followed, { profile: { ...USUAL_ANSWERS, today }, classesById, logs }).week;
+  }
+  const logs = [did('a', 4), did('b', 5), did('a', 7), did('b', 9)];
+  assert.deepEqual(weekAfter(logs.slice(0, 2), jan(7)), {
+    daysDone: 2,
+    plannedDays: 4,
+    isComplete: false,
+  });
+  assert.deepEqual(weekAfter(logs, jan(9)), { daysDone: 4, plannedDays: 4, isComplete: true });
+});
