@@ -127,11 +127,14 @@ export function suggestedProgram(programs, { profile, enrollments, classesById }
   );
 }
 
-/** In pregnancy and soon after a birth: her stage's program, if she is still in another. */
+/** In pregnancy and soon after a birth: her stage's program, if she is still in another, or in one that she has outgrown. */
 export function programToSwitchTo(programs, { enrollment, ...member }) {
   if (!isUnderWay(enrollment) || !needsStageProgram(member.profile)) return undefined;
   const suggested = suggestedProgram(programs, member);
-  return suggested?.lifeStage && suggested.lifeStage !== enrollment.program.lifeStage
+  const { program } = enrollment;
+  if (!suggested?.lifeStage || suggested === program) return undefined;
+  const fit = judgeProgramFit(program, member.profile, member.classesById);
+  return suggested.lifeStage !== program.lifeStage || isOutgrown(fit, member.profile)
     ? suggested
     : undefined;
 }

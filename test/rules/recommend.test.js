@@ -5,7 +5,12 @@ import { judgeFit } from '@fourte/rules/classes/fit';
 import { picksFor } from '@fourte/rules/classes/picks';
 import { gentleClassFor, standInsFor } from '@fourte/rules/classes/recommend';
 import { lessonsOfDay } from '@fourte/rules/programs/agenda';
-import { judgeProgramFit, programsInOrder, suggestedProgram } from '@fourte/rules/programs/choose';
+import {
+  judgeProgramFit,
+  programsInOrder,
+  programToSwitchTo,
+  suggestedProgram,
+} from '@fourte/rules/programs/choose';
 import { daysWithProgress } from '@fourte/rules/programs/progress';
 import { adviseLevel } from '@fourte/rules/workouts/levelAdvice';
 import { lessonOf, viewOfSamples } from '../support/catalogView.js';
@@ -156,6 +161,27 @@ test('after a birth, one tap starts the program for the stage that she has reach
     'return-to-strength',
   );
   assert.equal(suggested({ birthDate: '2026-03-01' }), 'return-to-strength');
+});
+
+test('once her recovery is over, Today points from the recovery program to the next', () => {
+  const { programs, classesById } = samples;
+  function pointedTo(programId, hadPostnatalCheck) {
+    const enrollment = {
+      programId,
+      program: programs.find(({ id }) => id === programId),
+      state: 'active',
+    };
+    const profile = profileOf({ birthDate: '2026-11-03', hadPostnatalCheck });
+    return programToSwitchTo(programs, {
+      enrollment,
+      enrollments: [enrollment],
+      profile,
+      classesById,
+    })?.id;
+  }
+  assert.equal(pointedTo('first-weeks-after-a-birth', false), undefined);
+  assert.equal(pointedTo('first-weeks-after-a-birth', true), 'return-to-strength');
+  assert.equal(pointedTo('return-to-strength', true), undefined);
 });
 
 test('no step up in level is offered in pregnancy or soon after a birth, but a step down is', () => {
