@@ -69,7 +69,8 @@ function liftsComparedOver(weeks, histories, { today }) {
   return histories.flatMap(([exercise, history]) => {
     const from = firstRealTestFrom(strongestUpTo(addDays(today, -7 * weeks), history), history);
     const to = strongestUpTo(today, history);
-    const isComparable = from && to && from.kg > 0 === to.kg > 0;
+    // For a newer member the two spans overlap, and one workout could fall in both.
+    const isComparable = from && to && from !== history.at(-1) && from.kg > 0 === to.kg > 0;
     return isComparable ? { exercise, from, to, gain: strengthOf(to) / strengthOf(from) - 1 } : [];
   });
 }

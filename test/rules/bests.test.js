@@ -70,3 +70,9 @@ test('a newer member is compared with her start, and nobody is told of a loss', 
   assert.equal(gainOf([lifted(10, 12, { ago: 58 }), lifted(12, 12, { ago: 40 })]), null);
   assert.equal(gainOf([]), null);
 });
+
+test('a move that she did only once isn’t compared with itself', () => {
+  const once = lifted(6, 12, { ago: 16, exercise: 'row' });
+  const { percent, count } = gainOf([lifted(0, 10, { ago: 18 }), once, lifted(0, 14)]);
+  assert.deepEqual([percent, count], [10, 1]);
+});
