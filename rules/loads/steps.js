@@ -49,7 +49,13 @@ export function liftOf({ move, reps, seconds, harder, isLighter = false }, profi
 /** Completes `{kg, reps, reason}` with the one `instruction` that she reads. */
 export function withInstruction(advice, { units, seconds }) {
   const load = seconds ? { ...advice, reps: 0, seconds } : advice;
-  const instruction = formatLoad(load, units) + (advice.isSlower ? ', slower' : '');
+  const instruction = [
+    formatLoad(load, units),
+    advice.isSlower && 'slower',
+    advice.dropsWeights && 'no weights',
+  ]
+    .filter(Boolean)
+    .join(', ');
   return { isSlower: false, offer: null, ...load, instruction };
 }
 
@@ -94,8 +100,9 @@ function stepUpTimed({ kg, felt, easyRun = 0 }, { nextKg, size, moveUp }, { form
     return { kg: nextKg, reason: `${because}, so ${moveUp}.` };
   }
   if (!nextKg) return { kg, reason: 'That went well, so keep it up.' };
-  if (size === 'tooFar')
-    {return { kg, reason: `Your ${format(nextKg)} is too big a jump, so stay here.` };}
+  if (size === 'tooFar') {
+    return { kg, reason: `Your ${format(nextKg)} is too big a jump, so stay here.` };
+  }
   const more = countOf(workoutsLeft, 'more easy workout');
   if (size === 'near') return { kg, reason: `After ${more}, you move up to ${format(nextKg)}.` };
   const until = workoutsLeft > 0 ? ` for ${more}` : '. Tap Too easy when you’re ready';
@@ -171,7 +178,12 @@ export function stepDown(last, lift, because) {
   }
   const reps = Math.max(1, Math.min(last.reps, targetReps) - REPS_STEP);
   if (last.kg > 0 && reps < FEWEST_REPS - REPS_STEP) {
-    return { kg: 0, reps: targetReps, reason: `${because}, so put the weights down.` };
+    return {
+      kg: 0,
+      reps: targetReps,
+      dropsWeights: true,
+      reason: `${because}, so put the weights down.`,
+    };
   }
   return {
     kg: last.kg,

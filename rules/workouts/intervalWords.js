@@ -13,9 +13,9 @@ const BADGES = {
   chosen: 'Your choice',
 };
 
-/** "Pick up your 12s", when her next move needs other dumbbells than her last. */
+/** "Pick up 12 kg", when her next move needs other dumbbells than her last. */
 function describePickUp({ kg, previous }, units) {
-  return kg > 0 && kg !== previous?.kg && `Pick up your ${WEIGHT_UNITS[units].show(kg)}s`;
+  return kg > 0 && kg !== previous?.kg && `Pick up ${WEIGHT_UNITS[units].format(kg)}`;
 }
 
 function placeOf(interval, units) {

@@ -41,7 +41,7 @@ function cuesOver(...states) {
 test('a rest previews her next move, and says which dumbbells to pick up', () => {
   const wordsAt = (second) => describeInterval(intervalAt(intervals, second), 'metric');
   const summaryAt = (second) => ['place', 'name', 'load'].map((part) => wordsAt(second)[part]);
-  assert.deepEqual(summaryAt(125), ['Rest · Pick up your 6s', 'Goblet squat', '6 kg × 12']);
+  assert.deepEqual(summaryAt(125), ['Rest · Pick up 6 kg', 'Goblet squat', '6 kg × 12']);
   assert.deepEqual(summaryAt(130), ['Circuit · Round 1 of 2', 'Goblet squat', '6 kg × 12']);
   assert.deepEqual(summaryAt(170), ['Rest · Up next', 'Row', '6 kg × 12']);
   assert.equal(wordsAt(1195).name, 'Well done');

@@ -67,6 +67,11 @@ test('its weight follows her effort, with a reason that speaks of no reps', () =
   }
 });
 
+test('with nothing lighter to take, the instruction says to go without', () => {
+  const allOut = timed(6, { rpe: 10 });
+  assert.equal(timedAdvice([allOut, { ...allOut }]).instruction, '40 sec, no weights');
+});
+
 test('Too easy changes its next round, and the log holds the last one', () => {
   const draft = draftAfter([0, 1200]);
   const [{ step, load }] = guideOf(FINISHER, LIFTER).sets.values();

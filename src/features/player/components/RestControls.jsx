@@ -34,15 +34,16 @@ function Answer({ label, selected, scale, onPress }) {
   );
 }
 
-/** What her answer has changed about that move's next round, if it has one. */
+/** What her answer means for that move's next round, if it has one. */
 function describeNextRound(sets, step, load) {
-  const later = [...sets.values()].find(
-    (set) =>
-      set.step.startSec > step.startSec &&
-      set.load.exercise === load.exercise &&
-      (set.load.kg !== load.kg || set.load.reps !== load.reps || set.advice?.isSlower),
+  const later = [...sets.values()].filter(
+    (set) => set.step.startSec > step.startSec && set.load.exercise === load.exercise,
   );
-  return later?.advice && `Next round: ${later.advice.instruction}`;
+  const changed = later.find(
+    (set) => set.load.kg !== load.kg || set.load.reps !== load.reps || set.advice?.isSlower,
+  );
+  if (changed) return changed.advice && `Next round: ${changed.advice.instruction}`;
+  return later.length > 0 && load.felt === 'too_easy' && 'Stay with this for today';
 }
 
 /** The set before this rest, as she did it, and `answer(felt)` to say how it felt. */
