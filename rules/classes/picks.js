@@ -46,8 +46,9 @@ function recentWork(logs, today, classesById) {
       .flatMap((log) => areasTiredBy(log, classesById));
     return ALL_AREAS.filter((area) => tired.includes(area));
   });
+  const onlyBefore = before.filter((area) => !now.includes(area));
   const phrases = [
-    before.some((area) => !now.includes(area)) && `your ${nameAreas(before)} yesterday`,
+    onlyBefore.length > 0 && `your ${nameAreas(onlyBefore)} yesterday`,
     now.length > 0 && `your ${nameAreas(now)} today`,
   ];
   return { areas: [...before, ...now], summary: listOf(phrases.filter(Boolean)) };
@@ -133,7 +134,7 @@ export function picksFor({ classesById, programs, profile, logs, isLocked = () =
   const bestByCategory = new Map();
   for (const lesson of candidatesAmong([...classesById.values()], programs, isLocked)) {
     const fit = judgeFit(lesson, profile);
-    if (!fit.hasEquipment) continue;
+    if (!fit.hasEquipment || (isLowDay(profile) && lesson.category === 'hiit')) continue;
     const candidate = { lesson, fits: fit.fits, drawbacks: drawbacksOf(lesson, fit, member) };
     const best = bestByCategory.get(lesson.category);
     if (!best || byDrawbacks(candidate, best) < 0) bestByCategory.set(lesson.category, candidate);

@@ -85,6 +85,10 @@ test('her first pick rests what she trained yesterday, and says so', () => {
     lead({}, [did('legs', 4), did('arms', 5)]),
     'stretch: You trained your lower body yesterday and your upper body today, so here is something gentle.',
   );
+  assert.match(
+    lead({}, [did('legs', 4), did('arms', 4), did('legs', 5)]),
+    /your upper body yesterday and your lower body today/,
+  );
   assert.match(lead({}, [did(null, 4, { activity: 'run' })]), /^arms/);
 });
 
@@ -161,6 +165,14 @@ test('after a birth, one tap starts the program for the stage that she has reach
     'return-to-strength',
   );
   assert.equal(suggested({ birthDate: '2026-03-01' }), 'return-to-strength');
+});
+
+test('no HIIT is picked for a day when she is low on energy', () => {
+  const hasHiit = (answers) => picks(answers).some(({ lesson }) => lesson.category === 'hiit');
+  assert.deepEqual(
+    ['good', 'low'].map((energy) => hasHiit({ energy, goal: 'lose_fat' })),
+    [true, false],
+  );
 });
 
 test('once her recovery is over, Today points from the recovery program to the next', () => {
