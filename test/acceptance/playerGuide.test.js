@@ -155,6 +155,13 @@ test('in a rest she corrects her set and says how it felt, which changes her nex
   });
 });
 
+test('Too easy is answered also while her loads are held', async () => {
+  const { page } = await play({ goEasyOn: ['pregnancy'] });
+  await pauseAt(page, endOf(squats));
+  await byRole(page, 'radio', 'Too easy').click();
+  await see(page, 'Stay with this for today');
+});
+
 test('It hurt offers another move at once, and her other devices remember the one that she picks', async () => {
   const { page, member } = await play();
   await pauseAt(page, endOf(squats));

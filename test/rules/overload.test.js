@@ -157,7 +157,7 @@ test('a dumbbell that is too heavy for a move is never her way into it, and she 
   );
   assert.equal(next([lifted(0, 16)], owns), '10 kg × 8');
   const struggles = [4, 2].map((ago) => lifted(10, 5, { ago, felt: 'too_hard' }));
-  assert.match(read(struggles, owns), /^12 reps .* put the weights down\.$/);
+  assert.match(read(struggles, owns), /^12 reps, no weights .* put the weights down\.$/);
 });
 
 test('loads never pass between a move and its options', () => {
