@@ -1,5 +1,6 @@
 import { BACKUP_DAYS } from '@fourte/rules/accounts';
 import { countOf } from '@fourte/rules/basics/text';
+import { withMigrator } from '../db/openDatabase.js';
 import { reconcileTombstones } from '../features/account/deleteAccount.js';
 import { markMediaFolder } from '../features/media/folderMark.js';
 import { backUp, restoreBackup } from '../features/operations/backups.js';
@@ -14,6 +15,17 @@ async function check(context) {
     .join('\n');
   if (results.some(({ isSound }) => !isSound)) throw new SetupError(report);
   return report;
+}
+
+// Opening a context would migrate it, and a backup made for an upgrade must be of what was there before.
+function refuseOlderDatabase(command) {
+  const { databaseUrl } = command.parent.readParts(['DATABASE_URL', 'MEDIA_DIR']).settings;
+  return withMigrator(databaseUrl, async (migrator) => {
+    if ((await migrator.pending()).length === 0) return;
+    throw new SetupError(
+      'This release hasn’t run on that database yet. Back it up with the release that has, or with pg_dump and a copy of MEDIA_DIR.',
+    );
+  });
 }
 
 async function runBackup(context, folder) {
@@ -57,6 +69,7 @@ export function addServerCommands(program) {
       `copy the database and any new media, and remove backups over ${BACKUP_DAYS} days old`,
     )
     .argument('<folder>', 'where to keep them', parsePath)
+    .hook('preAction', refuseOlderDatabase)
     .action(withServersMedia(runBackup));
   program
     .command('restore-backup')

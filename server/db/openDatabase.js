@@ -13,29 +13,33 @@ async function importModulesIn(name) {
   );
 }
 
-// Migrations and the record of them share one transaction, so a start that is cut short leaves neither.
-async function migrate(sequelize, transaction) {
+async function createMigrator(sequelize, transaction) {
   const run = (sql, bind) => sequelize.query(sql, { bind, transaction });
   // Processes that start together take turns.
   await run(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
   await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
   const files = await importModulesIn('migrations');
-  await new Umzug({
+  return new Umzug({
     migrations: files.map(({ name, sql }) => ({ name, up: () => run(sql) })),
     storage: {
       executed: async () => (await run('SELECT name FROM migrations'))[0].map(({ name }) => name),
       logMigration: ({ name }) => run('INSERT INTO migrations VALUES ($1)', [name]),
       unlogMigration: ({ name }) => run('DELETE FROM migrations WHERE name = $1', [name]),
     },
-  }).up();
+  });
+}
+
+/** Runs `work(umzug)`. Migrations and the record of them share one transaction, so a failure leaves neither. */
+export async function withMigrator(databaseUrl, work) {
+  const sequelize = await connect(databaseUrl);
+  await sequelize
+    .transaction((transaction) => createMigrator(sequelize, transaction).then(work))
+    .finally(() => sequelize.close());
 }
 
 /** Connects and migrates. The result holds each model by name, `transaction`, and `query`, which runs bound SQL and returns its rows. */
 export async function openDatabase(databaseUrl, options) {
-  const migrator = await connect(databaseUrl);
-  await migrator
-    .transaction((transaction) => migrate(migrator, transaction))
-    .finally(() => migrator.close());
+  await withMigrator(databaseUrl, (migrator) => migrator.up());
   const sequelize = await connect(databaseUrl, options);
   const modelFiles = await importModulesIn('models');
   for (const { define } of modelFiles) define(sequelize);

@@ -4,6 +4,7 @@ import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import { DAY_MS } from '@fourte/rules/basics/days';
+import { connect } from '@fourte/server/db/connection';
 import { reconcileTombstones } from '@fourte/server/features/account/deleteAccount';
 import { backUp } from '@fourte/server/features/operations/backups';
 import { photoKeyOf } from '@fourte/server/features/photos/photos';
@@ -11,7 +12,7 @@ import { execa } from 'execa';
 import { needsPgTools, runBackupCommand } from '../support/backup.js';
 import { folderOf, writeFiles } from '../support/contentFolder.js';
 import { uploadPhoto } from '../support/photos.js';
-import { startServer } from '../support/server.js';
+import { createScratch, startServer } from '../support/server.js';
 
 const server = await startServer();
 after(server.close);
@@ -85,6 +86,17 @@ describe('a backup', needsPgTools, () => {
     for (const { photo } of [missing, emptied]) {
       assert.ok((await readFile(path.join(folder, 'media', photo))).length > 0);
     }
+  });
+
+  test('never migrates the database that it is to keep', async (t) => {
+    const scratch = await createScratch();
+    const sequelize = await connect(scratch.environment.DATABASE_URL);
+    t.after(() => sequelize.close().then(scratch.remove));
+    await assert.rejects(
+      runBackupCommand(scratch.environment, 'backup', await folderOf(t, {})),
+      /hasn’t run on that database yet/,
+    );
+    assert.deepEqual(await sequelize.getQueryInterface().showAllTables(), []);
   });
 
   test('refuses a folder whose media someone else put there', async (t) => {
