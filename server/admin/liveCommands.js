@@ -8,6 +8,7 @@ import {
   moveLive,
 } from '../features/live/liveSessions.js';
 import { parsedBy, withContext } from './commandParts.js';
+import { timeIn } from './output.js';
 
 const LIVE_ID = ['<live-id>', 'the id of an imported live class'];
 
@@ -15,13 +16,13 @@ const parseMinutes = (text) => parsedBy(wholeBetween(1, MAX_LIVE_MIN))(Number(te
 
 async function setStream(context, id, streamUrl, { unchecked }) {
   const { title, startsAt } = await goLive(context, id, streamUrl, { check: !unchecked });
-  const when = startsAt > context.now() ? `from ${startsAt.toISOString()}` : 'now';
+  const when = startsAt > context.now() ? `from ${timeIn(context.settings, startsAt)}` : 'now';
   return `"${title}" plays this stream ${when}.`;
 }
 
 async function move(context, id, newStart) {
   const { title, startsAt } = await moveLive(context, id, newStart);
-  return `"${title}" now starts at ${startsAt.toISOString()}.`;
+  return `"${title}" now starts at ${timeIn(context.settings, startsAt)}.`;
 }
 
 async function extend(context, id, minutes) {

@@ -6,7 +6,8 @@ import { wholeBetween } from '@fourte/rules/schemas/fields';
 import { resetName, setHidden, setSuspension } from '../features/community/moderation.js';
 import { closeReport, listReports } from '../features/community/reports.js';
 import { removeAvatar } from '../features/photos/avatars.js';
-import { EMAIL, findMember, parsedBy, withContext } from './commandParts.js';
+import { EMAIL, findMember, parsedBy, withContext, withServersMedia } from './commandParts.js';
+import { timeIn } from './output.js';
 
 const WRITING_ID = ['<id>', 'of a post or a comment, as "reports" shows it'];
 
@@ -15,12 +16,12 @@ const parseDays = (argument) => parsedBy(wholeBetween(1, 366))(Number(argument))
 // Control characters are spelled out, so that a member's text can't steer the terminal or forge a line.
 const quoted = (text) => inspect(text, { breakLength: Infinity });
 
-function describeReport({ member, state, ...report }, now) {
+function describeReport({ member, state, ...report }, { settings, now }) {
   const note = (isSo, word) => (isSo ? ` (${word})` : '');
   const subject = (id) => id && id + note(state !== 'shown', state);
   const fields = {
     Report: report.id + note(report.closedAt, 'closed'),
-    Member: `${quoted(member.displayName)}, ${member.email}${note(isSuspended(member, now), 'suspended')}`,
+    Member: `${quoted(member.displayName)}, ${member.email}${note(isSuspended(member, now()), 'suspended')}`,
     Reason: report.reason,
     Post: subject(report.postId),
     Comment: subject(report.commentId),
@@ -28,7 +29,7 @@ function describeReport({ member, state, ...report }, now) {
     Photo: report.photoUrl,
   };
   return [
-    `${report.createdAt.toISOString()} from ${report.reporterEmail ?? 'a member who has left'}`,
+    `${timeIn(settings, report.createdAt)} from ${report.reporterEmail ?? 'a member who has left'}`,
     ...Object.entries(fields).flatMap(([label, value]) =>
       value ? `${label}:`.padEnd(9) + value : [],
     ),
@@ -37,7 +38,7 @@ function describeReport({ member, state, ...report }, now) {
 
 async function showReports(context, options) {
   const reports = await listReports(context, options);
-  const described = reports.toReversed().map((report) => describeReport(report, context.now()));
+  const described = reports.toReversed().map((report) => describeReport(report, context));
   return described.join('\n\n') || `There are no ${options.all ? '' : 'open '}reports.`;
 }
 
@@ -68,7 +69,7 @@ async function clearPhoto(context, email) {
 async function suspend(context, email, { days }) {
   const until = new Date(days ? context.now() + days * DAY_MS : NO_END);
   await setSuspension(context, (await findMember(context, email)).id, until);
-  return `${email} is suspended until ${days ? until.toISOString() : 'you run "unsuspend"'}.`;
+  return `${email} is suspended until ${days ? timeIn(context.settings, until) : 'you run "unsuspend"'}.`;
 }
 
 async function unsuspend(context, email) {
@@ -91,7 +92,7 @@ export function addModerationCommands(program) {
     .command('hide')
     .description('hide a comment, or a post with its comments and photo, and close its reports')
     .argument(...WRITING_ID)
-    .action(withContext(hide, ['MEDIA_DIR']));
+    .action(withContext(hide));
   program
     .command('restore')
     .description('show a hidden post or comment again')
@@ -106,7 +107,7 @@ export function addModerationCommands(program) {
     .command('reset-photo')
     .description('remove a member’s profile photo')
     .argument(...EMAIL)
-    .action(withContext(clearPhoto, ['MEDIA_DIR']));
+    .action(withServersMedia(clearPhoto));
   program
     .command('suspend')
     .description('keep a member out of the community and messages; her classes stay open')

@@ -116,7 +116,7 @@ describe('npm run admin', { concurrency: 2 }, () => {
     }
     assert.equal((await fetch(listed.split(post.id)[1].match(/Photo: +(.*)/)[1])).status, 200);
 
-    await done({ MEDIA_DIR }, 'hide', post.id);
+    await done({}, 'hide', post.id);
     assert.equal(await feedSize(), 0);
     await done({}, 'restore', post.id);
     assert.equal(await feedSize(), 1);

@@ -92,7 +92,8 @@ test('going live and attaching a replay refuse what members couldn’t play', as
 
 async function admin(...command) {
   const { DATABASE_URL, PUBLIC_URL } = server.environment;
-  return (await runAdmin({ DATABASE_URL, PUBLIC_URL }, ...command)).all;
+  return (await runAdmin({ DATABASE_URL, PUBLIC_URL, TIME_ZONE: 'America/Chicago' }, ...command))
+    .all;
 }
 
 test('go-live takes only an address that a browser could play as a stream', async (t) => {
@@ -132,7 +133,7 @@ test('the commands move, extend and cancel a class, and importing the same file 
       admin('move-live', 'core', '2999-01-04T18:30-05:00'),
       admin('extend-live', 'core', '15'),
     ]),
-    ['"Core" now starts at 2999-01-04T23:30:00.000Z.', '"Core" now lasts 45 minutes.'],
+    ['"Core" now starts at 2999-01-04 17:30 CST.', '"Core" now lasts 45 minutes.'],
   );
   assert.equal(await admin('cancel-live', 'core'), '"Core" is canceled.');
 
