@@ -63,7 +63,10 @@ test('her export holds all of hers, and no secret or other member’s data', asy
 test('her spreadsheets are by date and in her units, and her text stays text', async () => {
   const member = await server.signUp({ answers: { units: 'imperial' } });
   const { store } = WEIGHT_UNITS.imperial;
-  const loads = [{ exercise: moveOf().id, kg: store(15), reps: 12 }];
+  const loads = [
+    { exercise: moveOf().id, kg: store(15), reps: 12 },
+    { exercise: 'swing', name: 'Swing', kg: store(20), reps: 0, seconds: 40 },
+  ];
   await storeRecords(member, 'workoutLog', [
     logOf({ day: '2027-01-06', minutes: 20, rpe: 6, loads, note: '=1+1;"so"\ngood 💪' }),
     logOf({
@@ -79,7 +82,7 @@ test('her spreadsheets are by date and in her units, and her text stays text', a
 
   assert.deepEqual((await linesOf(member, 'workouts.csv')).slice(1), [
     '"2027-01-04","Walk",30,,"",,,',
-    `"2027-01-06","Squat School",20,6,"Goblet squat 15 lb × 12",,,"'=1+1;""so""\ngood 💪"`,
+    `"2027-01-06","Squat School",20,6,"Goblet squat 15 lb × 12, Swing 20 lb × 40 sec",,,"'=1+1;""so""\ngood 💪"`,
     '',
   ]);
   assert.deepEqual(await linesOf(member, 'measurements.csv'), [
