@@ -3,7 +3,6 @@ import { countOf, listOf } from '@fourte/rules/basics/text';
 import { personalClass } from '@fourte/rules/classes/personalClass';
 import { SHORTER_LENGTHS } from '@fourte/rules/profile/answers';
 import { minutesOfAll } from '@fourte/rules/programs/dayLength';
-import { programDayOf } from '@fourte/rules/programs/enrollments';
 import { ENERGY_LEVELS, isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
@@ -133,9 +132,7 @@ export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
         onChange={(equipment) => adjust.run({ equipment })}
       />
       <Outcome workout={workout} profile={profile} />
-      {day && needsStandIn && (
-        <StandIns lesson={lesson} programDay={programDayOf(enrollment, day)} onLeave={onClose} />
-      )}
+      {day && needsStandIn && <StandIns workout={workout} onLeave={onClose} />}
       {day && isLowDay(profile) && <GentleClass onLeave={onClose} />}
       {onMove && <Button variant="secondary" label="Move to another day" onPress={onMove} />}
     </Sheet>

@@ -1,4 +1,5 @@
 import { gentleClassFor, standInsFor } from '@fourte/rules/classes/recommend';
+import { programDayOf } from '@fourte/rules/programs/enrollments';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Text } from 'react-native';
@@ -18,18 +19,19 @@ function usePlayableClasses() {
   return { viewer, playable };
 }
 
-/** Classes that complete `programDay` in place of `lesson`, which is missing if it has left the catalog. */
-export function StandIns({ lesson, programDay, onLeave }) {
+/** Other classes that complete a workout's `day` in place of its `lesson`, which is missing if it has left the catalog. */
+export function StandIns({ workout: { lesson, enrollment, day }, onLeave }) {
   const navigation = useNavigation();
   const { viewer, playable } = usePlayableClasses();
-  const standIns = useMemo(
-    () => standInsFor(lesson, playable, viewer.profile),
-    [lesson, playable, viewer],
-  );
+  const standIns = useMemo(() => {
+    const ownIds = day.slots.flatMap(({ classIds }) => classIds);
+    const others = playable.filter(({ id }) => !ownIds.includes(id));
+    return standInsFor(lesson, others, viewer.profile);
+  }, [lesson, day, playable, viewer]);
 
   function open({ id }) {
     onLeave?.();
-    navigation.navigate('ClassDetail', { classId: id, ...programDay });
+    navigation.navigate('ClassDetail', { classId: id, ...programDayOf(enrollment, day) });
   }
 
   if (standIns.length === 0) return null;

@@ -86,7 +86,7 @@ export function ProgramDaySheet({ program, enrollment, day, agenda, onClose }) {
           <SlotNote slot={day.slots[slot]} lesson={lesson} />
         </Fragment>
       ))}
-      {isOpen && !next && <StandIns programDay={programDay} onLeave={onClose} />}
+      {isOpen && !next && <StandIns workout={workout} onLeave={onClose} />}
       {next && (
         <View style={arrange.wrap}>
           <Chip label="Adjust today" onPress={() => setSheet('adjust')} />

@@ -1,4 +1,3 @@
-import { programDayOf } from '@fourte/rules/programs/enrollments';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { View } from 'react-native';
 import { GentleClass, StandIns } from '@/features/programs/components/OtherClasses';
@@ -100,7 +99,7 @@ export function ActiveProgram({ agenda, onOpenProgram, onOpenSheet }) {
         >
           <View style={arrange.wrap}>{programChip}</View>
         </TodayCard>
-        <StandIns programDay={programDayOf(enrollment, day)} />
+        <StandIns workout={workout} />
       </>
     );
   }
@@ -109,9 +108,7 @@ export function ActiveProgram({ agenda, onOpenProgram, onOpenSheet }) {
       <WorkoutCard {...heading} workout={workout} onAdjust={adjust}>
         {programChip}
       </WorkoutCard>
-      {describeOvertime(workout, agenda.profile) && (
-        <StandIns lesson={lesson} programDay={programDayOf(enrollment, day)} />
-      )}
+      {describeOvertime(workout, agenda.profile) && <StandIns workout={workout} />}
       {isLowDay(agenda.profile) && <GentleClass />}
     </>
   );
