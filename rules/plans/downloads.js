@@ -35,24 +35,14 @@ export function admitDownload(downloads, wanted, freeBytes) {
   return { downloads: [...others, { ...wanted, state: 'pending' }], shortage: null };
 }
 
-/** When its license ends. Starting the download was an online check, and each later one renews it. */
-export function licenseEndOf(download, entitlement) {
-  const renewedUntil = entitlement?.active ? Date.parse(entitlement.licenseExpiresAt) : 0;
-  return Math.max(Date.parse(download.licenseExpiresAt), renewedUntil);
-}
+export const lacksExtras = (download) =>
+  isStored(download) && !(download.hasCaptions && download.clips?.length > 0);
 
-/** Why it won't play: her plan has 'lapsed', or its license has 'expired' unchecked. Null if it plays. */
-export function lockOf(download, entitlement, now) {
-  if (entitlement?.active === false) return 'lapsed';
-  return now < licenseEndOf(download, entitlement) ? null : 'expired';
-}
-
-/**
- * The clock that licenses run by, after a look at the device's own at `now`. Setting the device
- * back wins no time: whatever it loses is added on, until the next online check renews the license.
- */
-export function readLicenseClock(last, entitlement, now) {
-  const license = entitlement?.licenseExpiresAt ?? null;
-  const lostMs = last?.license === license ? Math.max(last.lostMs, last.time - now) : 0;
-  return { license, lostMs, time: now + lostMs };
+/** Whether a class still has the video that it had when it was `kept`, so that its captions and timings suit that. */
+export function isSameCut(kept, lesson) {
+  if (kept.lengthSec) return Math.abs(kept.lengthSec - lesson.lengthSec) < 1;
+  // Version 1.0 didn't know a video's length, and converting one changes its size.
+  const starts = (lesson.moves ?? []).map(({ startSec }) => startSec);
+  const isStillThere = ({ startSec }) => starts.includes(startSec);
+  return kept.durationMin === lesson.durationMin && (kept.moves ?? []).every(isStillThere);
 }

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
+import { copyFile, writeFile } from 'node:fs/promises';
 import { after, afterEach, test } from 'node:test';
 import { startApp } from '../support/app.js';
+import { classOf, moveOf } from '../support/content.js';
+import { storedFileSizes } from '../support/downloads.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, see } from '../support/page.js';
 import { storedRecords } from '../support/records.js';
 import { now, restoreBrowser, restorePhone, restoreServer } from '../support/releaseOne.js';
-import { videoPasses } from '../support/training.js';
+import { seekVideo, videoPasses } from '../support/training.js';
 
 const app = await startApp({ samples: false, now, prepare: restoreServer });
 const ana = await app.signIn({ email: 'ana@fourte.test' });
@@ -15,6 +18,12 @@ after(app.close);
 const sizeOf = async (url) => (await (await fetch(url)).arrayBuffer()).byteLength;
 const storedValues = async (field) =>
   (await storedRecords(ana, 'measurement')).flatMap((entry) => entry[field] ?? []);
+
+const cutOffServer = (page) =>
+  page.route(
+    ({ protocol, pathname }) => protocol === 'http:' && !/^\/(app|_expo|assets)\//.test(pathname),
+    (route) => route.abort(),
+  );
 
 test('release 1’s database and media folder open whole', async () => {
   const { level, dumbbellsKg, avatarUrl } = await ana.ask('GET /profile');
@@ -55,10 +64,7 @@ test('release 1’s phone is still signed in, keeps its records, and sends what 
 
 test('release 1’s browser resumes her download before it has reached the server', async () => {
   const page = await restoreBrowser(app);
-  await page.route(
-    ({ protocol, pathname }) => protocol === 'http:' && !/^\/(app|_expo|assets)\//.test(pathname),
-    (route) => route.abort(),
-  );
+  await cutOffServer(page);
   await page.goto('/app/');
   await see(page, '10 / 180 min');
   await page.goto('/app/classes/squat-school');
@@ -75,4 +81,44 @@ test('release 1’s browser shows her history, program and list, and sends what 
   await see(page, /Suggested:? 10\.5 kg/);
   await page.goto('/app/shopping-list');
   for (const item of [/Eggs.*6/, /Greek yogurt.*200 g/]) await see(byRole(page, 'checkbox', item));
+});
+
+test('release 1’s download gets its class’s new captions and clip by itself, at a second try', async (t) => {
+  // Her stored session can be renewed only once on each server.
+  const fresh = await startApp({ samples: false, now, prepare: restoreServer });
+  t.after(() => fresh.closePages().finally(fresh.close));
+  const { db, media } = fresh.context;
+  const { video, thumbnail } = await db.Class.findByPk('squat-school');
+  const [captions, clip] = ['captions/squat.vtt', 'clips/squat.mp4'];
+  await media.save(captions, (file) =>
+    writeFile(file, 'WEBVTT\n\n00:00.000 --> 05:00.000\nSit back'),
+  );
+  await media.save(clip, async (file) => copyFile(await media.locate(video), file));
+  await fresh.publish({
+    moves: [moveOf({ clip })],
+    classes: [classOf({ durationMin: 5, video, thumbnail, captions })],
+  });
+
+  const page = await restoreBrowser(fresh);
+  await page.route('**/media/videos/**', () => assert.fail('The video was fetched again.'));
+  await page.route('**/media/captions/**', (route) => route.abort(), { times: 1 });
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('.vtt')),
+    page.goto('/app/downloads'),
+  ]);
+  await see(button(page, 'Remove Squat School'));
+  await eventually(async () => assert.deepEqual(await storedFileSizes(page), [188, 10_247]));
+  await page.reload();
+  await eventually(async () =>
+    assert.deepEqual(await storedFileSizes(page), [40, 188, 10_247, 10_247]),
+  );
+  await button(page, /^Squat School/).click();
+  await see(button(page, 'Remove download'));
+
+  await cutOffServer(page);
+  await page.reload();
+  await button(page, /^Resume at/).click();
+  await byRole(page, 'switch', 'Captions').click();
+  await seekVideo(page, 10);
+  await see(page.getByTestId('captions'), 'Sit back');
 });

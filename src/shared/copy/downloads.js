@@ -1,8 +1,11 @@
 import { DAY_MS } from '@fourte/rules/basics/days';
 import { MAX_DOWNLOAD_BYTES, MAX_DOWNLOADS } from '@fourte/rules/plans/downloads';
 import { LICENSE_MS } from '@fourte/rules/plans/entitlement';
+import { MAX_PLAYED_HOURS } from '@fourte/rules/plans/license';
 import { formatBytes } from '../utils/format';
 import { failures } from './failures';
+
+const CONNECT = 'Connect once to unlock your downloads.';
 
 export const downloadsCopy = {
   empty: {
@@ -25,6 +28,8 @@ export const downloadsCopy = {
   },
   locked: {
     lapsed: 'Your plan has ended. Your downloads are still here, and unlock when you renew.',
-    expired: `It’s been ${LICENSE_MS / DAY_MS} days since you were online. Connect once to unlock your downloads.`,
+    expired: `By this device’s clock, it’s been ${LICENSE_MS / DAY_MS} days since you were online. ${CONNECT}`,
+    setBack: `This device’s clock keeps going back, so we can’t tell how long you’ve been offline. ${CONNECT}`,
+    overplayed: `You’ve played ${MAX_PLAYED_HOURS} hours of classes since you were online. ${CONNECT}`,
   },
 };

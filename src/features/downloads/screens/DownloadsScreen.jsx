@@ -1,11 +1,11 @@
 import { localDay } from '@fourte/rules/basics/days';
 import {
   isStored,
-  licenseEndOf,
   MAX_DOWNLOAD_BYTES,
   MAX_DOWNLOADS,
   roomUsed,
 } from '@fourte/rules/plans/downloads';
+import { licenseEndOf } from '@fourte/rules/plans/license';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';

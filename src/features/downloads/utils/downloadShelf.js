@@ -23,7 +23,14 @@ export const filesOf = ({ localPath, hasCaptions, clips = [] }) => [
 ];
 
 /** A class as a download keeps it: its links would expire. */
-export function withoutLinks({ streamUrl, lightStreamUrl, captionsUrl, ...lesson }) {
+export function withoutLinks({
+  streamUrl,
+  lightStreamUrl,
+  captionsUrl,
+  captionedStreamUrl,
+  captionedLightStreamUrl,
+  ...lesson
+}) {
   return { ...lesson, videoUrl: null };
 }
 

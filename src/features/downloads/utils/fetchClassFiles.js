@@ -1,4 +1,5 @@
 import { sumOf } from '@fourte/rules/basics/numbers';
+import { isSameCut } from '@fourte/rules/plans/downloads';
 import { inRowsOf } from '@/lib/lists';
 import { ReadableError } from '@/lib/ReadableError';
 import { downloadsCopy } from '@/shared/copy/downloads';
@@ -12,7 +13,7 @@ import {
 } from './downloadShelf';
 
 // A class has some thirty small clips, and one by one they would mostly wait for round trips.
-const CLIPS_AT_ONCE = 5;
+const FILES_AT_ONCE = 5;
 
 /** The clips of a class's moves and of all their options, since she may change her move offline. */
 function clipUrlsIn(value) {
@@ -20,9 +21,38 @@ function clipUrlsIn(value) {
   return [value.clipUrl, ...Object.values(value).flatMap(clipUrlsIn)].filter(Boolean);
 }
 
+/** The captions and clips of `lesson` that a download lacks, each as `{path, url}`, and what it will then have. */
+function extrasFor({ localPath, hasCaptions = false, clips = [] }, lesson) {
+  const clipUrls = [...new Set(clipUrlsIn(lesson))].filter(
+    (url) => !clips.includes(clipNameOf(url)),
+  );
+  const files = clipUrls.map((url) => ({ path: clipPathOf(localPath, clipNameOf(url)), url }));
+  if (lesson.captionsUrl && !hasCaptions) {
+    files.push({ path: captionsPathOf(localPath), url: lesson.captionsUrl });
+  }
+  return {
+    files,
+    clips: [...clips, ...clipUrls.map(clipNameOf)],
+    hasCaptions: hasCaptions || Boolean(lesson.captionsUrl),
+  };
+}
+
+/** Resolves to `lesson`, with the download's new `bytes`, `clips` and `hasCaptions`. */
+async function saveExtras(download, lesson, save) {
+  const { files, ...held } = extrasFor(download, lesson);
+  const sizes = [];
+  for (const batch of inRowsOf(FILES_AT_ONCE, files)) {
+    const saving = batch.map(({ path, url }) => save(path, url));
+    // After a failure, no file may still be being written when they are removed.
+    await Promise.allSettled(saving);
+    sizes.push(...(await Promise.all(saving)));
+  }
+  return { lesson, bytes: download.bytes + sumOf(sizes, (size) => size), ...held };
+}
+
 /**
- * Saves a download's picture, captions, clips and video, all whole or none. Resolves to the `lesson`
- * that they belong to, with their `bytes`, `clips` and `hasCaptions`. It fails with a ReadableError.
+ * Saves a download's picture, captions, clips and video, all whole or none. Resolves as `saveExtras`
+ * does, and fails with a ReadableError.
  */
 export async function fetchClassFiles({ api, folder }, download, { signal, onPercent }) {
   const { classId, localPath, bytes } = download;
@@ -47,27 +77,12 @@ export async function fetchClassFiles({ api, folder }, download, { signal, onPer
       api.get(downloadPath(classId)),
       api.get(classPath(classId)),
     ]);
-    const clipUrls = [...new Set(clipUrlsIn(lesson))];
-    const sizes = [];
     await save(picturePathOf(localPath), lesson.thumbUrl);
-    if (lesson.captionsUrl) sizes.push(await save(captionsPathOf(localPath), lesson.captionsUrl));
-    for (const batch of inRowsOf(CLIPS_AT_ONCE, clipUrls)) {
-      const saving = batch.map((clipUrl) =>
-        save(clipPathOf(localPath, clipNameOf(clipUrl)), clipUrl),
-      );
-      // After a failure, no file may still be being written when they are removed.
-      await Promise.allSettled(saving);
-      sizes.push(...(await Promise.all(saving)));
-    }
+    const extras = await saveExtras(download, lesson, save);
     const saved = await save(localPath, url, reportProgress);
     // A Wi-Fi login page also arrives as a complete reply.
     if (saved !== bytes) throw new Error(`${saved} bytes arrived in place of ${bytes}.`);
-    return {
-      lesson,
-      bytes: bytes + sumOf(sizes, (size) => size),
-      clips: clipUrls.map(clipNameOf),
-      hasCaptions: Boolean(lesson.captionsUrl),
-    };
+    return extras;
   } catch (cause) {
     await Promise.all(paths.map(folder.remove));
     if (cause instanceof ReadableError) throw cause;
@@ -76,4 +91,14 @@ export async function fetchClassFiles({ api, folder }, download, { signal, onPer
     const message = isFull ? downloadsCopy.shortage.deviceFull : downloadsCopy.interrupted;
     throw new ReadableError(message, { cause });
   }
+}
+
+/**
+ * Saves the captions and clips that a stored download's class has gained since it was `kept`.
+ * Resolves as `saveExtras` does, or to null if there are none that suit its video.
+ */
+export async function topUpClassFiles({ api, folder }, download, { kept, signal }) {
+  const lesson = await api.get(classPath(download.classId));
+  if (!isSameCut(kept, lesson) || extrasFor(download, lesson).files.length === 0) return null;
+  return saveExtras(download, lesson, (path, url) => folder.save(path, url, { signal }));
 }

@@ -1,19 +1,25 @@
-import { isPending, isStored } from '@fourte/rules/plans/downloads';
+import { isPending, isStored, lacksExtras } from '@fourte/rules/plans/downloads';
 import { onlineManager } from '@tanstack/react-query';
 import { reportProblem } from '@/services/reportProblem';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { describeFailure } from '@/shared/copy/failures';
 import { filesOf, lessonKey, LIST_KEY, PROGRESS_KEY, withoutLinks } from './downloadShelf';
-import { fetchClassFiles } from './fetchClassFiles';
+import { fetchClassFiles, topUpClassFiles } from './fetchClassFiles';
 
 /**
  * Fetches her pending downloads, one at a time across all tabs. One that a killed app or a sign-out
- * cut short is still pending, so it starts again. Returns `stop`.
+ * cut short is still pending, so it starts again. Then, once in each launch, it tops up those
+ * without captions or clips. Returns `stop`.
  */
 export function keepDownloading({ api, clock, values, folder }) {
   const listed = () => values.get(LIST_KEY) ?? [];
   const isListed = (localPath) => listed().some((download) => download.localPath === localPath);
-  const nextInLine = () => !stopped && onlineManager.isOnline() && listed().find(isPending);
+  const attempted = new Set();
+  const awaitsTopUp = (download) => lacksExtras(download) && !attempted.has(download.localPath);
+  const nextInLine = () =>
+    !stopped &&
+    onlineManager.isOnline() &&
+    (listed().find(isPending) ?? listed().find(awaitsTopUp));
   let underWay;
   let isBusy = false;
   let stopped = false;
@@ -35,23 +41,26 @@ export function keepDownloading({ api, clock, values, folder }) {
   }
 
   async function attempt(download) {
-    const { localPath } = download;
+    const { classId, localPath } = download;
+    attempted.add(localPath);
     underWay = { localPath, controller: new AbortController() };
     const { signal } = underWay.controller;
     const onPercent = (percent) =>
       values.update([PROGRESS_KEY], () => ({ localPath, percent })).catch(reportProblem);
     try {
-      const { lesson, ...saved } = await fetchClassFiles({ api, folder }, download, {
-        signal,
-        onPercent,
-      });
+      const fetchFiles = isStored(download) ? topUpClassFiles : fetchClassFiles;
+      const options = { signal, onPercent, kept: values.get(lessonKey(classId)) };
+      const { lesson, ...saved } = (await fetchFiles({ api, folder }, download, options)) ?? {};
+      if (!lesson) return;
       // Nothing is kept for a download that she removed in its last moment.
-      await values.update([lessonKey(lesson.id)], (kept) => kept && withoutLinks(lesson));
-      const downloadedAt = new Date(clock.now()).toISOString();
+      await values.update([lessonKey(classId)], (kept) => kept && withoutLinks(lesson));
+      const downloadedAt = download.downloadedAt ?? new Date(clock.now()).toISOString();
       await amend(download, { ...saved, state: 'stored', downloadedAt });
     } catch (error) {
       if (signal.aborted) return;
       reportProblem(error);
+      // A top-up that fails leaves the download as it was, and its files to the sweep.
+      if (isStored(download)) return;
       await amend(download, { state: 'failed', failure: describeFailure(error) });
     } finally {
       underWay = undefined;
