@@ -26,9 +26,8 @@ export function createMediaLinks({ settings, now }) {
 
   return {
     /** Pictures of content and clips of moves have lasting links. The rest are signed. */
-    urlOf(key) {
+    urlOf(key, expires = linkExpiry(now())) {
       if (isPublicMedia(key)) return `${settings.publicUrl}/media/${key}`;
-      const expires = linkExpiry(now());
       const signed = key.replace('/', `/${expires}.${signatureOf(key, expires)}/`);
       return `${settings.publicUrl}/media/${signed}`;
     },

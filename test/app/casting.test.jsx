@@ -1,11 +1,29 @@
 import { MINUTE_MS } from '@fourte/rules/basics/days';
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ReadableError } from '@/lib/ReadableError';
 import { liveSessionOf } from '../support/live';
 import { tv } from './support/native/cast';
-import { tap } from './support/openApp';
-import { expectPosition, FILMED, openPlayer } from './support/openClass';
+import { videoPlayer } from './support/native/video';
+import { openApp, tap } from './support/openApp';
+import { expectPosition, FILMED, openPlayer, serverWithClass } from './support/openClass';
 import { phone } from './support/phone';
+
+jest.mock('@/storage/downloadFolder', () => {
+  const names = [];
+  const folder = {
+    canSave: true,
+    mayPurge: true,
+    save: async (name) => names.push(name) && 1000,
+    list: async () => names,
+    open: async (name) => ({ uri: `file:///${name}`, release() {} }),
+    readText: async () => 'WEBVTT\n',
+    async remove() {},
+    inTurn: (work) => work(),
+  };
+  return { downloadFolder: () => folder };
+});
 
 afterEach(() => jest.isMockFunction(Date.now) && Date.now.mockRestore());
 
@@ -149,11 +167,79 @@ test('a TV that fails on the stream gets the plain video, and if that fails too 
   expect(reported).toHaveBeenCalledTimes(1);
 });
 
+const CLASS_ROUTE = `GET /classes/${FILMED.id}`;
+const CAPTIONED = {
+  ...FILMED,
+  captionedStreamUrl: 'https://fourte.test/media/captioned/master.m3u8',
+};
+
+test('only an iPhone plays the stream that has captions in it', async () => {
+  const player = await openPlayer(undefined, { [CLASS_ROUTE]: CAPTIONED });
+  const uri = Platform.select({ ios: CAPTIONED.captionedStreamUrl, android: FILMED.streamUrl });
+  expect(player).toMatchObject({ source: { uri, contentType: 'hls' }, subtitleTrack: null });
+});
+
 if (Platform.OS === 'ios') {
+  const expectTvCaptions = (player, track) =>
+    waitFor(() => expect(player.subtitleTrack).toEqual(track));
+
+  test('the stream’s captions show only while they are on and the class is on AirPlay', async () => {
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true, text: async () => 'WEBVTT\n' });
+    const player = await openPlayer(undefined, { [CLASS_ROUTE]: CAPTIONED });
+    act(() => player.setAirPlay(true));
+    expect(player.subtitleTrack).toBeNull();
+    await tap('Captions', 'switch');
+    await expectTvCaptions(player, { language: 'en' });
+
+    act(() => player.setStatus('error', { message: 'The link has expired' }));
+    await waitFor(() => expect(player.loadCount).toBe(2));
+    await expectTvCaptions(player, { language: 'en' });
+    act(() => player.setAirPlay(false));
+    expect(player).toMatchObject({ subtitleTrack: null, loadCount: 2 });
+  });
+
+  test('a download is streamed to get captions onto AirPlay, until the connection goes', async () => {
+    const unreachable = new ReadableError('No connection', { code: 'unreachable' });
+    const licenseExpiresAt = FILMED.linksExpireAt;
+    const send = serverWithClass({
+      [CLASS_ROUTE]: () => (onlineManager.isOnline() ? CAPTIONED : Promise.reject(unreachable)),
+      [`${CLASS_ROUTE}/download`]: { url: FILMED.videoUrl, bytes: 1000, licenseExpiresAt },
+    });
+    await openApp({ path: `/classes/${FILMED.id}`, send });
+    await tap('Download');
+    await screen.findByText('Remove download');
+    await tap('Play');
+    await waitFor(() => expect(videoPlayer().source?.uri).toMatch(/^file:/));
+    const player = videoPlayer();
+    await tap('Captions', 'switch');
+    act(() => player.playTo(90));
+    act(() => player.setAirPlay(true));
+    await expectTvCaptions(player, { language: 'en' });
+    await waitFor(() => expect(player.position).toBe(90));
+
+    await phone.setOnline(false);
+    act(() => player.setStatus('error', { message: 'Offline' }));
+    const download = { uri: expect.stringMatching(/^file:/) };
+    await waitFor(() => expect(player).toMatchObject({ source: download, position: 90 }));
+    await tap('Pause');
+  });
+
+  test('a class whose opening was already on AirPlay also plays on when she locks the phone', async () => {
+    const before = videoPlayer();
+    await openApp({ path: `/classes/${FILMED.id}`, send: serverWithClass() });
+    await waitFor(() => expect(videoPlayer()).not.toBe(before));
+    const player = videoPlayer();
+    player.setAirPlay(true);
+    await tap('Play');
+    await waitFor(() => expect(player.playing).toBe(true));
+    await phone.setAppState('background');
+    expect(player.playing).toBe(true);
+  });
+
   test('a locked iPhone keeps playing only while on AirPlay', async () => {
     const player = await openPlayer();
     for (const isExternalPlaybackActive of [true, false]) {
-      act(() => player.emit('isExternalPlaybackActiveChange', { isExternalPlaybackActive }));
+      act(() => player.setAirPlay(isExternalPlaybackActive));
       await phone.setAppState('background');
       expect(player.playing).toBe(isExternalPlaybackActive);
       await phone.setAppState('active');

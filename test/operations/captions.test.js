@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { HOUR_MS } from '@fourte/rules/basics/days';
 import { importFolder } from '@fourte/server/features/content/importFolder';
 import { readCues, toWebVtt } from '@fourte/server/features/media/captions';
 import { folderOf, ONE_CLASS, videoWith } from '../support/contentFolder.js';
+import { ffmpeg, importFootage, makeFootage, needsFfmpeg } from '../support/footage.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -87,4 +89,37 @@ test('a file whose times can’t be read names the line', async (t) => {
   ]) {
     await assert.rejects(captionsAfter(t, { ...ONE_CLASS, 'squat.srt': text }), reason);
   }
+});
+
+test('a converted video has a stream with its newest captions in it', needsFfmpeg, async (t) => {
+  const file = await makeFootage({ kind: 'phone', seconds: 5, width: 320, height: 180 });
+  async function publish(captions) {
+    await importFootage(server.context, { id: 'streamed', file, captions });
+    return member.ask('GET /classes/streamed');
+  }
+  const textAt = async (url) => (await fetch(url)).text();
+  const linksIn = async (url) => (await textAt(url)).match(/^http.*/gm);
+
+  assert.equal((await publish()).captionedStreamUrl, null);
+  const first = await publish('00:00:01,000 --> 00:00:02,000\nPlié');
+  const lesson = await publish('00:00:01,500 --> 00:00:03,000\nRise');
+  assert.notEqual(lesson.captionedStreamUrl, first.captionedStreamUrl);
+
+  // Links that it hands out later must still end with its own.
+  t.after(() => server.shiftClock(0));
+  server.shiftClock(2 * HOUR_MS);
+  for (const url of [lesson.captionedStreamUrl, lesson.captionedLightStreamUrl]) {
+    const master = await textAt(url);
+    const [, name] = /^#EXT-X-MEDIA:TYPE=SUBTITLES,.*AUTOSELECT=NO,URI="(.+)"$/m.exec(master);
+    assert.match(master, /^#EXT-X-STREAM-INF:BANDWIDTH=.*,SUBTITLES="captions"$/m);
+    assert.deepEqual(await linksIn(url), [new URL('360/index.m3u8', lesson.streamUrl).href]);
+    assert.deepEqual(await linksIn(new URL(name, url)), [lesson.captionsUrl]);
+    assert.match(await textAt(new URL(name, url)), /^#EXTINF:5\.0\d\d,$/m);
+    assert.equal((await fetch(new URL('other.m3u8', url))).status, 404);
+    assert.equal((await fetch(url.replace('.hls.', '.hls.0'))).status, 403);
+  }
+
+  // With no X-TIMESTAMP-MAP, a player counts the cues from the stream's time zero.
+  const { streams } = await ffmpeg.probe(['-show_streams', lesson.captionedStreamUrl]);
+  assert.ok(Math.abs(streams.find((track) => track.codec_type === 'video').start_time) < 0.1);
 });

@@ -1,4 +1,5 @@
 import { linkExpiry } from '../../services/mediaLinks.js';
+import { captionedPlaylistOf } from '../media/captionedStream.js';
 import { readMp4 } from '../media/readMp4.js';
 import { FULL_PLAYLIST, LIGHT_PLAYLIST, playlistOf } from '../media/streamFiles.js';
 
@@ -7,6 +8,8 @@ export const NO_LINKS = {
   streamUrl: null,
   lightStreamUrl: null,
   captionsUrl: null,
+  captionedStreamUrl: null,
+  captionedLightStreamUrl: null,
   linksExpireAt: null,
 };
 
@@ -19,6 +22,8 @@ export function linksTo({ mediaLinks, now }, { video, captions }) {
     streamUrl: urlOf(playlistOf(video, FULL_PLAYLIST)),
     lightStreamUrl: urlOf(playlistOf(video, LIGHT_PLAYLIST)),
     captionsUrl: urlOf(captions),
+    captionedStreamUrl: urlOf(captionedPlaylistOf(video, captions, FULL_PLAYLIST)),
+    captionedLightStreamUrl: urlOf(captionedPlaylistOf(video, captions, LIGHT_PLAYLIST)),
   };
 }
 

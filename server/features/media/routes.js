@@ -3,6 +3,7 @@ import cors from 'cors';
 import { isPublicMedia } from '../../services/mediaLinks.js';
 import { Refusal } from '../../services/refusal.js';
 import { photoKeyFor } from '../photos/photoLinks.js';
+import { isCaptionedPlaylist, writeCaptionedPlaylist } from './captionedStream.js';
 
 // A TV fetches media from its own origin and sends no token: the link's signature is the permission.
 const fromAnyOrigin = cors({
@@ -27,7 +28,8 @@ export function mediaRoutes(context) {
     if (key.startsWith('photos/')) {
       return { key: await photoKeyFor(context, key), caching: 'private, max-age=3600' };
     }
-    return { key, caching: `public, max-age=${Math.floor((expires - now()) / 1000)}, immutable` };
+    const secondsLeft = Math.floor((expires - now()) / 1000);
+    return { key, expires, caching: `public, max-age=${secondsLeft}, immutable` };
   }
 
   return {
@@ -37,12 +39,18 @@ export function mediaRoutes(context) {
       fromAnyOrigin,
       compressText,
       async ({ params }, response) => {
-        const { key, caching } = await open(params.key.join('/'));
-        response.sendFile(await media.locate(key), {
-          // The media folder itself may sit under a hidden one.
-          dotfiles: 'allow',
-          headers: { 'Cache-Control': caching, 'Cross-Origin-Resource-Policy': 'cross-origin' },
-        });
+        const { key, expires, caching } = await open(params.key.join('/'));
+        const headers = {
+          'Cache-Control': caching,
+          'Cross-Origin-Resource-Policy': 'cross-origin',
+        };
+        if (isCaptionedPlaylist(key)) {
+          const playlist = await writeCaptionedPlaylist(context, key, expires);
+          response.set(headers).type('m3u8').send(playlist);
+          return;
+        }
+        // The media folder itself may sit under a hidden one.
+        response.sendFile(await media.locate(key), { dotfiles: 'allow', headers });
       },
     ],
   };

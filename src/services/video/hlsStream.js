@@ -16,6 +16,9 @@ export const playsHlsItself = () =>
   Boolean(document.createElement('video').canPlayType(HLS_TYPE)) &&
   ('ManagedMediaSource' in window || !('MediaSource' in window));
 
+/** What a video element plays without hls.js. */
+export const elementSourceOf = ({ uri, captionedUri }) => (playsHlsItself() && captionedUri) || uri;
+
 /** An hls.js instance that has begun to load `uri`. Without `startSec`, it joins a live stream at its edge. */
 export async function openStream(uri, startSec = -1) {
   const { default: Hls } = await import('hls.js');

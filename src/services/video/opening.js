@@ -2,16 +2,17 @@
 // There is one at a time. A phone keeps it in a player that has no view yet.
 import { useReleasingSharedObject } from 'expo-modules-core';
 import { createVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 const OPENING_SEC = 6;
 
 const openedUris = new WeakMap();
 let opening = null;
 
-export const videoSourceOf = ({ uri, isStream }) => ({
-  uri,
-  contentType: isStream ? 'hls' : 'auto',
-});
+export function videoSourceOf({ uri, isStream, captionedUri }) {
+  if (captionedUri && Platform.OS === 'ios') return { uri: captionedUri, contentType: 'hls' };
+  return { uri, contentType: isStream ? 'hls' : 'auto' };
+}
 
 export function dropOpening() {
   opening?.player.release();

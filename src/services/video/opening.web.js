@@ -1,5 +1,5 @@
 import { useVideoPlayer } from 'expo-video';
-import { openStream, playsHlsItself } from './hlsStream';
+import { elementSourceOf, openStream, playsHlsItself } from './hlsStream';
 
 let opening = null;
 
@@ -10,7 +10,7 @@ export function dropOpening() {
   opening = null;
 }
 
-export async function fetchOpening({ uri, isStream, startSec }) {
+export async function fetchOpening({ uri, isStream, captionedUri, startSec }) {
   if (opening?.uri === uri && opening.startSec === startSec) return;
   dropOpening();
   const mine = { uri, startSec };
@@ -20,7 +20,7 @@ export async function fetchOpening({ uri, isStream, startSec }) {
     // What one element has fetched, the browser's cache gives to the next.
     mine.video = Object.assign(document.createElement('video'), {
       preload: 'metadata',
-      src: uri,
+      src: elementSourceOf({ uri, captionedUri }),
       currentTime: startSec,
     });
     return;

@@ -31,6 +31,19 @@ export function watchRemotePlayback(video, onChange) {
   };
 }
 
+/** Shows or hides the captions in Safari's stream, also after it loads again. Returns how to stop. */
+export function showStreamCaptions({ textTracks }, isShown) {
+  function apply() {
+    const [track] = [...textTracks].filter(({ kind }) => kind === 'subtitles');
+    if (track) track.mode = isShown ? 'showing' : 'disabled';
+  }
+  apply();
+  // Safari also turns a track on by itself, for someone whose system asks for captions.
+  const watching = new AbortController();
+  for (const event of ['addtrack', 'change']) textTracks.addEventListener(event, apply, watching);
+  return () => watching.abort();
+}
+
 /**
  * Opens the browser's list of TVs, where she can also disconnect. It must follow a tap.
  * Resolves to whether she chose anything.

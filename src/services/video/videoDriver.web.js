@@ -1,5 +1,5 @@
 import { createListeners } from '@/lib/listeners';
-import { openStream, playsHlsItself } from './hlsStream';
+import { elementSourceOf, openStream, playsHlsItself } from './hlsStream';
 import { takeOpenedStream } from './opening.web';
 
 /** Has the browser fetch a plain file around `seconds`, by seeking there in a video that is never shown. */
@@ -56,12 +56,12 @@ export function createVideoDriver(player, hostRef) {
   return {
     watch: listeners.subscribe,
 
-    async load({ uri, isStream }, startSec) {
+    async load({ uri, isStream, captionedUri }, startSec) {
       const thisLoad = Symbol();
       latestLoad = thisLoad;
       detach();
       if (!isStream || playsHlsItself()) {
-        video.src = uri;
+        video.src = elementSourceOf({ uri, captionedUri });
         if (startSec !== undefined) video.currentTime = startSec;
         return;
       }

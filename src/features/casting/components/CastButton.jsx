@@ -1,4 +1,4 @@
-import { useEventListener } from 'expo';
+import { useEvent } from 'expo';
 import { VideoAirPlayButton } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -16,11 +16,36 @@ import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
 import { arrange, colors, highlight, sizes, surfaces } from '@/shared/theme';
 import { CastFailedSheet } from './CastFailedSheet';
 
-function AirPlayButton({ player }) {
-  // A locked phone pauses the class, unless it is on the TV.
-  useEventListener(player, 'isExternalPlaybackActiveChange', ({ isExternalPlaybackActive }) => {
-    player.staysActiveInBackground = isExternalPlaybackActive;
-  });
+/** While the class is on AirPlay, it plays on through a locked phone, and the TV shows her captions. */
+function useAirPlay({ player, playback, source, wantsCaptions, hideCaptions }) {
+  // The player that fetched the opening may have had both events already.
+  const { isExternalPlaybackActive: isOnTv } = useEvent(
+    player,
+    'isExternalPlaybackActiveChange',
+    player,
+  );
+  const { availableSubtitleTracks } = useEvent(player, 'availableSubtitleTracksChange') ?? {};
+  const captionsTv = isOnTv && wantsCaptions && source.hasCaptions;
+
+  useEffect(() => {
+    player.staysActiveInBackground = isOnTv;
+  }, [player, isOnTv]);
+
+  // Each load lists its tracks anew, with none chosen.
+  useEffect(() => {
+    const [track] = availableSubtitleTracks ?? player.availableSubtitleTracks;
+    if (!track || !source.hasCaptions) return;
+    player.subtitleTrack = captionsTv && !hideCaptions ? track : null;
+  }, [player, source, availableSubtitleTracks, captionsTv, hideCaptions]);
+
+  // It doesn't change back, since a change of source may itself interrupt AirPlay for a moment.
+  useEffect(() => {
+    if (captionsTv && source.streamsForCaptions) playback.shareWithTv(true);
+  }, [captionsTv, source, playback]);
+}
+
+function AirPlayButton(video) {
+  useAirPlay(video);
   return (
     <View style={styles.circle}>
       <VideoAirPlayButton
@@ -102,7 +127,9 @@ export function CastButton({ player, playback, source, hideCaptions }) {
   const tv = useChromecast({ playback, source, showsCaptions: wantsCaptions && !hideCaptions });
   return (
     <View style={arrange.row}>
-      {Platform.OS === 'ios' && <AirPlayButton player={player} />}
+      {Platform.OS === 'ios' && (
+        <AirPlayButton {...{ player, playback, source, wantsCaptions, hideCaptions }} />
+      )}
       {(online || tv.isCasting) && <ChromecastButton isCasting={tv.isCasting} />}
       {tv.hasFailed && <CastFailedSheet onClose={tv.dismissFailure} />}
     </View>

@@ -1,9 +1,15 @@
 import Cast from 'lucide-react-native/icons/cast';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
-import { chooseTv, hasPrivateAddress, watchRemotePlayback } from '@/services/video/remotePlayback';
+import {
+  chooseTv,
+  hasPrivateAddress,
+  showStreamCaptions,
+  watchRemotePlayback,
+} from '@/services/video/remotePlayback';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { useOnline } from '@/shared/hooks/useOnline';
+import { useCaptionsSwitch } from '@/shared/state/useVideoSettings';
 import { CastFailedSheet } from './CastFailedSheet';
 
 const giveTvAnAddress = (video, playback) => hasPrivateAddress(video) && playback.shareWithTv(true);
@@ -40,9 +46,16 @@ function useRemotePlayback({ hostRef, playback }) {
   return { ...state, choose, hasFailed, dismissFailure: () => setHasFailed(false) };
 }
 
-export function CastButton({ hostRef, playback }) {
+export function CastButton({ hostRef, playback, source, hideCaptions }) {
   const online = useOnline();
   const tv = useRemotePlayback({ hostRef, playback });
+  const [wantsCaptions] = useCaptionsSwitch();
+  const captionsTv = tv.isCasting && wantsCaptions && !hideCaptions;
+  useEffect(() => {
+    const video = hostRef.current?.querySelector('video');
+    return video && source.hasCaptions ? showStreamCaptions(video, captionsTv) : undefined;
+  }, [hostRef, source, captionsTv]);
+
   return (
     <>
       {((online && tv.isAvailable) || tv.isCasting) && (

@@ -6,16 +6,30 @@ import { downloadsCopy } from '@/shared/copy/downloads';
 import { classPath } from '@/shared/state/useCatalog';
 import { videoFailure } from './videoFailure';
 
-const linksOf = ({ videoUrl, streamUrl, lightStreamUrl, captionsUrl, linksExpireAt }) =>
-  videoUrl && { videoUrl, streamUrl, lightStreamUrl, captionsUrl, linksExpireAt };
+const LINKS = [
+  'videoUrl',
+  'streamUrl',
+  'lightStreamUrl',
+  'captionsUrl',
+  'captionedStreamUrl',
+  'captionedLightStreamUrl',
+  'linksExpireAt',
+];
+
+const linksOf = (lesson) =>
+  lesson.videoUrl && Object.fromEntries(LINKS.map((name) => [name, lesson[name]]));
 
 export const hasLiveLinks = (links, now) =>
   Boolean(links?.videoUrl) && Date.parse(links.linksExpireAt) > now;
 
-/** What to stream of a class's links, as `{uri, isStream}`. A light video has only its MP4. */
-export function mediaOf({ videoUrl, streamUrl, lightStreamUrl }, savesData) {
-  const uri = (savesData && lightStreamUrl) || streamUrl;
-  return { uri: uri ?? videoUrl, isStream: Boolean(uri) };
+/**
+ * What to stream of a class's links, as `{uri, isStream, captionedUri}`. A light video has only its MP4.
+ * Apple's players take `captionedUri`, where there is one, since AirPlay shows no other captions.
+ */
+export function mediaOf(links, savesData) {
+  const uri = (savesData && links.lightStreamUrl) || links.streamUrl;
+  const captionedUri = savesData ? links.captionedLightStreamUrl : links.captionedStreamUrl;
+  return { uri: uri ?? links.videoUrl, isStream: Boolean(uri), captionedUri };
 }
 
 /** Where a class's video and captions come from: its download if she has one, or else the server. */
@@ -46,21 +60,37 @@ export function createClassSource({ api, clock, lesson, download, draft, savesDa
     throw new ReadableError(downloadsCopy.locked[download.lock], { code: 'download_locked' });
   }
 
+  /** What a TV can fetch. If the server is out of reach, her download plays instead. */
+  async function findShared(isRetry) {
+    try {
+      const links = await findLinks({ wantsNew: isRetry });
+      return { ...mediaOf(links, savesData), uri: links.videoUrl, isStream: false };
+    } catch (error) {
+      if (!download) throw error;
+      return null;
+    }
+  }
+
   return {
     lesson: played,
     isLive: false,
     // A class that the first release downloaded has only its label, until the video itself says.
     lengthSec: lengthSecOf(played),
     hasCaptions: Boolean(download?.readCaptions || lesson.captionsUrl),
+    // A download's captions are a file of their own. Its stream may have them, unless that is known to be null.
+    streamsForCaptions: Boolean(download) && lesson.captionedStreamUrl !== null,
 
-    /** Resolves to `{uri, isStream, isDownload}`. A retry asks for new links. */
+    /** Resolves as `mediaOf` does, or to `{uri, isDownload}`. A retry asks for new links. */
     async find({ isRetry, isForTv }) {
-      if (isForTv) return { uri: (await findLinks({ wantsNew: isRetry })).videoUrl };
+      const shared = isForTv && (await findShared(isRetry));
+      if (shared) return shared;
       opened?.release();
       // A download that has gone missing is streamed instead.
       opened = download && (await openDownload().catch(reportProblem));
       if (opened) return { uri: opened.uri, isDownload: true };
-      return mediaOf(await findLinks({ wantsNew: isRetry }).catch(explainLock), savesData);
+      // By a clock that was set back, old links look alive, and she would never learn of the lock.
+      const wantsNew = isRetry || Boolean(download?.lock);
+      return mediaOf(await findLinks({ wantsNew }).catch(explainLock), savesData);
     },
 
     /** A TV can't renew a link, so it gets new ones. */

@@ -19,7 +19,11 @@ export const tv = {
   },
   suspend: () => emit('SESSION_SUSPENDED', { session: SESSION }),
   resume: () => emit('SESSION_RESUMED', { session: SESSION }),
-  reportStatus: (status) => emit('MEDIA_STATUS_UPDATED', status),
+  /** Both systems follow the status of an idle TV with an empty progress. */
+  async reportStatus(status) {
+    await emit('MEDIA_STATUS_UPDATED', status);
+    if (!status || status.playerState === 'idle') await tv.reportProgress(null);
+  },
   reportProgress: (seconds) => emit('MEDIA_PROGRESS_UPDATED', [seconds, 1200]),
 };
 

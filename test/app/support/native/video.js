@@ -8,6 +8,9 @@ class VideoPlayer extends globalThis.expo.SharedObject {
   duration = 0;
   timeUpdateEventInterval = 0;
   staysActiveInBackground = false;
+  isExternalPlaybackActive = false;
+  availableSubtitleTracks = [];
+  subtitleTrack = null;
   position = 0;
   isReleased = false;
   wantsToPlay = false;
@@ -43,10 +46,20 @@ class VideoPlayer extends globalThis.expo.SharedObject {
     this.unreleased().source = source;
     this.loadCount += 1;
     this.position = 0;
+    this.subtitleTrack = null;
     this.setStatus('loading');
     await new Promise(setImmediate);
-    this.emit('sourceLoad', { videoSource: source, duration: this.duration });
     this.setStatus('readyToPlay');
+    // iOS reads the tracks in a task of its own, once the video is ready.
+    const availableSubtitleTracks = source.uri.includes('/captioned/') ? [{ language: 'en' }] : [];
+    Object.assign(this, { availableSubtitleTracks });
+    this.emit('sourceLoad', { videoSource: source, duration: this.duration });
+    this.emit('availableSubtitleTracksChange', { availableSubtitleTracks });
+  }
+
+  setAirPlay(isExternalPlaybackActive) {
+    Object.assign(this, { isExternalPlaybackActive });
+    this.emit('isExternalPlaybackActiveChange', { isExternalPlaybackActive });
   }
 
   play() {
