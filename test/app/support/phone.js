@@ -35,10 +35,16 @@ export const phone = {
     return announce('network', { isConnected });
   },
 
-  /** @param {'active'|'background'} state */
-  setAppState(state) {
-    AppState.currentState = state;
-    return announce('appState', state);
+  /** What Android says of a network that it has left, though another is up. */
+  reportStaleLoss: () => announce('network', { isConnected: false }),
+
+  /** @param {'active'|'background'} state - An iPhone is 'inactive' on its way to the background. */
+  async setAppState(state) {
+    const isLeavingIphone = Platform.OS === 'ios' && state === 'background';
+    for (const step of isLeavingIphone ? ['inactive', state] : [state]) {
+      AppState.currentState = step;
+      await announce('appState', step);
+    }
   },
 
   /** Takes a version for each system, as in `{ios: '16.4', android: 30}`. */

@@ -1,7 +1,7 @@
 import './libraries';
 import { format } from 'node:util';
 import { cleanupAsync, configure } from '@testing-library/react-native';
-import { resetPhone } from './phone';
+import { phone, resetPhone } from './phone';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -16,6 +16,8 @@ beforeEach(resetPhone);
 
 afterEach(async () => {
   await cleanupAsync();
+  // Offline, the app would go on looking for a network.
+  await phone.setOnline(true);
   jest.useRealTimers();
   expect(complaints.splice(0).filter((complaint) => !isAboutAct(complaint))).toEqual([]);
 });
