@@ -1,18 +1,22 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
+import { cp, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { test } from 'node:test';
 import { execa } from 'execa';
 
-const runExpo = (command, settings) =>
+const RELEASE = { EXPO_PUBLIC_SERVER_URL: 'https://fourte.test', BUILD_NUMBER: '7' };
+
+const runExpo = (command, settings, cwd) =>
   execa('expo', command.split(' '), {
+    cwd,
+    stdin: 'ignore',
     preferLocal: true,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
   });
 
-const { stdout } = await runExpo('config --type introspect --json', {
-  EXPO_PUBLIC_SERVER_URL: 'https://fourte.test',
-  BUILD_NUMBER: '7',
-});
+const { stdout } = await runExpo('config --type introspect --json', RELEASE);
 const { ios, android } = JSON.parse(stdout)._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -100,6 +104,47 @@ test('both systems hand the web app’s links to the app', () => {
     'android:host': 'fourte.test',
     'android:pathPrefix': '/app/',
   });
+});
+
+test('the generated iOS project starts from its scene, sets up Cast, and pins the Cast pod', async (t) => {
+  const project = await mkdtemp(path.join(tmpdir(), 'fourte-ios-'));
+  t.after(() => rm(project, { recursive: true }));
+  for (const name of ['app.config.js', 'package.json', 'assets', 'scripts/phone']) {
+    await cp(name, path.join(project, name), { recursive: true });
+  }
+  await symlink(path.resolve('node_modules'), path.join(project, 'node_modules'));
+  await runExpo('prebuild --platform ios --no-install', RELEASE, project);
+  const read = (name) => readFileSync(path.join(project, 'ios/Fourte', name), 'utf8');
+
+  // Plugins edit this file by searching its text, which introspection doesn't run.
+  const appDelegate = read('AppDelegate.swift');
+  assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+  assert.match(appDelegate, /suspendSessionsWhenBackgrounded = false\s+GCKCastContext.setShared/);
+
+  const written = (read('Info.plist') + read('Fourte.entitlements')).replace(
+    /(\s*<\/?(key|string|array)>\s*)+/g,
+    ' ',
+  );
+  for (const entry of [
+    'UISceneDelegateClassName EXExpoAppSceneDelegate',
+    'UIBackgroundModes audio bluetooth-central',
+    'CFBundleVersion 7',
+    'ITSAppUsesNonExemptEncryption <false/>',
+    'com.apple.developer.associated-domains applinks:fourte.test',
+  ]) {
+    assert.ok(written.includes(` ${entry} `), entry);
+  }
+  assert.equal(written.match(/UsageDescription Fourte /g).length, 5);
+
+  // The Podfile asks this command for its extra pods.
+  const linking = await execa('expo-modules-autolinking', ['resolve', '-p', 'apple', '--json'], {
+    cwd: path.join(project, 'ios'),
+    preferLocal: true,
+  });
+  assert.deepEqual(JSON.parse(linking.stdout).extraDependencies, [
+    { name: 'google-cast-sdk', version: '~> 4.8.3' },
+  ]);
 });
 
 test('a release isn’t bundled without the server’s https address', async () => {
