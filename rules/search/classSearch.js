@@ -1,6 +1,7 @@
 import { methodClassIdsOf } from '../classes/browsing.js';
 import { isExpress } from '../classes/filters.js';
 import { isFreeOf } from '../classes/fit.js';
+import { CASUAL_CLASS_WORDS } from './casualWords.js';
 import { createSearch } from './search.js';
 import { phrasesOf } from './words.js';
 
@@ -75,12 +76,13 @@ const EVERYDAY_WORDS = {
   posture: ledByTitle(/posture/i, (lesson) => lesson.bodyParts.includes('back')),
   'chest, pecs': works('chest'),
 
-  'beginner, easy, starter, newbie, first time': atLevel('beginner'),
+  'beginner, easy, starter, newbie, first time, first ever': atLevel('beginner'),
   'intermediate, medium, moderate': atLevel('intermediate'),
   'advanced, hard, tough, intense, challenging, difficult': atLevel('advanced'),
 
   express: isExpress,
-  'quick, short': (lesson) => (lesson.durationMin <= QUICK_MINUTES ? 1 : 0.5 * isExpress(lesson)),
+  'quick, short, fast, speedy': (lesson) =>
+    lesson.durationMin <= QUICK_MINUTES ? 1 : 0.5 * isExpress(lesson),
   long: (lesson) => !isExpress(lesson),
   'captions, captioned, closed captions, subtitles, subtitled, cc, deaf, hard of hearing': (
     lesson,
@@ -117,7 +119,8 @@ const EVERYDAY_WORDS = {
   'menopause, menopausal, perimenopause, peri menopause, midlife, over 50, bone density':
     tagged('menopause'),
   'recovery, active recovery, recover, rest day, gentle, restorative, relax, relaxing': gentleness,
-  'sore, tired, stress, sleep, bedtime, before bed, evening, wind down, period, cramps': gentleness,
+  'sore, tired, stress, sleep, bedtime, before bed, evening, wind down, unwind, chill, calm, calming, period, cramps':
+    gentleness,
   'stretch, stretching, cool down, cooldown, flexibility': ledByTitle(/stretch/i, gentleness),
   'mobility, stiff, tight, warm up, hip opener': ledByTitle(/mobility/i, gentleness),
   'travel, traveling, travelling, hotel, hotel room, vacation, holiday': tagged('travel'),
@@ -150,6 +153,10 @@ const OTHER_EXERCISE =
   phrasesOf(`ball, bench, bike, dance, hike, kettlebell, ride, rope, run, running,
   spin, swim, wall, burpee, crunch, lunge, plank, push up, pushup, sit up, situp, squat, twist`);
 
+const STYLES =
+  phrasesOf(`strength, sculpt, sculpting, cardio, toning, tone, toned, yoga, hiit, pilates,
+  barre, sweaty, zumba, crossfit`);
+
 /** "20 min" takes in 15 to 25 minutes, the nearest first. */
 function nearness(minutes, wanted) {
   const leeway = Math.min(5, Math.max(3, wanted / 4));
@@ -176,5 +183,7 @@ export function createClassSearch(classes, movesById, programs = []) {
     filler: `class, workout, work out, work, exercise, session, routine, video, training, train, move,
       home, woman, level, after, during, while, safe, focus, flat, light, busy, mom, mum`,
     realWords: OTHER_EXERCISE,
+    optional: [STYLES, OTHER_EXERCISE],
+    casual: CASUAL_CLASS_WORDS,
   });
 }

@@ -5,6 +5,9 @@ const LONGEST_PHRASE = 5;
 const RULES_OUT_NEXT = 'no non not without avoid except dont cant cannot allergic'.split(' ');
 const RULES_OUT_LAST = ['free', 'allergy', 'intolerant', 'intolerance'];
 const JOINERS = ['and', 'or', 'nor'];
+// Beside one of these, an ordinary word is part of a restriction: "low salt", "liver friendly".
+const LIMITS_NEXT = [...RULES_OUT_NEXT, ...'low lower less little reduced light zero'.split(' ')];
+const LIMITS_LAST = [...RULES_OUT_LAST, 'friendly', 'safe', 'only'];
 
 const NUMBERS = { five: 5, seven: 7, ten: 10, fifteen: 15, twenty: 20, thirty: 30, forty: 40 };
 const HOURS = { 'half an hour': 30, 'half hour': 30, '1 hour': 60, 'one hour': 60, 'an hour': 60 };
@@ -51,14 +54,14 @@ function readAmount(words, measures) {
 }
 
 /** How many of the first `words` make one term, and what they mean. The longest reading wins. */
-function readTerm(words, { meanings, synonyms, filler, measures, isName }) {
+function readTerm(words, { meanings, synonyms, filler, measures, isName, optional }) {
   const amount = readAmount(words, measures);
   for (let length = Math.min(words.length, LONGEST_PHRASE); length > 0; length -= 1) {
     const phrase = words.slice(0, length).map(singularOf).join(' ');
     if (meanings.has(phrase)) return { length, meanings: [meanings.get(phrase)] };
     if (amount?.length >= length) return amount;
     if (synonyms.has(phrase) || filler.includes(phrase)) return { length };
-    if (length > 1 && isName(phrase)) return { length };
+    if (length > 1 && (isName(phrase) || optional.has(phrase))) return { length };
     if (length === words.length) {
       const typed = words.join(' ');
       const begun = [...meanings].filter(([name]) => name.startsWith(typed));
@@ -76,6 +79,8 @@ function splitIntoTerms(words, language) {
     start += length;
     terms.push({
       phrase: typed.map(singularOf).join(' '),
+      start: start - length,
+      end: start,
       beginning: start === words.length ? typed.join(' ') : null,
       meanings,
       guesses,
@@ -110,8 +115,8 @@ function ruledOutBy(terms, index, { namesSomething, isInTitle }) {
 
 /**
  * What she asked for, as lists of terms. One term of each list must hold: "yoga or barre" is one list.
- * A term has its `phrase`, the `meanings` that it names, and `isRuledOut`. She may still be typing the
- * last, so that also has its `beginning`, and `guesses` at its meaning.
+ * A term has its `phrase`, its `start` and `end` among the words, the `meanings` that it names, and
+ * `isRuledOut`. She may still be typing the last, so that also has its `beginning`, and `guesses` at its meaning.
  */
 export function readQuery(words, language) {
   const terms = splitIntoTerms(words, language).filter(
@@ -134,4 +139,28 @@ export function readQuery(words, language) {
     lists.at(-1).push({ ...term, isRuledOut });
   }
   return lists;
+}
+
+/** How readily a search may go on without a list of terms: 0 for never, and more for the less it matters. */
+export function slackOf(terms, words, { optional, filler }) {
+  function slackOfTerm({ start, end, isRuledOut }) {
+    const before = words
+      .slice(0, start)
+      .findLast((word) => LIMITS_NEXT.includes(word) || !filler.includes(word));
+    if (isRuledOut || LIMITS_NEXT.includes(before) || LIMITS_LAST.includes(words[end])) return 0;
+    return optional.get(words.slice(start, end).map(singularOf).join(' ')) ?? 0;
+  }
+  return Math.min(...terms.map(slackOfTerm));
+}
+
+/** Her words without these terms, nor the small words that led up to them. */
+export function withoutTerms(words, terms, { filler }) {
+  const isSmall = (word) => JOINERS.includes(word) || (filler.includes(word) && word.length <= 5);
+  const kept = [];
+  for (const [index, word] of words.entries()) {
+    const isDropped = terms.some(({ start, end }) => start <= index && index < end);
+    if (isDropped) while (isSmall(kept.at(-1))) kept.pop();
+    else if (kept.length > 0 || !isSmall(word)) kept.push(word);
+  }
+  return kept;
 }

@@ -1,4 +1,5 @@
 import { CHEESE, FISH, FOOD_NAMES, FRUIT, MEAT, NUTS, SHELLFISH } from '../nutrition/foods.js';
+import { CASUAL_RECIPE_WORDS } from './casualWords.js';
 import { createSearch } from './search.js';
 import { phraseOf, phrasesOf } from './words.js';
 
@@ -81,6 +82,19 @@ const ALLERGENS = [
   { said: SHELLFISH, tags: 'shellfish free, vegetarian, vegan' },
 ];
 
+// These three are more often a matter of health than something that she wants.
+const WANTED_FOODS = FOOD_NAMES.filter((name) => !['liver', 'sugar', 'salt'].includes(name));
+
+const DISHES =
+  phrasesOf(`smoothie, shake, pancake, waffle, omelet, omelette, frittata, toast, sandwich, burger,
+  taco, burrito, pizza, curry, stew, casserole, stir fry, risotto, bowl, bake, pie, cake, cookie, brownie,
+  pudding, bar, bite, dip, dressing, skewer, breast, thigh, fillet`);
+
+const MEALS = phrasesOf('breakfast, brunch, lunch, dinner, supper, snack, dessert');
+
+const QUALITIES = phrasesOf(`quick, fast, easy, simple, spicy, mexican, one pan, one pot, leftover,
+  meal prep, pre workout, post workout`);
+
 const inDiet = (diet) => (recipe) => recipe.diets.includes(diet);
 
 const atLeast = (value, wanted) => value >= wanted;
@@ -105,7 +119,7 @@ function meaningsOf(recipes) {
     { said: 'vegetarian, veggie, veggies, meatless, meat free', applies: inDiet('vegetarian') },
     { said: 'pescatarian, pescetarian', applies: inDiet('pescatarian') },
     { said: 'pregnancy, pregnant', applies: (recipe) => recipe.pregnancyCautions.length === 0 },
-    { said: 'low calorie, low cal, lighter', applies: ({ kcal }) => kcal <= LIGHT_KCAL },
+    { said: 'low calorie, low cal, light, lighter', applies: ({ kcal }) => kcal <= LIGHT_KCAL },
     {
       said: 'quick, fast, easy, simple, speedy',
       applies: (recipe) => isTaggedQuick(recipe) || (recipe.minutes ?? Infinity) <= QUICK_MINUTES,
@@ -138,5 +152,7 @@ export function createRecipeSearch(recipes) {
     hasAllDetails: ({ ingredients }) => ingredients.length > 0,
     filler: 'recipe, meal, dish, food, healthy, make, to cook, eat, for one, for two, for 2, for 4',
     realWords: FOOD_NAMES,
+    optional: [[...WANTED_FOODS, ...DISHES], MEALS, QUALITIES],
+    casual: CASUAL_RECIPE_WORDS,
   });
 }

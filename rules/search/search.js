@@ -1,4 +1,4 @@
-import { GRAMMAR, readQuery } from './query.js';
+import { GRAMMAR, readQuery, slackOf, withoutTerms } from './query.js';
 import { createSpelling } from './spelling.js';
 import { phrasesOf, singularOf, wordsOf } from './words.js';
 
@@ -29,6 +29,8 @@ const TITLES_ONLY = {
   hasAllDetails: () => true,
   filler: '',
   realWords: [],
+  optional: [],
+  casual: [],
 };
 
 /** A name in each way that it may be typed: "Push-ups" gives " push up | push ups | pushup | pushups |". */
@@ -51,7 +53,7 @@ const byPhrase = (entries) =>
 
 /**
  * Returns `search(text)`, which gives `scores`, a Map from each item that matches to how well it does,
- * and `searchedFor`, the corrected text where she made a typo.
+ * and `searchedFor`, the text that it went by where she made a typo or some words had to be left out.
  *
  * @param subject.meanings - Each is `{said, applies, isAbsent?}`: a comma list of ways to say one thing,
  *   how far it holds for an item (a boolean, or 0 to 1), and whether the item is known to be without it.
@@ -61,6 +63,9 @@ const byPhrase = (entries) =>
  * @param subject.hasAllDetails - Whether those are all that it has, so that one can be ruled out.
  * @param subject.filler - A comma list of words that say nothing here, such as "workout".
  * @param subject.realWords - Words that are never typos, even when no item has them.
+ * @param subject.optional - Lists of phrases that may be left out when nothing matches every word, the
+ *   weightiest first. None may be a restriction, an allergy, a diet or a matter of health.
+ * @param subject.casual - The same, for phrases that are left out first, and are no search by themselves.
  */
 export function createSearch(items, subject = TITLES_ONLY) {
   const details = new Map();
@@ -73,7 +78,11 @@ export function createSearch(items, subject = TITLES_ONLY) {
   const detailsWith = (needles) =>
     new Set([...details.keys()].filter((name) => hasAny(details.get(name), needles)));
 
+  const bySlack = [...subject.optional, subject.casual];
   const language = {
+    optional: new Map(
+      bySlack.flatMap((phrases, index) => phrases.map((one) => [one, index + 1])).reverse(),
+    ),
     meanings: byPhrase(subject.meanings),
     synonyms: byPhrase(subject.synonyms),
     measures: subject.measures,
@@ -142,8 +151,10 @@ export function createSearch(items, subject = TITLES_ONLY) {
     };
   }
 
-  function scoresFor(words) {
-    const scorers = readQuery(words, language).map((terms) => bestOf(terms.map(termScorer)));
+  const listScorer = (terms) => bestOf(terms.map(termScorer));
+
+  function scoresFor(lists, words) {
+    const scorers = lists.map(listScorer);
     const typed = ` ${words.join(' ')}`;
     // "Upper body" alone is a kind of class, so it favors no title that merely has those words.
     const quotesTitle = (title) =>
@@ -161,12 +172,44 @@ export function createSearch(items, subject = TITLES_ONLY) {
     return scores;
   }
 
+  /** The lists that can hold together: all that must, and then each other one that leaves a match. */
+  function loosened(lists, typed) {
+    const ranked = lists
+      .map((terms) => ({ terms, slack: slackOf(terms, typed, language) }))
+      .sort((a, b) => a.slack - b.slack);
+    // A guess at a typo, or a word that only a title or a move has, pushes out no weighty one.
+    const isUnderstood = ({ phrase, start, meanings, isRuledOut }) =>
+      (isRuledOut || meanings.length > 0) && phrase.startsWith(singularOf(typed[start]));
+    const musts = ranked.filter(({ slack }) => slack === 0).flatMap(({ terms }) => terms);
+    const leastSlack = musts.every(isUnderstood) ? 1 : bySlack.length;
+    const kept = [];
+    let left = entries;
+    for (const list of ranked) {
+      const matching = left.filter(listScorer(list.terms));
+      if (matching.length > 0) {
+        left = matching;
+        kept.push(list);
+      } else if (list.slack < leastSlack) return [];
+    }
+    return kept[0]?.slack < bySlack.length ? kept.map(({ terms }) => terms) : [];
+  }
+
   return function search(text) {
     const typed = wordsOf(text);
-    const corrected = correct(typed);
-    const scores = scoresFor(corrected);
-    const hadTypo = scores.size > 0 && corrected.some((word, index) => word !== typed[index]);
-    return { scores, searchedFor: hadTypo ? corrected.join(' ') : null };
+    let words = correct(typed).map((word, index) =>
+      language.optional.has(singularOf(typed[index])) ? typed[index] : word,
+    );
+    const lists = readQuery(words, language);
+    let scores = scoresFor(lists, words);
+
+    // Only a word as she typed it may go, or "lyme" would be taken for "lime" and left out.
+    const kept = scores.size === 0 ? loosened(lists, typed) : [];
+    if (kept.length > 0) {
+      words = withoutTerms(words, lists.filter((terms) => !kept.includes(terms)).flat(), language);
+      scores = scoresFor(kept, words);
+    }
+    const isReworded = scores.size > 0 && words.join(' ') !== typed.join(' ');
+    return { scores, searchedFor: isReworded ? words.join(' ') : null };
   };
 }
 

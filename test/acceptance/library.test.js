@@ -141,6 +141,8 @@ test('search says when it mends a typo, finds moves, and an empty result names t
   await see(page, 'Showing classes for “squat school”');
   await search(page, 'goblit');
   await seeCount(page, classes.filter(({ moveIds }) => moveIds.includes('goblet-squat')).length);
+  await search(page, 'killer zumba cardio, no jumping');
+  await see(page, 'Showing classes for “cardio no jumping”');
   await search(page, 'zumba');
   await see(page, 'No classes for “zumba”');
 

@@ -6,7 +6,13 @@ import { byScore } from '@fourte/rules/search/search';
 import fc from 'fast-check';
 import { lessonOf, viewOfSamples } from '../support/catalogView.js';
 import { sampleRecipes, servedRecipeOf } from '../support/nutrition.js';
-import { CLASS_QUERIES, NOTHING, RECIPE_QUERIES } from '../support/searchQueries.js';
+import {
+  CLASS_QUERIES,
+  NOTHING,
+  RECIPE_QUERIES,
+  WORDY_CLASS_QUERIES,
+  WORDY_RECIPE_QUERIES,
+} from '../support/searchQueries.js';
 
 const { classes, movesById, programs, blocks } = viewOfSamples(Date.parse('2027-01-09T12:00:00Z'));
 const recipes = sampleRecipes();
@@ -17,20 +23,88 @@ const classesFor = (text) => byScore(classes, searchClasses(text).scores);
 const recipesFor = (text) => byScore(recipes, searchRecipes(text).scores);
 const titlesOf = (items) => items.map(({ title }) => title);
 
-test('of a hundred things that members type, at least 95 start right, and none lists a contradiction', (t) => {
+function checkAnswers(t, classQueries, recipeQueries, leastRight) {
   const answers = [
-    ...CLASS_QUERIES.map((query) => [classesFor(query[0]), ...query]),
-    ...RECIPE_QUERIES.map((query) => [recipesFor(query[0]), ...query]),
+    ...classQueries.map((query) => [classesFor(query[0]), ...query]),
+    ...recipeQueries.map((query) => [recipesFor(query[0]), ...query]),
   ];
-  assert.equal(answers.length, 100);
   const missed = answers
     .filter(([[first], , isRight]) => (isRight === NOTHING ? first : !first || !isRight(first)))
     .map(([[first], typed]) => `${typed}: ${first?.title}`);
-  t.diagnostic(`${100 - missed.length} of 100 right. ${missed.join('; ')}`);
-  assert.ok(missed.length <= 5, missed.join('\n'));
+  const right = answers.length - missed.length;
+  t.diagnostic(`${right} of ${answers.length} right. ${missed.join('; ')}`);
+  assert.ok(right >= leastRight, missed.join('\n'));
   for (const [found, typed, , contradicts = () => false] of answers) {
     assert.deepEqual(titlesOf(found.filter(contradicts)), [], typed);
   }
+}
+
+test('of a hundred things that members type, at least 95 start right, and none lists a contradiction', (t) =>
+  checkAnswers(t, CLASS_QUERIES, RECIPE_QUERIES, 95));
+
+describe('when nothing matches every word', () => {
+  test('of sixty wordy searches, at least 54 start right', (t) =>
+    checkAnswers(t, WORDY_CLASS_QUERIES, WORDY_RECIPE_QUERIES, 54));
+
+  test('it goes by the other words, and says which', () => {
+    for (const [search, typed, searchedFor] of [
+      [searchClasses, 'easy workout for a lazy Monday', 'easy workout'],
+      [searchClasses, 'zumba cardio, no jumping', 'cardio no jumping'],
+      [searchClasses, 'killer pilaties', 'pilates'],
+      [searchRecipes, 'bacon and eggs', 'eggs'],
+      [searchRecipes, 'nut free lunchbox snack', 'nut free snack'],
+    ]) {
+      assert.equal(search(typed).searchedFor, searchedFor);
+      assert.deepEqual([...search(typed).scores.keys()], [...search(searchedFor).scores.keys()]);
+    }
+    assert.deepEqual(['bacon', 'smoky bacon', 'tuna melt'].flatMap(recipesFor), []);
+  });
+
+  test('a restriction, allergy, diet, health word or unknown word is never left out', () => {
+    const [forClasses, forRecipes] = [
+      `yoga for sciatica, hernia core, pilates after hip replacement, seated cardio, lupus yoga,
+        hiit with vertigo, no zumba cardio, runner friendly barre, broken arm workout`,
+      `keto dinner, halal chicken, gout lunch, low salt pancakes, less bacon pancakes, lyme pancakes,
+        liver dinner, diabetic snack, vegan soy free dinner, egg free pancakes for a baby, no msg dinner`,
+    ].map((list) => list.split(','));
+    assert.deepEqual(
+      forClasses.filter((text) => classesFor(text).length > 0),
+      [],
+    );
+    assert.deepEqual(
+      forRecipes.filter((text) => recipesFor(text).length > 0),
+      [],
+    );
+  });
+
+  test('no other words bring back what a restriction rules out', () => {
+    for (const [find, restrictions, others] of [
+      [
+        classesFor,
+        ['no jumping', 'pregnant', 'bad knees', 'no equipment', 'beginner', 'without squats'],
+        'killer, hiit, zumba, legs, sunday, barre, kettlebell, for, fun, yoga',
+      ],
+      [
+        recipesFor,
+        ['nut free', 'vegan', 'no eggs', 'gluten allergy', 'pregnant', 'under 400 calories'],
+        'bacon, crispy, salmon, dinner, pancakes, walnut, with, cheap, snack',
+      ],
+    ]) {
+      const words = fc.shuffledSubarray(others.split(', '), { maxLength: 3 });
+      const property = fc.property(
+        words,
+        fc.constantFrom(...restrictions),
+        words,
+        (before, restriction, after) => {
+          const allowed = find(restriction);
+          return find([...before, restriction, ...after].join(' ')).every((item) =>
+            allowed.includes(item),
+          );
+        },
+      );
+      fc.assert(property, { seed: 3, numRuns: 300 });
+    }
+  });
 });
 
 test('a title stays in the results at every letter, and leads them once it is whole', () => {
