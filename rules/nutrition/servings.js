@@ -1,4 +1,5 @@
-import { formatQuantity, unitOf } from './quantities.js';
+import { countOf } from '../basics/text.js';
+import { formatQuantity, parseQuantity, unitOf } from './quantities.js';
 
 export const MOST_SERVINGS = 100;
 
@@ -64,6 +65,46 @@ export function ingredientsFor(recipe, servings, units) {
       unit: ingredient.unit,
     };
     return { name, qty: formatQuantity(amount) };
+  });
+}
+
+// The number takes in all of "1 and 1/2" or "100-150", which then isn't read, so that half of it never is.
+const MEASURED =
+  /(\.?[\d⅛-⅞¼-¾⅓⅔](?:[\d⅛-⅞¼-¾⅓⅔.,/ –-]|and |to |or ){0,20})(fl oz|[a-z]+)\b(?=((?: of)? [a-z]+|))/gi;
+const NUMBER_WORDS = 'one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|couple';
+const AN_AMOUNT = new RegExp(
+  `[\\d⅛-⅞¼-¾⅓⅔]|\\b(${NUMBER_WORDS}|(cup|\\w*spoon|spoonful|ounce|pound|pint|can|handful)s? of)\\b`,
+  'i',
+);
+const TIME_HEAT_OR_SIZE = new RegExp(
+  `(([\\d⅛-⅞¼-¾⅓⅔./]{1,5}|${NUMBER_WORDS})( to | or | of | more |[ –-])?){1,3}(°|(sec|second|min|minute|hour|day|week|degree|inch|inche|cm|mm|side|[CF])s?\\b)`,
+  'gi',
+);
+
+/** "Add 150 g of oats" becomes "Add 150 g (5½ oz) of oats", unless the step already gives both. */
+function withHerUnits(step, units) {
+  return step.replace(MEASURED, (written, number, unit, name, index) => {
+    const amount = parseQuantity(written);
+    const hers = amount && converted({ name, qty: amount.qty, unit: unitOf(unit) }, units);
+    const hasBoth =
+      /[(/] ?$/.test(step.slice(0, index)) || /^ ?[(/]/.test(step.slice(index + written.length));
+    return hers && hers.unit !== unitOf(unit) && !hasBoth
+      ? `${written} (${formatQuantity(hers)})`
+      : written;
+  });
+}
+
+/**
+ * A recipe's steps as `{text, note}`, for `servings` in her `units`. Their amounts are never scaled,
+ * since "2 tbsp of batter" may be for each pancake. A step that has one gets a note instead.
+ */
+export function stepsFor(recipe, servings, units) {
+  const share = formatQuantity({ qty: servings / recipe.servings, unit: '' });
+  const note = `Written for ${countOf(recipe.servings, 'serving')}. For ${servings}, it’s ${share} ${servings > recipe.servings ? 'times ' : ''}as much in all.`;
+  return recipe.steps.map((step) => {
+    const isOff =
+      servings !== recipe.servings && AN_AMOUNT.test(step.replace(TIME_HEAT_OR_SIZE, ''));
+    return { text: withHerUnits(step, units), note: isOff ? note : null };
   });
 }
 

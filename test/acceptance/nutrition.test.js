@@ -181,6 +181,11 @@ test('her week follows her pregnancy, diet, swap, table and units', async () => 
   await see(page.getByRole('listitem').filter({ hasText: 'Canned black beans' }), '13 oz');
   await button(page, 'Fewer servings').click();
   await see(page.getByRole('listitem').filter({ hasText: 'Canned black beans' }), '9 oz');
+  await page.goto('/app/recipes/beef-and-broccoli-stir-fry');
+  await see(
+    page.getByRole('listitem').filter({ hasText: 'half a cup of water' }),
+    'Written for 2 servings. For 3, it’s 1½ times as much in all.',
+  );
 
   await page.goto('/app/recipes/smoked-salmon-toast');
   await see(page, 'Best left until after pregnancy: it has cold-smoked or raw fish.');

@@ -4,7 +4,7 @@ import { addDays } from '@fourte/rules/basics/days';
 import { sumOf } from '@fourte/rules/basics/numbers';
 import { hasMealsAround, mealsOfWeek, recipesOf } from '@fourte/rules/nutrition/mealPlan';
 import { mealOf, tagsOf, withTags } from '@fourte/rules/nutrition/nutrition';
-import { ingredientsFor } from '@fourte/rules/nutrition/servings';
+import { ingredientsFor, stepsFor } from '@fourte/rules/nutrition/servings';
 import { DIETS } from '@fourte/rules/profile/answers';
 import { sampleNutrition } from '../../dev/samples/nutrition.js';
 import { mealPlanOf, sampleRecipes, servedRecipeOf } from '../support/nutrition.js';
@@ -171,6 +171,53 @@ describe('the meal plan', () => {
           assert.ok(profile.goEasyOn.length === 0 || !/smoked salmon/i.test(foods), where);
         }
       }
+    }
+  });
+});
+
+describe('a recipe’s steps', () => {
+  const stepOf = (step, servings, units) =>
+    stepsFor({ servings: 2, steps: [step] }, servings, units)[0];
+
+  test('give an amount in her units too, as the ingredients do', () => {
+    for (const [units, step, shown = step] of [
+      [
+        'imperial',
+        'Add 150g oats and 250 ml of milk.',
+        'Add 150g (5½ oz) oats and 250 ml (1 cup) of milk.',
+      ],
+      ['metric', 'Pour in 1 1/2 cups of milk.', 'Pour in 1 1/2 cups (360 ml) of milk.'],
+      ['metric', 'Brown ½ lb beef, or .5 lb.', 'Brown ½ lb (225 g) beef, or .5 lb (225 g).'],
+      ['metric', 'Add 1 cup of flour, 150 g oats and 1 and 1/2 cups milk.'],
+      ['imperial', 'Add 100-150 g rice, 1,000 g stock and 2 g yeast. Bake at 180°C for 20 min.'],
+      ['imperial', 'Add 200 g (7 oz) rice and 4 oz / 110 g peas.'],
+      ['metric', 'Add 200 g (7 oz) rice and 4 oz / 110 g peas.'],
+    ]) {
+      assert.deepEqual(stepOf(step, 2, units), { text: shown, note: null });
+    }
+  });
+
+  test('say how an amount differs for her servings, but not a time, a heat or a size', () => {
+    assert.deepEqual(
+      [1, 3].map((servings) => stepOf('Crack 2 eggs.', servings).note),
+      [
+        'Written for 2 servings. For 1, it’s ½ as much in all.',
+        'Written for 2 servings. For 3, it’s 1½ times as much in all.',
+      ],
+    );
+    for (const step of [
+      'Oil nine muffin cups.',
+      'Add half a cup of water.',
+      'Fry ½ onion for 5 min.',
+    ]) {
+      assert.ok(stepOf(step, 4).note, step);
+    }
+    for (const step of [
+      'Bake at 350°F (180 C) for 20 to 25 minutes.',
+      'Cut into 1-inch cubes and rest for a couple of minutes, or 1½ hours.',
+      'Spoon half of it into a cup.',
+    ]) {
+      assert.equal(stepOf(step, 4).note, null, step);
     }
   });
 });

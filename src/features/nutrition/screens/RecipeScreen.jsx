@@ -1,5 +1,5 @@
 import { capitalized, countOf, listOf } from '@fourte/rules/basics/text';
-import { batchSizeOf, MOST_SERVINGS } from '@fourte/rules/nutrition/servings';
+import { batchSizeOf, MOST_SERVINGS, stepsFor } from '@fourte/rules/nutrition/servings';
 import { itemsForRecipe } from '@fourte/rules/nutrition/shoppingList';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -56,7 +56,7 @@ function RecipeOverview({ recipe }) {
   );
 }
 
-function IngredientList({ recipe, ingredients, servings, onChangeServings }) {
+function IngredientList({ ingredients, servings, onChangeServings }) {
   return (
     <Section
       title="Ingredients"
@@ -78,12 +78,25 @@ function IngredientList({ recipe, ingredients, servings, onChangeServings }) {
           </View>
         ))}
       </Card>
+    </Section>
+  );
+}
+
+function StepList({ recipe, servings, units }) {
+  const steps = stepsFor(recipe, servings, units);
+  return (
+    <NumberedSection
+      title="Steps"
+      lines={steps.map((step) => step.text)}
+      notes={steps.map(({ note }) => note)}
+    >
       {servings !== recipe.servings && (
-        <Text style={text.caption}>
-          The steps are written for {countOf(recipe.servings, 'serving')}.
+        <Text style={text.secondary}>
+          These are written for {countOf(recipe.servings, 'serving')}. Take your amounts from the
+          ingredients, which are for {servings}.
         </Text>
       )}
-    </Section>
+    </NumberedSection>
   );
 }
 
@@ -118,12 +131,11 @@ export function RecipeScreen({ route }) {
           ) : (
             <>
               <IngredientList
-                recipe={recipe}
                 ingredients={ingredients}
                 servings={servings}
                 onChangeServings={setChosenServings}
               />
-              <NumberedSection title="Steps" lines={recipe.steps} />
+              <StepList recipe={recipe} servings={servings} units={profile.units} />
             </>
           )
         }
