@@ -1,6 +1,5 @@
 import { linkExpiry } from '../../services/mediaLinks.js';
 import { captionedPlaylistOf } from '../media/captionedStream.js';
-import { readMp4 } from '../media/readMp4.js';
 import { FULL_PLAYLIST, LIGHT_PLAYLIST, playlistOf } from '../media/streamFiles.js';
 
 export const NO_LINKS = {
@@ -31,6 +30,8 @@ export function linksTo({ mediaLinks, now }, { video, captions }) {
 export async function describeVideo({ db, media, log }, { video: key, durationMin }) {
   const known = await db.Video.findByPk(key, { attributes: { exclude: ['key'] }, raw: true });
   if (known) return known;
+  // The parser takes 8 MB, and most servers never need it.
+  const { readMp4 } = await import('../media/readMp4.js');
   try {
     const { lengthSec, hasSound } = await readMp4(await media.locate(key));
     await db.Video.upsert({ key, lengthSec, hasSound, chapters: [] });
