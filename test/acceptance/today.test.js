@@ -182,12 +182,32 @@ test('outside activity adds minutes and moves nothing, and her planned days comp
   await button(page, 'Save activity').click();
   await see(page, '170 / 180 min');
   await see(page, '1 of 2 planned days');
+  await see(mark(page, 'Thursday · 150 minutes of other activity · workout planned'));
 
   await button(page, 'Start workout').click();
   await finishAndLog(page);
   await button(page, 'Done').click();
   await see(page, 'Week complete');
   await see(page, /That’s every workout for this week\. Well done\.\sMonday: Conditioning/);
+});
+
+test('on a small phone, no question pushes Start workout out of view', async () => {
+  const member = await app.signUp({
+    subscribed: true,
+    confirmed: false,
+    answers: { level: 'beginner', goEasyOn: ['postpartum'], birthDate: addDays(monday, -100) },
+  });
+  await storeRecords(
+    member,
+    'workoutLog',
+    [1, 2, 3, 4, 5, 6].map((ago) => logOf({ day: addDays(monday, -ago), rpe: 4 })),
+  );
+  const page = await app.open({ member });
+  await Promise.all([see(button(page, 'Take the check')), see(page, 'your email?')]);
+
+  const start = await button(page, 'Start workout').boundingBox();
+  const tab = await byRole(page, 'tab', 'Today').boundingBox();
+  assert.ok(start.y + start.height <= tab.y, `It ends at ${start.y + start.height} px.`);
 });
 
 test('for a member who picks freely, Today leads with a class that rests yesterday’s work', async () => {

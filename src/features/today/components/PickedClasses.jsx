@@ -19,7 +19,7 @@ export function PickedClasses({ picks, why }) {
       {Boolean(why) && <Text style={text.secondary}>{why}</Text>}
       <Loaded query={query}>
         {() => (
-          <Grid desktopColumns={4}>
+          <Grid desktopColumns={Math.max(3, picks.length)}>
             {picks.map(({ lesson }) => (
               <ClassCard key={lesson.id} lesson={lesson} viewer={viewer} tile={!isPhone} />
             ))}

@@ -1,5 +1,6 @@
-import { toClockSec , secondsOf } from '@fourte/rules/classes/classLength';
+import { toClockSec, secondsOf } from '@fourte/rules/classes/classLength';
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import { Row } from '@/shared/components/controls/Row';
 import { Disc } from '@/shared/components/display/Disc';
@@ -30,7 +31,12 @@ export function ResumeRows({ agenda }) {
     .map((draft) => (
       <Row
         key={draft.classId ?? draft.liveSessionId}
-        leading={<Disc icon={Play} color={colorOfWorkout(draft.dayIndex)} />}
+        leading={
+          <Disc
+            icon={draft.liveSessionId || draft.hasEnded ? Check : Play}
+            color={colorOfWorkout(draft.dayIndex)}
+          />
+        }
         {...describeDraft(draft)}
         style={highlight(colorOfWorkout(draft.dayIndex))}
         onPress={() => open(draft)}

@@ -10,6 +10,7 @@ import {
 } from '@fourte/rules/workouts/activity';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Pause from 'lucide-react-native/icons/pause';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -20,11 +21,15 @@ import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors, highlight, radius, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 
-/** Filled in its workout's color once she has trained, and outlined where a workout is planned. */
+/**
+ * Filled in its workout's color once she has trained, and outlined where a workout is planned.
+ * An outside activity gets no check, since it isn't one of the days counted above.
+ */
 function WeekdayMark({ date, logs, planned, isOff, isToday }) {
   const name = WEEKDAYS[weekdayOf(date)];
   const minutes = sumOf(logs, (log) => log.minutes);
-  const shown = minutes > 0 ? logs.find(({ dayIndex }) => dayIndex) : planned?.day;
+  const hasTrained = logs.some(({ activity }) => !activity);
+  const shown = hasTrained ? logs.find(({ dayIndex }) => dayIndex) : planned?.day;
   const color = colorOfWorkout(shown?.dayIndex);
   return (
     <View
@@ -32,7 +37,7 @@ function WeekdayMark({ date, logs, planned, isOff, isToday }) {
       role="img"
       aria-label={joinFacts(
         name,
-        minutes > 0 && `${minutes} minutes`,
+        minutes > 0 && `${minutes} minutes${hasTrained ? '' : ' of other activity'}`,
         planned && 'workout planned',
         isOff && 'on a break',
       )}
@@ -41,11 +46,12 @@ function WeekdayMark({ date, logs, planned, isOff, isToday }) {
       <View
         style={[
           styles.mark,
-          (planned || minutes > 0) && { borderColor: color },
-          minutes > 0 && { backgroundColor: color },
+          (planned || hasTrained) && { borderColor: color },
+          hasTrained && { backgroundColor: color },
         ]}
       >
-        {minutes > 0 && <Check size={16} strokeWidth={3} color={colors.onColor} />}
+        {hasTrained && <Check size={16} strokeWidth={3} color={colors.onColor} />}
+        {!hasTrained && minutes > 0 && <Footprints size={16} color={colors.success} />}
         {minutes === 0 && isOff && <Pause size={14} color={colors.textSecondary} />}
       </View>
       <Text style={isToday ? text.captionStrong : text.caption}>{name[0]}</Text>

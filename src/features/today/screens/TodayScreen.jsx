@@ -115,6 +115,17 @@ function DoneCard({ logs }) {
   );
 }
 
+/** These come after her workout, so that a small phone shows its button. */
+function Questions() {
+  return (
+    <>
+      <LifeStageCheckIn />
+      <LevelOffer />
+      <ConfirmEmailNotice />
+    </>
+  );
+}
+
 /** Wider screens have these in the side rail. */
 function PhoneLinks() {
   const navigation = useNavigation();
@@ -142,8 +153,12 @@ export function TodayScreen({ navigation, secondLoad }) {
   const { profile, today } = agenda;
   const currentBreak = breakOn(profile.breaks, today);
   // Without a workout's tall card, the first column is the shorter one.
-  const hasWorkoutCard = Boolean(todaysLessonOf(agenda));
+  const hasWorkoutCard = Boolean(lead ?? todaysLessonOf(agenda));
   const comingUp = !isPhone && <ComingUp agenda={agenda} />;
+  const isProgramBeside = !isPhone && Boolean(lead);
+  const program = !isDayOff(profile.breaks, today) && (
+    <TodaysProgram agenda={agenda} leads={!lead && doneLogs.length === 0} onOpenSheet={setSheet} />
+  );
 
   return (
     <Page
@@ -165,12 +180,10 @@ export function TodayScreen({ navigation, secondLoad }) {
       {isPhone && <PhoneLinks />}
       <AccessNotices hasProgram={Boolean(agenda.enrollment)} />
       <SyncProblems />
-      <ConfirmEmailNotice />
       <Columns
         first={
           <>
             <ResumeRows agenda={agenda} />
-            <LifeStageCheckIn />
             {currentBreak && (
               <BreakCard
                 current={currentBreak}
@@ -187,22 +200,18 @@ export function TodayScreen({ navigation, secondLoad }) {
               />
             )}
             {doneLogs.length > 0 && <DoneCard logs={doneLogs} />}
-            {!isDayOff(profile.breaks, today) && (
-              <TodaysProgram
-                agenda={agenda}
-                leads={!lead && doneLogs.length === 0}
-                onOpenSheet={setSheet}
-              />
-            )}
-            <LevelOffer />
+            {!isProgramBeside && program}
+            {!hasWorkoutCard && <Questions />}
             {!hasWorkoutCard && comingUp}
           </>
         }
         second={
           <>
+            {hasWorkoutCard && <Questions />}
             <WeekCard agenda={agenda} onOpenSheet={setSheet} />
             {agenda.week.isComplete && <StrengthGain />}
             <NextLiveRow />
+            {isProgramBeside && program}
             {hasWorkoutCard && comingUp}
           </>
         }
