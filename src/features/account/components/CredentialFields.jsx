@@ -1,3 +1,6 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
 import { FormField } from '@/shared/components/forms/FormField';
 import { useServices } from '@/shared/state/useServices';
 
@@ -29,11 +32,19 @@ export function EmailField(props) {
 
 /** @param {boolean} [props.isNew] - She is choosing it, so a password manager may offer one. */
 export function PasswordField({ isNew, ...props }) {
+  const [isShown, setIsShown] = useState(false);
   return (
     <FormField
       name="password"
       label="Password"
-      secureTextEntry
+      secureTextEntry={!isShown}
+      action={{
+        icon: isShown ? EyeOff : Eye,
+        label: isShown ? 'Hide password' : 'Show password',
+        repeats: true,
+        onPress: () => setIsShown(!isShown),
+      }}
+      autoCorrect={false}
       autoCapitalize="none"
       autoComplete={isNew ? 'new-password' : 'current-password'}
       placeholder={isNew ? 'At least 8 characters' : undefined}

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { arrange, colors, inputColors, sizes, spacing, surfaces, text } from '../../theme';
-import { Tappable } from '../controls/Tappable';
+import { FieldButton } from './FieldButton';
 
 const MAX_QUERY_LENGTH = 80;
 
@@ -25,16 +25,10 @@ export function SearchField({ label, value, onChange }) {
       <View style={styles.icon}>
         <Search size={sizes.icon} color={colors.textSecondary} />
       </View>
-      {value !== '' && (
-        <Tappable label="Clear search" onPress={() => onChange('')} style={styles.clear}>
-          <X size={sizes.icon} color={colors.text} />
-        </Tappable>
-      )}
+      {value !== '' && <FieldButton icon={X} label="Clear search" onPress={() => onChange('')} />}
     </View>
   );
 }
-
-const end = { ...arrange.center, position: 'absolute', top: 0, bottom: 0, width: spacing.xxl };
 
 const styles = StyleSheet.create({
   input: {
@@ -44,6 +38,13 @@ const styles = StyleSheet.create({
     minHeight: spacing.xxl,
     paddingHorizontal: spacing.xxl,
   },
-  icon: { ...end, left: 0, pointerEvents: 'none' },
-  clear: { ...end, right: 0 },
+  icon: {
+    ...arrange.center,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: spacing.xxl,
+    left: 0,
+    pointerEvents: 'none',
+  },
 });
