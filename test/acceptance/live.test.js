@@ -151,6 +151,6 @@ test('Remind me alerts an open browser tab before the class, and a click opens i
 
 test('a live class that doesn’t exist says so, and offers no Retry', async () => {
   const page = await app.open({ member: await app.signUp(), path: '/live/no-such-class' });
-  await see(page, 'We couldn’t find that live class.');
+  await see(page, 'We couldn’t find that live class');
   assert.equal(await button(page, 'Retry').count(), 0);
 });

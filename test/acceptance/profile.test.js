@@ -86,7 +86,8 @@ test('an edited answer changes her fit, reps and swaps at once', async () => {
     await seeNo(button(page, 'Save'));
   }
   await button(page, 'Back').click();
-  await button(page, 'Back').click();
+  await page.waitForURL('**/settings');
+  await page.goBack();
   await see(page, /Needs dumbbells[^]*\d moves? changed to avoid deep knee bends/);
   await see(button(page, /Instead of Goblet squat.*15 reps/));
 });

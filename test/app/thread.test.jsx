@@ -55,7 +55,7 @@ test('a refused send says why, Retry is off while offline, and then delivers it 
   await screen.findByText("Can't message this member");
 
   await phone.setOnline(false);
-  await screen.findByText('Offline');
+  await screen.findByText(/^Offline\. You can read/);
   expect(screen.getByRole('button', { name: 'Retry' })).toBeDisabled();
 
   echo.refusal = null;

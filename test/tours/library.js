@@ -27,15 +27,17 @@ export async function tour(app, visit) {
   await page.context().setOffline(false);
 
   await page.goto('/app/classes/squat-school');
-  await see(page, 'You’ll need');
+  await see(button(page, /Goblet squat/));
   await visit(page, 'class');
   await button(page, /Goblet squat/)
     .first()
     .evaluate((row) => row.scrollIntoView());
   await visit(page, 'class-moves');
   await page.goto('/app/classes/no-such-class');
-  await see(page, 'We couldn’t find that class.');
+  await see(page, 'We couldn’t find that class');
   await visit(page, 'class-missing');
+  await button(page, 'Browse classes').click();
+  await see(page, 'By body part');
 
   const failing = await app.open();
   await failing.route('**/classes', (route) => route.abort());

@@ -1,6 +1,7 @@
 import { publishLiveSchedule } from '../../dev/seed/live.js';
 import { liveSessionOf } from '../support/live.js';
-import { byRole, see } from '../support/page.js';
+import { button, byRole, see } from '../support/page.js';
+import { videoPasses, videoTime } from '../support/training.js';
 
 export async function tour(app, visit) {
   await publishLiveSchedule(app.context);
@@ -36,10 +37,22 @@ export async function tour(app, visit) {
   });
   await page.route('**/presence', (route) => route.fulfill({ json: { otherCount: 23 } }));
   await stage('in-class', '/live/on', { json: onAir('stream.m3u8') }, '23 others are training');
+  await videoPasses(page, (await videoTime(page)) + 1);
+  await button(page, 'Leave class').click();
+  await button(page, 'Keep for later').click();
+  await see(page, 'Now and next');
+  await page.goto('/app/');
+  await see(button(page, /^Log Barre/));
+  await visit(page, 'kept');
+  await button(page, /^Log Barre/).click();
+  await see(page, 'haven’t logged it yet');
+  await visit(page, 'log');
   await stage('trouble', '/live/down', { json: onAir('gone.m3u8') }, 'lost the instructor’s');
   await stage('empty', '/live', { json: [] }, 'No live classes scheduled');
 
   await page.goto('/app/live/unknown');
-  await see(page, 'We couldn’t find that live class.');
+  await see(page, 'We couldn’t find that live class');
   await visit(page, 'error');
+  await button(page, 'See the schedule').click();
+  await see(page, 'Now and next');
 }

@@ -4,6 +4,7 @@ export const failures = {
   unexpected: 'That didn’t work. Please try again.',
   deviceFull: 'This device is out of space. Free some and try again.',
   notOnDevice: 'Offline. This will load when you’re back online.',
+  readOnly: 'Offline. You can read what’s here, and send once you’re back.',
   screenNotLoaded: 'We couldn’t load this screen. Check your connection and try again.',
   crash: {
     title: 'Something went wrong',

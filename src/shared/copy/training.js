@@ -7,7 +7,6 @@ export const trainingCopy = {
     title: 'No programs yet',
     message: 'Until there’s one to follow, pick any class from the Library.',
   },
-  programGone: { title: 'We couldn’t find that program', message: 'Have a look at the others.' },
   lockedClass: {
     title: 'This class comes with a plan',
     message: 'A plan opens every class and program.',

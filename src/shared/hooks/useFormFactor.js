@@ -6,6 +6,7 @@ export function useFormFactor() {
   return {
     isPhone: width < breakpoints.tablet,
     isDesktop: width >= breakpoints.desktop,
+    isUpright: height > width,
     isShort: height < breakpoints.short,
   };
 }

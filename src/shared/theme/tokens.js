@@ -34,6 +34,7 @@ export const sizes = {
   button: 54,
   icon: 20,
   rowGap: 12,
+  columnGap: 16,
   // The widest that a form, a column of reading and a whole page may grow.
   form: 520,
   reading: 760,

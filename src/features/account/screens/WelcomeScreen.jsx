@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { BrandMark } from '@/shared/components/display/BrandMark';
-import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { ShowcaseCard } from '@/shared/components/plans/ShowcaseCard';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
@@ -29,7 +28,8 @@ function FirstLook() {
 }
 
 export function WelcomeScreen({ navigation }) {
-  const { isPhone } = useFormFactor();
+  const { isPhone, isDesktop, isUpright } = useFormFactor();
+  const isStacked = isPhone || (isUpright && !isDesktop);
   const buttons = (
     <>
       <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }) {
     </>
   );
   const pitch = (
-    <View style={styles.pitch}>
+    <View style={[styles.pitch, !isStacked && styles.beside]}>
       <View style={arrange.row}>
         <BrandMark size={28} />
         <Text style={text.heading}>Fourte</Text>
@@ -48,21 +48,27 @@ export function WelcomeScreen({ navigation }) {
       <Text style={text.secondary}>
         Home workouts and easy recipes for women, fitted to your level and to what you own.
       </Text>
-      {!isPhone && buttons}
+      {!isStacked && buttons}
     </View>
   );
 
   return (
-    <Page width="page" footer={isPhone && buttons}>
-      <View style={styles.middle}>
-        <Columns first={pitch} second={<FirstLook />} />
+    <Page width={isStacked ? 'reading' : 'page'} footer={isPhone && buttons}>
+      <View style={isStacked ? styles.stacked : styles.sideBySide}>
+        {pitch}
+        <View style={[arrange.stack, !isStacked && arrange.fill]}>
+          <FirstLook />
+        </View>
+        {isStacked && !isPhone && buttons}
       </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center' },
+  stacked: { ...arrange.stack, flexGrow: 1, justifyContent: 'center' },
+  sideBySide: { ...arrange.row, flexGrow: 1, gap: spacing.xxl },
   roomForCard: { aspectRatio: 16 / 9, marginBottom: 124 },
-  pitch: { gap: spacing.md, maxWidth: 440, paddingBottom: spacing.sm },
+  pitch: { gap: spacing.md, paddingBottom: spacing.sm },
+  beside: { ...arrange.fill, maxWidth: 440 },
 });

@@ -83,7 +83,7 @@ export function DownloadCard({ download }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: sizes.rowGap },
+  card: { flexGrow: 1, padding: sizes.rowGap },
   summary: { ...arrange.row, ...arrange.fill, gap: sizes.rowGap },
   picture: { width: 84, height: 64, borderRadius: radius.sm },
   locked: { ...text.captionStrong, color: colors.warm },

@@ -63,7 +63,12 @@ export function BrowseShelves({ library, viewer, columns }) {
         <Section
           title="New in the last two weeks"
           action={
-            <Button label="See all" variant="quiet" onPress={() => change({ sort: 'newest' })} />
+            <Button
+              label="See all"
+              variant="quiet"
+              style={styles.seeAll}
+              onPress={() => change({ sort: 'newest' })}
+            />
           }
         >
           <NewClasses classes={newClasses} viewer={viewer} columns={columns} />
@@ -75,7 +80,11 @@ export function BrowseShelves({ library, viewer, columns }) {
           {Object.entries(BODY_PARTS).map(([part, label], index) => (
             <Card
               key={part}
-              style={[styles.bodyPart, { backgroundColor: tint(colorOfWorkout(index + 1)) }]}
+              style={[
+                styles.bodyPart,
+                columns > 1 && styles.quarter,
+                { backgroundColor: tint(colorOfWorkout(index + 1)) },
+              ]}
               onPress={() => change({ bodyParts: [part] })}
             >
               <Text style={text.subheading}>{label}</Text>
@@ -92,11 +101,13 @@ export function BrowseShelves({ library, viewer, columns }) {
 }
 
 const styles = StyleSheet.create({
+  seeAll: { paddingHorizontal: 0 },
   newClass: { width: 230 },
   collection: { gap: 0, padding: spacing.sm },
   onShelf: { minWidth: 140 },
-  sharingRow: { flexGrow: 1, minWidth: '18.5%', maxWidth: 260 },
+  sharingRow: { flexGrow: 1, flexBasis: '18.5%', alignSelf: 'stretch', maxWidth: 260 },
   cover: { aspectRatio: 3 / 2, borderRadius: radius.md },
   collectionName: { padding: spacing.xs, paddingTop: spacing.sm },
   bodyPart: { gap: 0, paddingVertical: sizes.rowGap },
+  quarter: { flexGrow: 1, flexBasis: '22%' },
 });

@@ -20,6 +20,7 @@ import { FieldError } from '@/shared/components/forms/FieldError';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { NotFoundCard } from '@/shared/components/status/NotFoundCard';
 import { PlayButton } from '@/shared/components/training/PlayButton';
 import { WithdrawnClassCard } from '@/shared/components/training/WithdrawnClassCard';
 import { useAction } from '@/shared/hooks/useAction';
@@ -85,7 +86,7 @@ export function ClassDetailScreen({ route, navigation }) {
   if (!lesson) {
     return (
       <Page back title="Class">
-        <Loaded query={query} />
+        {query.error?.status === 404 ? <NotFoundCard thing="class" /> : <Loaded query={query} />}
       </Page>
     );
   }

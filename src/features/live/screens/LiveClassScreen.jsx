@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { LivePlayer } from '@/features/player/components/LivePlayer';
 import { Page } from '@/shared/components/layout/Page';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { NotFoundCard } from '@/shared/components/status/NotFoundCard';
 import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { liveCopy } from '@/shared/copy/live';
@@ -45,6 +46,13 @@ function useLiveClass(id) {
 function LiveClass({ id }) {
   const { query, joined } = useLiveClass(id);
   if (joined) return <LivePlayer session={joined} />;
+  if (!query.data && query.error?.status === 404) {
+    return (
+      <Page back width="form" title="Live class">
+        <NotFoundCard thing="live class" />
+      </Page>
+    );
+  }
   return (
     <Page back width="form">
       <Loaded query={query}>

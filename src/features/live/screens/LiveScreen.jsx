@@ -21,6 +21,7 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { liveCopy } from '@/shared/copy/live';
+import { useBrowseActions } from '@/shared/hooks/useBrowseActions';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useLiveSchedule } from '@/shared/state/useLiveSchedule';
@@ -96,6 +97,7 @@ const LiveCard = memo(function LiveCard({ session, isLive, isSoon, entitled }) {
 
 function Schedule({ sessions }) {
   const { entitled } = useEntitlement();
+  const browse = useBrowseActions();
   const now = useServerNow(1000);
   // A canceled class keeps its place until its time has passed, so that she doesn't look for it.
   const open = sessions.filter((session) => now < closeOf(session));
@@ -103,7 +105,9 @@ function Schedule({ sessions }) {
 
   const coming = (
     <Section title="Now and next">
-      {open.length === 0 && <EmptyCard icon={Radio} {...liveCopy.nothingScheduled} />}
+      {open.length === 0 && (
+        <EmptyCard icon={Radio} {...liveCopy.nothingScheduled} action={browse.classes} />
+      )}
       <FirstFew items={open} count={FIRST_SHOWN}>
         {(shown) =>
           shown.map((session) => (
@@ -121,7 +125,7 @@ function Schedule({ sessions }) {
   );
   const replays = (
     <Section title="Replays">
-      {ended.length === 0 && <EmptyCard {...liveCopy.noReplays} />}
+      {ended.length === 0 && <EmptyCard icon={CirclePlay} {...liveCopy.noReplays} />}
       <FirstFew items={ended} count={FIRST_SHOWN}>
         {(shown) => shown.map((session) => <EndedRow key={session.id} session={session} />)}
       </FirstFew>
@@ -132,7 +136,7 @@ function Schedule({ sessions }) {
 
 export function LiveScreen() {
   return (
-    <Page back width="page" eyebrow="In your time zone" title="Live classes">
+    <Page back="phone" width="page" eyebrow="In your time zone" title="Live classes">
       <Loaded query={useLiveSchedule()}>
         {(sessions) => (
           <>

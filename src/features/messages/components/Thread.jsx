@@ -8,6 +8,7 @@ import { reportProblem } from '@/services/reportProblem';
 import { Composer } from '@/shared/components/forms/Composer';
 import { PlanNotice } from '@/shared/components/plans/PlanNotice';
 import { Notice } from '@/shared/components/status/Notice';
+import { failures } from '@/shared/copy/failures';
 import { messagesCopy } from '@/shared/copy/messages';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
@@ -109,7 +110,7 @@ export function Thread({ conversation }) {
     <>
       {status === 'offline' && (
         <View style={styles.edge}>
-          <Notice tone="warning" icon={WifiOff} message="Offline" />
+          <Notice tone="warning" icon={WifiOff} message={failures.readOnly} />
         </View>
       )}
       <MessageList ref={list} thread={thread} outbox={outbox} canSend={canSend} />

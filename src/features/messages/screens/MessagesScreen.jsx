@@ -7,6 +7,7 @@ import { PageTitle } from '@/shared/components/layout/PageTitle';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { messagesCopy } from '@/shared/copy/messages';
+import { useBrowseActions } from '@/shared/hooks/useBrowseActions';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { usePageFrame } from '@/shared/hooks/usePageFrame';
 import { arrange, colors, spacing } from '@/shared/theme';
@@ -16,7 +17,7 @@ import { useConversations } from '../hooks/useConversations';
 
 /** @param {string} [props.openId] - The conversation that shows beside the list. */
 function ConversationList({ openId }) {
-  const { isPhone } = useFormFactor();
+  const browse = useBrowseActions();
   const conversations = useConversations();
   const { unreadCount } = conversations;
   return (
@@ -25,14 +26,20 @@ function ConversationList({ openId }) {
       header={
         <>
           <PageTitle
-            back={isPhone}
+            back="phone"
             eyebrow={unreadCount > 0 ? `${unreadCount} unread` : 'Private'}
             title="Messages"
           />
           {!openId && <OfflineNotice />}
         </>
       }
-      empty={<EmptyCard icon={MessageCircle} {...messagesCopy.noConversations} />}
+      empty={
+        <EmptyCard
+          icon={MessageCircle}
+          {...messagesCopy.noConversations}
+          action={browse.community}
+        />
+      }
       renderItem={({ item }) => <ConversationRow conversation={item} isOpen={item.id === openId} />}
       style={styles.conversations}
     />

@@ -13,6 +13,7 @@ import { PeriodPager } from '@/shared/components/controls/PeriodPager';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Grid } from '@/shared/components/layout/Grid';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
+import { UnlockButton } from '@/shared/components/plans/UnlockButton';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { Notice } from '@/shared/components/status/Notice';
@@ -91,7 +92,9 @@ export function MealPlanWeek() {
               {...hasMealsAround(week.mealPlans, monday)}
               onStep={(step) => navigation.setParams({ week: addDays(monday, 7 * step) })}
             />
-            {!week.hasLocks && (
+            {week.hasLocks ? (
+              <UnlockButton label="Unlock every day" />
+            ) : (
               <ShopForDays days={daysLeft} isRestOfWeek={daysLeft.length < week.days.length} />
             )}
           </>

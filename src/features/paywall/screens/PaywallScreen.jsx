@@ -27,10 +27,10 @@ import { PlanBenefits } from '../components/PlanBenefits';
 import { useCheckout } from '../hooks/useCheckout';
 import { useProducts } from '../hooks/useProducts';
 
+const isSubscription = ({ source }) => source === 'subscription';
+
 const findChosen = (products, chosenId) =>
-  products.find(({ id }) => id === chosenId) ??
-  products.find(({ source }) => source === 'subscription') ??
-  products[0];
+  products.find(({ id }) => id === chosenId) ?? products.find(isSubscription) ?? products[0];
 
 function PlanChoice({ products, chosen, onChoose }) {
   if (products.length === 0) return <EmptyCard {...paywallCopy.noProducts} />;
@@ -47,10 +47,12 @@ function PlanChoice({ products, chosen, onChoose }) {
           />
         ))}
       </View>
-      <Text style={text.caption}>
-        Cancel a subscription in your store account, at least a day before it renews or your trial
-        ends.
-      </Text>
+      {products.some(isSubscription) && (
+        <Text style={text.caption}>
+          Cancel a subscription in your store account, at least a day before it renews or your trial
+          ends.
+        </Text>
+      )}
     </>
   );
 }
@@ -90,7 +92,11 @@ export function PaywallScreen({ navigation, route }) {
   const keepsRenewing = Boolean(entitlement?.renewingProductId) && chosen?.source === 'one_time';
   const cannotSell = !billing || productsQuery.isError || productsQuery.data?.length === 0;
   const isSelling = Boolean(billing) && !isAllSet;
-  const mainButton = isSelling && <CheckoutButton checkout={checkout} product={chosen} />;
+  const mainButton = isAllSet ? (
+    <Button label="Continue" onPress={close} />
+  ) : (
+    isSelling && <CheckoutButton checkout={checkout} product={chosen} />
+  );
   const closeButton = <RoundButton icon={X} label="Close" onPress={close} />;
 
   const pitch = (
@@ -133,7 +139,7 @@ export function PaywallScreen({ navigation, route }) {
     <Page width="page" footer={isPhone && mainButton}>
       {!isPhone && <View style={styles.corner}>{closeButton}</View>}
       <View style={!isPhone && styles.middle}>
-        <Columns first={pitch} second={offer} />
+        <Columns apart first={pitch} second={offer} />
       </View>
     </Page>
   );

@@ -124,6 +124,7 @@ export function Guide({ player }) {
     return (
       <>
         <Headline player={player} words={words} />
+        <Text style={scaled(text.eyebrow, scale)}>In this class</Text>
         <LoadList sets={[...sets.values()]} units={units} scale={scale} />
       </>
     );

@@ -7,6 +7,7 @@ import { Page } from '@/shared/components/layout/Page';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { NotFoundCard } from '@/shared/components/status/NotFoundCard';
 import { WithdrawnClassCard } from '@/shared/components/training/WithdrawnClassCard';
 import { downloadsCopy } from '@/shared/copy/downloads';
 import { trainingCopy } from '@/shared/copy/training';
@@ -27,6 +28,7 @@ function Reason({ lesson, lock, query }) {
     );
   }
   if (isKeptOut && !entitlement?.active) return <LockedCard {...trainingCopy.lockedClass} />;
+  if (query.error?.status === 404) return <NotFoundCard thing="class" />;
   if (online && !isKeptOut) return <Loaded query={query} />;
   return (
     <EmptyCard

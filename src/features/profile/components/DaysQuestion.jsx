@@ -70,6 +70,7 @@ export function DaysQuestion({ form: { control } }) {
           {Object.values(WEEKDAYS).map((name, index) => (
             <CheckChip
               key={name}
+              share="23%"
               label={name.slice(0, 3)}
               spokenLabel={name}
               selected={weekdays.value.includes(index + 1)}

@@ -96,6 +96,7 @@ export function DumbbellPicker({ control }) {
         {withOwned(COMMON_WEIGHTS[units.value].map(unit.store)).map((kg) => (
           <CheckChip
             key={kg}
+            share="17.9%"
             label={unit.show(kg)}
             spokenLabel={unit.format(kg)}
             selected={owned.value.includes(kg)}

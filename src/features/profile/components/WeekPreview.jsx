@@ -55,7 +55,12 @@ export function WeekPreview({ form }) {
         return isOptional ? (
           <Row key={when} leading={<Disc icon={Plus} />} title={title} detail={detail} />
         ) : (
-          <TrainingDayRow key={when} number={index + 1} title={title} detail={detail} />
+          <TrainingDayRow
+            key={when}
+            number={weekday ? index + 1 : dayIndex}
+            title={title}
+            detail={detail}
+          />
         );
       })}
     </>

@@ -7,6 +7,7 @@ import { Text } from 'react-native';
 import { Row } from '@/shared/components/controls/Row';
 import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { SubmitButton } from '@/shared/components/forms/SubmitButton';
+import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
@@ -67,28 +68,39 @@ export function TrainingProfileScreen({ route, navigation }) {
     if (route.params?.sheet) navigation.setParams({ sheet: undefined });
   }
 
+  const answers = QUESTIONS.filter((question) => !kind || question !== LIFE_STAGE_QUESTION).map(
+    (question) => (
+      <Row
+        key={question.label}
+        title={question.label}
+        detail={question.summarize(profile)}
+        onPress={() => setSheet({ question })}
+      />
+    ),
+  );
+
   return (
     <Page
       back
+      width={kind ? 'page' : 'form'}
       eyebrow="Only you see this"
       title="Training profile"
       intro="Your workouts, reps, swaps and suggestions follow these answers."
     >
       <OfflineNotice message="Offline. Your changes apply now, and sync later." />
-      {kind && (
-        <LifeStageCard
-          onEdit={() => setSheet({ question: LIFE_STAGE_QUESTION })}
-          onSymptomCheck={() => setSheet(LINKED_SHEETS.symptoms)}
+      {kind ? (
+        <Columns
+          first={
+            <LifeStageCard
+              onEdit={() => setSheet({ question: LIFE_STAGE_QUESTION })}
+              onSymptomCheck={() => setSheet(LINKED_SHEETS.symptoms)}
+            />
+          }
+          second={answers}
         />
+      ) : (
+        answers
       )}
-      {QUESTIONS.filter((question) => !kind || question !== LIFE_STAGE_QUESTION).map((question) => (
-        <Row
-          key={question.label}
-          title={question.label}
-          detail={question.summarize(profile)}
-          onPress={() => setSheet({ question })}
-        />
-      ))}
       {sheet?.question && <AnswerSheet {...sheet} profile={profile} onClose={closeSheet} />}
       {sheet?.isSymptomCheck && phase === 'later' && <SymptomCheckSheet onClose={closeSheet} />}
     </Page>

@@ -27,6 +27,7 @@ export function MethodScreen() {
       intro="Four workouts that train your whole body in under three hours a week."
     >
       <Columns
+        apart
         first={METHOD_WORKOUTS.map(({ title, focus }, index) => (
           <TrainingDayRow key={title} number={index + 1} title={title} detail={focus} />
         ))}

@@ -11,11 +11,10 @@ import { useState } from 'react';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
-import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
+import { NotFoundCard } from '@/shared/components/status/NotFoundCard';
 import { Notice } from '@/shared/components/status/Notice';
 import { FitNote } from '@/shared/components/training/FitNote';
-import { trainingCopy } from '@/shared/copy/training';
 import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { joinFacts } from '@/shared/utils/format';
@@ -128,7 +127,7 @@ function ProgramPage({ program }) {
   );
 }
 
-export function ProgramDetailScreen({ route, navigation }) {
+export function ProgramDetailScreen({ route }) {
   const { query, programs } = usePrograms();
   const { query: classesQuery } = useClasses();
   const program = programs.find(({ id }) => id === route.params.programId);
@@ -141,17 +140,10 @@ export function ProgramDetailScreen({ route, navigation }) {
     );
   }
 
-  const seeOthers = { label: 'See programs', onPress: () => navigation.popTo('Programs') };
   return (
     <Page back title="Program">
       <Loaded query={query}>
-        {() =>
-          program ? (
-            <ComingBlockRow block={program} />
-          ) : (
-            <EmptyCard {...trainingCopy.programGone} action={seeOthers} />
-          )
-        }
+        {() => (program ? <ComingBlockRow block={program} /> : <NotFoundCard thing="program" />)}
       </Loaded>
     </Page>
   );

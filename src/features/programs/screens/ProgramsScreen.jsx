@@ -55,13 +55,13 @@ export function ProgramsScreen({ navigation }) {
   const otherBlocks = blocks.filter((block) => !cards.some(({ program }) => program === block));
 
   return (
-    <Page back width="page" eyebrow="Know what to do each day" title="Programs">
+    <Page back="phone" width="page" eyebrow="Know what to do each day" title="Programs">
       <Loaded query={query}>
         {() =>
           programs.length === 0 && <EmptyCard icon={CalendarDays} {...trainingCopy.noPrograms} />
         }
       </Loaded>
-      <Grid desktopColumns={4}>
+      <Grid>
         {cards.map((card, place) => (
           <ProgramCard key={card.program.id} place={place} {...card} />
         ))}

@@ -1,12 +1,15 @@
 import { minutesByWeek, WEEKLY_TARGET_MINUTES as TARGET } from '@fourte/rules/workouts/activity';
 import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { ChartFrame } from '@/shared/components/charts/ChartFrame';
+import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors, spacing, text } from '@/shared/theme';
 import { formatDay } from '@/shared/utils/format';
 import { ChartCard } from './ChartCard';
 
-const WEEKS_SHOWN = 12;
+// As many as leave room for a three-digit figure over each bar.
+const WEEKS_SHOWN = { narrow: 8, wide: 12 };
+const DIGIT_WIDTH = 8;
 const BAR_SHARE = 0.6;
 const EMPTY_BAR_HEIGHT = 4;
 const ROOM_FOR_FIGURE = 1.05;
@@ -14,6 +17,33 @@ const ROOM_FOR_FIGURE = 1.05;
 function barColor(minutes) {
   if (minutes === 0) return colors.border;
   return minutes >= TARGET ? colors.success : colors.accent;
+}
+
+/** A bar's minutes, on a patch of the card's color so that no line strikes them out. */
+function Figure({ minutes, middle, bottom }) {
+  const { lineHeight } = text.tab;
+  const width = String(minutes).length * DIGIT_WIDTH;
+  return (
+    <>
+      <Rect
+        x={middle - width / 2}
+        y={bottom - lineHeight}
+        width={width}
+        height={lineHeight}
+        fill={colors.surface}
+      />
+      <SvgText
+        x={middle}
+        y={bottom - spacing.xs}
+        textAnchor="middle"
+        fill={colors.text}
+        fontFamily={text.tab.fontFamily}
+        fontSize={text.tab.fontSize}
+      >
+        {minutes}
+      </SvgText>
+    </>
+  );
 }
 
 function Bars({ weeks, x, y }) {
@@ -31,26 +61,15 @@ function Bars({ weeks, x, y }) {
           rx={3}
           fill={barColor(minutes)}
         />
-        {minutes > 0 && (
-          <SvgText
-            x={middle}
-            y={y(0) - height - spacing.xs}
-            textAnchor="middle"
-            fill={colors.text}
-            fontFamily={text.tab.fontFamily}
-            fontSize={text.tab.fontSize}
-            letterSpacing={-0.4}
-          >
-            {minutes}
-          </SvgText>
-        )}
+        {minutes > 0 && <Figure minutes={minutes} middle={middle} bottom={y(0) - height} />}
       </G>
     );
   });
 }
 
 export function WeeklyMinutesCard({ logs }) {
-  const weeks = minutesByWeek(logs, useToday(), WEEKS_SHOWN);
+  const { isDesktop } = useFormFactor();
+  const weeks = minutesByWeek(logs, useToday(), WEEKS_SHOWN[isDesktop ? 'wide' : 'narrow']);
   const minutes = weeks.map((week) => week.minutes);
   const since = formatDay(weeks[0].monday);
 

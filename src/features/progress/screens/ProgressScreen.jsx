@@ -5,6 +5,7 @@ import { awaitsUpload } from '@fourte/rules/sync';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
 import Ruler from 'lucide-react-native/icons/ruler';
+import { StyleSheet } from 'react-native';
 import { LineChart } from '@/shared/components/charts/LineChart';
 import { Row } from '@/shared/components/controls/Row';
 import { Grid } from '@/shared/components/layout/Grid';
@@ -73,7 +74,7 @@ export function ProgressScreen({ navigation }) {
 
   return (
     <Page
-      back
+      back="phone"
       width="page"
       eyebrow="Week by week"
       title="Progress"
@@ -86,7 +87,9 @@ export function ProgressScreen({ navigation }) {
         {measurementTrends(measurements, units).map((trend) => (
           <TrendCard key={trend.field} trend={trend} />
         ))}
-        {measurements.length === 0 && <EmptyCard icon={Ruler} {...progressCopy.noMeasurements} />}
+        {measurements.length === 0 && (
+          <EmptyCard icon={Ruler} {...progressCopy.noMeasurements} style={styles.besideChart} />
+        )}
       </Grid>
       <Section title="History">
         <Grid desktopColumns={2}>
@@ -110,3 +113,7 @@ export function ProgressScreen({ navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  besideChart: { flexGrow: 1 },
+});

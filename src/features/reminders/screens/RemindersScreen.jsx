@@ -46,7 +46,7 @@ function ReminderChoice() {
 
 export function RemindersScreen({ navigation }) {
   return (
-    <Page back eyebrow="Settings" title="Notifications">
+    <Page back width="form" eyebrow="Settings" title="Notifications">
       <Section title="Training days">
         {canAlertWhenClosed ? (
           <ReminderChoice />

@@ -74,7 +74,7 @@ export function SettingsScreen({ navigation }) {
   );
 
   return (
-    <Page back width="page" eyebrow="Your account" title="Settings">
+    <Page back="phone" width="page" eyebrow="Your account" title="Settings">
       <Columns first={aboutHer} second={aboutTheAccount} />
     </Page>
   );

@@ -14,8 +14,9 @@ function Advice({ step, profile, large, onlyWithHistory, showsLast }) {
   if (onlyWithHistory && !last) return null;
   // After an easier day, the advice builds on the workout before it.
   const isLatest = last === historyOf(step, histories).at(-1);
-  const label = isLatest ? showsLast && 'Last time' : 'Your usual';
-  const beside = last && label && `${label} ${formatLoad(last, profile.units)}`;
+  const before = last && formatLoad(last, profile.units);
+  const usual = before === instruction ? 'Your usual' : `Your usual is ${before}`;
+  const beside = last && (isLatest ? showsLast && `Last time ${before}` : usual);
   return (
     <View style={styles.advice}>
       <View style={styles.loads}>

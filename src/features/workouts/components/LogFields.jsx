@@ -115,6 +115,6 @@ export const LogFields = memo(function LogFields({ control, withAdvice }) {
 });
 
 const styles = StyleSheet.create({
-  load: { gap: spacing.xs },
+  load: { gap: spacing.sm },
   remove: { alignSelf: 'flex-start', borderColor: colors.clear },
 });

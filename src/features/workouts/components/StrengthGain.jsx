@@ -6,7 +6,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Card } from '@/shared/components/layout/Card';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
 import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
-import { colors, text } from '@/shared/theme';
+import { arrange, colors, sizes, text } from '@/shared/theme';
 import { useExerciseName } from '../hooks/useExerciseName';
 
 const LIFTS_SHOWN = 3;
@@ -19,14 +19,16 @@ function GainCard({ gain: { percent, weeks, count, lifts }, units }) {
         <Text style={styles.percent}>{`${percent}% stronger`}</Text>
         {`\nthan ${weeks} weeks ago`}
       </Text>
-      {lifts.slice(0, LIFTS_SHOWN).map(({ exercise, from, to }) => (
-        <View key={exercise}>
-          <Text style={text.label}>{nameOf(exercise)}</Text>
-          <Text style={text.secondary}>
-            {`From ${formatLoad(from, units)} to ${formatLoad(to, units)}`}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.lifts}>
+        {lifts.slice(0, LIFTS_SHOWN).map(({ exercise, from, to }) => (
+          <View key={exercise} style={styles.lift}>
+            <Text style={text.label}>{nameOf(exercise)}</Text>
+            <Text style={text.secondary}>
+              {`From ${formatLoad(from, units)} to ${formatLoad(to, units)}`}
+            </Text>
+          </View>
+        ))}
+      </View>
       <Text style={text.caption}>
         {`Estimated from the weights and reps of ${countOf(count, 'move')} that you did then and now.`}
       </Text>
@@ -43,5 +45,7 @@ export function StrengthGain() {
 }
 
 const styles = StyleSheet.create({
+  lifts: { ...arrange.wrap, alignItems: 'flex-start', gap: sizes.rowGap },
+  lift: { flexGrow: 1, flexBasis: 190 },
   percent: { ...text.figure, color: colors.success },
 });

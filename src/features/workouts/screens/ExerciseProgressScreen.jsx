@@ -71,6 +71,7 @@ export function ExerciseProgressScreen({ route }) {
           detail={joinFacts(
             formatDay(entry.day, 'year'),
             FEELINGS[entry.felt] ?? `Effort ${entry.effort}/10`,
+            entry.eased && 'A lighter day',
             entry.name && entry.name !== name && `As ${entry.name}`,
           )}
         />

@@ -13,6 +13,7 @@ import { ListPage } from '@/shared/components/layout/ListPage';
 import { SheetQuestion } from '@/shared/components/sheets/SheetQuestion';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { trainingCopy } from '@/shared/copy/training';
+import { useBrowseActions } from '@/shared/hooks/useBrowseActions';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { colors } from '@/shared/theme';
@@ -94,6 +95,7 @@ function EditLogSheet({ log, title, onClose }) {
 }
 
 export function WorkoutHistoryScreen() {
+  const browse = useBrowseActions();
   const { logs } = useWorkoutLogs();
   const titleOf = useLogTitle();
   const [openLog, setOpenLog] = useState(null);
@@ -118,7 +120,7 @@ export function WorkoutHistoryScreen() {
           onPress={() => setOpenLog(log)}
         />
       )}
-      empty={<EmptyCard icon={Dumbbell} {...trainingCopy.noWorkouts} />}
+      empty={<EmptyCard icon={Dumbbell} {...trainingCopy.noWorkouts} action={browse.classes} />}
     >
       <AddedWeightsNotice logId={lastOpenedId} />
       {openLog && <EditLogSheet log={openLog} title={titleOf(openLog)} onClose={closeSheet} />}

@@ -12,7 +12,7 @@ export function Avatar({ member: { displayName, avatarUrl }, size = sizes.target
     <View aria-hidden style={[circle, arrange.center, { backgroundColor }]}>
       <Text
         allowFontScaling={false}
-        style={[size > sizes.button ? text.title : text.subheading, styles.initial]}
+        style={[size > sizes.button ? text.display : text.subheading, styles.initial]}
       >
         {initial}
       </Text>

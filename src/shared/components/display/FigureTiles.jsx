@@ -3,10 +3,12 @@ import { sizes, spacing, surfaces, text } from '../../theme';
 
 /** @param {{value: string|number, label: string}[]} props.figures - Two or three, side by side. */
 export function FigureTiles({ figures }) {
+  // They share the row evenly, unless one needs more.
+  const share = { minWidth: `${92 / figures.length}%` };
   return (
     <View style={styles.tiles}>
       {figures.map(({ value, label }) => (
-        <View key={label} style={styles.tile}>
+        <View key={label} style={[styles.tile, share]}>
           <Text style={styles.value}>{value}</Text>
           <Text style={text.caption}>{label}</Text>
         </View>
@@ -22,7 +24,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     alignItems: 'center',
-    padding: sizes.rowGap,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: sizes.rowGap,
   },
   value: { ...text.subheading, fontVariant: ['tabular-nums'], textAlign: 'center' },
 });

@@ -84,9 +84,9 @@ export function FormCounter({ control, name, ...rest }) {
 
 const styles = StyleSheet.create({
   counter: { ...arrange.tight, flexGrow: 1, flexShrink: 1 },
-  field: { ...surfaces.field, ...arrange.row, gap: 0 },
+  field: { ...surfaces.field, ...arrange.row, gap: 0, minHeight: spacing.xxl },
   invalid: { borderColor: colors.danger },
-  step: { ...arrange.center, width: sizes.target, minHeight: spacing.xxl },
+  step: { ...arrange.center, width: sizes.target, minHeight: sizes.target },
   input: {
     ...text.input,
     fontWeight: '700',

@@ -30,5 +30,5 @@ export function Grid({ desktopColumns, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: sizes.rowGap },
+  row: { flexDirection: 'row', gap: sizes.columnGap },
 });

@@ -1,19 +1,26 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, Text, View } from 'react-native';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useGoBack } from '../../hooks/useGoBack';
-import { arrange, text } from '../../theme';
+import { arrange, spacing, text } from '../../theme';
 import { RoundButton } from '../controls/RoundButton';
 
 function BackButton() {
   return <RoundButton icon={ChevronLeft} label="Back" onPress={useGoBack()} />;
 }
 
-/** A screen's one large title under its small capital line, with Back above it if `back` is set. */
+/**
+ * A screen's one large title under its small capital line.
+ *
+ * @param {boolean|'phone'} [props.back] - Puts Back above it. A screen in the side rail needs that only on a phone.
+ */
 export function PageTitle({ eyebrow, title, intro, back, actions }) {
+  const { isPhone } = useFormFactor();
+  const hasBack = back === 'phone' ? isPhone : back;
   const buttons = <View style={arrange.row}>{actions}</View>;
   return (
     <View style={arrange.stack}>
-      {back && (
+      {hasBack && (
         <View style={arrange.spread}>
           <BackButton />
           {buttons}
@@ -27,14 +34,15 @@ export function PageTitle({ eyebrow, title, intro, back, actions }) {
               {title}
             </Text>
           </View>
-          {!back && actions && buttons}
+          {!hasBack && actions && buttons}
         </View>
       )}
-      {Boolean(intro) && <Text style={text.secondary}>{intro}</Text>}
+      {Boolean(intro) && <Text style={styles.intro}>{intro}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   words: { flexShrink: 1, gap: 2 },
+  intro: { ...text.secondary, marginTop: -spacing.xs, marginBottom: spacing.xs },
 });

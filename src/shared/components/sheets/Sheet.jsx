@@ -2,8 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFooterLine } from '../../hooks/useFooterLine';
 import { useFormFactor } from '../../hooks/useFormFactor';
-import { arrange, colors, spacing, text } from '../../theme';
+import { arrange, colors, sizes, spacing, text } from '../../theme';
 import { RoundButton } from '../controls/RoundButton';
 import { KeyboardRoom } from '../layout/KeyboardRoom';
 import { KeyboardScroll } from '../layout/KeyboardScroll';
@@ -28,6 +29,7 @@ export function Sheet({ eyebrow, title, hasChanges, onClose, footer, children })
   const insets = useSafeAreaInsets();
   // Sideways with the keyboard up, a fixed head and foot would leave the fields no room.
   const { isShort } = useFormFactor();
+  const { measure, line } = useFooterLine();
   const [isAsking, setIsAsking] = useState(false);
   const close = hasChanges ? () => setIsAsking(true) : onClose;
   const foot = isAsking ? (
@@ -53,6 +55,7 @@ export function Sheet({ eyebrow, title, hasChanges, onClose, footer, children })
         <SheetPanel onClose={close}>
           {!isShort && head}
           <KeyboardScroll
+            {...measure}
             bottomOffset={isShort ? spacing.md : ROOM_FOR_FOOTER}
             contentContainerStyle={styles.content}
           >
@@ -60,7 +63,9 @@ export function Sheet({ eyebrow, title, hasChanges, onClose, footer, children })
             {children}
             {isShort && foot}
           </KeyboardScroll>
-          <View style={[!isShort && foot && styles.footer, { marginBottom: insets.bottom }]}>
+          <View
+            style={[!isShort && foot && [styles.footer, line], { marginBottom: insets.bottom }]}
+          >
             {!isShort && foot}
           </View>
         </SheetPanel>
@@ -73,5 +78,5 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   header: { ...arrange.row, padding: spacing.md, paddingBottom: spacing.xs },
   content: { ...arrange.stack, padding: spacing.md, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: sizes.rowGap },
 });

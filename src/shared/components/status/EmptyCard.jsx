@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { sizes, spacing, surfaces, text } from '../../theme';
+import { arrange, sizes, spacing, surfaces, text } from '../../theme';
 import { Chip } from '../controls/Chip';
 import { Disc } from '../display/Disc';
 
@@ -8,9 +8,9 @@ import { Disc } from '../display/Disc';
  *
  * @param {{label: string, onPress: () => void}} [props.action]
  */
-export function EmptyCard({ icon, title, message, action }) {
+export function EmptyCard({ icon, title, message, action, style }) {
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, style]}>
       {icon && <Disc icon={icon} />}
       <Text style={styles.title}>{title}</Text>
       <Text style={styles.message}>{message}</Text>
@@ -20,7 +20,7 @@ export function EmptyCard({ icon, title, message, action }) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...surfaces.dashed, alignItems: 'center', gap: sizes.rowGap, padding: spacing.lg },
+  card: { ...surfaces.dashed, ...arrange.center, gap: sizes.rowGap, padding: spacing.lg },
   title: { ...text.subheading, textAlign: 'center' },
-  message: { ...text.secondary, textAlign: 'center' },
+  message: { ...text.secondary, maxWidth: 400, textAlign: 'center' },
 });

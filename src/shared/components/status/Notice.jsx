@@ -26,26 +26,29 @@ export function Notice({ message, tone = 'info', icon: Icon = Info, action }) {
       style={[styles.notice, { backgroundColor: tint(color) }]}
     >
       <Icon size={sizes.icon} color={color} />
-      <Text style={styles.message}>{message}</Text>
-      {action && <Chip {...action} />}
+      <View style={styles.body}>
+        <Text style={styles.message}>{message}</Text>
+        {action && <Chip {...action} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
-    ...arrange.wrap,
+    ...arrange.row,
     gap: sizes.rowGap,
     paddingHorizontal: spacing.md,
     paddingVertical: sizes.rowGap,
     borderRadius: radius.md,
   },
+  body: { ...arrange.wrap, ...arrange.fill },
   message: {
     ...text.secondary,
     color: colors.text,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 170,
     minWidth: 0,
   },
 });

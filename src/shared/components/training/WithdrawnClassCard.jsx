@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import { useBrowseActions } from '../../hooks/useBrowseActions';
 import { useClasses } from '../../state/useCatalog';
 import { EmptyCard } from '../status/EmptyCard';
 
 /** Says what became of a class, and leads to its replacement or to the Library. */
 export function WithdrawnClassCard({ withdrawn }) {
   const navigation = useNavigation();
+  const browse = useBrowseActions();
   const replacement = useClasses().classesById.get(withdrawn.replacementId);
   const action = replacement
     ? {
         label: `Try ${replacement.title}`,
         onPress: () => navigation.replace('ClassDetail', { classId: replacement.id }),
       }
-    : { label: 'Browse classes', onPress: () => navigation.popTo('Tabs', { screen: 'Library' }) };
+    : browse.classes;
   return (
     <EmptyCard
       icon={Archive}
