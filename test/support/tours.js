@@ -10,11 +10,14 @@ export const TOUR_NAMES = readdirSync(FOLDER).map((file) => file.replace('.js', 
 async function hasSettled() {
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   const isInView = (box) => box.width > 0 && box.top < innerHeight && box.left < innerWidth;
-  const isLoading = (image) =>
-    !image.complete &&
-    image.checkVisibility({ visibilityProperty: true }) &&
-    isInView(image.getBoundingClientRect());
-  return ![...document.images].some(isLoading);
+  const pictures = [...document.images].filter(
+    (image) =>
+      image.checkVisibility({ visibilityProperty: true }) &&
+      isInView(image.getBoundingClientRect()),
+  );
+  // Or a screenshot can catch a loaded picture before it is drawn.
+  for (const picture of pictures) picture.decoding = 'sync';
+  return pictures.every(({ complete }) => complete);
 }
 
 /** A tour walks one feature, and calls `visit(page, state)` wherever there is something to look at. */

@@ -1,4 +1,5 @@
-import { button, fill, see } from '../support/page.js';
+import assert from 'node:assert/strict';
+import { button, field, fill, see } from '../support/page.js';
 
 export async function tour(app, visit) {
   const page = await app.open();
@@ -10,6 +11,11 @@ export async function tour(app, visit) {
   await button(page, 'Create account').click();
   await see(page, 'Use at least 8 characters.');
   await visit(page, 'sign-up-errors');
+  const typeOfPassword = () => field(page, 'Password').evaluate(({ type }) => type);
+  assert.equal(await typeOfPassword(), 'password');
+  await button(page, 'Show password').click();
+  await see(button(page, 'Hide password'));
+  assert.equal(await typeOfPassword(), 'text');
 
   await button(page, 'I already have an account').click();
   await see(page, 'Welcome back');
@@ -33,5 +39,6 @@ export async function tour(app, visit) {
 
   const earlyMember = await app.open({ member: await app.signUp({ confirmed: false }) });
   await see(earlyMember, 'your email?');
+  await see(earlyMember, 'Fits you');
   await visit(earlyMember, 'asked-to-confirm');
 }

@@ -38,6 +38,12 @@ export async function tour(app, visit) {
   await button(page, 'Report').click();
   await byRole(page, 'radio', 'Spam or selling').click();
   await visit(page, 'report');
+  await button(page, 'Send report').click();
+  await see(page, 'Report sent');
+  await visit(page, 'report-sent');
+  await button(page, 'Close').click();
+  await button(page, 'Block').click();
+  await visit(page, 'block');
   await button(page, 'Close').click();
 
   await button(page, 'Back').click();

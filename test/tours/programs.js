@@ -50,6 +50,16 @@ async function tourToday(app, visit) {
   const finished = await app.open({ member: finisher });
   await see(finished, 'Week complete');
   await visit(finished, 'today-complete');
+
+  const beginner = await app.signUp({ subscribed: true, answers: { level: 'beginner' } });
+  await storeRecords(
+    beginner,
+    'workoutLog',
+    [2, 4, 6, 8, 10, 12].map((daysAgo) => logOf({ day: addDays(today, -daysAgo), rpe: 4 })),
+  );
+  const asked = await app.open({ member: beginner });
+  await Promise.all([see(asked, 'Today’s pick'), see(asked, 'Ready for a step up?')]);
+  await visit(asked, 'today-question');
 }
 
 export async function tour(app, visit) {
@@ -70,6 +80,7 @@ export async function tour(app, visit) {
 
   const paused = await app.open({ member: await app.signIn(TEST_LOGINS.lapsed) });
   await see(paused, /workouts done/);
+  await see(paused, 'Fits you');
   await visit(paused, 'today-paused');
 
   const starter = await app.open({
@@ -79,6 +90,8 @@ export async function tour(app, visit) {
   await button(starter, 'Start this program').click();
   await see(button(starter, 'Start day 1'));
   await visit(starter, 'challenge');
+  await button(starter, 'Leave this program').click();
+  await visit(starter, 'leave');
   await starter.goto('/app/programs/method-block-5');
   await button(starter, 'Start this block').click();
   await visit(starter, 'switch');

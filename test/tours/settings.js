@@ -30,6 +30,9 @@ export async function tour(app, visit) {
     await button(page, 'Back').click();
   }
   await visit(page, 'account');
+  await button(page, 'Sign out').click();
+  await visit(page, 'sign-out');
+  await button(page, 'Cancel').click();
 
   await page.context().setOffline(true);
   await button(page, 'Delete account').click();
