@@ -230,7 +230,7 @@ test('for a member who picks freely, Today leads with a class that rests yesterd
 test('a day’s two classes share her time, and where they can’t, one stand-in completes it', async () => {
   const days = [
     ['steady-on-your-feet', 'hip-mobility'],
-    ['ten-minute-glutes', 'bedtime-unwind'],
+    ['ten-minute-glutes', 'kitchen-cardio-party'],
   ].map((classIds, index) => ({ dayIndex: index + 1, classIds }));
   await app.publish({
     programs: [
@@ -268,7 +268,8 @@ test('a day’s two classes share her time, and where they can’t, one stand-in
   const later = await openAfter(days[0].classIds);
   await see(later, 'Together they can’t be cut to 15 minutes.');
   await see(later, 'Any of them counts as this workout.');
-  await button(later, /Glute Wake-Up/)
+  await seeNo(button(later, /Ten-Minute Glutes 10 min/));
+  await button(later, /Legs in Twelve/)
     .first()
     .click();
   await playClass(later);

@@ -76,7 +76,7 @@ function Outcome({ workout, profile }) {
  * @param [props.onMove] - Given if the workout has a date that she can move.
  */
 export function AdjustTodaySheet({ workout, onMove, onBreak, onClose }) {
-  const { lesson, enrollment, day } = workout;
+  const { lesson, day } = workout;
   const profile = useTrainingProfile();
   const play = usePlayClass();
   const adjust = useAction(useAdjustment().adjust);
