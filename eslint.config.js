@@ -60,10 +60,15 @@ const IMPORT_DIRECTIONS = [
   })),
 ];
 
-const LATER_SCREENS = readFileSync(
-  new URL('src/shell/secondLoad.js', import.meta.url),
-  'utf8',
-).match(/(?<=\s)\w+Screen\b/g);
+const SECOND_LOAD = readFileSync(new URL('src/shell/secondLoad.js', import.meta.url), 'utf8').match(
+  /(?<=[{,] )[A-Z]\w+/g,
+);
+
+const NOT_IN_SECOND_LOAD = ['screens', 'secondLoad'].map((object) => ({
+  object,
+  allowProperties: SECOND_LOAD,
+  message: 'Export it from secondLoad.js.',
+}));
 
 const NOT_IN_HERMES = [
   { property: 'toSorted' },
@@ -139,20 +144,7 @@ export default [
     rules: {
       'import/no-default-export': 'error',
       'no-restricted-globals': ['error', 'Temporal'],
-      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
-    },
-  },
-  {
-    files: ['src/shell/routes.js'],
-    rules: {
-      'no-restricted-properties': [
-        'error',
-        {
-          object: 'screens',
-          allowProperties: LATER_SCREENS,
-          message: 'Export it from secondLoad.js.',
-        },
-      ],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES, ...NOT_IN_SECOND_LOAD],
     },
   },
   {

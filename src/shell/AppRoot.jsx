@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { MemberDataContext } from '@/shared/state/useMemberData';
-import { useSecondLoad } from './later';
+import { SecondLoadProvider } from './later';
 import { MemberNavigation } from './MemberNavigation';
 import { Navigation } from './Navigation';
 import { GUEST_ROUTES } from './routes';
@@ -18,22 +18,21 @@ function useWantedPath(isSignedIn) {
   return [wanted.current, remember];
 }
 
-function GuestNavigation(props) {
-  // Fetched while she reads Welcome, so that the sign-up form is there when she taps.
-  useSecondLoad();
-  return <Navigation routes={GUEST_ROUTES} {...props} />;
-}
-
 export function AppRoot() {
   const memberData = useSignedInMember();
   const [wantedPath, rememberPath] = useWantedPath(Boolean(memberData));
   if (memberData === undefined) return null;
-  if (memberData === null) return <GuestNavigation onOtherPath={rememberPath} />;
   return (
-    <MemberDataContext key={memberData.memberId} value={memberData}>
-      <QueryClientProvider client={memberData.queryClient}>
-        <MemberNavigation wantedPath={wantedPath} />
-      </QueryClientProvider>
-    </MemberDataContext>
+    <SecondLoadProvider>
+      {memberData ? (
+        <MemberDataContext key={memberData.memberId} value={memberData}>
+          <QueryClientProvider client={memberData.queryClient}>
+            <MemberNavigation wantedPath={wantedPath} />
+          </QueryClientProvider>
+        </MemberDataContext>
+      ) : (
+        <Navigation routes={GUEST_ROUTES} onOtherPath={rememberPath} />
+      )}
+    </SecondLoadProvider>
   );
 }

@@ -6,14 +6,16 @@ import { Spinner } from '@/shared/components/status/Spinner';
 import { ENTITLEMENT_PATH, useEntitlement } from '@/shared/state/useEntitlement';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useProfile } from '@/shared/state/useProfile';
+import { laterPart } from '@/shared/state/useSecondLoad';
 import { colors } from '@/shared/theme';
-import { useSecondLoad } from './later';
 import { stackAt } from './linking';
 import { MainTabs } from './MainTabs';
 import { Navigation } from './Navigation';
 import { CONFIRMING_ROUTES, MEMBER_ROUTES, ONBOARDING_ROUTES, TAB_ROUTES } from './routes';
 
 const ROUTES = { Tabs: { component: MainTabs, tabs: TAB_ROUTES }, ...MEMBER_ROUTES };
+
+const BackgroundWork = laterPart((secondLoad) => secondLoad.BackgroundWork);
 
 /** Undefined leaves it to the current address. */
 function firstState(wantedPath, meetsPaywall) {
@@ -62,14 +64,13 @@ export function MemberNavigation({ wantedPath }) {
     () => firstState(wantedPath, meetsPaywall),
     [wantedPath, meetsPaywall],
   );
-  const BackgroundWork = useSecondLoad().data?.BackgroundWork;
 
   if (!isOnboarded && !emailConfirmed) return <Navigation key="email" routes={CONFIRMING_ROUTES} />;
   if (!isOnboarded) return <Navigation key="onboarding" routes={ONBOARDING_ROUTES} />;
   return (
     <FirstVisit>
       <Navigation routes={ROUTES} initialState={initialState} />
-      {BackgroundWork && <BackgroundWork />}
+      <BackgroundWork />
     </FirstVisit>
   );
 }

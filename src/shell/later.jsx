@@ -5,6 +5,7 @@ import { Page } from '@/shared/components/layout/Page';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { failures } from '@/shared/copy/failures';
 import { useOnline } from '@/shared/hooks/useOnline';
+import { SecondLoadContext, useSecondLoad } from '@/shared/state/useSecondLoad';
 
 const listeners = createListeners();
 let state = {};
@@ -29,28 +30,23 @@ function startLoading() {
   loading ??= load();
 }
 
-/** The rest of the app, fetched once the first screen is up, in the shape of a query for `Loaded`. */
-export function useSecondLoad() {
+/** Fetches the rest of the app once its children are up, so that it is there by her first tap. */
+export function SecondLoadProvider({ children }) {
   const online = useOnline();
   useEffect(startLoading, [online]);
-  return useSyncExternalStore(listeners.subscribe, () => state);
+  const query = useSyncExternalStore(listeners.subscribe, () => state);
+  return <SecondLoadContext value={query}>{children}</SecondLoadContext>;
 }
 
 /** A route's component for a screen that comes with the second load. */
 export const later = (pickScreen) =>
   function LaterScreen(props) {
-    const secondLoad = useSecondLoad();
-    const Screen = secondLoad.data && pickScreen(secondLoad.data);
+    const query = useSecondLoad();
+    const Screen = query.data && pickScreen(query.data);
     if (Screen) return <Screen {...props} />;
     return (
       <Page>
-        <Loaded query={secondLoad} />
+        <Loaded query={query} />
       </Page>
     );
-  };
-
-/** A route's component for a first-load screen that has parts in the second, which it gets as `secondLoad`. */
-export const withSecondLoad = (Screen) =>
-  function ScreenWithSecondLoad(props) {
-    return <Screen {...props} secondLoad={useSecondLoad()} />;
   };

@@ -1,6 +1,6 @@
 import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
-import { later, withSecondLoad } from './later';
+import { later } from './later';
 
 // Every screen, with its address under /app/ on the web. A `fullScreen` one covers the side rail too.
 // When a link or a reload opens a screen, its `parent` is put beneath it, for Back to lead to.
@@ -48,7 +48,7 @@ export const ONBOARDING_ROUTES = {
 };
 
 export const TAB_ROUTES = {
-  Today: { path: '', title: 'Today', component: withSecondLoad(TodayScreen) },
+  Today: { path: '', title: 'Today', component: TodayScreen },
   Library: {
     path: 'library',
     title: 'Library',

@@ -1,4 +1,4 @@
-// All that Welcome and Today don't need. It is one chunk, because whatever two chunks share loads first.
+// All that Welcome and Today can open without. It is one chunk, because whatever two chunks share loads first.
 export { ConfirmEmailScreen } from '@/features/account/screens/ConfirmEmailScreen';
 export { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
 export { EmailCodeScreen } from '@/features/account/screens/EmailCodeScreen';
@@ -14,6 +14,7 @@ export { DownloadsScreen } from '@/features/downloads/screens/DownloadsScreen';
 export { MonitorsScreen } from '@/features/heartRate/screens/MonitorsScreen';
 export { ClassDetailScreen } from '@/features/library/screens/ClassDetailScreen';
 export { LibraryScreen } from '@/features/library/screens/LibraryScreen';
+export { NextLiveRow } from '@/features/live/components/NextLiveRow';
 export { LiveClassScreen } from '@/features/live/screens/LiveClassScreen';
 export { LiveScreen } from '@/features/live/screens/LiveScreen';
 export { BlockedMembersScreen } from '@/features/messages/screens/BlockedMembersScreen';
@@ -28,6 +29,7 @@ export { LiveLogScreen } from '@/features/player/screens/LiveLogScreen';
 export { PlayerScreen } from '@/features/player/screens/PlayerScreen';
 export { OnboardingScreen } from '@/features/profile/screens/OnboardingScreen';
 export { TrainingProfileScreen } from '@/features/profile/screens/TrainingProfileScreen';
+export { GentleClass, StandIns } from '@/features/programs/components/OtherClasses';
 export { MethodScreen } from '@/features/programs/screens/MethodScreen';
 export { ProgramDetailScreen } from '@/features/programs/screens/ProgramDetailScreen';
 export { ProgramsScreen } from '@/features/programs/screens/ProgramsScreen';
@@ -36,7 +38,10 @@ export { ProgressScreen } from '@/features/progress/screens/ProgressScreen';
 export { EditProfileScreen } from '@/features/settings/screens/EditProfileScreen';
 export { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';
 export { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+export { PickedClasses } from '@/features/today/components/PickedClasses';
+export { ReadyForMore } from '@/features/today/components/ReadyForMore';
 export { TodaySheets } from '@/features/today/components/TodaySheets';
+export { StrengthGain } from '@/features/workouts/components/StrengthGain';
 export { ExerciseProgressScreen } from '@/features/workouts/screens/ExerciseProgressScreen';
 export { WorkoutHistoryScreen } from '@/features/workouts/screens/WorkoutHistoryScreen';
 export { WorkoutRecapScreen } from '@/features/workouts/screens/WorkoutRecapScreen';

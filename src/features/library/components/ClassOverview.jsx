@@ -9,8 +9,9 @@ import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Card } from '@/shared/components/layout/Card';
 import { ClinicianNote } from '@/shared/components/training/ClinicianNote';
 import { FitNote } from '@/shared/components/training/FitNote';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useExerciseHistories, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 

@@ -12,8 +12,8 @@ import { Disc } from '@/shared/components/display/Disc';
 import { Card } from '@/shared/components/layout/Card';
 import { Section } from '@/shared/components/layout/Section';
 import { Sheet } from '@/shared/components/sheets/Sheet';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 

@@ -7,8 +7,8 @@ import { LoadCounters } from '@/features/workouts/components/LoadCounters';
 import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { Section } from '@/shared/components/layout/Section';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { useProfile } from '@/shared/state/useProfile';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 

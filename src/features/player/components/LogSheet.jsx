@@ -14,6 +14,7 @@ import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text } from 'react-native';
 import { LogFields } from '@/features/workouts/components/LogFields';
+import { useSaveLog } from '@/features/workouts/hooks/useSaveLog';
 import { newId } from '@/lib/newId';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { FieldError } from '@/shared/components/forms/FieldError';
@@ -31,7 +32,8 @@ const NO_SETS = new Map();
 /** The Log sheet's form, filled in from the draft. Every edit goes back to the draft, so closing it loses nothing. */
 function useLogForm(draft, sets) {
   const navigation = useNavigation();
-  const { logs, save } = useWorkoutLogs();
+  const { logs } = useWorkoutLogs();
+  const save = useSaveLog();
   const programDayOf = useProgramDayOfLog();
   const { classId, liveSessionId, day } = draft.current();
   // Rejoining a live class continues its log. Any other log is a new one, so that no tab or device overwrites another's.

@@ -11,7 +11,7 @@ import { FirstFew } from '@/shared/components/layout/FirstFew';
 import { Grid } from '@/shared/components/layout/Grid';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { progressCopy } from '@/shared/copy/progress';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 
 const FIRST_SHOWN = 6;

@@ -1,6 +1,5 @@
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { View } from 'react-native';
-import { GentleClass, StandIns } from '@/features/programs/components/OtherClasses';
 import {
   describeDay,
   describeMinutes,
@@ -13,12 +12,16 @@ import { Chip } from '@/shared/components/controls/Chip';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
 import { useClasses } from '@/shared/state/useCatalog';
+import { laterPart } from '@/shared/state/useSecondLoad';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { scheduledWorkoutOf } from '../utils/scheduledLessons';
 import { TodayCard } from './TodayCard';
 import { WorkoutCard } from './WorkoutCard';
+
+const GentleClass = laterPart((secondLoad) => secondLoad.GentleClass);
+const StandIns = laterPart((secondLoad) => secondLoad.StandIns);
 
 function explainRest({ week, schedule: [next], schedule, today }) {
   if (week.isComplete) return 'That’s every workout for this week. Well done.';

@@ -3,18 +3,18 @@ import { ACTIVITIES } from '@fourte/rules/workouts/logAnswers';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { ActivityFields } from '@/features/workouts/components/ActivityFields';
+import { useSaveLog } from '@/features/workouts/hooks/useSaveLog';
 import { newId } from '@/lib/newId';
 import { FormSheet } from '@/shared/components/forms/FormSheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useToday } from '@/shared/hooks/useToday';
 import { useServices } from '@/shared/state/useServices';
-import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { text } from '@/shared/theme';
 
 /** Logs a walk, a run or a class that she took elsewhere. */
 export function ActivitySheet({ onClose }) {
   const { clock } = useServices();
-  const { save } = useWorkoutLogs();
+  const save = useSaveLog();
   const today = useToday();
   const [id] = useState(newId);
   const form = useSchemaForm({

@@ -1,11 +1,7 @@
-import { countOf } from '@fourte/rules/basics/text';
 import { judgeFit } from '@fourte/rules/classes/fit';
-import { personalClass } from '@fourte/rules/classes/personalClass';
-import { countRises } from '@fourte/rules/loads/overload';
 import { describeEquipment } from '@fourte/rules/vocabulary';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import {
   describeLaterLessons,
@@ -17,23 +13,13 @@ import { Chip } from '@/shared/components/controls/Chip';
 import { FitNote } from '@/shared/components/training/FitNote';
 import { PlayButton } from '@/shared/components/training/PlayButton';
 import { usePlayClass } from '@/shared/hooks/usePlayClass';
-import { useClassQuery } from '@/shared/state/useCatalog';
+import { laterPart } from '@/shared/state/useSecondLoad';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { historiesOf, useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { TodayCard } from './TodayCard';
 
-function useRiseCount({ id }, limit, profile) {
-  // The count reads her whole history, so it waits until her workout is on the screen.
-  const logs = useDeferredValue(useWorkoutLogs().logs, null);
-  // Fetching its moves here also means that Start has the video's address at hand.
-  const { data: detail } = useClassQuery(id);
-  return useMemo(() => {
-    if (!detail || !logs) return 0;
-    return countRises(personalClass(detail, profile, limit).moves, historiesOf(logs), profile);
-  }, [detail, limit, logs, profile]);
-}
+const ReadyForMore = laterPart((secondLoad) => secondLoad.ReadyForMore);
 
 /**
  * Today's workout, which one tap starts. Its children are chips beside "Adjust today".
@@ -46,7 +32,6 @@ export function WorkoutCard({ workout, onAdjust, children, ...card }) {
   const play = usePlayClass();
   const profile = useTrainingProfile();
   const [{ limit, minutes }] = lessonsLeftIn(workout, profile);
-  const rises = useRiseCount(lesson, limit, profile);
   const link = workoutLinkOf(workout, profile);
   const lines = [
     joinFacts(
@@ -56,14 +41,19 @@ export function WorkoutCard({ workout, onAdjust, children, ...card }) {
     ),
     describeLaterLessons(workout, profile),
     describeOvertime(workout, profile),
-    why ?? (rises > 0 && `You’re ready for more on ${countOf(rises, 'move')}.`),
+    why,
   ];
   return (
     <TodayCard
       {...card}
       picture={lesson.thumbUrl}
       title={lesson.title}
-      detail={lines.filter(Boolean).join('\n')}
+      detail={
+        <>
+          {lines.filter(Boolean).join('\n')}
+          {!why && <ReadyForMore classId={lesson.id} limit={limit} profile={profile} />}
+        </>
+      }
       note={<FitNote brief fit={judgeFit(lesson, profile)} />}
       onOpen={() => navigation.navigate('ClassDetail', { classId: lesson.id, ...link })}
     >

@@ -8,7 +8,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
-import { NextLiveRow } from '@/features/live/components/NextLiveRow';
 import { LifeStageCheckIn } from '@/features/profile/components/LifeStageCheckIn';
 import { useAgenda } from '@/features/programs/hooks/useAgenda';
 import {
@@ -17,7 +16,6 @@ import {
   numberOfDay,
   titleOfDay,
 } from '@/features/programs/utils/programWords';
-import { StrengthGain } from '@/features/workouts/components/StrengthGain';
 import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Columns } from '@/shared/components/layout/Columns';
@@ -30,11 +28,11 @@ import { SyncProblems } from '@/shared/components/status/SyncProblems';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useEntitlement } from '@/shared/state/useEntitlement';
+import { laterPart, useSecondLoad } from '@/shared/state/useSecondLoad';
 import { arrange, colors } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 import { BreakCard } from '../components/BreakCard';
 import { LevelOffer } from '../components/LevelOffer';
-import { PickedClasses } from '../components/PickedClasses';
 import { ResumeRows } from '../components/ResumeRows';
 import { StageProgramRow } from '../components/StageProgramRow';
 import { TodayCard } from '../components/TodayCard';
@@ -43,6 +41,10 @@ import { WeekCard } from '../components/WeekCard';
 import { WorkoutCard } from '../components/WorkoutCard';
 import { usePicks } from '../hooks/usePicks';
 import { scheduledWorkoutOf, todaysLessonOf } from '../utils/scheduledLessons';
+
+const NextLiveRow = laterPart((secondLoad) => secondLoad.NextLiveRow);
+const PickedClasses = laterPart((secondLoad) => secondLoad.PickedClasses);
+const StrengthGain = laterPart((secondLoad) => secondLoad.StrengthGain);
 
 const CORNER_LINKS = { Downloads: Download, Settings };
 const NAMED_LINKS = { Programs: CalendarDays, Progress: ChartLine };
@@ -144,8 +146,8 @@ function PhoneLinks() {
   );
 }
 
-/** @param props.secondLoad - The rest of the app, as a query. It brings this screen's sheets. */
-export function TodayScreen({ navigation, secondLoad }) {
+export function TodayScreen({ navigation }) {
+  const restOfApp = useSecondLoad();
   const { isPhone } = useFormFactor();
   const agenda = useAgenda();
   const { lead, doneLogs, others } = usePicks(agenda);
@@ -217,7 +219,7 @@ export function TodayScreen({ navigation, secondLoad }) {
         }
       />
       {sheet && (
-        <Loaded query={secondLoad}>
+        <Loaded query={restOfApp}>
           {({ TodaySheets }) => (
             <TodaySheets
               sheet={sheet}

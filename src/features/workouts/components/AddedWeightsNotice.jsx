@@ -5,9 +5,9 @@ import { Chip } from '@/shared/components/controls/Chip';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Card } from '@/shared/components/layout/Card';
 import { useAction } from '@/shared/hooks/useAction';
-import { useAddedWeights } from '@/shared/state/useAddedWeights';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, text } from '@/shared/theme';
+import { useAddedWeights } from '../hooks/useAddedWeights';
 
 /** Tells her of a weight that saving the log with `logId` put on her list, and lets her take it off again. */
 export function AddedWeightsNotice({ logId }) {

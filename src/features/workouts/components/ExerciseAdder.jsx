@@ -5,7 +5,7 @@ import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { SearchField } from '@/shared/components/forms/SearchField';
 import { useMoves } from '@/shared/state/useCatalog';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { arrange, text } from '@/shared/theme';
 
 const MOVES_OFFERED = 6;

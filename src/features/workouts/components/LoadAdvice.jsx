@@ -3,8 +3,8 @@ import { avoidedDemands, describeDemands } from '@fourte/rules/classes/demands';
 import { historyOf } from '@fourte/rules/loads/history';
 import { prescribeLoad } from '@fourte/rules/loads/overload';
 import { StyleSheet, Text, View } from 'react-native';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { colors, spacing, text } from '@/shared/theme';
 import { useStepOfLoad } from '../hooks/useStepOfLoad';
 

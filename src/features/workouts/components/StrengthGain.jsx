@@ -4,8 +4,8 @@ import { strengthGain } from '@fourte/rules/loads/bests';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card } from '@/shared/components/layout/Card';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
 import { arrange, colors, sizes, text } from '@/shared/theme';
 import { useExerciseName } from '../hooks/useExerciseName';
 

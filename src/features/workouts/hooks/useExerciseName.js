@@ -1,5 +1,5 @@
 import { useMoveName } from '@/shared/state/useCatalog';
-import { useExerciseHistories } from '@/shared/state/useWorkoutLogs';
+import { useExerciseHistories } from '@/shared/state/useExerciseHistories';
 
 /** Returns `nameOf(exercise)`: the name that she last logged it under, whatever has become of the move since. */
 export function useExerciseName() {

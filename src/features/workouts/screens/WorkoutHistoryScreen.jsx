@@ -22,6 +22,7 @@ import { ActivityFields } from '../components/ActivityFields';
 import { AddedWeightsNotice } from '../components/AddedWeightsNotice';
 import { LogFields } from '../components/LogFields';
 import { useLogTitle } from '../hooks/useLogTitle';
+import { useSaveLog } from '../hooks/useSaveLog';
 
 const WORKOUT = {
   row: { icon: Dumbbell },
@@ -54,7 +55,8 @@ function describeLog(log) {
 }
 
 function EditLogSheet({ log, title, onClose }) {
-  const { save, remove } = useWorkoutLogs();
+  const { remove } = useWorkoutLogs();
+  const save = useSaveLog();
   const { Fields, deleteLabel, deleteQuestion } = kindOf(log);
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm({

@@ -1,6 +1,6 @@
 import { unlistedWeights } from '@fourte/rules/loads/dumbbells';
-import { useDeviceValue } from './useDeviceValue';
-import { useProfile } from './useProfile';
+import { useDeviceValue } from '@/shared/state/useDeviceValue';
+import { useProfile } from '@/shared/state/useProfile';
 
 /** The `{logId, weightsKg}` that her latest save added to her dumbbells, until she keeps or declines them. */
 export function useAddedWeights() {
