@@ -1,8 +1,8 @@
 const PUBLISHED_UNCOMPILED = [
   '@?react-native',
   '@?expo',
+  '@lucide',
   '@react-navigation',
-  'lucide-react-native',
   'p-limit',
   'standard-navigation',
   'yocto-queue',

@@ -1,13 +1,13 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Download from 'lucide-react-native/icons/download';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Radio from 'lucide-react-native/icons/radio';
-import Salad from 'lucide-react-native/icons/salad';
-import Settings from 'lucide-react-native/icons/settings';
-import Sun from 'lucide-react-native/icons/sun';
-import Users from 'lucide-react-native/icons/users';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ChartLine from '@lucide/icons/icons/chart-line';
+import Download from '@lucide/icons/icons/download';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import MessageCircle from '@lucide/icons/icons/message-circle';
+import Radio from '@lucide/icons/icons/radio';
+import Salad from '@lucide/icons/icons/salad';
+import Settings from '@lucide/icons/icons/settings';
+import Sun from '@lucide/icons/icons/sun';
+import Users from '@lucide/icons/icons/users';
 
 export const TAB_ICONS = { Today: Sun, Library: LayoutGrid, Nutrition: Salad, Community: Users };
 

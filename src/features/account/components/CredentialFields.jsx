@@ -1,5 +1,5 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Eye from '@lucide/icons/icons/eye';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { useState } from 'react';
 import { FormField } from '@/shared/components/forms/FormField';
 import { useServices } from '@/shared/state/useServices';

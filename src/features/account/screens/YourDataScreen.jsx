@@ -1,15 +1,16 @@
-import Check from 'lucide-react-native/icons/check';
-import Download from 'lucide-react-native/icons/download';
+import Check from '@lucide/icons/icons/check';
+import Download from '@lucide/icons/icons/download';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { saveFile } from '@/services/device/saveFile';
 import { Row } from '@/shared/components/controls/Row';
+import { Icon } from '@/shared/components/display/Icon';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { Page } from '@/shared/components/layout/Page';
 import { useAction } from '@/shared/hooks/useAction';
 import { useMemberData } from '@/shared/state/useMemberData';
 import { useServices } from '@/shared/state/useServices';
-import { colors, sizes } from '@/shared/theme';
+import { colors } from '@/shared/theme';
 
 const FILES = [
   {
@@ -42,11 +43,11 @@ function FileRow({ path, file, ...row }) {
     await saveFile({ ...file, bytes: await api.getFile(path) });
     setIsSaved(true);
   });
-  const Icon = isSaved ? Check : Download;
+  const icon = isSaved ? Check : Download;
   const mark = saving.busy ? (
     <ActivityIndicator aria-hidden color={colors.accent} />
   ) : (
-    <Icon size={sizes.icon} color={colors.accent} />
+    <Icon icon={icon} color={colors.accent} />
   );
   return (
     <>

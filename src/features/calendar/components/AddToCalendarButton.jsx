@@ -1,8 +1,8 @@
 import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
 import { localTime, nextTrainingHour } from '@fourte/rules/basics/timeOfDay';
 import { calendarEventSchema } from '@fourte/rules/schemas/calendarEvent';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarCheck from '@lucide/icons/icons/calendar-check';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text } from 'react-native';

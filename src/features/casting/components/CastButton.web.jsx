@@ -1,4 +1,4 @@
-import Cast from 'lucide-react-native/icons/cast';
+import Cast from '@lucide/icons/icons/cast';
 import { useEffect, useState } from 'react';
 import { reportProblem } from '@/services/reportProblem';
 import {

@@ -1,5 +1,5 @@
+import Camera from '@lucide/icons/icons/camera';
 import { useQueryClient } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Avatar } from '@/shared/components/display/Avatar';

@@ -1,6 +1,6 @@
 import { commentSchema } from '@fourte/rules/schemas/community';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { useQueryClient } from '@tanstack/react-query';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Composer } from '@/shared/components/forms/Composer';

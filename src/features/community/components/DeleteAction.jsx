@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { ConfirmSheet } from '@/shared/components/sheets/ConfirmSheet';
 import { IconAction } from './IconAction';

@@ -1,12 +1,13 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import SquarePen from 'lucide-react-native/icons/square-pen';
-import X from 'lucide-react-native/icons/x';
+import ImagePlus from '@lucide/icons/icons/image-plus';
+import SquarePen from '@lucide/icons/icons/square-pen';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Row } from '@/shared/components/controls/Row';
 import { Avatar } from '@/shared/components/display/Avatar';
+import { Icon } from '@/shared/components/display/Icon';
 import { Picture } from '@/shared/components/display/Picture';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { TextField } from '@/shared/components/forms/TextField';
@@ -20,7 +21,7 @@ import { useOnline } from '@/shared/hooks/useOnline';
 import { useDraft } from '@/shared/state/useDraft';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { useProfile } from '@/shared/state/useProfile';
-import { arrange, colors, radius, sizes } from '@/shared/theme';
+import { arrange, colors, radius } from '@/shared/theme';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { usePosting } from '../hooks/usePosts';
 import { useSuspension } from '../hooks/useSuspension';
@@ -94,7 +95,7 @@ export function NewPostRow({ posts }) {
       <Row
         title={writing.draft.text ? 'Finish your post' : 'Write a post'}
         leading={<Avatar member={profile} size={36} />}
-        trailing={<SquarePen size={sizes.icon} color={colors.accent} />}
+        trailing={<Icon icon={SquarePen} color={colors.accent} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <NewPostSheet writing={writing} onClose={() => setIsOpen(false)} />}

@@ -1,7 +1,7 @@
 import { countOf } from '@fourte/rules/basics/text';
+import Heart from '@lucide/icons/icons/heart';
+import MessageSquare from '@lucide/icons/icons/message-square';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import Heart from 'lucide-react-native/icons/heart';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { describeFailure } from '@/shared/copy/failures';

@@ -1,6 +1,6 @@
 import { clamp } from '@fourte/rules/basics/numbers';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { useNavigation } from '@react-navigation/native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,4 +1,4 @@
-import Flag from 'lucide-react-native/icons/flag';
+import Flag from '@lucide/icons/icons/flag';
 import { useState } from 'react';
 import { IconAction } from './IconAction';
 import { ReportSheet } from './ReportSheet';

@@ -1,5 +1,5 @@
 import { REPORT_REASONS } from '@fourte/rules/schemas/community';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,5 +1,5 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Users from 'lucide-react-native/icons/users';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import Users from '@lucide/icons/icons/users';
 import { Platform, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { MessagesButton } from '@/features/messages/components/MessagesButton';
 import { RecentConversations } from '@/features/messages/components/RecentConversations';

@@ -1,6 +1,6 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Ban from '@lucide/icons/icons/ban';
+import Flag from '@lucide/icons/icons/flag';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useBlocking } from '@/features/messages/hooks/useBlocking';

@@ -1,6 +1,6 @@
 import { isPending, isStored } from '@fourte/rules/plans/downloads';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Download from 'lucide-react-native/icons/download';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Download from '@lucide/icons/icons/download';
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { FieldError } from '@/shared/components/forms/FieldError';

@@ -1,7 +1,7 @@
 import { isPending, isStored } from '@fourte/rules/plans/downloads';
+import Trash from '@lucide/icons/icons/trash';
+import X from '@lucide/icons/icons/x';
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';

@@ -1,5 +1,5 @@
 import { isPending } from '@fourte/rules/plans/downloads';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { FieldError } from '@/shared/components/forms/FieldError';

@@ -6,8 +6,8 @@ import {
   roomUsed,
 } from '@fourte/rules/plans/downloads';
 import { licenseEndOf } from '@fourte/rules/plans/license';
-import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
+import Download from '@lucide/icons/icons/download';
+import Lock from '@lucide/icons/icons/lock';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';

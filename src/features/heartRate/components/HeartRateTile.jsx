@@ -1,9 +1,10 @@
 import { isPossibleRate, SIGNAL_TIMEOUT_MS, zoneAt } from '@fourte/rules/workouts/heartRate';
-import Heart from 'lucide-react-native/icons/heart';
+import Heart from '@lucide/icons/icons/heart';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { keepListening } from '@/services/heartRate/heartRateSource';
 import { Chip } from '@/shared/components/controls/Chip';
+import { Icon } from '@/shared/components/display/Icon';
 import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
 import { useMonitors } from '../hooks/useMonitors';
 import { useZones } from '../hooks/useZones';
@@ -13,7 +14,7 @@ function RatePill({ bpm, zone }) {
   const color = bpm ? (zone?.color ?? colors.accent) : colors.textSecondary;
   return (
     <View accessible role="img" aria-label={spoken} style={styles.pill}>
-      <Heart size={sizes.icon} color={color} />
+      <Icon icon={Heart} color={color} />
       <View style={arrange.center}>
         <Text style={styles.rate}>{bpm ?? '—'}</Text>
         {zone && <Text style={[styles.zone, { color }]}>{zone.name}</Text>}

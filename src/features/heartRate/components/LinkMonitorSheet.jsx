@@ -1,5 +1,5 @@
-import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import BluetoothSearching from '@lucide/icons/icons/bluetooth-searching';
+import HeartPulse from '@lucide/icons/icons/heart-pulse';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Text } from 'react-native';
 import { reportProblem } from '@/services/reportProblem';

@@ -1,7 +1,7 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { isPregnant } from '@fourte/rules/profile/lifeStage';
+import Gauge from '@lucide/icons/icons/gauge';
 import { useIsFocused } from '@react-navigation/native';
-import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,6 +1,6 @@
 import { localDay } from '@fourte/rules/basics/days';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Bluetooth from '@lucide/icons/icons/bluetooth';
+import HeartPulse from '@lucide/icons/icons/heart-pulse';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,7 +1,7 @@
 import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import X from '@lucide/icons/icons/x';
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { CheckChip } from '@/shared/components/controls/CheckChip';

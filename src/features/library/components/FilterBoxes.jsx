@@ -1,17 +1,18 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { CHOICE_FILTERS } from '@fourte/rules/classes/filters';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Square from '@lucide/icons/icons/square';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { toggled } from '@/lib/lists';
 import { Tappable } from '@/shared/components/controls/Tappable';
+import { Icon } from '@/shared/components/display/Icon';
 import { arrange, colors, highlight, spacing, surfaces, text } from '@/shared/theme';
 import { SWITCH_LABELS } from '../utils/filterParams';
 
 const NARROWEST = 96;
 
-const CHECKED = <SquareCheck size={18} color={colors.accent} />;
-const UNCHECKED = <Square size={18} color={colors.textSecondary} />;
+const CHECKED = <Icon icon={SquareCheck} size={18} color={colors.accent} />;
+const UNCHECKED = <Icon icon={Square} size={18} color={colors.textSecondary} />;
 
 /** A checkbox, with the number of classes that it gives beneath its name. */
 function FilterBox({ label, count, checked, onPress, share = '48%' }) {

@@ -1,10 +1,10 @@
 import { personalClass } from '@fourte/rules/classes/personalClass';
 import { isLocked } from '@fourte/rules/plans/entitlement';
 import { CATEGORIES } from '@fourte/rules/vocabulary';
+import Bookmark from '@lucide/icons/icons/bookmark';
+import Lock from '@lucide/icons/icons/lock';
+import Play from '@lucide/icons/icons/play';
 import { useIsFocused } from '@react-navigation/native';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddToCalendarButton } from '@/features/calendar/components/AddToCalendarButton';

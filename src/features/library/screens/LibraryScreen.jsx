@@ -1,7 +1,7 @@
 import { countOf, listOf } from '@fourte/rules/basics/text';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Search from 'lucide-react-native/icons/search';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Bookmark from '@lucide/icons/icons/bookmark';
+import Search from '@lucide/icons/icons/search';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useState } from 'react';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { ListPage } from '@/shared/components/layout/ListPage';

@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@fourte/rules/basics/days';
 import { describeWait, liveStateAt, startOf } from '@fourte/rules/live/live';
+import Play from '@lucide/icons/icons/play';
+import Radio from '@lucide/icons/icons/radio';
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import Play from 'lucide-react-native/icons/play';
-import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Disc } from '@/shared/components/display/Disc';

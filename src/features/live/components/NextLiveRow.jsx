@@ -1,6 +1,6 @@
 import { nextLiveSession } from '@fourte/rules/live/live';
+import Radio from '@lucide/icons/icons/radio';
 import { useNavigation } from '@react-navigation/native';
-import Radio from 'lucide-react-native/icons/radio';
 import { Row } from '@/shared/components/controls/Row';
 import { useServerNow } from '@/shared/hooks/useServerNow';
 import { useLiveSchedule } from '@/shared/state/useLiveSchedule';

@@ -1,5 +1,5 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import Bell from '@lucide/icons/icons/bell';
+import BellRing from '@lucide/icons/icons/bell-ring';
 import { Text, View } from 'react-native';
 import {
   alertsMayBeLate,

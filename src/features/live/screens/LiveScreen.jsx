@@ -1,12 +1,12 @@
 import { HOUR_MS, localDay } from '@fourte/rules/basics/days';
 import { closeOf, liveStateAt, startOf } from '@fourte/rules/live/live';
+import CalendarX from '@lucide/icons/icons/calendar-x';
+import CirclePlay from '@lucide/icons/icons/circle-play';
+import Clock from '@lucide/icons/icons/clock';
+import Lock from '@lucide/icons/icons/lock';
+import Play from '@lucide/icons/icons/play';
+import Radio from '@lucide/icons/icons/radio';
 import { useNavigation } from '@react-navigation/native';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
-import Clock from 'lucide-react-native/icons/clock';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
-import Radio from 'lucide-react-native/icons/radio';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,5 +1,5 @@
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { useNavigation } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { CountBadge } from '@/shared/components/status/CountBadge';

@@ -1,7 +1,7 @@
+import Ban from '@lucide/icons/icons/ban';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import Ban from 'lucide-react-native/icons/ban';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportProblem } from '@/services/reportProblem';

@@ -1,6 +1,6 @@
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import UserRound from '@lucide/icons/icons/user-round';
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Avatar } from '@/shared/components/display/Avatar';

@@ -1,4 +1,4 @@
-import Ban from 'lucide-react-native/icons/ban';
+import Ban from '@lucide/icons/icons/ban';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Avatar } from '@/shared/components/display/Avatar';

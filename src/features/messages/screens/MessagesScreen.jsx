@@ -1,5 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Lock from '@lucide/icons/icons/lock';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardRoom } from '@/shared/components/layout/KeyboardRoom';
 import { PagedList } from '@/shared/components/layout/PagedList';

@@ -1,7 +1,7 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { notYetListed } from '@fourte/rules/nutrition/shoppingList';
+import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useCallback, useState } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,5 +1,6 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { StyleSheet, Text, View } from 'react-native';
+import { Icon } from '@/shared/components/display/Icon';
 import { Card } from '@/shared/components/layout/Card';
 import { arrange, colors, sizes, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
@@ -19,7 +20,7 @@ export function ContentCard({ item, emblem, detail, warning, onPress }) {
       <View style={styles.words}>
         <View style={arrange.row}>
           <Text style={[styles.kind, { color: emblem.color }]}>{kind}</Text>
-          {locked && <Lock size={14} color={colors.textSecondary} />}
+          {locked && <Icon icon={Lock} size={14} color={colors.textSecondary} />}
         </View>
         <Text style={text.subheading}>{title}</Text>
         <Text style={text.caption}>{detail}</Text>

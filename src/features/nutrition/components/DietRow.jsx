@@ -1,6 +1,6 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { DIETS, MOST_PEOPLE_COOKED_FOR } from '@fourte/rules/profile/answers';
-import ChefHat from 'lucide-react-native/icons/chef-hat';
+import ChefHat from '@lucide/icons/icons/chef-hat';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,8 +1,8 @@
 import { sumOf } from '@fourte/rules/basics/numbers';
 import { recipesOf } from '@fourte/rules/nutrition/mealPlan';
 import { MEALS } from '@fourte/rules/nutrition/nutrition';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tappable } from '@/shared/components/controls/Tappable';

@@ -1,4 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { Page } from '@/shared/components/layout/Page';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';

@@ -1,6 +1,6 @@
 import { capitalized, countOf } from '@fourte/rules/basics/text';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Utensils from 'lucide-react-native/icons/utensils';
+import SearchX from '@lucide/icons/icons/search-x';
+import Utensils from '@lucide/icons/icons/utensils';
 import { Text } from 'react-native';
 import { CheckChip } from '@/shared/components/controls/CheckChip';
 import { SearchField } from '@/shared/components/forms/SearchField';

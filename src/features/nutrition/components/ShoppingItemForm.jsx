@@ -1,5 +1,5 @@
 import { shoppingItemSchema } from '@fourte/rules/schemas/shoppingItem';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { FieldError } from '@/shared/components/forms/FieldError';

@@ -1,9 +1,10 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Pencil from '@lucide/icons/icons/pencil';
+import Square from '@lucide/icons/icons/square';
+import SquareCheck from '@lucide/icons/icons/square-check';
+import Trash from '@lucide/icons/icons/trash';
 import { StyleSheet, Text, View } from 'react-native';
 import { Tappable } from '@/shared/components/controls/Tappable';
+import { Icon } from '@/shared/components/display/Icon';
 import { FieldError } from '@/shared/components/forms/FieldError';
 import { useAction } from '@/shared/hooks/useAction';
 import { arrange, colors, sizes, spacing, surfaces, text } from '@/shared/theme';
@@ -32,10 +33,10 @@ export function ShoppingRow({ row, onToggle, onEdit, onDelete }) {
         </View>
       </Tappable>
       <Tappable label={`Edit ${spokenName}`} onPress={() => onEdit(row)} style={styles.button}>
-        <Pencil size={sizes.icon} color={colors.textSecondary} />
+        <Icon icon={Pencil} color={colors.textSecondary} />
       </Tappable>
       <Tappable label={`Delete ${spokenName}`} onPress={remove.run} style={styles.button}>
-        <Trash size={sizes.icon} color={colors.textSecondary} />
+        <Icon icon={Trash} color={colors.textSecondary} />
       </Tappable>
     </View>
   );

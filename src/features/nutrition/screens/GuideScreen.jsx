@@ -1,5 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { StyleSheet, Text, View } from 'react-native';
+import { Icon } from '@/shared/components/display/Icon';
 import { Card } from '@/shared/components/layout/Card';
 import { Page } from '@/shared/components/layout/Page';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
@@ -19,7 +20,7 @@ function GuideSection({ section: { heading, body, points }, color }) {
       {Boolean(body) && <Text style={text.body}>{body}</Text>}
       {points.map((point, index) => (
         <View key={index} style={styles.point}>
-          <Check size={text.body.lineHeight} color={color} />
+          <Icon icon={Check} size={text.body.lineHeight} color={color} />
           <Text style={styles.words}>{point}</Text>
         </View>
       ))}

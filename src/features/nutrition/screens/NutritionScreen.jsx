@@ -1,6 +1,6 @@
+import BookOpen from '@lucide/icons/icons/book-open';
+import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { memo } from 'react';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { RoundButton } from '@/shared/components/controls/RoundButton';

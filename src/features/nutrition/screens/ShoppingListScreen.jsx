@@ -2,7 +2,7 @@ import { countOf } from '@fourte/rules/basics/text';
 import { AISLES } from '@fourte/rules/nutrition/foods';
 import { rowsOf } from '@fourte/rules/nutrition/shoppingList';
 import { shoppingItemSchema } from '@fourte/rules/schemas/shoppingItem';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,12 +1,12 @@
 import { GUIDE_KINDS, mealOf, MEALS } from '@fourte/rules/nutrition/nutrition';
-import Apple from 'lucide-react-native/icons/apple';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import EggFried from 'lucide-react-native/icons/egg-fried';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Salad from 'lucide-react-native/icons/salad';
-import Utensils from 'lucide-react-native/icons/utensils';
+import Apple from '@lucide/icons/icons/apple';
+import BookOpen from '@lucide/icons/icons/book-open';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import CookingPot from '@lucide/icons/icons/cooking-pot';
+import EggFried from '@lucide/icons/icons/egg-fried';
+import Lightbulb from '@lucide/icons/icons/lightbulb';
+import Salad from '@lucide/icons/icons/salad';
+import Utensils from '@lucide/icons/icons/utensils';
 import { colors } from '@/shared/theme';
 
 const MEAL_EMBLEMS = {

@@ -1,4 +1,4 @@
-import Mail from 'lucide-react-native/icons/mail';
+import Mail from '@lucide/icons/icons/mail';
 import { Linking } from 'react-native';
 import { Row } from '@/shared/components/controls/Row';
 import { FieldError } from '@/shared/components/forms/FieldError';

@@ -1,9 +1,9 @@
 import { benefitsOf } from '@fourte/rules/plans/benefits';
-import Download from 'lucide-react-native/icons/download';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Radio from 'lucide-react-native/icons/radio';
-import Salad from 'lucide-react-native/icons/salad';
-import Users from 'lucide-react-native/icons/users';
+import Download from '@lucide/icons/icons/download';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Radio from '@lucide/icons/icons/radio';
+import Salad from '@lucide/icons/icons/salad';
+import Users from '@lucide/icons/icons/users';
 import { StyleSheet, Text, View } from 'react-native';
 import { Disc } from '@/shared/components/display/Disc';
 import { ShowcaseCard } from '@/shared/components/plans/ShowcaseCard';

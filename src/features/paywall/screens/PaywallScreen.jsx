@@ -1,7 +1,7 @@
 import { describeOffer, productsOnOffer } from '@fourte/rules/plans/purchases';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Store from 'lucide-react-native/icons/store';
-import X from 'lucide-react-native/icons/x';
+import BadgeCheck from '@lucide/icons/icons/badge-check';
+import Store from '@lucide/icons/icons/store';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { Linking, Platform, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';

@@ -1,5 +1,5 @@
-import { toClockSec , secondsOf } from '@fourte/rules/classes/classLength';
-import Play from 'lucide-react-native/icons/play';
+import { toClockSec, secondsOf } from '@fourte/rules/classes/classLength';
+import Play from '@lucide/icons/icons/play';
 import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useClassPicture } from '@/features/downloads/hooks/useClassPicture';

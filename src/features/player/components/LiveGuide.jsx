@@ -1,5 +1,5 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Radio from 'lucide-react-native/icons/radio';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Radio from '@lucide/icons/icons/radio';
 import { Row } from '@/shared/components/controls/Row';
 import { Section } from '@/shared/components/layout/Section';
 import { liveCopy } from '@/shared/copy/live';

@@ -1,7 +1,7 @@
 import { isLocked } from '@fourte/rules/plans/entitlement';
+import Lock from '@lucide/icons/icons/lock';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDownloadedClass } from '@/features/downloads/hooks/useDownloadedClass';
 import { Page } from '@/shared/components/layout/Page';
 import { LockedCard } from '@/shared/components/plans/LockedCard';

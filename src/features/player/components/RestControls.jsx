@@ -1,7 +1,7 @@
 import { formatLoad } from '@fourte/rules/basics/units';
 import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
 import { withSet } from '@fourte/rules/workouts/sets';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { RoundButton } from '@/shared/components/controls/RoundButton';

@@ -1,7 +1,7 @@
-import Speech from 'lucide-react-native/icons/speech';
-import Sun from 'lucide-react-native/icons/sun';
-import Timer from 'lucide-react-native/icons/timer';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Speech from '@lucide/icons/icons/speech';
+import Sun from '@lucide/icons/icons/sun';
+import Timer from '@lucide/icons/icons/timer';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import { Text } from 'react-native';
 import { OptionRow } from '@/shared/components/controls/OptionRow';
 import { Sheet } from '@/shared/components/sheets/Sheet';

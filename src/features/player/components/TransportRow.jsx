@@ -1,9 +1,9 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import RotateCw from '@lucide/icons/icons/rotate-cw';
+import SkipBack from '@lucide/icons/icons/skip-back';
+import SkipForward from '@lucide/icons/icons/skip-forward';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { Tappable } from '@/shared/components/controls/Tappable';

@@ -1,5 +1,5 @@
+import Play from '@lucide/icons/icons/play';
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';

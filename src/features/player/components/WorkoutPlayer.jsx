@@ -1,6 +1,6 @@
 import { hidesCaptions } from '@fourte/rules/workouts/intervals';
-import List from 'lucide-react-native/icons/list';
-import X from 'lucide-react-native/icons/x';
+import List from '@lucide/icons/icons/list';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet, Text } from 'react-native';
 import { CastButton } from '@/features/casting/components/CastButton';
 import { Chip } from '@/shared/components/controls/Chip';

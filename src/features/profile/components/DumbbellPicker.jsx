@@ -1,7 +1,7 @@
 import { WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { isListed } from '@fourte/rules/loads/dumbbells';
 import { adjustableDumbbellSchema, typedDumbbellSchema } from '@fourte/rules/schemas/profile';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';

@@ -1,7 +1,7 @@
 import { EQUIPMENT_CHOICES } from '@fourte/rules/vocabulary';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Loop from 'lucide-react-native/icons/infinity';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Loop from '@lucide/icons/icons/infinity';
+import PersonStanding from '@lucide/icons/icons/person-standing';
 import { AnswerList } from './AnswerList';
 import { DumbbellPicker } from './DumbbellPicker';
 

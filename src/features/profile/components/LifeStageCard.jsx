@@ -9,7 +9,7 @@ import {
   RECOVERY_WEEKS,
 } from '@fourte/rules/profile/lifeStage';
 import { LIFE_STAGE_REMOVAL } from '@fourte/rules/profile/trainingAnswers';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { Chip } from '@/shared/components/controls/Chip';

@@ -4,7 +4,7 @@ import { lifeStageOf } from '@fourte/rules/profile/lifeStage';
 import { suggestedProgram } from '@fourte/rules/programs/choose';
 import { previewProgramWeek, previewWeek } from '@fourte/rules/programs/weekPreview';
 import { describeEquipment } from '@fourte/rules/vocabulary';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { Text } from 'react-native';
 import { Row } from '@/shared/components/controls/Row';
 import { Disc } from '@/shared/components/display/Disc';

@@ -1,5 +1,5 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import LogOut from 'lucide-react-native/icons/log-out';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import LogOut from '@lucide/icons/icons/log-out';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/controls/Button';
 import { RoundButton } from '@/shared/components/controls/RoundButton';

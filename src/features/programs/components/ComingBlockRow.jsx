@@ -1,5 +1,5 @@
 import { localDay } from '@fourte/rules/basics/days';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/shared/components/controls/Row';
 import { colors, surfaces } from '@/shared/theme';

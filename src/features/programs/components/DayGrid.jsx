@@ -1,18 +1,19 @@
-import Check from 'lucide-react-native/icons/check';
-import Dot from 'lucide-react-native/icons/dot';
-import Moon from 'lucide-react-native/icons/moon';
-import Play from 'lucide-react-native/icons/play';
+import Check from '@lucide/icons/icons/check';
+import Dot from '@lucide/icons/icons/dot';
+import Moon from '@lucide/icons/icons/moon';
+import Play from '@lucide/icons/icons/play';
 import { StyleSheet, Text, View } from 'react-native';
 import { Tappable } from '@/shared/components/controls/Tappable';
+import { Icon } from '@/shared/components/display/Icon';
 import { arrange, colors, highlight, radius, spacing, surfaces, text } from '@/shared/theme';
 
 const MARK_SIZE = 14;
 
 const MARKS = {
-  done: { label: 'Done', Icon: Check, color: colors.success },
-  next: { label: 'Next', Icon: Play, color: colors.accent },
-  rest: { label: 'Rest', Icon: Moon, color: colors.textSecondary },
-  later: { label: 'Later', Icon: Dot, color: colors.textSecondary },
+  done: { label: 'Done', icon: Check, color: colors.success },
+  next: { label: 'Next', icon: Play, color: colors.accent },
+  rest: { label: 'Rest', icon: Moon, color: colors.textSecondary },
+  later: { label: 'Later', icon: Dot, color: colors.textSecondary },
 };
 
 export function DayGrid({ days, onOpen }) {
@@ -20,7 +21,7 @@ export function DayGrid({ days, onOpen }) {
     <>
       <View style={styles.grid}>
         {days.map((day) => {
-          const { Icon, color } = MARKS[day.status];
+          const { icon, color } = MARKS[day.status];
           return (
             <View key={day.dayIndex} style={styles.place}>
               <Tappable
@@ -31,16 +32,16 @@ export function DayGrid({ days, onOpen }) {
                 <Text maxFontSizeMultiplier={1.5} style={text.label}>
                   {day.dayIndex}
                 </Text>
-                <Icon size={MARK_SIZE} color={day.isDone ? colors.success : color} />
+                <Icon icon={icon} size={MARK_SIZE} color={day.isDone ? colors.success : color} />
               </Tappable>
             </View>
           );
         })}
       </View>
       <View aria-hidden style={styles.legend}>
-        {Object.values(MARKS).map(({ label, Icon, color }) => (
+        {Object.values(MARKS).map(({ label, icon, color }) => (
           <View key={label} style={arrange.row}>
-            <Icon size={MARK_SIZE} color={color} />
+            <Icon icon={icon} size={MARK_SIZE} color={color} />
             <Text style={text.caption}>{label}</Text>
           </View>
         ))}

@@ -1,7 +1,7 @@
 import { formatLoad } from '@fourte/rules/basics/units';
 import { recapEnrollment } from '@fourte/rules/programs/recap';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useNavigation } from '@react-navigation/native';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { Row } from '@/shared/components/controls/Row';
 import { FigureTiles } from '@/shared/components/display/FigureTiles';
 import { Grid } from '@/shared/components/layout/Grid';

@@ -1,5 +1,6 @@
 import { sumOf } from '@fourte/rules/basics/numbers';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import { Icon } from '@/shared/components/display/Icon';
 import { Columns } from '@/shared/components/layout/Columns';
 import { Section } from '@/shared/components/layout/Section';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
@@ -29,7 +30,9 @@ function MethodWeek({ week, days, today, onOpen }) {
             day.isDone && 'Done',
           )}
           isNext={day.status === 'next'}
-          trailing={day.isDone ? <CircleCheck size={24} color={colors.success} /> : undefined}
+          trailing={
+            day.isDone ? <Icon icon={CircleCheck} size={24} color={colors.success} /> : undefined
+          }
           onPress={() => onOpen(day)}
         />
       ))}

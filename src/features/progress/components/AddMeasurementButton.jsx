@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { MeasurementSheet } from './MeasurementSheet';

@@ -1,8 +1,8 @@
 import { daysBetween } from '@fourte/rules/basics/days';
 import { formatLoad } from '@fourte/rules/basics/units';
 import { bestOf } from '@fourte/rules/loads/bests';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { useNavigation } from '@react-navigation/native';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useMemo } from 'react';
 import { StrengthGain } from '@/features/workouts/components/StrengthGain';
 import { useExerciseName } from '@/features/workouts/hooks/useExerciseName';

@@ -1,9 +1,9 @@
 import { countOf } from '@fourte/rules/basics/text';
 import { MEASURES } from '@fourte/rules/progress/measurements';
 import { awaitsUpload } from '@fourte/rules/sync';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Pencil from '@lucide/icons/icons/pencil';
+import Ruler from '@lucide/icons/icons/ruler';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { RoundButton } from '@/shared/components/controls/RoundButton';

@@ -1,6 +1,6 @@
 import { LIVE_ALERT_LEAD_MIN, REMINDER_HOURS } from '@fourte/rules/live/reminders';
-import Bell from 'lucide-react-native/icons/bell';
-import Radio from 'lucide-react-native/icons/radio';
+import Bell from '@lucide/icons/icons/bell';
+import Radio from '@lucide/icons/icons/radio';
 import { canAlert, canAlertWhenClosed } from '@/services/device/alerts';
 import { ChipChoice } from '@/shared/components/controls/ChipChoice';
 import { OptionRow } from '@/shared/components/controls/OptionRow';

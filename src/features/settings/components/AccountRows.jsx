@@ -1,9 +1,9 @@
+import AtSign from '@lucide/icons/icons/at-sign';
+import KeyRound from '@lucide/icons/icons/key-round';
+import LogOut from '@lucide/icons/icons/log-out';
+import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
+import Trash from '@lucide/icons/icons/trash';
 import { useNavigation } from '@react-navigation/native';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Button } from '@/shared/components/controls/Button';
 import { Row } from '@/shared/components/controls/Row';

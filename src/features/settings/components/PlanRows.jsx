@@ -1,9 +1,9 @@
 import { localDay, MINUTE_MS } from '@fourte/rules/basics/days';
 import { productsOnOffer } from '@fourte/rules/plans/purchases';
+import BadgeCheck from '@lucide/icons/icons/badge-check';
+import ExternalLink from '@lucide/icons/icons/external-link';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useNavigation } from '@react-navigation/native';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Linking, View } from 'react-native';
 import { useProducts } from '@/features/paywall/hooks/useProducts';
 import { STORE_PAGES } from '@/services/billing';

@@ -1,5 +1,5 @@
-import Captions from 'lucide-react-native/icons/captions';
-import Gauge from 'lucide-react-native/icons/gauge';
+import Captions from '@lucide/icons/icons/captions';
+import Gauge from '@lucide/icons/icons/gauge';
 import { OptionRow } from '@/shared/components/controls/OptionRow';
 import { useCaptionsSwitch, useDataSaver } from '@/shared/state/useVideoSettings';
 

@@ -1,6 +1,6 @@
 import { UNIT_SYSTEMS } from '@fourte/rules/basics/units';
 import { profileChangeSchema } from '@fourte/rules/schemas/profile';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { addDays } from '@fourte/rules/basics/days';
 import { listOf } from '@fourte/rules/basics/text';
-import Luggage from 'lucide-react-native/icons/luggage';
+import Luggage from '@lucide/icons/icons/luggage';
 import { View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { FieldError } from '@/shared/components/forms/FieldError';

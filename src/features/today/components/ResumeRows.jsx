@@ -1,7 +1,7 @@
 import { toClockSec, secondsOf } from '@fourte/rules/classes/classLength';
+import Check from '@lucide/icons/icons/check';
+import Play from '@lucide/icons/icons/play';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Play from 'lucide-react-native/icons/play';
 import { Row } from '@/shared/components/controls/Row';
 import { Disc } from '@/shared/components/display/Disc';
 import { useWorkoutDrafts } from '@/shared/state/useWorkoutDrafts';

@@ -1,6 +1,6 @@
 import { programToSwitchTo } from '@fourte/rules/programs/choose';
+import Heart from '@lucide/icons/icons/heart';
 import { useNavigation } from '@react-navigation/native';
-import Heart from 'lucide-react-native/icons/heart';
 import { Row } from '@/shared/components/controls/Row';
 import { usePrograms } from '@/shared/state/usePrograms';
 

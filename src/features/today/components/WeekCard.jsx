@@ -8,14 +8,15 @@ import {
   weeklyMinutes,
   weekStreak,
 } from '@fourte/rules/workouts/activity';
-import Check from 'lucide-react-native/icons/check';
-import Flame from 'lucide-react-native/icons/flame';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Pause from 'lucide-react-native/icons/pause';
+import Check from '@lucide/icons/icons/check';
+import Flame from '@lucide/icons/icons/flame';
+import Footprints from '@lucide/icons/icons/footprints';
+import Pause from '@lucide/icons/icons/pause';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
 import { Disc } from '@/shared/components/display/Disc';
+import { Icon } from '@/shared/components/display/Icon';
 import { Card } from '@/shared/components/layout/Card';
 import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 import { arrange, colorOfWorkout, colors, highlight, radius, spacing, text } from '@/shared/theme';
@@ -50,9 +51,9 @@ function WeekdayMark({ date, logs, planned, isOff, isToday }) {
           hasTrained && { backgroundColor: color },
         ]}
       >
-        {hasTrained && <Check size={16} strokeWidth={3} color={colors.onColor} />}
-        {!hasTrained && minutes > 0 && <Footprints size={16} color={colors.success} />}
-        {minutes === 0 && isOff && <Pause size={14} color={colors.textSecondary} />}
+        {hasTrained && <Icon icon={Check} size={16} strokeWidth={3} color={colors.onColor} />}
+        {!hasTrained && minutes > 0 && <Icon icon={Footprints} size={16} color={colors.success} />}
+        {minutes === 0 && isOff && <Icon icon={Pause} size={14} color={colors.textSecondary} />}
       </View>
       <Text style={isToday ? text.captionStrong : text.caption}>{name[0]}</Text>
       {isToday && <View style={styles.todayDot} />}
@@ -101,7 +102,7 @@ export function WeekCard({ agenda, onOpenSheet }) {
         <View style={styles.streak}>
           {streak > 0 && (
             <View style={styles.flame}>
-              <Flame size={16} color={colors.warm} />
+              <Icon icon={Flame} size={16} color={colors.warm} />
               <Text style={text.label}>{streak}-week streak</Text>
             </View>
           )}

@@ -1,10 +1,10 @@
 import { breakOn, isDayOff } from '@fourte/rules/programs/breaks';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ChartLine from '@lucide/icons/icons/chart-line';
+import Download from '@lucide/icons/icons/download';
+import Lock from '@lucide/icons/icons/lock';
+import Settings from '@lucide/icons/icons/settings';
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
-import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';

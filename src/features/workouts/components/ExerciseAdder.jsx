@@ -1,5 +1,5 @@
 import { createSearch } from '@fourte/rules/search/search';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';

@@ -1,6 +1,6 @@
 import { usesDumbbells } from '@fourte/rules/loads/dumbbells';
 import { isPregnant } from '@fourte/rules/profile/lifeStage';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { memo } from 'react';
 import { useController, useFieldArray, useFormState } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';

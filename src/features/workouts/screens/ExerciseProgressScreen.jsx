@@ -1,7 +1,7 @@
 import { formatLoad, WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { bestOf } from '@fourte/rules/loads/bests';
 import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { Text } from 'react-native';
 import { LineChart } from '@/shared/components/charts/LineChart';
 import { Row } from '@/shared/components/controls/Row';

@@ -4,7 +4,7 @@ import { isSet } from '@fourte/rules/classes/timeline';
 import { firstsIn } from '@fourte/rules/loads/bests';
 import { WEEKLY_TARGET_MINUTES, weeklyMinutes } from '@fourte/rules/workouts/activity';
 import { isLowDay } from '@fourte/rules/workouts/logAnswers';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { ReminderOffer } from '@/features/reminders/components/ReminderOffer';

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import { arrange, colors, radius, sizes, spacing, surfaces, text } from '../../theme';
+import { Icon } from '../display/Icon';
 import { Tappable } from './Tappable';
 
 const LABEL_COLORS = {
@@ -18,7 +19,7 @@ const LABEL_COLORS = {
  */
 export function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'main',
   color = colors.accent,
   busy,
@@ -39,7 +40,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={labelColor} />}
-      {!busy && Icon && <Icon size={sizes.icon} color={labelColor} />}
+      {!busy && icon && <Icon icon={icon} color={labelColor} />}
       <Text style={[styles.label, { color: labelColor }]}>{label}</Text>
     </Tappable>
   );

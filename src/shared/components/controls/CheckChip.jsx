@@ -1,5 +1,5 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Square from '@lucide/icons/icons/square';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Chip } from './Chip';

@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { arrange, colors, sizes, spacing, surfaces, text } from '../../theme';
+import { Icon } from '../display/Icon';
 import { Tappable } from './Tappable';
 
 const ICON_SIZE = 16;
@@ -9,15 +10,7 @@ const ICON_SIZE = 16;
  *
  * @param {string} [props.spokenLabel] - What a screen reader says, where `label` isn't enough.
  */
-export function Chip({
-  label,
-  spokenLabel,
-  icon: Icon,
-  trailingIcon: TrailingIcon,
-  selected,
-  style,
-  ...rest
-}) {
+export function Chip({ label, spokenLabel, icon, trailingIcon, selected, style, ...rest }) {
   const color = selected ? colors.onColor : colors.text;
   return (
     <Tappable
@@ -27,9 +20,9 @@ export function Chip({
       style={[styles.chip, selected && styles.selected, style]}
       {...rest}
     >
-      {Icon && <Icon size={ICON_SIZE} color={color} />}
+      {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
       <Text style={[styles.label, { color }]}>{label}</Text>
-      {TrailingIcon && <TrailingIcon size={ICON_SIZE} color={color} />}
+      {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} color={color} />}
     </Tappable>
   );
 }

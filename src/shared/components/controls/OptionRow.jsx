@@ -1,7 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Square from '@lucide/icons/icons/square';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import { colors, highlight } from '../../theme';
 import { Row } from './Row';
 

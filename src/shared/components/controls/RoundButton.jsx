@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { arrange, colors, highlight, sizes, surfaces } from '../../theme';
+import { Icon } from '../display/Icon';
 import { Tappable } from './Tappable';
 
 /**
@@ -8,10 +9,10 @@ import { Tappable } from './Tappable';
  * @param {string} props.label - What a screen reader says.
  * @param {boolean} [props.active] - Lights it up, as when a class is saved.
  */
-export function RoundButton({ icon: Icon, active, style, ...rest }) {
+export function RoundButton({ icon, active, style, ...rest }) {
   return (
     <Tappable style={[styles.circle, active && styles.active, style]} {...rest}>
-      <Icon size={sizes.icon} color={active ? colors.accent : colors.text} />
+      <Icon icon={icon} color={active ? colors.accent : colors.text} />
     </Tappable>
   );
 }

@@ -1,6 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { StyleSheet, Text, View } from 'react-native';
-import { arrange, colors, sizes, spacing, text } from '../../theme';
+import { arrange, colors, spacing, text } from '../../theme';
+import { Icon } from '../display/Icon';
 import { Card } from '../layout/Card';
 
 /**
@@ -12,7 +13,7 @@ import { Card } from '../layout/Card';
 export function Row({
   title,
   detail,
-  icon: Icon,
+  icon,
   iconColor = colors.accent,
   leading,
   trailing,
@@ -21,13 +22,12 @@ export function Row({
 }) {
   return (
     <Card style={[styles.row, style]} {...rest}>
-      {Icon ? <Icon size={24} color={iconColor} /> : leading}
+      {icon ? <Icon icon={icon} size={24} color={iconColor} /> : leading}
       <View style={arrange.fill}>
         <Text style={text.subheading}>{title}</Text>
         {Boolean(detail) && <Text style={text.secondary}>{detail}</Text>}
       </View>
-      {trailing ??
-        (rest.onPress && <ChevronRight size={sizes.icon} color={colors.textSecondary} />)}
+      {trailing ?? (rest.onPress && <Icon icon={ChevronRight} color={colors.textSecondary} />)}
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, sizes, surfaces, text } from '../../theme';
+import { Icon } from './Icon';
 
 /** A number or an icon in a circle, filled with `color` if there is one. */
-export function Disc({ number, icon: Icon, color, size = sizes.target }) {
+export function Disc({ number, icon, color, size = sizes.target }) {
   const ink = color ? colors.onColor : colors.text;
   return (
     <View
@@ -12,8 +13,8 @@ export function Disc({ number, icon: Icon, color, size = sizes.target }) {
         color && { backgroundColor: color, borderColor: color },
       ]}
     >
-      {Icon ? (
-        <Icon size={size / 2} color={ink} />
+      {icon ? (
+        <Icon icon={icon} size={size / 2} color={ink} />
       ) : (
         <Text style={[text.subheading, { color: ink }]}>{number}</Text>
       )}

@@ -1,10 +1,11 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useDraft } from '../../state/useDraft';
 import { arrange, colors, inputColors, radius, sizes, spacing, surfaces, text } from '../../theme';
 import { Tappable } from '../controls/Tappable';
+import { Icon } from '../display/Icon';
 import { FieldError } from './FieldError';
 
 const IS_WEB = Platform.OS === 'web';
@@ -45,7 +46,7 @@ export function Composer({ label, draftName, published, isOff, onSend }) {
           style={styles.input}
         />
         <Tappable label="Send" disabled={!canSend} onPress={send.run} style={styles.send}>
-          <ArrowUp size={24} color={colors.onColor} />
+          <Icon icon={ArrowUp} size={24} color={colors.onColor} />
         </Tappable>
       </View>
       <FieldError message={send.failure} />

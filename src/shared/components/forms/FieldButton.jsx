@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { arrange, colors, sizes, spacing } from '../../theme';
+import { arrange, colors, spacing } from '../../theme';
 import { Tappable } from '../controls/Tappable';
+import { Icon } from '../display/Icon';
 
 /** An icon that lies over the end of a text input. */
-export function FieldButton({ icon: Icon, ...tappable }) {
+export function FieldButton({ icon, ...tappable }) {
   return (
     <Tappable style={styles.button} {...tappable}>
-      <Icon size={sizes.icon} color={colors.text} />
+      <Icon icon={icon} color={colors.text} />
     </Tappable>
   );
 }

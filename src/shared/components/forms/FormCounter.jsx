@@ -1,11 +1,12 @@
 import { parseDecimal } from '@fourte/rules/basics/numbers';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import Minus from '@lucide/icons/icons/minus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, Text, TextInput, useWindowDimensions, View } from 'react-native';
 import { arrange, colors, inputColors, sizes, spacing, surfaces, text } from '../../theme';
 import { Tappable } from '../controls/Tappable';
+import { Icon } from '../display/Icon';
 import { FieldError } from './FieldError';
 
 const NARROWEST = 150;
@@ -47,7 +48,7 @@ function Counter({
     <View style={[styles.counter, { flexBasis: NARROWEST * fontScale }]}>
       <View style={[styles.field, error && styles.invalid]}>
         <Tappable repeats label={`${label}, less`} style={styles.step} onPress={() => stepBy(-1)}>
-          <Minus size={sizes.icon} color={colors.text} />
+          <Icon icon={Minus} color={colors.text} />
         </Tappable>
         <TextInput
           aria-label={label}
@@ -61,7 +62,7 @@ function Counter({
         />
         <Text style={styles.symbol}>{symbol}</Text>
         <Tappable repeats label={`${label}, more`} style={styles.step} onPress={() => stepBy(1)}>
-          <Plus size={sizes.icon} color={colors.text} />
+          <Icon icon={Plus} color={colors.text} />
         </Tappable>
       </View>
       <FieldError message={error} />

@@ -1,7 +1,8 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { arrange, colors, inputColors, sizes, spacing, surfaces, text } from '../../theme';
+import { arrange, colors, inputColors, spacing, surfaces, text } from '../../theme';
+import { Icon } from '../display/Icon';
 import { FieldButton } from './FieldButton';
 
 const MAX_QUERY_LENGTH = 80;
@@ -23,7 +24,7 @@ export function SearchField({ label, value, onChange }) {
         style={styles.input}
       />
       <View style={styles.icon}>
-        <Search size={sizes.icon} color={colors.textSecondary} />
+        <Icon icon={Search} color={colors.textSecondary} />
       </View>
       {value !== '' && <FieldButton icon={X} label="Clear search" onPress={() => onChange('')} />}
     </View>

@@ -1,13 +1,14 @@
 import { localDay } from '@fourte/rules/basics/days';
 import { localMoment, localTime } from '@fourte/rules/basics/timeOfDay';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Clock from '@lucide/icons/icons/clock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, Text } from 'react-native';
 import { arrange, colors, sizes, spacing, surfaces, text } from '../../theme';
 import { formatFarDay, formatTime } from '../../utils/format';
 import { Tappable } from '../controls/Tappable';
+import { Icon } from '../display/Icon';
 
 const MODES = {
   date: {
@@ -33,7 +34,7 @@ function nearest(day, earliest, latest) {
 
 /** The phone's own picker for a day ('YYYY-MM-DD') or a time ('HH:MM'): a dialog on Android, in place on iOS. */
 export function SystemPicker({ mode, label, value, onChange, earliest, latest }) {
-  const { icon: Icon, display, toMoment, toValue, describe } = MODES[mode];
+  const { icon, display, toMoment, toValue, describe } = MODES[mode];
   const [isOpen, setIsOpen] = useState(false);
   const description = value ? describe(toMoment(value)) : `Choose a ${mode}`;
   const nearestToNow = nearest(toValue(Date.now()), earliest, latest);
@@ -57,7 +58,7 @@ export function SystemPicker({ mode, label, value, onChange, earliest, latest })
     <>
       <Tappable label={`${label}: ${description}`} onPress={open} style={styles.field}>
         <Text style={styles.value}>{description}</Text>
-        <Icon size={sizes.icon} color={isOpen ? colors.accent : colors.textSecondary} />
+        <Icon icon={icon} color={isOpen ? colors.accent : colors.textSecondary} />
       </Tappable>
       {isOpen && (
         <DateTimePicker

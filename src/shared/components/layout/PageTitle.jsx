@@ -1,4 +1,4 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import { StyleSheet, Text, View } from 'react-native';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useGoBack } from '../../hooks/useGoBack';

@@ -1,5 +1,5 @@
+import Lock from '@lucide/icons/icons/lock';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { EmptyCard } from '../status/EmptyCard';
 
 /** Stands where premium content would, and opens the Paywall. */

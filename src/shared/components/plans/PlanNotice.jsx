@@ -1,5 +1,5 @@
+import Lock from '@lucide/icons/icons/lock';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { Notice } from '../status/Notice';
 
 /** Stands in the place of something that needs a plan. */

@@ -1,5 +1,5 @@
+import Lock from '@lucide/icons/icons/lock';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { Button } from '../controls/Button';
 
 /** Takes the place of a main button that needs a plan, and opens the Paywall. */

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { describeFailure, failures } from '../../copy/failures';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';

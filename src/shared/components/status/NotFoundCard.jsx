@@ -1,4 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useBrowseActions } from '../../hooks/useBrowseActions';
 import { EmptyCard } from './EmptyCard';
 

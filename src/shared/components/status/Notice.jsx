@@ -1,8 +1,9 @@
-import Info from 'lucide-react-native/icons/info';
+import Info from '@lucide/icons/icons/info';
 import { StyleSheet, Text, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { arrange, colors, radius, sizes, spacing, text, tint } from '../../theme';
 import { Chip } from '../controls/Chip';
+import { Icon } from '../display/Icon';
 
 const TONE_COLORS = {
   info: colors.lilac,
@@ -17,7 +18,7 @@ const TONE_COLORS = {
  * @param {'info'|'warning'|'error'|'success'} [props.tone]
  * @param {{label: string, onPress: () => void}} [props.action]
  */
-export function Notice({ message, tone = 'info', icon: Icon = Info, action }) {
+export function Notice({ message, tone = 'info', icon = Info, action }) {
   useAnnouncement(tone === 'error' && message);
   const color = TONE_COLORS[tone];
   return (
@@ -25,7 +26,7 @@ export function Notice({ message, tone = 'info', icon: Icon = Info, action }) {
       role={tone === 'error' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tint(color) }]}
     >
-      <Icon size={sizes.icon} color={color} />
+      <Icon icon={icon} color={color} />
       <View style={styles.body}>
         <Text style={styles.message}>{message}</Text>
         {action && <Chip {...action} />}

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { failures } from '../../copy/failures';
 import { useServerReach } from '../../hooks/useServerReach';
 import { Notice } from './Notice';

@@ -1,19 +1,20 @@
 import { judgeFit } from '@fourte/rules/classes/fit';
 import { CATEGORIES, describeEquipment, describeLevel } from '@fourte/rules/vocabulary';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { arrange, colors, radius, sizes, spacing, text } from '../../theme';
 import { joinFacts } from '../../utils/format';
+import { Icon } from '../display/Icon';
 import { Picture } from '../display/Picture';
 import { Card } from '../layout/Card';
 import { FitNote } from './FitNote';
 
 /** A word on a dark pill, readable over any picture. */
-const Badge = memo(function Badge({ label, icon: Icon, color = colors.text }) {
+const Badge = memo(function Badge({ label, icon, color = colors.text }) {
   return (
     <View style={styles.badge}>
-      {Icon && <Icon size={12} color={color} />}
+      {icon && <Icon icon={icon} size={12} color={color} />}
       <Text style={[text.tab, { color }]}>{label}</Text>
     </View>
   );

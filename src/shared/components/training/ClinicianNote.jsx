@@ -1,5 +1,5 @@
 import { lifeStageOf } from '@fourte/rules/profile/lifeStage';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Stethoscope from '@lucide/icons/icons/stethoscope';
 import { CLINICIAN_NOTES } from '../../copy/lifeStages';
 import { useTrainingProfile } from '../../state/useTrainingProfile';
 import { Notice } from '../status/Notice';

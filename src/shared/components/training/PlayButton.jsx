@@ -1,7 +1,7 @@
 import { toClockSec } from '@fourte/rules/classes/classLength';
 import { isLocked } from '@fourte/rules/plans/entitlement';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
+import Lock from '@lucide/icons/icons/lock';
+import Play from '@lucide/icons/icons/play';
 import { useEntitlement } from '../../state/useEntitlement';
 import { useOfferClass } from '../../state/useOfferedClass';
 import { useWorkoutDrafts } from '../../state/useWorkoutDrafts';

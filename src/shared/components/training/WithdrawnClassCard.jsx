@@ -1,5 +1,5 @@
+import Archive from '@lucide/icons/icons/archive';
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import { useBrowseActions } from '../../hooks/useBrowseActions';
 import { useClasses } from '../../state/useCatalog';
 import { EmptyCard } from '../status/EmptyCard';
