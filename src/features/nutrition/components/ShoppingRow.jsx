@@ -13,7 +13,7 @@ export function ShoppingRow({ row, onToggle, onEdit, onDelete }) {
   const { name, qty, checked } = row;
   const toggle = useAction(() => onToggle(row));
   const remove = useAction(() => onDelete(row));
-  const Mark = checked ? SquareCheck : Square;
+  const mark = checked ? SquareCheck : Square;
   const spokenName = qty ? `${name}, ${qty}` : name;
 
   return (
@@ -25,7 +25,7 @@ export function ShoppingRow({ row, onToggle, onEdit, onDelete }) {
         onPress={toggle.run}
         style={styles.item}
       >
-        <Mark size={24} color={checked ? colors.success : colors.textSecondary} />
+        <Icon icon={mark} size={24} color={checked ? colors.success : colors.textSecondary} />
         <View style={arrange.fill}>
           <Text style={[text.label, checked && styles.checked]}>{name}</Text>
           {qty !== '' && <Text style={text.caption}>{qty}</Text>}

@@ -3,6 +3,7 @@ import CircleCheck from '@lucide/icons/icons/circle-check';
 import Square from '@lucide/icons/icons/square';
 import SquareCheck from '@lucide/icons/icons/square-check';
 import { colors, highlight } from '../../theme';
+import { Icon } from '../display/Icon';
 import { Row } from './Row';
 
 const ROUND_MARKS = { on: CircleCheck, off: Circle };
@@ -10,13 +11,15 @@ const SQUARE_MARKS = { on: SquareCheck, off: Square };
 
 /** A Row that is chosen or not: a radio, or a checkbox or switch by `role`. */
 export function OptionRow({ selected, role = 'radio', ...rest }) {
-  const Mark = (role === 'radio' ? ROUND_MARKS : SQUARE_MARKS)[selected ? 'on' : 'off'];
+  const mark = (role === 'radio' ? ROUND_MARKS : SQUARE_MARKS)[selected ? 'on' : 'off'];
   return (
     <Row
       role={role}
       checked={selected}
       iconColor={colors.text}
-      trailing={<Mark size={24} color={selected ? colors.accent : colors.textSecondary} />}
+      trailing={
+        <Icon icon={mark} size={24} color={selected ? colors.accent : colors.textSecondary} />
+      }
       style={selected && highlight(colors.accent)}
       {...rest}
     />

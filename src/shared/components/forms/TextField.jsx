@@ -7,7 +7,7 @@ import { FieldError } from './FieldError';
  * A labelled input with its error beneath. Other props go to TextInput.
  *
  * @param {boolean} [props.hideLabel] - Keeps the label for screen readers only.
- * @param {{icon: Function, label: string, onPress: () => void}} [props.action] - A button inside its end.
+ * @param {{icon: object, label: string, onPress: () => void}} [props.action] - A button inside its end.
  */
 export function TextField({ label, hideLabel, error, action, style, ...input }) {
   return (
