@@ -30,7 +30,7 @@ export function linksTo({ mediaLinks, now }, { video, captions }) {
 export async function describeVideo({ db, media, log }, { video: key, durationMin }) {
   const known = await db.Video.findByPk(key, { attributes: { exclude: ['key'] }, raw: true });
   if (known) return known;
-  // The parser takes 8 MB, and most servers never need it.
+  // The parser takes 5 MB, and most servers never need it.
   const { readMp4 } = await import('../media/readMp4.js');
   try {
     const { lengthSec, hasSound } = await readMp4(await media.locate(key));
