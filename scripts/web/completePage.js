@@ -20,13 +20,16 @@ const MANIFEST = {
 };
 
 const HEAD = `
-<style>html { background: ${app.backgroundColor}; color-scheme: dark; }</style>
+<style>
+  html { background: ${app.backgroundColor}; color-scheme: dark; }
+  #root:empty::after { content: '${app.name}'; margin: auto; font: 800 32px system-ui, sans-serif; }
+</style>
 <link rel="manifest" href="/app.webmanifest">
 <link rel="apple-touch-icon" href="/icon.png">
 <meta name="service-worker" content="/service-worker.js">
 `;
 
-/** Makes Expo's page dark before any script runs, installable, and aware of its service worker. */
+/** Gives Expo's page a splash for before any script runs, and makes it installable and aware of its service worker. */
 export async function completePage(folder) {
   const page = path.join(folder, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${HEAD}</head>`));

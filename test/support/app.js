@@ -12,12 +12,13 @@ export const VIEWPORTS = {
 };
 
 /** `startServer` with the samples and the built web app, and a Chromium to open it in. */
-export async function startApp({ size: usualSize = 'phone', flags, ...options } = {}) {
-  const server = await startServer({
-    samples: true,
-    webApp: serveWebApp(DEV_WEB_BUILD),
-    ...options,
-  });
+export async function startApp({
+  size: usualSize = 'phone',
+  flags,
+  webApp = serveWebApp(DEV_WEB_BUILD),
+  ...options
+} = {}) {
+  const server = await startServer({ samples: true, webApp, ...options });
   const browser = await launchChromium(flags);
   const crashes = [];
 
