@@ -1,4 +1,5 @@
 import { byWhenDone } from '@fourte/rules/workouts/activity';
+import { useDeferredValue } from 'react';
 import { oncePer } from '@/lib/oncePer';
 import { useRecords } from './useRecords';
 
@@ -11,4 +12,5 @@ export function useWorkoutLogs() {
   return { logs: oldestFirst(items), remove };
 }
 
-export const useDoneClassIds = () => classIdsOf(useWorkoutLogs().logs);
+/** It follows a new log a moment late, so that saving one doesn't wait for lists of classes to redraw. */
+export const useDoneClassIds = () => classIdsOf(useDeferredValue(useWorkoutLogs().logs));
