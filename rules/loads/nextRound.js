@@ -18,7 +18,7 @@ function adviseRound(set, lift, hold) {
 
 /** Her next round of a move, once she has said how a set of `{kg, reps}` felt. */
 export function nextRound(step, { kg, reps }, felt, profile) {
-  const lift = liftOf(step, profile);
+  const lift = liftOf(step, profile, kg);
   const set = { kg, reps, askedReps: reps, felt };
   return withInstruction(adviseRound(set, lift, reasonToHold(profile)), lift);
 }

@@ -196,7 +196,7 @@ function changeFrom(last, load) {
  *   where one is shown. `offer` is the other move to offer her: 'harder', 'easier', 'swap' or null.
  */
 export function prescribeLoad(step, histories, profile) {
-  const lift = liftOf(step, profile);
+  const lift = liftOf(step, profile, historyOf(step, histories).at(-1)?.kg);
   const advice = withInstruction(advise(step, lift, histories, profile), lift);
   return {
     suggestedKg: null,

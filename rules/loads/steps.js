@@ -26,10 +26,15 @@ function goesWithoutDumbbells(profile) {
   return Boolean(hadThem) && !usesDumbbells(profile);
 }
 
-/** What the load rules need to know of a class's step and of her. */
-export function liftOf({ move, reps, seconds, harder, isLighter = false }, profile) {
-  const lacksDumbbells = usesDumbbells(move) && goesWithoutDumbbells(profile);
-  const takesDumbbells = usesDumbbells(move) && !lacksDumbbells;
+/**
+ * What the load rules need to know of a class's step and of her.
+ *
+ * @param [lastKg] - What she last held for it. The instructor may since have taken dumbbells off the move.
+ */
+export function liftOf({ move, reps, seconds, harder, isLighter = false }, profile, lastKg) {
+  const isWeighted = usesDumbbells(move) || lastKg > 0;
+  const lacksDumbbells = isWeighted && goesWithoutDumbbells(profile);
+  const takesDumbbells = isWeighted && !lacksDumbbells;
   return {
     move,
     harder,

@@ -195,3 +195,10 @@ test('an unlisted weight that version 1 logged is hers, until she declines it', 
   assert.equal(adviceAfter([old, lifted(8, 14)]).instruction, '6 kg × 14');
   assert.equal(adviceAfter([old, lifted(8, 12, { exercise: 'row' })]).instruction, '6 kg × 12');
 });
+
+test('a weight that she holds for a move without equipment stays among her own', () => {
+  const step = { move: { equipment: [] } };
+  assert.equal(adviceAfter([lifted(10, 12)], {}, step).instruction, '10 kg × 14');
+  assert.equal(adviceAfter([lifted(10, 16)], {}, step).instruction, '12 kg × 8');
+  assert.equal(adviceAfter([lifted(0, 12)], {}, step).instruction, '14 reps');
+});
