@@ -69,7 +69,7 @@ const EVERYDAY_WORDS = {
   'glutes, butt, bum, booty, bottom, buttocks, hips': works('glutes'),
   'legs, leg day, thighs, inner thighs, outer thighs, quads, hamstrings, calves': works('legs'),
   'core, abs, lower abs, abdominals, obliques, tummy, stomach, belly, belly fat, waist, six pack, love handles':
-    works('core'),
+    ledByTitle(/\b(core|abs)\b/i, works('core')),
   'arms, arm day, upper arms, biceps, triceps': works('arms'),
   'shoulders, delts': works('shoulders'),
   'back, upper back, lower back': works('back'),

@@ -155,6 +155,17 @@ describe('classes', () => {
     }
   });
 
+  test('core classes lead a search for abs, ahead of others with some core work', () => {
+    for (const typed of ['abs', 'quick abs please', 'killer abs for summer']) {
+      const scoresOf = (pattern) =>
+        [...searchClasses(typed).scores].flatMap(([{ title }, score]) =>
+          pattern.test(title) ? score : [],
+        );
+      const [core] = scoresOf(/^Abs After Work$/);
+      assert.ok(core > Math.max(...scoresOf(/Upper Body|Push-Up|Ringside/)), typed);
+    }
+  });
+
   test('“four-day method” lists each block’s twelve classes', () => {
     assert.equal(classesFor('four-day method').length, 12 * blocks.length);
   });

@@ -24,7 +24,7 @@ function describeWork(moves, durationMin) {
   return `${durationMin} minutes, with ${moves.length} moves for your ${parts}.`;
 }
 
-/** The two or three parts that the moves stress, or the full body when both halves work hard. */
+/** The two or three parts that the moves stress, the main one first, or the full body when both halves work hard. */
 function stressedParts(moves) {
   // A move's first body part counts twice.
   const mentions = moves.flatMap(({ bodyParts }) => [bodyParts[0], ...bodyParts]);
@@ -33,10 +33,14 @@ function stressedParts(moves) {
   if (Math.min(share('full_body', ...LOWER_BODY), share('full_body', ...UPPER_BODY)) >= 0.3) {
     return ['full_body'];
   }
+  // The upper body's work is spread over four parts, each of which the core alone would outweigh.
+  const shareOfArea = (part) =>
+    share(...([LOWER_BODY, UPPER_BODY].find((area) => area.includes(part)) ?? [part]));
   return [...new Set(mentions)]
     .filter((part) => part !== 'full_body')
     .sort((first, second) => share(second) - share(first))
-    .filter((part, rank) => rank < 2 || (rank === 2 && share(part) >= 0.15));
+    .filter((part, rank) => rank < 2 || (rank === 2 && share(part) >= 0.15))
+    .sort((first, second) => shareOfArea(second) - shareOfArea(first));
 }
 
 /**

@@ -165,7 +165,7 @@ export const DUMBBELL_LOWER_MOVES = {
       'Lift one knee to hip height, then the other.',
       'Don’t let the weights pull you sideways.',
     ],
-    bodyParts: ['core', 'legs'],
+    bodyParts: ['legs', 'core'],
     swaps: ['power-march'],
     easier: ['Easy farmer march', 'Stand for a breath between steps'],
     harder: ['Pause farmer march', 'Hold each knee up for three counts'],
