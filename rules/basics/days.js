@@ -15,7 +15,8 @@ export const WEEKDAYS = {
   7: 'Sunday',
 };
 
-const ordinalOf = (day) => Date.parse(day) / DAY_MS;
+/** Counts up each day. */
+export const ordinalOf = (day) => Date.parse(day) / DAY_MS;
 const dayAt = (ordinal) => new Date(ordinal * DAY_MS).toISOString().slice(0, 10);
 
 /** The day that this device's calendar shows at an instant. */

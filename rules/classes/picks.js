@@ -1,9 +1,9 @@
-import { addDays } from '../basics/days.js';
+import { addDays, ordinalOf } from '../basics/days.js';
 import { listOf } from '../basics/text.js';
 import { lifeStageOf } from '../profile/lifeStage.js';
 import { logsOf, slotsOf } from '../programs/progress.js';
 import { isLowDay } from '../workouts/logAnswers.js';
-import { judgeFit } from './fit.js';
+import { judgeFit, STAGE_NOTES } from './fit.js';
 import { isGentle, STRENGTH_CATEGORIES } from './recommend.js';
 
 const PICK_COUNT = 4;
@@ -22,6 +22,10 @@ const STAGE_REASONS = {
   pregnancy: 'Made for pregnancy, at a pace where you can talk.',
   postnatal: 'Made for easing back in after a birth.',
 };
+
+const MENOPAUSE_REASON =
+  'Strength comes first through menopause, because it works muscle and bone.';
+const PLAIN_REASON = 'Chosen for your level and what you have with you.';
 
 function areasOf({ bodyParts }) {
   if (bodyParts.includes('full_body')) return ALL_AREAS;
@@ -81,6 +85,15 @@ function byDrawbacks({ drawbacks: a }, { drawbacks: b }) {
   return index < 0 ? 0 : a[index] - b[index];
 }
 
+/** The best of the candidates. Those that are equally good take turns, a day each. */
+function bestOn(day, candidates) {
+  const best = candidates.reduce((a, b) => (byDrawbacks(b, a) < 0 ? b : a));
+  const equals = candidates
+    .filter((candidate) => byDrawbacks(candidate, best) === 0)
+    .sort((a, b) => (a.lesson.id < b.lesson.id ? -1 : 1));
+  return equals.at(ordinalOf(day) % equals.length);
+}
+
 function explainRest(lesson, { areas, summary }) {
   if (areas.length === 0) return null;
   const opening = `You trained ${summary}, so`;
@@ -90,9 +103,7 @@ function explainRest(lesson, { areas, summary }) {
 
 function explainStage(lesson, { stage, leadingTag }) {
   if (lesson.tags.includes(leadingTag)) return STAGE_REASONS[leadingTag];
-  return stage.kind === 'menopause' && isStrengthWork(lesson)
-    ? 'Strength comes first through menopause, because it works muscle and bone.'
-    : null;
+  return stage.kind === 'menopause' && isStrengthWork(lesson) ? MENOPAUSE_REASON : null;
 }
 
 function explain({ lesson, fits }, member) {
@@ -102,7 +113,23 @@ function explain({ lesson, fits }, member) {
       ? 'Something gentle, for how you feel today.'
       : explainRest(lesson, member.trained);
   const reasons = [explainStage(lesson, member), restReason].filter(Boolean);
-  return reasons.join(' ') || 'Chosen for your level and what you have with you.';
+  return reasons.join(' ') || PLAIN_REASON;
+}
+
+/** What can be said of the whole list: what leads it, and what holds for every class in it. */
+function explainAll(picks, { profile, stage, leadingTag, trained: { areas, summary } }) {
+  if (!picks[0]?.fits) return 'The closest matches for you right now.';
+  const lessons = picks.map(({ lesson }) => lesson);
+  const [first] = lessons;
+  const areRestful = areas.length > 0 && lessons.every((one) => rests(one, areas) || isGentle(one));
+  const reasons = [
+    first.tags.includes(leadingTag) &&
+      `Classes ${STAGE_NOTES[leadingTag].toLowerCase()} come first.`,
+    stage.kind === 'menopause' && isStrengthWork(first) && MENOPAUSE_REASON,
+    isLowDay(profile) && isGentle(first) && 'The gentlest lead, for how you feel today.',
+    areRestful && `You trained ${summary}, so these go easy there.`,
+  ];
+  return reasons.filter(Boolean).join(' ') || PLAIN_REASON;
 }
 
 /** The classes to pick from: not the method's, which come to her through it, and not locked ones while she has others. */
@@ -118,8 +145,8 @@ function candidatesAmong(classes, programs, isLocked) {
 }
 
 /**
- * A few classes for her today, each from another category, as `{lesson, why}`. They follow her life
- * stage first, and then rest what she trained yesterday.
+ * Her `picks` for today, each from another category, as `{lesson, fits, why}`, and `why` for the whole list.
+ * They follow her life stage first, and then rest what she trained yesterday.
  */
 export function picksFor({ classesById, programs, profile, logs, isLocked = () => false }) {
   const stage = lifeStageOf(profile);
@@ -131,19 +158,23 @@ export function picksFor({ classesById, programs, profile, logs, isLocked = () =
     doneIds: new Set(logs.map(({ classId }) => classId)),
   };
 
-  const bestByCategory = new Map();
-  for (const lesson of candidatesAmong([...classesById.values()], programs, isLocked)) {
-    const fit = judgeFit(lesson, profile);
-    if (!fit.hasEquipment || (isLowDay(profile) && lesson.category === 'hiit')) continue;
-    const candidate = { lesson, fits: fit.fits, drawbacks: drawbacksOf(lesson, fit, member) };
-    const best = bestByCategory.get(lesson.category);
-    if (!best || byDrawbacks(candidate, best) < 0) bestByCategory.set(lesson.category, candidate);
+  const candidates = candidatesAmong([...classesById.values()], programs, isLocked).flatMap(
+    (lesson) => {
+      const fit = judgeFit(lesson, profile);
+      if (!fit.hasEquipment || (isLowDay(profile) && lesson.category === 'hiit')) return [];
+      return { lesson, fits: fit.fits, drawbacks: drawbacksOf(lesson, fit, member) };
+    },
+  );
+  const fitting = candidates.filter(({ fits }) => fits);
+
+  const picks = [];
+  let left = fitting.length > 0 ? fitting : candidates;
+  while (left.length > 0 && picks.length < PICK_COUNT) {
+    const { lesson, fits } = bestOn(profile.today, left);
+    picks.push({ lesson, fits, why: explain({ lesson, fits }, member) });
+    left = left.filter((other) => other.lesson.category !== lesson.category);
   }
-  const ranked = [...bestByCategory.values()].sort(byDrawbacks);
-  return ranked
-    .filter(({ fits }) => fits || !ranked[0].fits)
-    .slice(0, PICK_COUNT)
-    .map((pick) => ({ lesson: pick.lesson, fits: pick.fits, why: explain(pick, member) }));
+  return { picks, why: explainAll(picks, member) };
 }
 
 /** Whether she is choosing her own classes: no program is active, and her last class came after any that she followed. */

@@ -1,8 +1,9 @@
 import { addDays, daysBetween } from '../basics/days.js';
 import { sumOf } from '../basics/numbers.js';
+import { isSet } from '../classes/timeline.js';
 import { isPregnant } from '../profile/lifeStage.js';
 import { isHeavier } from './dumbbells.js';
-import { beats, historiesByExercise, sinceBirth } from './history.js';
+import { beats, historiesByExercise, isCounted, sinceBirth } from './history.js';
 
 const WORKOUT_MILESTONES = [1, 10, 25, 50];
 const LATER_MILESTONES_EVERY = 100;
@@ -15,9 +16,11 @@ const FEWEST_COMPARED_WEEKS = 2;
 // Long enough to hold each of the method's workouts, even at two days a week.
 const WINDOW_DAYS = 21;
 
+const outlasts = (entry, other) => !beats(other, entry) && entry.seconds > other.seconds;
+
 /** The earliest of a history's best entries. */
 export const bestOf = (history) =>
-  history.reduce((best, entry) => (beats(entry, best) ? entry : best));
+  history.reduce((best, entry) => (beats(entry, best) || outlasts(entry, best) ? entry : best));
 
 function endsInFirstWeight(history) {
   let markKg = history[0].kg;
@@ -42,7 +45,7 @@ export function firstsIn(log, logs) {
   return {
     workoutNumber: isMilestone && !log.activity ? number : null,
     loads: log.loads.filter(
-      ({ exercise, reps }) => reps > 0 && endsInFirstWeight(histories.get(exercise)),
+      (load) => isSet(load) && endsInFirstWeight(histories.get(load.exercise)),
     ),
   };
 }
@@ -82,7 +85,7 @@ function liftsComparedOver(weeks, histories, { today }) {
  */
 export function strengthGain(allHistories, profile) {
   const histories = [...allHistories]
-    .map(([exercise, history]) => [exercise, sinceBirth(history, profile)])
+    .map(([exercise, history]) => [exercise, sinceBirth(history, profile).filter(isCounted)])
     .filter(([, history]) => history.length > 0);
   if (isPregnant(profile) || histories.length === 0) return null;
   const [firstDay] = histories.map(([, [{ day }]]) => day).sort();

@@ -8,29 +8,31 @@ const EASY_EFFORT = 7;
 
 export const wasEasy = ({ effort }) => effort <= EASY_EFFORT;
 
+/** Whether a set is counted in reps, and not done for time. */
+export const isCounted = ({ seconds }) => !seconds;
+
 /** More weight, or the same weight for more reps. */
 export const beats = (load, other) =>
   isHeavier(load.kg, other.kg) || (isSameWeight(load.kg, other.kg) && load.reps > other.reps);
 
 /**
- * Each exercise's counted entries, one a log, from logs that are oldest first. An entry is the logged load
+ * Each exercise's entries, one a log, from logs that are oldest first. An entry is the logged load
  * with its `day` and its `effort`: her answer for that move, or else for the class.
- * Sets done for time can't be compared with those, and are in a map of their own, `timed`.
  */
 export function historiesByExercise(logs) {
-  const histories = Object.assign(new Map(), { timed: new Map() });
+  const histories = new Map();
   const latestLogs = new Map();
   for (const log of logs) {
     for (const load of log.loads) {
       const { exercise, name, kg, reps, seconds, targetReps, askedReps, felt, eased } = load;
       // Pain that made her skip a move, or that came while she did it for time, still counts.
-      if (reps === 0 && felt === 'hurt' && histories.has(exercise)) {
-        histories.get(exercise).at(-1).hasHurt = true;
+      if (reps === 0 && felt === 'hurt') {
+        const lastCounted = histories.get(exercise)?.findLast(isCounted);
+        if (lastCounted) lastCounted.hasHurt = true;
       }
       if (!isSet(load)) continue;
-      const byExercise = seconds ? histories.timed : histories;
-      if (!byExercise.has(exercise)) byExercise.set(exercise, []);
-      const history = byExercise.get(exercise);
+      if (!histories.has(exercise)) histories.set(exercise, []);
+      const history = histories.get(exercise);
       if (latestLogs.get(history) === log) history.pop();
       latestLogs.set(history, log);
       history.push({
@@ -53,8 +55,12 @@ export function historiesByExercise(logs) {
 }
 
 /** Her entries for a step's move, done as that step does it: for time, or in reps. */
-export const historyOf = ({ move, seconds }, histories) =>
-  (seconds ? histories.timed : histories).get(move.id) ?? [];
+export const historyOf = (step, histories) =>
+  histories.get(step.move.id)?.filter((entry) => isCounted(entry) === isCounted(step)) ?? [];
+
+/** Reps can't be compared with seconds, so a move that she has done both ways goes by its counted sets. */
+export const comparableEntries = (history) =>
+  history.some(isCounted) ? history.filter(isCounted) : history;
 
 /**
  * Version 1 didn't add a logged weight to her list. Until she saves that weight again, in any move,
@@ -95,7 +101,7 @@ export function longestTimeOffSince(day, histories, today) {
   const liftingDays = new Set([day, today]);
   for (const history of histories.values()) {
     for (let index = history.length - 1; history[index]?.day > day; index -= 1) {
-      liftingDays.add(history[index].day);
+      if (isCounted(history[index])) liftingDays.add(history[index].day);
     }
   }
   const days = [...liftingDays].filter((other) => other <= today).sort();

@@ -3,12 +3,12 @@ import { useLiveAlertUpkeep } from '@/features/live/hooks/useLiveAlerts';
 import { useChatConnection } from '@/features/messages/hooks/useChatConnection';
 import { usePlanUpkeep } from '@/features/paywall/hooks/usePlanUpkeep';
 import { useOpeningUpkeep } from '@/features/player/hooks/useOpeningUpkeep';
-import { useAgenda } from '@/features/programs/hooks/useAgenda';
 import {
   useAlertsEndAtSignOut,
   useTrainingReminders,
 } from '@/features/reminders/hooks/useTrainingReminders';
 import { canAlertWhenClosed } from '@/services/device/alerts';
+import { useAgenda } from '@/shared/state/useAgenda';
 import { useMoves } from '@/shared/state/useCatalog';
 
 function TrainingReminders() {

@@ -94,6 +94,7 @@ test('her history shows outside activity, and a corrected lift changes her advic
   const walk = { classId: null, activity: 'walk', title: 'Walk', rpe: null, minutes: 40 };
   const member = await memberWith([liftOn(2), logOf({ day: daysAgo(1), ...walk })]);
   const page = await app.open({ member, path: '/workouts' });
+  await see(page, '1 workout · 1 activity');
   await button(page, /^Walk .* 40 min$/).click();
   await seeNo(button(page, 'Add an exercise'));
   await fill(page, { Minutes: '45' });
@@ -109,4 +110,26 @@ test('her history shows outside activity, and a corrected lift changes her advic
   });
   await page.goto('/app/exercises/goblet-squat');
   await see(page, '12 kg × 8');
+});
+
+test('a carry has a personal best, which opens its history and its next weight', async () => {
+  const carry = { exercise: 'farmer-march', reps: 0, targetReps: null, seconds: 40 };
+  const member = await memberWith([
+    liftOn(4, { ...carry, kg: 6 }),
+    liftOn(2, { ...carry, felt: 'too_easy' }),
+  ]);
+  const page = await app.open({ member, path: '/progress' });
+  await button(page, /^Farmer march 10 kg × 40 sec/).click();
+  await see(page, '12 kg × 40 sec');
+  await see(page, '6 kg × 40 sec');
+});
+
+test('on the last day of the week after an illness, the recap’s Next time is no longer held', async () => {
+  const member = await memberWith([liftOn(2)]);
+  await storeRecords(member, 'break', [{ reason: 'ill', from: daysAgo(9), to: daysAgo(7) }]);
+  const page = await app.open({ member, path: '/classes/squat-school' });
+  await see(page, 'Keep it steady for a week after being ill.');
+  await playClass(page);
+  await finishAndLog(page);
+  await see(page, '10 kg × 14');
 });

@@ -242,3 +242,13 @@ test('Program Detail offers Retry when the classes fail to load, and then says h
   await button(page, 'Retry').click();
   await see(page, 'Every day has moves that you avoid');
 });
+
+test('a day’s sheet gives each class the length that she gets', async () => {
+  const member = await app.signUp({ subscribed: true, answers: { usualMinutes: 20 } });
+  await storeRecords(member, 'enrollment', [enrollmentOf('method-block-1', daysAgo(0))]);
+  const page = await app.open({ member, path: '/programs/method-block-1' });
+  await button(page, /Lower Body/)
+    .first()
+    .click();
+  await see(page.getByRole('dialog'), '20 of 35 min · Strength');
+});

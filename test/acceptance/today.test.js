@@ -46,7 +46,7 @@ test('one tap starts the method at block 1, or her life stage’s program, which
   const expecting = await app.open({ member });
   await button(expecting, `Start ${title}`).click();
   await see(expecting, `${title} · Day 1`);
-  await see(expecting, /^Made for pregnancy, at a pace/);
+  await see(expecting, 'Classes made for pregnancy come first.');
 
   await member.ask('PATCH /profile', { goEasyOn: [] });
   await expecting.reload();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { adviceAfter, daysAgo, lifted } from '../support/loads.js';
+import { profileAtNextWorkout } from '@fourte/rules/programs/nextWorkout';
+import { adviceAfter, daysAgo, lifted, profileOf } from '../support/loads.js';
 
 const next = (...given) => adviceAfter(...given).instruction;
 const rowed = (ago) => lifted(6, 12, { ago, exercise: 'bent-over-row' });
@@ -104,4 +105,22 @@ test('a lighter class asks for no more than its own reps, and doesn’t set her 
   const before = lifted(10, 14, { ago: 9 });
   assertHeld(adviceAfter([before], {}, { target: 8, isLighter: true }), '10 kg × 8', /lighter/);
   assert.equal(next([before, lifted(10, 8, { targetReps: 8, eased: true })]), '10 kg × 16');
+});
+
+test('“Next time” holds her load only if the hold lasts until her next workout', () => {
+  const logs = [lifted(10, 12, { ago: 0 })];
+  function nextTime(answers, schedule = []) {
+    // Today is a Monday.
+    const profile = profileOf({ weekdays: [1, 4], ownEquipment: ['dumbbells'], ...answers });
+    return next(logs, profileAtNextWorkout({ profile, schedule }, logs));
+  }
+  const illUntil = (ago) => ({ breaks: [{ reason: 'ill', from: daysAgo(9), to: daysAgo(ago) }] });
+  assert.equal(nextTime({ energy: 'low', equipment: [] }), '10 kg × 14');
+  assert.equal(nextTime(illUntil(7)), '10 kg × 14');
+  assert.equal(nextTime(illUntil(5)), '10 kg × 14');
+  assert.equal(nextTime(illUntil(4)), '10 kg × 12');
+  assert.equal(nextTime(illUntil(5), [{ date: daysAgo(-2) }]), '10 kg × 12');
+  assert.equal(nextTime({ ...illUntil(5), weekdays: [] }), '10 kg × 12');
+  assert.equal(nextTime({ birthDate: daysAgo(82), hadPostnatalCheck: true }), '10 kg × 14');
+  assert.equal(nextTime({ goEasyOn: ['pregnancy'] }), '10 kg × 12');
 });

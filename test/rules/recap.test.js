@@ -9,3 +9,16 @@ test('a program’s recap counts a day of two classes as one workout, as its gri
   const days = daysWithProgress(programOf('short', ['ab', '', 'c']), logs);
   assert.deepEqual(recapEnrollment({ days }, logs), { workouts: 2, minutes: 60, risenLifts: [] });
 });
+
+test('a heavier timed set is a stronger lift, and is never compared with a counted one', () => {
+  function risesAfter(...loads) {
+    const logs = loads.map((load, index) =>
+      did('a', 4 + index, { id: index + 1, loads: [{ exercise: 'swing', ...load }] }),
+    );
+    const days = daysWithProgress(programOf('short', ['a', 'a']), logs);
+    return recapEnrollment({ days }, logs).risenLifts.map(({ from, to }) => [from.kg, to.kg]);
+  }
+  const timed = (kg) => ({ kg, reps: 0, seconds: 40 });
+  assert.deepEqual(risesAfter(timed(6), timed(8)), [[6, 8]]);
+  assert.deepEqual(risesAfter(timed(6), { kg: 6, reps: 12 }), []);
+});

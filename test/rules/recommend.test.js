@@ -68,7 +68,8 @@ const library = byId([
   classOf('bump', { category: 'pilates', bodyParts: ['back'], tags: ['pregnancy'] }),
 ]);
 const picks = (answers, logs = [], more = {}) =>
-  picksFor({ classesById: library, programs: [], profile: profileOf(answers), logs, ...more });
+  picksFor({ classesById: library, programs: [], profile: profileOf(answers), logs, ...more })
+    .picks;
 const lead = (...facts) => picks(...facts).map(({ lesson, why }) => `${lesson.id}: ${why}`)[0];
 
 test('her first pick rests what she trained yesterday, and says so', () => {
@@ -102,7 +103,7 @@ test('picks follow her life stage and how she feels', () => {
 test('picks leave out the method’s classes, and locked ones while she has others', () => {
   const ids = (more) => picks({}, [], more).map(({ lesson }) => lesson.id);
   const block = { blockNumber: 1, days: [{ classIds: ['legs'] }] };
-  assert.deepEqual(ids({ programs: [block] }), ['glutes', 'arms', 'everything', 'stretch']);
+  assert.deepEqual(ids({ programs: [block] }).sort(), ['arms', 'everything', 'glutes', 'stretch']);
   assert.deepEqual(ids({ isLocked: ({ id }) => id !== 'arms' }), ['arms']);
   assert.equal(ids({ isLocked: () => true }).length, 4);
 });
@@ -218,4 +219,49 @@ test('no day of a sample program for after a birth takes a mother with 15 minute
     .filter(({ lifeStage }) => lifeStage === 'postnatal')
     .flatMap((program) => daysWithProgress(program));
   assert.equal(Math.max(...days.map(minutesOf)), 15);
+});
+
+test('equally good picks take turns by day, whatever the order of her device’s catalog', () => {
+  const equals = ['a', 'b', 'c'].map((id) => classOf(id));
+  const classes = [...equals, classOf('too-hard', { level: 'advanced' })];
+  const leadsOf = (catalog) =>
+    [4, 5, 6].map(
+      (day) => picks({ today: jan(day) }, [], { classesById: byId(catalog) })[0].lesson.id,
+    );
+  assert.deepEqual(leadsOf(classes).sort(), ['a', 'b', 'c']);
+  assert.deepEqual(leadsOf(classes.toReversed()), leadsOf(classes));
+});
+
+test('a clock that reads before 1970 still gives her picks', () => {
+  assert.equal(picks({ today: '1969-12-31' }).length, 4);
+});
+
+test('a lifter who ignores her pick is offered another sample class on each day of a week', () => {
+  const leads = [4, 5, 6, 7, 8, 9, 10].map(
+    (day) => picks({ level: 'advanced', goal: 'strength', today: jan(day) }, [], samples)[0].lesson,
+  );
+  assert.equal(new Set(leads).size, 7);
+});
+
+test('the reason above her picks holds for the whole list', () => {
+  function why(answers, logs, ids = [...library.keys()]) {
+    const isLocked = ({ id }) => !ids.includes(id);
+    return picksFor({
+      classesById: library,
+      programs: [],
+      profile: profileOf(answers),
+      logs,
+      isLocked,
+    }).why;
+  }
+  assert.equal(
+    why({}, [did('legs', 4)], ['arms', 'stretch']),
+    'You trained your lower body yesterday, so these go easy there.',
+  );
+  assert.equal(
+    why({}, [did('legs', 4)], ['arms', 'glutes']),
+    'Chosen for your level and what you have with you.',
+  );
+  assert.equal(why(PREGNANT, []), 'Classes made for pregnancy come first.');
+  assert.equal(why({ energy: 'low' }, []), 'The gentlest lead, for how you feel today.');
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { bestOf, firstsIn, strengthGain } from '@fourte/rules/loads/bests';
 import { historiesByExercise } from '@fourte/rules/loads/history';
 import { dumbbellsToSetOut } from '@fourte/rules/loads/overload';
 import { check } from '@fourte/rules/schemas/check';
@@ -7,8 +8,9 @@ import { loadSchema } from '@fourte/rules/schemas/workoutLog';
 import { describeInterval, speechFor } from '@fourte/rules/workouts/intervalWords';
 import { logFormOf } from '@fourte/rules/workouts/logForm';
 import { withSet } from '@fourte/rules/workouts/sets';
+import { MOVES } from '../../dev/samples/moves/index.js';
 import { lessonOf } from '../support/catalogView.js';
-import { adviceAfter, lifted } from '../support/loads.js';
+import { adviceAfter, lifted, profileOf } from '../support/loads.js';
 import { draftAfter, guideOf, LIFTER } from '../support/workouts.js';
 
 const squatAt = (startSec, more) => ({
@@ -89,4 +91,25 @@ test('timed and counted sets of a move build apart, and share a weight within on
   const both = lessonOf({ moves: [squatAt(0, { reps }), squatAt(40)] });
   const { intervals, sets } = guideOf(both, LIFTER, draftAfter(), [lifted(10, 12, { ago: 150 })]);
   assert.deepEqual([describeInterval(intervals[1], 'metric').load, sets.size], ['10 kg', 1]);
+});
+
+test('a timed set is in her move’s history, and her best is the heaviest, then the longest', () => {
+  const logs = [lifted(6, 12), timed(8, { seconds: 60 }), timed(10), timed(10, { seconds: 45 })];
+  const history = historiesByExercise(logs).get('goblet-squat');
+  const { kg, seconds } = bestOf(history);
+  assert.deepEqual([history.length, kg, seconds], [4, 10, 45]);
+});
+
+test('a timed set is a first only at a weight that is new to the move, and is no measure of strength', () => {
+  const countFirsts = (...logs) => firstsIn(logs.at(-1), logs).loads.length;
+  assert.equal(countFirsts(timed(6), timed(10)), 1);
+  assert.equal(countFirsts(timed(6), lifted(10, 12), timed(10)), 0);
+  const histories = historiesByExercise([timed(6, { ago: 58 }), timed(10)]);
+  assert.equal(strengthGain(histories, profileOf()), null);
+});
+
+test('the sample carry starts an advanced lifter halfway up her dumbbells', () => {
+  const answers = { level: 'advanced', dumbbellsKg: [4, 6, 8, 10, 12] };
+  const { bodyParts } = MOVES['farmer-march'];
+  assert.equal(adviceAfter([], answers, { move: { bodyParts }, reps: null, seconds: 40 }).kg, 8);
 });

@@ -35,7 +35,7 @@ function MoveSheet({ step, onClose }) {
   return (
     <Sheet eyebrow="How to" title={move.name} onClose={onClose}>
       <HowTo move={move} />
-      {step.reps && <Button label="Your history" variant="secondary" onPress={openHistory} />}
+      {isSet(step) && <Button label="Your history" variant="secondary" onPress={openHistory} />}
       {options.length > 0 && (
         <Section title="Change move">
           <MoveOptions step={step} />

@@ -78,14 +78,20 @@ export function ProgramDaySheet({ program, enrollment, day, agenda, onClose }) {
       {day.restDay && (
         <Text style={text.secondary}>No workout on this day. Rest is when you get stronger.</Text>
       )}
-      {lessonsOfDay(day, agenda.profile, agenda.classesById).map(({ lesson, isDone }, slot) => (
-        <Fragment key={slot}>
-          {lesson && (
-            <ClassCard lesson={lesson} viewer={{ ...viewer, open, isDone: () => isDone }} />
-          )}
-          <SlotNote slot={day.slots[slot]} lesson={lesson} />
-        </Fragment>
-      ))}
+      {lessonsOfDay(day, agenda.profile, agenda.classesById).map(
+        ({ lesson, isDone, minutes }, slot) => (
+          <Fragment key={slot}>
+            {lesson && (
+              <ClassCard
+                lesson={lesson}
+                minutes={minutes}
+                viewer={{ ...viewer, open, isDone: () => isDone }}
+              />
+            )}
+            <SlotNote slot={day.slots[slot]} lesson={lesson} />
+          </Fragment>
+        ),
+      )}
       {isOpen && !next && <StandIns workout={workout} onLeave={onClose} />}
       {next && (
         <View style={arrange.wrap}>

@@ -15,6 +15,7 @@ import { Loaded } from '@/shared/components/status/Loaded';
 import { NotFoundCard } from '@/shared/components/status/NotFoundCard';
 import { Notice } from '@/shared/components/status/Notice';
 import { FitNote } from '@/shared/components/training/FitNote';
+import { useAgenda } from '@/shared/state/useAgenda';
 import { useClasses } from '@/shared/state/useCatalog';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { joinFacts } from '@/shared/utils/format';
@@ -27,7 +28,6 @@ import { MethodWeeks } from '../components/MethodWeeks';
 import { ProgramDaySheet } from '../components/ProgramDaySheet';
 import { ProgramFooter } from '../components/ProgramFooter';
 import { ProgramSummary } from '../components/ProgramSummary';
-import { useAgenda } from '../hooks/useAgenda';
 import { METHOD_NAME, nameOf, STATE_LABELS } from '../utils/programWords';
 
 function statusOf(day, nextDay) {

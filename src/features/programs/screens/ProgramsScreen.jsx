@@ -15,11 +15,11 @@ import { EmptyCard } from '@/shared/components/status/EmptyCard';
 import { Loaded } from '@/shared/components/status/Loaded';
 import { FitNote } from '@/shared/components/training/FitNote';
 import { trainingCopy } from '@/shared/copy/training';
+import { useAgenda } from '@/shared/state/useAgenda';
 import { usePrograms } from '@/shared/state/usePrograms';
 import { arrange, colors, radius, spacing, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
 import { BlockList } from '../components/BlockList';
-import { useAgenda } from '../hooks/useAgenda';
 import { describeStanding, METHOD_NAME, nameOf } from '../utils/programWords';
 
 /** @param {number} props.place - Its place in the list, which picks its picture, so that neighbors differ. */

@@ -6,6 +6,7 @@ import CloudUpload from '@lucide/icons/icons/cloud-upload';
 import History from '@lucide/icons/icons/rotate-ccw-clock';
 import Ruler from '@lucide/icons/icons/ruler';
 import { StyleSheet } from 'react-native';
+import { describeLogCount } from '@/features/workouts/utils/describeLogCount';
 import { LineChart } from '@/shared/components/charts/LineChart';
 import { Row } from '@/shared/components/controls/Row';
 import { Grid } from '@/shared/components/layout/Grid';
@@ -96,7 +97,7 @@ export function ProgressScreen({ navigation }) {
           <Row
             icon={History}
             title="Workout history"
-            detail={countOf(logs.length, 'workout')}
+            detail={describeLogCount(logs)}
             onPress={() => navigation.navigate('WorkoutHistory')}
           />
           <Row

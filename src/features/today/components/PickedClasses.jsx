@@ -8,7 +8,6 @@ import { useFormFactor } from '@/shared/hooks/useFormFactor';
 import { useClasses } from '@/shared/state/useCatalog';
 import { text } from '@/shared/theme';
 
-/** @param [props.why] - The reason for the first of them. */
 export function PickedClasses({ picks, why }) {
   const { query } = useClasses();
   const { isPhone } = useFormFactor();

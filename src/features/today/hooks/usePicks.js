@@ -7,7 +7,7 @@ import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
 
 /**
  * Her picks. If she picks freely, one is the `lead` until she has trained, and then `doneLogs` are today's classes.
- * The `others` follow below. There are none while she is ill.
+ * The `others` follow below, with a `why` unless the lead gives its own. There are none while she is ill.
  */
 export function usePicks({ enrollment, profile, classesById, today }) {
   const { query, programs } = usePrograms();
@@ -20,10 +20,10 @@ export function usePicks({ enrollment, profile, classesById, today }) {
   // The picks judge the whole catalog, so unless one leads they wait until her workout is on the screen.
   const hasDrawnWorkout = useDeferredValue(true, false);
   const isTime = (hasLead || hasDrawnWorkout) && !query.isLoading && !isIll;
-  const picks = useMemo(
-    () => (isTime ? picksFor({ classesById, programs, profile, logs, isLocked }) : []),
+  const { picks, why } = useMemo(
+    () => (isTime ? picksFor({ classesById, programs, profile, logs, isLocked }) : { picks: [] }),
     [isTime, classesById, programs, profile, logs, isLocked],
   );
   const lead = hasLead && picks[0]?.fits ? picks[0] : undefined;
-  return { lead, doneLogs, others: lead ? picks.slice(1) : picks };
+  return { lead, doneLogs, others: lead ? picks.slice(1) : picks, why: lead ? null : why };
 }

@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { LifeStageCheckIn } from '@/features/profile/components/LifeStageCheckIn';
-import { useAgenda } from '@/features/programs/hooks/useAgenda';
 import {
   describeMinutes,
   describeWhen,
@@ -27,6 +26,7 @@ import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { SyncProblems } from '@/shared/components/status/SyncProblems';
 import { TrainingDayRow } from '@/shared/components/training/TrainingDayRow';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
+import { useAgenda } from '@/shared/state/useAgenda';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { laterPart, useSecondLoad } from '@/shared/state/useSecondLoad';
 import { arrange, colors } from '@/shared/theme';
@@ -150,7 +150,7 @@ export function TodayScreen({ navigation }) {
   const restOfApp = useSecondLoad();
   const { isPhone } = useFormFactor();
   const agenda = useAgenda();
-  const { lead, doneLogs, others } = usePicks(agenda);
+  const { lead, doneLogs, others, why } = usePicks(agenda);
   const [sheet, setSheet] = useState(null);
   const { profile, today } = agenda;
   const currentBreak = breakOn(profile.breaks, today);
@@ -231,7 +231,7 @@ export function TodayScreen({ navigation }) {
           )}
         </Loaded>
       )}
-      <PickedClasses picks={others} why={!lead && others[0]?.why} />
+      <PickedClasses picks={others} why={why} />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { isCounted } from '@fourte/rules/loads/history';
 import { createSearch } from '@fourte/rules/search/search';
 import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useState } from 'react';
@@ -29,7 +30,7 @@ export function ExerciseAdder({ takenIds, onAdd }) {
   }
 
   function add({ id, name }) {
-    const { kg, reps } = histories.get(id)?.at(-1) ?? UNTRIED;
+    const { kg, reps } = histories.get(id)?.findLast(isCounted) ?? UNTRIED;
     setTyped(null);
     onAdd({ exercise: id, name, kg, reps, targetReps: null });
   }

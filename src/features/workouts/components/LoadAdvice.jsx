@@ -39,14 +39,13 @@ export function LoadAdvice(props) {
   return <Advice showsLast profile={useTrainingProfile()} {...props} />;
 }
 
-/** The same for the next time that she does a logged `exercise`, which today's energy and equipment don't touch. */
-export function NextTimeAdvice({ exercise, seconds, large }) {
-  const today = useTrainingProfile();
+/** The same for the next time that she does a logged `exercise`. `profile` is from `useNextWorkoutProfile`. */
+export function NextTimeAdvice({ exercise, seconds, profile, large }) {
   const history = historyOf({ move: { id: exercise }, seconds }, useExerciseHistories());
   // A lighter class's target isn't the one that she will meet next.
   const usual = history.filter(({ eased }) => !eased).at(-1) ?? history.at(-1);
   const step = useStepOfLoad()({ ...usual, exercise, eased: false });
-  const avoided = avoidedDemands(today).filter((demand) => step.move.demands?.includes(demand));
+  const avoided = avoidedDemands(profile).filter((demand) => step.move.demands?.includes(demand));
   if (avoided.length > 0) {
     return (
       <Text style={text.secondary}>
@@ -54,7 +53,6 @@ export function NextTimeAdvice({ exercise, seconds, large }) {
       </Text>
     );
   }
-  const profile = { ...today, energy: 'good', equipment: today.ownEquipment };
   return <Advice large={large} step={step} profile={profile} />;
 }
 

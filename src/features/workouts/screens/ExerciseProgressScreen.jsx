@@ -1,5 +1,6 @@
 import { formatLoad, WEIGHT_UNITS } from '@fourte/rules/basics/units';
 import { bestOf } from '@fourte/rules/loads/bests';
+import { comparableEntries } from '@fourte/rules/loads/history';
 import { FEELINGS } from '@fourte/rules/workouts/logAnswers';
 import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { Text } from 'react-native';
@@ -16,12 +17,16 @@ import { arrange, text } from '@/shared/theme';
 import { joinFacts, formatDay } from '@/shared/utils/format';
 import { NextTimeAdvice } from '../components/LoadAdvice';
 import { useExerciseName } from '../hooks/useExerciseName';
+import { useNextWorkoutProfile } from '../hooks/useNextWorkoutProfile';
 
 function ExerciseSummary({ exercise, history, units }) {
   const { show, symbol } = WEIGHT_UNITS[units];
+  const profile = useNextWorkoutProfile();
+  const entries = comparableEntries(history);
+  const { seconds } = entries.at(-1);
   // While her weight hasn't changed, her progress is all in the reps.
-  const chartsWeight = history.some(({ kg }) => kg !== history[0].kg);
-  const points = history.map(({ day, kg, reps }) => ({
+  const chartsWeight = Boolean(seconds) || entries.some(({ kg }) => kg !== entries[0].kg);
+  const points = entries.map(({ day, kg, reps }) => ({
     day,
     value: chartsWeight ? show(kg) : reps,
   }));
@@ -29,7 +34,7 @@ function ExerciseSummary({ exercise, history, units }) {
     <>
       <Card style={arrange.tight}>
         <Text style={text.eyebrow}>Next time</Text>
-        <NextTimeAdvice large exercise={exercise} />
+        <NextTimeAdvice large exercise={exercise} seconds={seconds} profile={profile} />
       </Card>
       <FigureTiles
         figures={[
@@ -38,7 +43,7 @@ function ExerciseSummary({ exercise, history, units }) {
           { value: history.length, label: history.length === 1 ? 'Workout' : 'Workouts' },
         ]}
       />
-      {history.length > 1 && (
+      {entries.length > 1 && (
         <Card>
           <Text style={text.eyebrow}>
             {chartsWeight ? `Weight per dumbbell, in ${symbol}` : 'Reps'}

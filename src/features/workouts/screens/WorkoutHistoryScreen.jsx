@@ -23,6 +23,7 @@ import { AddedWeightsNotice } from '../components/AddedWeightsNotice';
 import { LogFields } from '../components/LogFields';
 import { useLogTitle } from '../hooks/useLogTitle';
 import { useSaveLog } from '../hooks/useSaveLog';
+import { describeLogCount } from '../utils/describeLogCount';
 
 const WORKOUT = {
   row: { icon: Dumbbell },
@@ -111,7 +112,7 @@ export function WorkoutHistoryScreen() {
   return (
     <ListPage
       back
-      eyebrow={countOf(logs.length, 'workout')}
+      eyebrow={describeLogCount(logs)}
       title="Your workouts"
       items={useMemo(() => [...logs].reverse(), [logs])}
       renderItem={(log) => (

@@ -26,6 +26,7 @@ import { AddedWeightsNotice } from '../components/AddedWeightsNotice';
 import { NextTimeAdvice } from '../components/LoadAdvice';
 import { useExerciseName } from '../hooks/useExerciseName';
 import { useLogTitle } from '../hooks/useLogTitle';
+import { useNextWorkoutProfile } from '../hooks/useNextWorkoutProfile';
 
 /** The week that a workout on `day` counts toward, which is an earlier one if she logged it late. */
 function RecapWeek({ day, logs }) {
@@ -82,7 +83,7 @@ function Firsts({ log, logs }) {
 
 function NextTime({ loads, log }) {
   const isLighter = useClasses().classesById.get(log.classId)?.isLighter;
-  const { units } = useProfile().profile;
+  const profile = useNextWorkoutProfile();
   const nameOf = useExerciseName();
   return (
     <Section title={isLighter ? 'In your next full workout' : 'Next time'}>
@@ -96,9 +97,9 @@ function NextTime({ loads, log }) {
           <Card key={load.exercise} style={[arrange.tight, styles.cell]}>
             <View style={styles.lift}>
               <Text style={text.label}>{load.name ?? nameOf(load.exercise)}</Text>
-              <Text style={text.caption}>{`You did ${formatLoad(load, units)}`}</Text>
+              <Text style={text.caption}>{`You did ${formatLoad(load, profile.units)}`}</Text>
             </View>
-            <NextTimeAdvice exercise={load.exercise} seconds={load.seconds} />
+            <NextTimeAdvice exercise={load.exercise} seconds={load.seconds} profile={profile} />
           </Card>
         ))}
       </Grid>

@@ -24,8 +24,11 @@ const Badge = memo(function Badge({ label, icon, color = colors.text }) {
  * A class with its picture beside it, or above it as a `tile`. It opens Class Detail.
  *
  * @param props.viewer - From `useClassViewer`, read once for a whole list.
+ * @param [props.minutes] - How long it takes her, where that may be less than all of it.
  */
-export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
+export const ClassCard = memo(function ClassCard({ lesson, viewer, tile, minutes }) {
+  const { durationMin } = lesson;
+  const length = minutes < durationMin ? `${minutes} of ${durationMin} min` : `${durationMin} min`;
   return (
     <Card style={tile ? styles.tile : styles.row} onPress={() => viewer.open(lesson)}>
       <View>
@@ -40,9 +43,7 @@ export const ClassCard = memo(function ClassCard({ lesson, viewer, tile }) {
       </View>
       <View style={tile ? styles.wordsBelow : styles.wordsBeside}>
         <Text style={text.subheading}>{lesson.title}</Text>
-        <Text style={text.caption}>
-          {joinFacts(`${lesson.durationMin} min`, CATEGORIES[lesson.category])}
-        </Text>
+        <Text style={text.caption}>{joinFacts(length, CATEGORIES[lesson.category])}</Text>
         <Text style={text.caption}>
           {joinFacts(describeLevel(lesson), describeEquipment(lesson.equipment))}
         </Text>

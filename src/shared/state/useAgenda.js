@@ -7,12 +7,12 @@ import {
 } from '@fourte/rules/programs/enrollments';
 import { useMemo } from 'react';
 import { newId } from '@/lib/newId';
-import { useClasses } from '@/shared/state/useCatalog';
-import { usePrograms } from '@/shared/state/usePrograms';
-import { useRecords } from '@/shared/state/useRecords';
-import { useServices } from '@/shared/state/useServices';
-import { useTrainingProfile } from '@/shared/state/useTrainingProfile';
-import { useWorkoutLogs } from '@/shared/state/useWorkoutLogs';
+import { useClasses } from './useCatalog';
+import { usePrograms } from './usePrograms';
+import { useRecords } from './useRecords';
+import { useServices } from './useServices';
+import { useTrainingProfile } from './useTrainingProfile';
+import { useWorkoutLogs } from './useWorkoutLogs';
 
 /** Her enrollments with their progress, the latest first. */
 function useEnrollments(profile) {
