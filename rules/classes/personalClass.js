@@ -1,5 +1,5 @@
 import { usesDumbbells } from '../loads/dumbbells.js';
-import { toClockSec , lengthsFrom, secondsOf } from './classLength.js';
+import { toClockSec, lengthsFrom, secondsOf } from './classLength.js';
 import { personalMove } from './personalMove.js';
 import { shorterVersion } from './shorterVersion.js';
 import { lengthSecOf, sectionsOf } from './timeline.js';

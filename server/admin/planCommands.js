@@ -19,8 +19,9 @@ async function grantLater(context, email, options) {
 async function grant(context, email, options) {
   if (options.extend && !options.days) throw new SetupError('--extend needs --days.');
   const member = await findByEmail(context, email);
-  if (!member || (options.wait && !member.emailConfirmed))
-    {return grantLater(context, email, options);}
+  if (!member || (options.wait && !member.emailConfirmed)) {
+    return grantLater(context, email, options);
+  }
 
   const entitlement = await grantPlan(context, member.id, options);
   const { expiresAt } = entitlement;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { toClockSec, toVideoSec , minutesWithin } from '@fourte/rules/classes/classLength';
+import { toClockSec, toVideoSec, minutesWithin } from '@fourte/rules/classes/classLength';
 import { personalClass } from '@fourte/rules/classes/personalClass';
 import { shorterLengthsOf } from '@fourte/rules/classes/shorterVersion';
 import fc from 'fast-check';
