@@ -17,12 +17,15 @@ export function usePicks({ enrollment, profile, classesById, today }) {
   const doneLogs = isPicking ? logs.filter(({ day, activity }) => day === today && !activity) : [];
   const hasLead = isPicking && doneLogs.length === 0;
   const isIll = breakOn(profile.breaks, today)?.reason === 'ill';
-  // The picks judge the whole catalog, so unless one leads they wait until her workout is on the screen.
-  const hasDrawnWorkout = useDeferredValue(true, false);
-  const isTime = (hasLead || hasDrawnWorkout) && !query.isLoading && !isIll;
+  // The picks judge the whole catalog, so unless one leads they let the screen draw first.
+  const deferredLogs = useDeferredValue(logs, null);
+  const pickLogs = !query.isLoading && !isIll && (hasLead ? logs : deferredLogs);
   const { picks, why } = useMemo(
-    () => (isTime ? picksFor({ classesById, programs, profile, logs, isLocked }) : { picks: [] }),
-    [isTime, classesById, programs, profile, logs, isLocked],
+    () =>
+      pickLogs
+        ? picksFor({ classesById, programs, profile, logs: pickLogs, isLocked })
+        : { picks: [] },
+    [classesById, programs, profile, pickLogs, isLocked],
   );
   const lead = hasLead && picks[0]?.fits ? picks[0] : undefined;
   return { lead, doneLogs, others: lead ? picks.slice(1) : picks, why: lead ? null : why };
