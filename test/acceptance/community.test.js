@@ -156,7 +156,7 @@ test('the desktop feed refreshes, drops a post that is gone, and recovers from a
 
   await page.route('**/posts', (route) => route.abort());
   await button(page, 'Refresh').click();
-  await see(page, /^Offline$/);
+  await see(page, /^Offline\. You can read/);
   await page.unrouteAll();
   await page.route(/photos\/.*\.jpg/, (route) => route.abort(), { times: 1 });
   await ana.ask('POST /posts', { text: 'My mat', photoUrl: await uploadPhoto(ana) });
@@ -165,7 +165,7 @@ test('the desktop feed refreshes, drops a post that is gone, and recovers from a
   await eventually(async () =>
     assert.equal(await photo.evaluate((image) => image.naturalWidth), 60),
   );
-  await seeNo(page, /^Offline$/);
+  await seeNo(page, /^Offline/);
 });
 
 test('a photo that is too heavy to upload is scaled down in the browser', async () => {
