@@ -10,14 +10,6 @@ export const nutritionCopy = {
     after_birth:
       'These portions aren’t a calorie limit. Eat to your appetite, above all if you’re breastfeeding.',
   },
-  recipeMissing: {
-    title: 'We couldn’t find that recipe',
-    message: 'Go back to Nutrition to choose another.',
-  },
-  guideMissing: {
-    title: 'We couldn’t find that guide',
-    message: 'Go back to Nutrition to choose another.',
-  },
   recipeLocked: {
     title: 'Cook this with a plan',
     message: 'A Fourte plan opens the ingredients and steps for every recipe.',

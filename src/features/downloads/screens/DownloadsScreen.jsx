@@ -22,6 +22,7 @@ import { Notice } from '@/shared/components/status/Notice';
 import { OfflineNotice } from '@/shared/components/status/OfflineNotice';
 import { ProgressBar } from '@/shared/components/status/ProgressBar';
 import { downloadsCopy } from '@/shared/copy/downloads';
+import { useBrowseActions } from '@/shared/hooks/useBrowseActions';
 import { useEntitlement } from '@/shared/state/useEntitlement';
 import { arrange, text } from '@/shared/theme';
 import { formatBytes, formatDay } from '@/shared/utils/format';
@@ -30,16 +31,13 @@ import { useDownloadLock } from '../hooks/useDownloadLicense';
 import { useDownloads } from '../hooks/useDownloads';
 import { useDownloadShelf } from '../hooks/useDownloadShelf';
 
-function NoDownloadsCard({ navigation }) {
+function NoDownloadsCard() {
+  const browse = useBrowseActions();
   const { entitlement } = useEntitlement();
   if (entitlement?.active === false) {
     return <LockedCard icon={Download} {...downloadsCopy.needsPlan} />;
   }
-  const browse = {
-    label: 'Browse classes',
-    onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
-  };
-  return <EmptyCard icon={Download} {...downloadsCopy.empty} action={browse} />;
+  return <EmptyCard icon={Download} {...downloadsCopy.empty} action={browse.classes} />;
 }
 
 function LicenseNote({ download }) {
@@ -79,7 +77,7 @@ function RoomCard({ downloads }) {
   );
 }
 
-export function DownloadsScreen({ navigation }) {
+export function DownloadsScreen() {
   const downloads = useDownloads();
   const shelf = useDownloadShelf();
   const [isClearing, setIsClearing] = useState(false);
@@ -87,7 +85,7 @@ export function DownloadsScreen({ navigation }) {
 
   return (
     <Page
-      back
+      back="phone"
       width="page"
       eyebrow="On this device"
       title="Downloads"
@@ -104,7 +102,7 @@ export function DownloadsScreen({ navigation }) {
           </Grid>
         </>
       ) : (
-        <NoDownloadsCard navigation={navigation} />
+        <NoDownloadsCard />
       )}
       {isClearing && (
         <ConfirmSheet

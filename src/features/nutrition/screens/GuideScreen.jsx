@@ -31,7 +31,7 @@ function GuideSection({ section: { heading, body, points }, color }) {
 export function GuideScreen({ route }) {
   const { query, items } = useGuides();
   const guide = items.find(({ id }) => id === route.params.guideId);
-  if (!guide) return <MissingPage title="Guide" query={query} copy={nutritionCopy.guideMissing} />;
+  if (!guide) return <MissingPage thing="guide" query={query} />;
 
   const { title, description, sections, locked } = guide;
   const { label, color } = guideEmblem(guide);

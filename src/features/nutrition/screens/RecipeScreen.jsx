@@ -9,6 +9,7 @@ import { Columns } from '@/shared/components/layout/Columns';
 import { Page } from '@/shared/components/layout/Page';
 import { Section } from '@/shared/components/layout/Section';
 import { LockedCard } from '@/shared/components/plans/LockedCard';
+import { UnlockButton } from '@/shared/components/plans/UnlockButton';
 import { Notice } from '@/shared/components/status/Notice';
 import { nutritionCopy } from '@/shared/copy/nutrition';
 import { useFormFactor } from '@/shared/hooks/useFormFactor';
@@ -106,7 +107,7 @@ export function RecipeScreen({ route }) {
   const [chosenServings, setChosenServings] = useState(null);
   const recipe = items.find(({ id }) => id === route.params.recipeId);
   if (!recipe) {
-    return <MissingPage title="Recipe" query={query} copy={nutritionCopy.recipeMissing} />;
+    return <MissingPage thing="recipe" query={query} />;
   }
 
   const { locked } = recipe;
@@ -120,7 +121,11 @@ export function RecipeScreen({ route }) {
       title={recipe.title}
       intro={recipe.description}
       footer={
-        !locked && <AddToListButton key={servings} what="this recipe" additions={ingredients} />
+        locked ? (
+          <UnlockButton label="Unlock this recipe" />
+        ) : (
+          <AddToListButton key={servings} what="this recipe" additions={ingredients} />
+        )
       }
     >
       <Columns
