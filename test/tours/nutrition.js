@@ -87,6 +87,12 @@ async function withoutPlan(app, visit) {
   await button(page, /Protein at a Glance/).click();
   await see(page, 'Read this with a plan');
   await visit(page, 'guide-locked');
+
+  await page.goto('/app/recipes/no-such-recipe');
+  await see(page, 'We couldn’t find that recipe');
+  await visit(page, 'recipe-missing');
+  await button(page, 'Go to Nutrition').click();
+  await see(button(page, /Banana Oat Pancakes/));
 }
 
 export async function tour(app, visit) {

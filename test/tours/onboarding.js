@@ -39,7 +39,7 @@ export async function tour(app, visit) {
   await visit(page, 'staged-return');
 
   await page.goto('/app/');
-  await see(button(page, 'Take the check'));
+  await Promise.all([see(button(page, 'Take the check')), see(page, 'Fits you')]);
   await visit(page, 'check-in');
   await button(page, 'Take the check').click();
   await byRole(page, 'checkbox', 'Leaking').click();

@@ -60,7 +60,7 @@ function WeekDays({ week: { days, hasLocks }, daysLeft, today, onSwap }) {
       {shown.length < days.length && (
         <Button variant="quiet" label="Show earlier days" onPress={() => setShowsAll(true)} />
       )}
-      <Grid>
+      <Grid desktopColumns={2}>
         {shown.map((day) => (
           <MealDayCard key={day.date} day={day} isToday={day.date === today} onSwap={onSwap} />
         ))}

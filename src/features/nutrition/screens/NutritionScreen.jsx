@@ -39,7 +39,7 @@ function GuideGrid({ guides: { query, items } }) {
   if (!query.data) return <Loaded query={query} />;
   if (items.length === 0) return <EmptyCard icon={BookOpen} {...nutritionCopy.noGuides} />;
   return (
-    <Grid>
+    <Grid desktopColumns={2}>
       {items.map((guide) => (
         <ContentCard
           key={guide.id}

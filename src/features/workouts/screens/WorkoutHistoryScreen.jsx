@@ -44,8 +44,7 @@ const kindOf = (log) => (log.activity ? ACTIVITY : WORKOUT);
 
 function describeLog(log) {
   const { day, minutes, rpe, avgHr, myzoneEffortPts } = log;
-  return joinFacts(
-    formatDay(day, 'year'),
+  const facts = joinFacts(
     `${minutes} min`,
     rpe && `Effort ${rpe}/10`,
     isLowDay(log) && ENERGY_LEVELS[log.energy],
@@ -53,6 +52,7 @@ function describeLog(log) {
     myzoneEffortPts && countOf(myzoneEffortPts, 'effort point'),
     awaitsUpload(log) && 'Waiting to sync',
   );
+  return `${formatDay(day, 'year')}\n${facts}`;
 }
 
 function EditLogSheet({ log, title, onClose }) {

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     ...surfaces.field,
     ...arrange.center,
     flexGrow: 1,
-    minWidth: '17%',
+    flexBasis: '17%',
     minHeight: spacing.xxl,
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },

@@ -3,12 +3,10 @@ import { sizes, spacing, surfaces, text } from '../../theme';
 
 /** @param {{value: string|number, label: string}[]} props.figures - Two or three, side by side. */
 export function FigureTiles({ figures }) {
-  // They share the row evenly, unless one needs more.
-  const share = { minWidth: `${92 / figures.length}%` };
   return (
     <View style={styles.tiles}>
       {figures.map(({ value, label }) => (
-        <View key={label} style={[styles.tile, share]}>
+        <View key={label} style={styles.tile}>
           <Text style={styles.value}>{value}</Text>
           <Text style={text.caption}>{label}</Text>
         </View>
