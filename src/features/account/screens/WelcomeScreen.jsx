@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }) {
     </>
   );
   const pitch = (
-    <View style={[styles.pitch, !isStacked && styles.beside]}>
+    <View style={[styles.pitch, !isStacked && arrange.fill]}>
       <View style={arrange.row}>
         <BrandMark size={28} />
         <Text style={text.heading}>Fourte</Text>
@@ -69,6 +69,5 @@ const styles = StyleSheet.create({
   stacked: { ...arrange.stack, flexGrow: 1, justifyContent: 'center' },
   sideBySide: { ...arrange.row, flexGrow: 1, gap: spacing.xxl },
   roomForCard: { aspectRatio: 16 / 9, marginBottom: 124 },
-  pitch: { gap: spacing.md, paddingBottom: spacing.sm },
-  beside: { ...arrange.fill, maxWidth: 440 },
+  pitch: { gap: spacing.md, maxWidth: 440, paddingBottom: spacing.sm },
 });

@@ -155,7 +155,7 @@ export function TodayScreen({ navigation }) {
   const { profile, today } = agenda;
   const currentBreak = breakOn(profile.breaks, today);
   // Without a workout's tall card, the first column is the shorter one.
-  const hasWorkoutCard = Boolean(lead ?? todaysLessonOf(agenda));
+  const hasWorkoutCard = Boolean(todaysLessonOf(agenda));
   const comingUp = !isPhone && <ComingUp agenda={agenda} />;
   const isProgramBeside = !isPhone && Boolean(lead);
   const program = !isDayOff(profile.breaks, today) && (
