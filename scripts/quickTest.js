@@ -9,15 +9,19 @@ const PROCESSES = Math.min(6, availableParallelism() + 1);
 
 const filesIn = async (folder) => (await readdir(folder)).map((name) => `${folder}/${name}`);
 const files = (await Promise.all(FOLDERS.map(filesIn))).flat();
+const waiting = [...files];
 
-const runShare = (share) =>
-  execaNode(
-    'test/support/inOneProcess.js',
-    files.filter((file, index) => index % PROCESSES === share),
-    { nodeOptions: ['--test-reporter=dot'], stdio: 'inherit', reject: false },
-  );
+function runProcess() {
+  const runner = execaNode('test/support/inOneProcess.js', {
+    nodeOptions: ['--test-reporter=dot'],
+    stdio: 'inherit',
+    reject: false,
+  });
+  runner.on('message', () => runner.send(waiting.shift() ?? null));
+  return runner;
+}
 
-const runs = await Promise.all(Array.from({ length: PROCESSES }, (_, share) => runShare(share)));
+const runs = await Promise.all(Array.from({ length: PROCESSES }, runProcess));
 const hasFailed = runs.some(({ failed }) => failed);
 console.log(hasFailed ? 'Some tests failed: see above.' : `All ${files.length} test files pass.`);
 process.exitCode = Number(hasFailed);

@@ -1,8 +1,15 @@
-// Runs the test files that it is given in turn. Loading the server anew for each takes as long as their tests.
-import { describe, test } from 'node:test';
+// Runs one test file after another, as its parent names them. Loading the server anew for each takes as long as their tests.
+import { once } from 'node:events';
+import { describe } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
-for (const file of process.argv.slice(2)) {
-  // The suite takes the file's tests and hooks. The test around it keeps the file from loading before its turn.
-  test(file, () => describe(file, () => import(pathToFileURL(file))));
+async function askForFile() {
+  process.send('next');
+  const [file] = await once(process, 'message');
+  return file;
+}
+
+for (let file = await askForFile(); file; file = await askForFile()) {
+  // The suite takes the file's tests and hooks.
+  await describe(file, () => import(pathToFileURL(file)));
 }
