@@ -13,7 +13,7 @@ export function useSignedInMember() {
   const services = useServices();
   const { auth } = services;
   const member = useSyncExternalStore(auth.subscribe, auth.current);
-  const [opened, setOpened] = useState(null);
+  const [opened, setOpened] = useState({});
   const [failure, setFailure] = useState(null);
 
   useEffect(() => {
@@ -23,6 +23,8 @@ export function useSignedInMember() {
   }, [auth]);
 
   useEffect(() => {
+    // Through state, since React would run Welcome's effects before painting it if a store drew it.
+    if (member === null) setOpened({ member, data: null });
     if (!member) return undefined;
     const opening = inStoreTurn(() => openMemberData(member, services));
     opening.then((data) => setOpened({ member, data }), setFailure);
@@ -42,6 +44,5 @@ export function useSignedInMember() {
 
   // A store that can't be read is left as it is, and the error boundary offers another try.
   if (failure) throw failure;
-  if (!member) return member;
-  return opened?.member === member ? opened.data : undefined;
+  return opened.member === member ? opened.data : undefined;
 }
