@@ -9,6 +9,10 @@ export async function tour(app, visit) {
   await see(page, 'What we keep');
   await visit(page, 'privacy');
   await button(page, 'Back').click();
+  await button(page, 'Terms').click();
+  await see(page, 'Terms of use');
+  await visit(page, 'terms');
+  await button(page, 'Back').click();
 
   await page.context().setOffline(true);
   await byRole(page, 'radio', /12-week pass/).click();

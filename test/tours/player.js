@@ -91,6 +91,8 @@ export async function tour(app, visit) {
   await hers.goto('/app/classes/strong-together-replay');
   await playClass(hers);
   await visit(hers, 'untimed');
+  await button(hers, 'Section list').click();
+  await visit(hers, 'sections');
   await hers.close();
 
   const guest = await app.open({ member: await app.signUp(), path: '/classes/squat-school/play' });
