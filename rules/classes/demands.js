@@ -8,7 +8,7 @@ export const ALL_DEMANDS = Object.keys(DEMANDS);
 export const NEWER_DEMANDS = ['kneeling', 'floor', 'loaded_bending', 'swings', 'overhead', 'dips'];
 
 /** The demands that each go-easy choice steers her around. */
-export const DEMANDS_TO_AVOID = {
+const DEMANDS_TO_AVOID = {
   no_jumping: ['jumping'],
   knees: ['jumping', 'deep_knee_bend', 'kneeling'],
   wrists: ['weight_on_wrists'],

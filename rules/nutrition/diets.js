@@ -49,7 +49,7 @@ export function pregnancyCautionsOf(recipe) {
 export const cautionsFor = (recipe, profile) =>
   isPregnant(profile) ? recipe.pregnancyCautions : [];
 
-export const isInHerDiet = (recipe, { diet = 'anything' }) => recipe.diets.includes(diet);
+const isInHerDiet = (recipe, { diet = 'anything' }) => recipe.diets.includes(diet);
 
 export const suitsHer = (recipe, profile) =>
   isInHerDiet(recipe, profile) && cautionsFor(recipe, profile).length === 0;

@@ -6,7 +6,7 @@ import { LICENSE_MS } from './entitlement.js';
 // - `sureTime` is a time from which the clock ran on for a day. `nextSureTime` will be the next.
 // - `setbacks` and `playedSec` end a license that the clock is kept from ending.
 
-export const MAX_SETBACKS = 10;
+const MAX_SETBACKS = 10;
 export const MAX_PLAYED_HOURS = 60;
 
 // A network's correction is smaller.

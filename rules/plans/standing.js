@@ -4,7 +4,7 @@ import { LICENSE_MS } from './entitlement.js';
 // A purchase here is as the server stores it: {productId, source, expiresAt, trialEndsAt, willRenew}.
 
 /** How long a subscription stays open past its end while the store still means to renew it. */
-export const GRACE_MS = 3 * DAY_MS;
+const GRACE_MS = 3 * DAY_MS;
 
 /** A store retries a failed payment for about this long, so an ended purchase may yet come back. */
 const WATCHED_AFTER_END_MS = 60 * DAY_MS;
