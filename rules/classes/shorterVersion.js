@@ -138,8 +138,7 @@ function cutterOf(lesson) {
 export const shorterVersion = (lesson, minutes) => cutterOf(lesson)(minutes);
 
 /** The limits for which a class has a shorter version. */
-export const shorterLengthsOf = (lesson) =>
-  SHORTER_LENGTHS.filter((minutes) => shorterVersion(lesson, minutes));
+export const shorterLengthsOf = (lesson) => SHORTER_LENGTHS.filter(cutterOf(lesson));
 
 /** How many minutes each shorter version of a stored class lasts, such as `{15: 14, 20: 19}`. */
 export function shorterMinutesOf(row) {
