@@ -8,7 +8,9 @@ const FOLDERS = ['test/server', 'test/rules'];
 const PROCESSES = Math.min(6, availableParallelism() + 1);
 
 const filesIn = async (folder) => (await readdir(folder)).map((name) => `${folder}/${name}`);
-const files = (await Promise.all(FOLDERS.map(filesIn))).flat();
+const files = (await Promise.all(FOLDERS.map(filesIn)))
+  .flat()
+  .filter((file) => file.endsWith('.test.js'));
 const waiting = [...files];
 
 function runProcess() {
