@@ -23,7 +23,7 @@ export function useSignedInMember() {
   }, [auth]);
 
   useEffect(() => {
-    // Through state, since React would run Welcome's effects before painting it if a store drew it.
+    // Welcome waits for this state. Drawn straight from `auth`, React would run its fetches before its first paint.
     if (member === null) setOpened({ member, data: null });
     if (!member) return undefined;
     const opening = inStoreTurn(() => openMemberData(member, services));
