@@ -1,9 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { sizes, spacing } from './tokens';
 
 const row = { flexDirection: 'row', alignItems: 'center' };
 
 /** The few arrangements that most views need. */
-export const arrange = {
+export const arrange = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
@@ -12,4 +13,4 @@ export const arrange = {
   wrap: { ...row, flexWrap: 'wrap', gap: spacing.sm },
   tight: { gap: spacing.xs },
   stack: { gap: sizes.rowGap },
-};
+});

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors } from './tokens';
 
 const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif' });
@@ -15,7 +15,7 @@ const preset = (fontSize, lineHeight, fontWeight, more) => ({
 const quiet = { color: colors.textSecondary };
 const tabular = { fontVariant: ['tabular-nums'] };
 
-export const text = {
+export const text = StyleSheet.create({
   display: preset(44, 48, '800', { letterSpacing: -1.2 }),
   title: preset(32, 38, '800', { letterSpacing: -0.8 }),
   heading: preset(21, 27, '700', { letterSpacing: -0.3 }),
@@ -35,7 +35,7 @@ export const text = {
   figure: preset(26, 32, '800', { ...tabular, letterSpacing: -0.5 }),
   figureLarge: preset(44, 50, '800', { ...tabular, letterSpacing: -1 }),
   figureSmall: preset(14, 18, '500', { ...tabular, ...quiet }),
-};
+});
 
 /** A preset at another size, for type that grows with the screen. */
 export const scaled = (style, factor) => ({
