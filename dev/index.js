@@ -1,3 +1,4 @@
+import '@/shell/memberScripts';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createServices } from '@/shell/createServices';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { execa } from 'execa';
 import { completePage } from './web/completePage.js';
-import { hintEagerCompilation } from './web/firstScripts.js';
+import { hintEagerCompilation, listMemberScripts } from './web/firstScripts.js';
 import { precompress } from './web/precompress.js';
 import { writeServiceWorker } from './web/writeServiceWorker.js';
 
@@ -28,6 +28,7 @@ export async function exportApp({ project = '.', output, flags = ['--platform', 
 export async function buildWebApp({ project, output, quick }) {
   const folder = await exportApp({ project, output });
   await completePage(folder);
+  await listMemberScripts(folder);
   await hintEagerCompilation(folder);
   await writeServiceWorker(folder);
   await precompress(folder, { quick });

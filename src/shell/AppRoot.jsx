@@ -1,10 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { MemberDataContext } from '@/shared/state/useMemberData';
+import { GUEST_ROUTES } from './guestRoutes';
 import { SecondLoadProvider } from './later';
-import { MemberNavigation } from './MemberNavigation';
 import { Navigation } from './Navigation';
-import { GUEST_ROUTES } from './routes';
 import { useSignedInMember } from './useSignedInMember';
 
 /** `[path, remember]` for a link that she followed while signed out, to be opened once she is in. */
@@ -19,7 +18,7 @@ function useWantedPath(isSignedIn) {
 }
 
 export function AppRoot() {
-  const memberData = useSignedInMember();
+  const { memberData, MemberNavigation } = useSignedInMember();
   const [wantedPath, rememberPath] = useWantedPath(Boolean(memberData));
   if (memberData === undefined) return null;
   return (

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReadableError } from '@/lib/ReadableError';
 import { reportProblem } from '@/services/reportProblem';
 import { reportCrash } from '@/services/server/reportCrash';
 import { EmptyCard } from '@/shared/components/status/EmptyCard';
@@ -14,12 +15,12 @@ export class ErrorBoundary extends Component {
 
   state = { hasFailed: false };
 
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
+  static getDerivedStateFromError(error) {
+    return { hasFailed: true, reason: error instanceof ReadableError ? error.message : undefined };
   }
 
   componentDidCatch(error) {
-    reportCrash(error, this.props.screen);
+    if (!this.state.reason) reportCrash(error, this.props.screen);
   }
 
   async startOver() {
@@ -33,7 +34,8 @@ export class ErrorBoundary extends Component {
     return (
       <View role="alert" style={styles.screen}>
         <EmptyCard
-          {...failures.crash}
+          title={failures.crash.title}
+          message={this.state.reason ?? failures.crash.message}
           action={{ label: 'Try again', onPress: () => this.startOver() }}
         />
       </View>

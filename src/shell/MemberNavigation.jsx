@@ -10,6 +10,7 @@ import { laterPart } from '@/shared/state/useSecondLoad';
 import { colors } from '@/shared/theme';
 import { stackAt } from './linking';
 import { MainTabs } from './MainTabs';
+import { MemberFrame } from './MemberFrame';
 import { Navigation } from './Navigation';
 import { CONFIRMING_ROUTES, MEMBER_ROUTES, ONBOARDING_ROUTES, TAB_ROUTES } from './routes';
 
@@ -69,7 +70,7 @@ export function MemberNavigation({ wantedPath }) {
   if (!isOnboarded) return <Navigation key="onboarding" routes={ONBOARDING_ROUTES} />;
   return (
     <FirstVisit>
-      <Navigation routes={ROUTES} initialState={initialState} />
+      <Navigation routes={ROUTES} Frame={MemberFrame} initialState={initialState} />
       <BackgroundWork />
     </FirstVisit>
   );

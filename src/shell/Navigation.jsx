@@ -1,14 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFormFactor } from '@/shared/hooks/useFormFactor';
-import { arrange, colors } from '@/shared/theme';
+import { colors } from '@/shared/theme';
+import { AppFrame } from './AppFrame';
 import { withinBoundary } from './ErrorBoundary';
 import { linkingFor } from './linking';
-import { SideRail } from './SideRail';
-import { useAlertTaps } from './useAlertTaps';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,25 +22,13 @@ const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Fourte` : 'Fourte'),
 };
 
-/** Sets the side rail beside a member's screens, from tablet width. */
-function AppFrame({ routes, state, navigation, children }) {
-  const { isPhone } = useFormFactor();
-  const insets = useSafeAreaInsets();
-  useAlertTaps(routes, navigation);
-  const hasRail =
-    !isPhone && 'Tabs' in routes && !routes[state.routes[state.index].name].fullScreen;
-  return (
-    <View style={[styles.frame, !hasRail && { paddingLeft: insets.left }]}>
-      {hasRail && <SideRail state={state} navigation={navigation} />}
-      <View role="main" style={arrange.fill}>
-        {children}
-      </View>
-    </View>
-  );
-}
-
-/** A stack of `routes`. The first is where it starts, and where Back ends. */
-export const Navigation = memo(function Navigation({ routes, initialState, onOtherPath }) {
+/** A stack of `routes` in a `Frame`. The first is where it starts, and where Back ends. */
+export const Navigation = memo(function Navigation({
+  routes,
+  Frame = AppFrame,
+  initialState,
+  onOtherPath,
+}) {
   return (
     <NavigationContainer
       theme={THEME}
@@ -55,7 +39,7 @@ export const Navigation = memo(function Navigation({ routes, initialState, onOth
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={withinBoundary}
-        layout={(stack) => <AppFrame routes={routes} {...stack} />}
+        layout={(stack) => <Frame routes={routes} {...stack} />}
       >
         {Object.entries(routes).map(([name, { component, title, options }]) => (
           <Stack.Screen
@@ -68,8 +52,4 @@ export const Navigation = memo(function Navigation({ routes, initialState, onOth
       </Stack.Navigator>
     </NavigationContainer>
   );
-});
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, flexDirection: 'row' },
 });

@@ -6,6 +6,7 @@ import { Loaded } from '@/shared/components/status/Loaded';
 import { failures } from '@/shared/copy/failures';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { SecondLoadContext, useSecondLoad } from '@/shared/state/useSecondLoad';
+import { loadMemberScripts } from './memberScripts';
 
 const listeners = createListeners();
 let state = {};
@@ -13,6 +14,7 @@ let loading;
 
 async function load() {
   try {
+    await loadMemberScripts();
     state = { data: await import('./secondLoad') };
     state.data.keepAppOffline();
   } catch (cause) {

@@ -1,8 +1,7 @@
-import { PROFILE_PATH } from '@/shared/state/useProfile';
 import { openMemberStore } from '@/storage/memberStorage';
 import { keepSyncing } from '@/sync/keepSyncing';
 import { openRecords } from '@/sync/openRecords';
-import { createProfileEdits } from '@/sync/profileEdits';
+import { createProfileEdits, PROFILE_PATH } from '@/sync/profileEdits';
 import { openQueryCache } from '@/sync/queryCache';
 
 /** Opens a member's own store, without the network, and starts syncing it. */

@@ -1,34 +1,9 @@
-import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
+import { GUEST_ROUTES } from './guestRoutes';
 import { later } from './later';
 
-// Every screen, with its address under /app/ on the web. A `fullScreen` one covers the side rail too.
+// Every screen of a member's, with its address under /app/ on the web. A `fullScreen` one covers the side rail too.
 // When a link or a reload opens a screen, its `parent` is put beneath it, for Back to lead to.
-
-export const GUEST_ROUTES = {
-  Welcome: { path: '', title: 'Welcome', component: WelcomeScreen },
-  SignUp: {
-    path: 'sign-up',
-    title: 'Create your account',
-    component: later((screens) => screens.SignUpScreen),
-  },
-  SignIn: {
-    path: 'sign-in',
-    title: 'Sign in',
-    component: later((screens) => screens.SignInScreen),
-  },
-  EmailCode: {
-    path: 'email-code',
-    title: 'Sign in with a code',
-    parent: 'SignIn',
-    component: later((screens) => screens.EmailCodeScreen),
-  },
-  Legal: {
-    path: 'legal/:page',
-    title: 'Terms and privacy',
-    component: later((screens) => screens.LegalScreen),
-  },
-};
 
 export const CONFIRMING_ROUTES = {
   ConfirmEmail: {

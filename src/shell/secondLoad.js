@@ -1,4 +1,4 @@
-// All that Welcome and Today can open without. It is one chunk, because whatever two chunks share loads first.
+// All that Welcome and Today can open without. It is one chunk, because whatever two chunks share loads before Today.
 export { ConfirmEmailScreen } from '@/features/account/screens/ConfirmEmailScreen';
 export { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
 export { EmailCodeScreen } from '@/features/account/screens/EmailCodeScreen';

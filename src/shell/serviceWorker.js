@@ -58,13 +58,13 @@ async function takeOverBetweenClasses() {
 }
 
 /** Drops the other releases once the only tab runs this one, and no newer one is on its way. */
-async function dropUnusedReleases({ script }) {
+async function dropUnusedReleases({ scripts }) {
   const others = (await caches.keys()).filter(
     (name) => name.startsWith(RELEASE_CACHE.prefix) && name !== cacheNames.precache,
   );
   const isOnlyTab = (await openTabs()).length === 1;
   const { installing, waiting } = self.registration;
-  if (!isOnlyTab || !getCacheKeyForURL(script) || installing || waiting) return;
+  if (!isOnlyTab || !scripts?.every(getCacheKeyForURL) || installing || waiting) return;
   await Promise.all(others.map((name) => caches.delete(name)));
 }
 

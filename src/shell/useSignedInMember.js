@@ -6,9 +6,15 @@ import { forgetSavedFiles } from '@/services/device/saveFile';
 import { reportProblem } from '@/services/reportProblem';
 import { useServices } from '@/shared/state/useServices';
 import { clearLeftovers, inStoreTurn } from '@/sync/leftovers';
+import { loadMemberScripts } from './memberScripts';
 import { openMemberData } from './openMemberData';
 
-/** The signed-in member's data; null when signed out, and undefined while the device is being read. */
+const loadMemberScreens = () => loadMemberScripts().then(() => import('./MemberNavigation'));
+
+/**
+ * Her `memberData`, and the `MemberNavigation` that shows it.
+ * The data is null when she is signed out, and undefined until both are at hand.
+ */
 export function useSignedInMember() {
   const services = useServices();
   const { auth } = services;
@@ -24,10 +30,13 @@ export function useSignedInMember() {
 
   useEffect(() => {
     // Welcome waits for this state. Drawn straight from `auth`, React would run its fetches before its first paint.
-    if (member === null) setOpened({ member, data: null });
+    if (member === null) setOpened({ member, memberData: null });
     if (!member) return undefined;
     const opening = inStoreTurn(() => openMemberData(member, services));
-    opening.then((data) => setOpened({ member, data }), setFailure);
+    Promise.all([opening, loadMemberScreens()]).then(
+      ([memberData, { MemberNavigation }]) => setOpened({ member, memberData, MemberNavigation }),
+      setFailure,
+    );
     return () => {
       inStoreTurn(async () => (await opening).close()).catch(reportProblem);
       hideHistory();
@@ -44,5 +53,5 @@ export function useSignedInMember() {
 
   // A store that can't be read is left as it is, and the error boundary offers another try.
   if (failure) throw failure;
-  return opened.member === member ? opened.data : undefined;
+  return opened.member === member ? opened : {};
 }

@@ -13,25 +13,31 @@ const app = await startApp({ samples: false });
 after(app.close);
 afterEach(app.closePages);
 
-test('a first visit that a deploy cuts in two loads the new release by itself', async () => {
-  const page = await (await app.open()).context().newPage();
-  // The release before: its first script has another name, and its second chunk is gone.
-  await page.route(
-    '**/app/sign-up',
-    async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({
-        response,
-        body: (await response.text()).replace('.js" defer', '.js?old" defer'),
-      });
-    },
-    { times: 1 },
-  );
-  await page.route('**/secondLoad-*.js', (route) => route.fulfill({ status: 404 }), { times: 2 });
-  await page.goto('/app/sign-up');
-  await see(field(page, 'Password'));
-  assert.doesNotMatch(await page.content(), /\?old/);
-});
+for (const chunk of ['__common', 'secondLoad']) {
+  test(`a first visit that a deploy cuts off before ${chunk} loads the new release by itself`, async () => {
+    const page = await (await app.open()).context().newPage();
+    // The release before: its first script has another name, and that chunk is gone.
+    await page.route(
+      '**/app/sign-up',
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({
+          response,
+          body: (await response.text()).replace('.js" defer', '.js?old" defer'),
+        });
+      },
+      { times: 1 },
+    );
+    let loads = 0;
+    page.on('request', (request) => (loads += Number(request.isNavigationRequest())));
+    await page.route(`**/${chunk}-*.js`, (route) =>
+      loads === 1 ? route.fulfill({ status: 404 }) : route.continue(),
+    );
+    await page.goto('/app/sign-up');
+    await see(field(page, 'Password'));
+    assert.doesNotMatch(await page.content(), /\?old/);
+  });
+}
 
 test(
   'a restore that also loses her session costs her a sign-in, and no workout',

@@ -39,7 +39,7 @@ async function releaseAgain(t) {
   serveFiles = serveWebApp(folder);
 }
 
-const entryScript = (page) => page.locator('script[src]').first().getAttribute('src');
+const entryScript = (page) => page.locator('script[src]').last().getAttribute('src');
 
 const cachedPaths = (page) =>
   page.evaluate(async () => {

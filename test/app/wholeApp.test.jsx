@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { GUEST_ROUTES, MEMBER_ROUTES, TAB_ROUTES } from '@/shell/routes';
+import { GUEST_ROUTES } from '@/shell/guestRoutes';
+import { MEMBER_ROUTES, TAB_ROUTES } from '@/shell/routes';
 import { createSandboxBilling } from '../../dev/standIns/sandboxBilling';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins';
 import { tv } from './support/native/cast';

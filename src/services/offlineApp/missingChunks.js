@@ -1,15 +1,12 @@
 import { reportProblem } from '../reportProblem';
-
-const OWN_SCRIPTS = 'script[src^="/_expo/"]';
+import { runningScripts } from './runningScripts';
 
 /**
  * For the web. A tab that opened before a deploy asks for chunks that the server may no longer have,
  * and no retry would bring them. It reloads, but only if the server's page really names other scripts now.
  */
 export function reloadWhenChunksAreGone() {
-  const running = [...document.querySelectorAll(OWN_SCRIPTS)].map((script) =>
-    script.getAttribute('src'),
-  );
+  const running = runningScripts();
 
   async function reloadIfOutdated(chunk) {
     const ask = (url) => fetch(url, { cache: 'no-store' }).catch(() => null);

@@ -1,4 +1,5 @@
 import { reportProblem } from '../reportProblem';
+import { runningScripts } from './runningScripts';
 import { WORKER_MESSAGES } from './workerMessages';
 
 const CLASS_ADDRESS = /^\/app\/(classes\/[^/]+\/play|live\/[^/]+)\/?$/;
@@ -7,8 +8,7 @@ const TAKE_OVER_RETRY_MS = 1000;
 const isInClass = () => CLASS_ADDRESS.test(window.location.pathname);
 
 function followReleases(registration) {
-  const script = document.querySelector('script[src^="/_expo/"]').src;
-  registration.active.postMessage({ type: WORKER_MESSAGES.running, script });
+  registration.active.postMessage({ type: WORKER_MESSAGES.running, scripts: runningScripts() });
 
   function inviteNewRelease() {
     if (!isInClass()) registration.waiting?.postMessage({ type: WORKER_MESSAGES.takeOver });

@@ -1,5 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../theme';
 import { useFormFactor } from './useFormFactor';
@@ -8,7 +8,7 @@ import { useFormFactor } from './useFormFactor';
 export function usePageFrame(width = 'reading') {
   const insets = useSafeAreaInsets();
   const { isPhone } = useFormFactor();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && isPhone;
+  const isAboveTabBar = useNavigationState(({ type }) => type === 'tab') && isPhone;
   return useMemo(
     () => ({
       screen: {

@@ -4,7 +4,8 @@ import { createServices } from '@/shell/createServices';
 import { App } from '../../../App';
 import { anyPasswordServer } from './anyPasswordServer';
 import { nativeFaults } from './nativeFaults';
-// Loaded here, so that compiling it doesn't count against a test's wait for its first screen.
+// Loaded here, so that compiling them doesn't count against a test's wait for its first screen.
+import '@/shell/MemberNavigation';
 import '@/shell/secondLoad';
 
 const ANYONE = { email: 'ana@fourte.test', password: 'anything' };

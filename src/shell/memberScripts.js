@@ -1,0 +1,2 @@
+/** A phone's bundle is in one piece. */
+export async function loadMemberScripts() {}
