@@ -19,6 +19,8 @@ export function createServices({ send = createHttpClient(serverUrl), ...adapters
   const auth = createAuth(send, tokenVault);
   return {
     auth,
+    // Begun here, so that in a browser the very first draw knows who is signed in.
+    restoringAuth: auth.restore(),
     api: createApi(send, auth),
     // The one thing that the app reads before she signs in.
     readShowcase: () => send({ url: '/showcase' }),

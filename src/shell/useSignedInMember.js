@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { hideHistory } from '@/services/device/hideHistory';
 import { watchPresence } from '@/services/device/presence';
 import { forgetSavedFiles } from '@/services/device/saveFile';
@@ -9,6 +9,8 @@ import { clearLeftovers, inStoreTurn } from '@/sync/leftovers';
 import { loadMemberScripts } from './memberScripts';
 import { openMemberData } from './openMemberData';
 
+const SIGNED_OUT = { member: null, memberData: null };
+
 const loadMemberScreens = () => loadMemberScripts().then(() => import('./MemberNavigation'));
 
 /**
@@ -17,20 +19,24 @@ const loadMemberScreens = () => loadMemberScripts().then(() => import('./MemberN
  */
 export function useSignedInMember() {
   const services = useServices();
-  const { auth } = services;
+  const { auth, restoringAuth } = services;
   const member = useSyncExternalStore(auth.subscribe, auth.current);
-  const [opened, setOpened] = useState({});
+  const [opened, setOpened] = useState(member === null ? SIGNED_OUT : {});
   const [failure, setFailure] = useState(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     watchPresence();
-    auth.restore().catch(setFailure);
+    restoringAuth.catch(setFailure);
     return onlineManager.subscribe((online) => online && auth.tellServerOfSignOut());
-  }, [auth]);
+  }, [auth, restoringAuth]);
 
   useEffect(() => {
     // Welcome waits for this state. Drawn straight from `auth`, React would run its fetches before its first paint.
-    if (member === null) setOpened({ member, memberData: null });
+    if (member === null) setOpened(SIGNED_OUT);
+  }, [member]);
+
+  // A plain effect would wait for a blank frame to be painted first.
+  useLayoutEffect(() => {
     if (!member) return undefined;
     const opening = inStoreTurn(() => openMemberData(member, services));
     Promise.all([opening, loadMemberScreens()]).then(

@@ -18,6 +18,7 @@ const QUIET_CHAT = { status: () => 'online', subscribe: () => () => {}, connect:
  */
 export async function openApp({ path, member = ANYONE, ...adapters } = {}) {
   const services = createServices({ send: anyPasswordServer(), chat: QUIET_CHAT, ...adapters });
+  await services.restoringAuth;
   if (member) await services.auth.signIn(member);
   Linking.getInitialURL.mockResolvedValue(path ? `fourte://app${path}` : null);
   await renderAsync(<App services={services} />);
