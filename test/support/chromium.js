@@ -32,6 +32,8 @@ const OFF_IN_PLAYWRIGHT = [
 
 const FLAGS = [
   `--disable-features=${[...ADDRESS_BAR, ...OFF_IN_PLAYWRIGHT]}`,
+  // Or a class that is opened by its address plays only if Playwright's first look, a gesture, comes first.
+  '--autoplay-policy=no-user-gesture-required',
   '--disable-gpu',
   '--disable-quic',
   '--disable-background-networking',
