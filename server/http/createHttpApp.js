@@ -56,14 +56,23 @@ const compressReply = compression({
 const BEARER = 'Bearer ';
 
 /** Refuses anyone who isn't signed in, and sets `request.memberId` and `request.sessionId`. */
-function requireMember({ sessions, rateLimits }) {
+function requireMember({ sessions, rateLimits }, perAddress) {
   const reads = rateLimits.local({ count: 6000, seconds: 60 });
   const writes = rateLimits.local({ count: 3000, seconds: 60 });
 
-  return async (request, response, next) => {
+  async function identify(request) {
     const { authorization } = request.headers;
-    if (!authorization?.startsWith(BEARER)) throw signedOut();
-    const { memberId, sessionId } = await sessions.identify(authorization.slice(BEARER.length));
+    try {
+      if (!authorization?.startsWith(BEARER)) throw signedOut();
+      return await sessions.identify(authorization.slice(BEARER.length));
+    } catch (error) {
+      await perAddress.spend(request.ip);
+      throw error;
+    }
+  }
+
+  return async (request, response, next) => {
+    const { memberId, sessionId } = await identify(request);
     await (request.method === 'GET' ? reads : writes).spend(memberId);
     request.memberId = memberId;
     request.sessionId = sessionId;
@@ -85,10 +94,11 @@ export function createHttpApp(context, webApp) {
       app[method.toLowerCase()](path, ...middlewareFor(handlers), handlers);
     }
   }
-  const guard = requireMember(context);
-  mount(MEMBER_FEATURES, ({ isCompressed }) => (isCompressed ? [guard] : [guard, compressReply]));
   // A campus shares one address, and each viewer there asks for about 30 parts of a video a minute.
-  app.use(limitedBy(context.rateLimits.local({ count: 60_000, seconds: 60 })));
+  const perAddress = context.rateLimits.local({ count: 60_000, seconds: 60 });
+  const guard = requireMember(context, perAddress);
+  mount(MEMBER_FEATURES, ({ isCompressed }) => (isCompressed ? [guard] : [guard, compressReply]));
+  app.use(limitedBy(perAddress));
   mount(OPEN_FEATURES);
 
   app.get('/', (request, response) => response.redirect('/app/'));

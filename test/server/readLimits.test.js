@@ -44,3 +44,18 @@ test('an address past its limit gets no open route, and its members keep their o
   assert.equal(await statusOf('GET /profile', { headers, token }), 200);
   assert.equal(await statusOf('GET /health'), 200);
 });
+
+test('calls with no valid token count against their address', async () => {
+  const headers = { 'X-Forwarded-For': '203.0.113.8' };
+  const leaver = await server.signUp();
+  await server.ask('POST /auth/signout', leaver);
+  const tokens = [undefined, 'not a token', leaver.accessToken];
+  const statuses = () =>
+    Promise.all(tokens.map((token) => statusOf('GET /profile', { headers, token })));
+  for (let round = 0; round < 20; round += 1) assert.deepEqual(await statuses(), [401, 401, 401]);
+  assert.deepEqual(await statuses(), [429, 429, 429]);
+
+  const token = (await server.signUp()).accessToken;
+  assert.equal(await statusOf('GET /profile', { headers, token }), 200);
+  assert.equal(await statusOf('GET /profile'), 401);
+});
