@@ -6,6 +6,9 @@ export const PROFILE_PATH = '/profile';
 /** The device value that holds her unsent changes, oldest first, as `{id, change, at, rejection}`. */
 export const PROFILE_OUTBOX = 'outbox:profile';
 
+/** Whether the server won't take that change. Sending it again would only hold up those after it. */
+export const isRejection = ({ status, code }) => status === 400 || code === 'suspended';
+
 const isWaiting = ({ rejection }) => !rejection;
 
 /** Changes to her profile are stored on the device first, and sent in order once the server can be reached. */
@@ -33,7 +36,7 @@ export function createProfileEdits({ store, values, queryClient, api, clock }) {
         await sendNow(change);
         await discard(id);
       } catch (error) {
-        if (error.status !== 400) throw error;
+        if (!isRejection(error)) throw error;
         const rejection = Object.values(error.fields ?? {})[0] ?? error.message;
         await rewrite((all) => all.map((edit) => (edit.id === id ? { ...edit, rejection } : edit)));
       }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import { DAY_MS } from '@fourte/rules/basics/days';
+import { setSuspension } from '@fourte/server/features/community/moderation';
 import { startApp } from '../support/app.js';
 import { eventually } from '../support/eventually.js';
 import { button, byRole, field, fill, see, seeNo, words } from '../support/page.js';
@@ -34,6 +36,28 @@ test('her name and units are saved, and a change is never lost without a questio
     const { displayName, units } = await member.ask('GET /profile');
     assert.deepEqual([displayName, units], ['Zoë <b>', 'imperial']);
   });
+});
+
+test('a rename that is refused for a suspension says so, and holds up no other change', async () => {
+  const member = await app.signUp();
+  const page = await app.open({ member, path: '/settings/profile' });
+  await setSuspension(app.context, member.id, new Date(Date.now() + 3 * DAY_MS));
+  const { message } = (await member.call('PATCH /profile', { displayName: 'Anna' })).body.error;
+  await fill(page, { Name: 'Anna' });
+  await button(page, 'Save').click();
+  await see(page, message);
+
+  await page.context().setOffline(true);
+  await byRole(page, 'radio', 'lb and in').click();
+  await button(page, 'Save').click();
+  await see(page, 'Saved');
+  await page.context().setOffline(false);
+  await eventually(async () => {
+    const { displayName, units } = await member.ask('GET /profile');
+    assert.deepEqual([displayName, units], ['Ana', 'imperial']);
+  });
+  await page.goto('/app/');
+  await see(page, `A change to your profile couldn’t sync. ${message}`);
 });
 
 test('a rename on one device and new units on another, with its form open, both hold', async () => {

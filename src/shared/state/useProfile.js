@@ -1,7 +1,7 @@
 import { changedProfile } from '@fourte/rules/profile/changes';
 import { onlineManager } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { PROFILE_OUTBOX, PROFILE_PATH } from '@/sync/profileEdits';
+import { isRejection, PROFILE_OUTBOX, PROFILE_PATH } from '@/sync/profileEdits';
 import { useApiQuery } from './useApiQuery';
 import { useDeviceValue } from './useDeviceValue';
 import { useMemberData } from './useMemberData';
@@ -29,7 +29,7 @@ export function useProfile() {
     try {
       if (onlineManager.isOnline() && !edits) return await profileEdits.sendNow({ displayName });
     } catch (error) {
-      if (error.status === 400) throw error;
+      if (isRejection(error)) throw error;
     }
     return profileEdits.save({ displayName });
   }
