@@ -2,8 +2,11 @@ import { singularOf } from './words.js';
 
 const LONGEST_PHRASE = 5;
 
-const RULES_OUT_NEXT = 'no non not without avoid except dont cant cannot allergic'.split(' ');
-const RULES_OUT_LAST = ['free', 'allergy', 'intolerant', 'intolerance'];
+const RULES_OUT_NEXT = 'no non not without avoid except dont cant cannot'.split(' ');
+const REACTIONS = ['allergy', 'allergic', 'intolerant', 'intolerance'];
+const RULES_OUT_LAST = ['free', ...REACTIONS];
+// One of these turns such a word around: "allergic to nuts", "free from nuts".
+const POINTERS = ['to', 'of', 'from'];
 const JOINERS = ['and', 'or', 'nor'];
 // Beside one of these, an ordinary word is part of a restriction: "low salt", "liver friendly".
 const LIMITS_NEXT = [...RULES_OUT_NEXT, ...'low lower less little reduced light zero'.split(' ')];
@@ -24,6 +27,7 @@ const AMOUNT = new RegExp(
 export const GRAMMAR = [
   ...RULES_OUT_NEXT,
   ...RULES_OUT_LAST,
+  ...POINTERS,
   ...JOINERS,
   ...`${AT_MOST}|${AT_LEAST}|${Object.keys(SPELLED_OUT).join('|')}`.split(/[| ]/),
 ];
@@ -101,10 +105,23 @@ function listFrom(terms, start, step) {
   return [term, ...(goesOn ? listFrom(terms, start + step, step) : [])];
 }
 
+/** What "free" or "allergy" at `index` is about. That may stand on either side of it. */
+function ruledOutBeside(terms, index, words) {
+  const { phrase, end } = terms[index];
+  const before = listFrom(terms, index - 1, -1);
+  const after = listFrom(terms, index + (POINTERS.includes(terms[index + 1]?.phrase) ? 2 : 1), 1);
+  const [isAllergenBefore, isAllergenAfter] = [before[0], after[0]].map(isOftenAvoided);
+  // "Nut free to go" is about nuts, and so is "dinner, allergies: nuts".
+  if (isAllergenBefore && !isAllergenAfter) return before;
+  const isPointedAt = POINTERS.includes(words[end]) && after.length > 0;
+  const isLikelier = before.length === 0 || (isAllergenAfter && !isAllergenBefore);
+  return isPointedAt || (REACTIONS.includes(phrase) && isLikelier) ? after : before;
+}
+
 /** What the term at `index` rules out, as "no" and "free" do. */
-function ruledOutBy(terms, index, { namesSomething, isInTitle }) {
+function ruledOutBy(terms, index, words, { namesSomething, isInTitle }) {
   const [term, next] = [terms[index], terms[index + 1]];
-  if (RULES_OUT_LAST.includes(term.phrase)) return listFrom(terms, index - 1, -1);
+  if (RULES_OUT_LAST.includes(term.phrase)) return ruledOutBeside(terms, index, words);
   if (!RULES_OUT_NEXT.includes(term.phrase) || !next) return [];
   // "No-Bake Cookies" and "Legs Without Limits" rule nothing out.
   const isUnderstood =
@@ -122,7 +139,7 @@ export function readQuery(words, language) {
   const terms = splitIntoTerms(words, language).filter(
     ({ phrase }) => !language.filler.includes(phrase),
   );
-  const ruledOut = terms.map((_, index) => ruledOutBy(terms, index, language));
+  const ruledOut = terms.map((_, index) => ruledOutBy(terms, index, words, language));
 
   function isGrammar({ phrase, meanings }, index) {
     if (ruledOut[index].length > 0) return true;

@@ -116,7 +116,7 @@ function meaningsOf(recipes) {
     ...Object.entries(TAG_SYNONYMS).map(([tag, said]) => ({ said, applies: taggedAny(tag) })),
     ...ALLERGENS.map((allergen) => ({ said: allergen.said, isAbsent: taggedAny(allergen.tags) })),
     { said: 'meat', isAbsent: inDiet('pescatarian') },
-    { said: 'vegetarian, veggie, veggies, meatless, meat free', applies: inDiet('vegetarian') },
+    { said: 'vegetarian, veggie, meatless, meat free', applies: inDiet('vegetarian') },
     { said: 'pescatarian, pescetarian', applies: inDiet('pescatarian') },
     { said: 'pregnancy, pregnant', applies: (recipe) => recipe.pregnancyCautions.length === 0 },
     { said: 'low calorie, low cal, light, lighter', applies: ({ kcal }) => kcal <= LIGHT_KCAL },

@@ -261,6 +261,16 @@ describe('recipes', () => {
       'nut free',
       'no peanuts',
       'nut allergy',
+      'peanut allergic',
+      'allergic to nuts',
+      'I’m allergic to nuts and gluten',
+      'allergy to nuts',
+      'allergies: nuts',
+      'bars, allergies: nuts',
+      'intolerant to nuts',
+      'free of nuts',
+      'bars free from nuts',
+      'nut allergic to',
       'gluten and nut free',
       'no gluten, nuts',
     ]) {
@@ -273,6 +283,26 @@ describe('recipes', () => {
   test('another food is ruled out only where the ingredients are known', () => {
     assert.deepEqual(found('without yogurt'), ['Pesto Bake']);
     assert.deepEqual(found('no bake'), ['No-Bake Beet Bars']);
+  });
+
+  test('a plural is no typo', () => {
+    const search = createRecipeSearch(
+      ['Smoothie', 'Cookie', 'Brownie', 'Chili', 'Quiche'].map((title) =>
+        servedRecipeOf({ title }),
+      ),
+    );
+    for (const [text, count] of Object.entries({
+      smoothies: 1,
+      cookies: 1,
+      brownies: 1,
+      chilies: 1,
+      quiches: 1,
+      'under 400 calories': 5,
+    })) {
+      const { scores, ...told } = search(text);
+      assert.equal(scores.size, count, text);
+      assert.deepEqual(Object.values(told).filter(Boolean), [], text);
+    }
   });
 
   test('a real food is never taken for a typo of another', () => {
