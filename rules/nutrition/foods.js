@@ -11,7 +11,7 @@ export const SHELLFISH = `shellfish, shrimp, prawn, crab, lobster, crayfish, sca
 export const MEAT = `meat, chicken, turkey, duck, goose, beef, steak, sirloin, brisket, veal, venison,
   bison, lamb, mutton, rabbit, pork, bacon, pancetta, guanciale, lardon, lard, ham, gammon, prosciutto,
   salami, pepperoni, chorizo, nduja, pastrami, bresaola, mortadella, sausage, andouille, kielbasa,
-  hot dog, meatball, mince, rib, oxtail, liver, gelatin, bone broth`;
+  hot dog, hamburger, meatball, mince, rib, oxtail, liver, gelatin, bone broth`;
 
 export const NUTS = `nut, peanut, almond, walnut, cashew, pecan, hazelnut, pistachio, macadamia`;
 

@@ -40,6 +40,10 @@ test('a fish dish suits a pescatarian, and only a tag makes a recipe vegetarian'
     [...RECIPES, servedRecipeOf()].map(({ diets }) => diets.at(-1)),
     ['vegetarian', 'pescatarian', 'anything', 'vegan', 'anything'],
   );
+  const dietOf = (...names) => servedRecipeOf({ ingredients: named(...names) }).diets.at(-1);
+  assert.equal(dietOf('Tuna steaks'), 'pescatarian');
+  assert.equal(dietOf('Tuna', 'Steak'), 'anything');
+  assert.equal(dietOf('Shrimp', 'Hamburger'), 'anything');
 });
 
 test('each food to avoid in pregnancy is marked, and its harmless neighbors aren’t', () => {
@@ -50,7 +54,18 @@ test('each food to avoid in pregnancy is marked, and its harmless neighbors aren
   assert.equal(cautionsOf('PROSCIUTTO'), 'cured meat');
   assert.equal(cautionsOf('Duck pâté'), 'liver');
   assert.equal(cautionsOf('Goat’s cheese'), 'unpasteurized or mold-ripened cheese');
-  for (const name of ['Hot-smoked salmon', 'Smoked paprika', 'Slivered almonds', 'Feta']) {
+  assert.equal(cautionsOf("Goats' cheese"), 'unpasteurized or mold-ripened cheese');
+  assert.equal(cautionsOf('Wild salmon, smoked, in strips'), 'cold-smoked or raw fish');
+  assert.equal(cautionsOf('Large eggs (soft-boiled)'), 'runny eggs');
+  assert.equal(cautionsOf('Swordfish steaks'), 'fish that is high in mercury');
+  assert.equal(servedRecipeOf({ tags: ['not-in-pregnancy'] }).pregnancyCautions.length, 1);
+  for (const name of [
+    'Hot-smoked salmon',
+    'Salmon, hot-smoked',
+    'Smoked paprika',
+    'Slivered almonds',
+    'Feta',
+  ]) {
     assert.equal(cautionsOf(name, 'Cook briefly, and add runny honey.'), '', name);
   }
 });
