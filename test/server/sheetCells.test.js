@@ -66,6 +66,8 @@ test('12:30 is a place in the video, also after a spreadsheet took it for half p
   assert.deepEqual(readTimes(['0:02:00', '0:02:45']), [120, 165]);
   assert.deepEqual(readTimes(['0:02:00'], ['0:01:00']), [120, 60]);
   assert.throws(() => readTimes(['0:45:00']), /could be 45 seconds or 45 minutes/);
+  assert.throws(() => readTimes(['59:00', '1:00:00']), /could be 60 seconds or 60 minutes/);
+  assert.throws(() => readTimes(['0:10:00', '1:00:00']), /could be 10 seconds or 10 minutes/);
   assert.throws(() => readTimes(['12.30']), /isn’t a time like 12:30/);
 });
 
@@ -78,6 +80,9 @@ test('ingredients are read as a cook writes them', () => {
     ['1/2 banana\n1 1/2 cups milk', [0.5, '', 'Banana'], [1.5, 'cups', 'Milk']],
     ['1½ Tbsp. honey; 2 large eggs, beaten', [1.5, 'Tbsp', 'Honey'], [2, '', 'Large eggs, beaten']],
     ['200 g yogurt, 1 banana', [200, 'g', 'Yogurt'], [1, '', 'Banana']],
+    ['1 and 1/2 cups flour', [1.5, 'cups', 'Flour']],
+    ['1 pint milk', [1, 'pint', 'Milk']],
+    ['1 tsp 5 spice', [1, 'tsp', '5 spice']],
     ['1 cup 2% milk', [1, 'cup', '2% milk']],
     ['Oats: 1/2 cup', [0.5, 'cup', 'Oats']],
     [
@@ -89,7 +94,14 @@ test('ingredients are read as a cook writes them', () => {
   ]) {
     assert.deepEqual(read(cell), expected, cell);
   }
-  for (const cell of ['1,000 g flour', '2-3 cloves garlic', '2 x 400 g tomatoes']) {
+  for (const cell of [
+    '1,000 g flour',
+    '2-3 cloves garlic',
+    '2 x 400 g tomatoes',
+    '1 lb 4 oz beef',
+    '1 cup plus 2 tbsp flour',
+    '1 and a half cups milk',
+  ]) {
     assert.throws(() => read(cell), /needs one plain amount/, cell);
   }
 });

@@ -8,7 +8,6 @@ const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:[.,]\d+)?\s?(?:([ap])m)?$/i;
 const IN_WORDS = /^(?:([\d.,]+) ?m(?:in(?:ute)?s?)?)? ?(?:([\d.,]+) ?(?:s(?:ec(?:ond)?s?)?)?)?$/i;
 
 const LONGEST_REPLAY_MIN = 125;
-const LONGEST_CLASS_MIN = 50;
 const LONGEST_STEP_MIN = 15;
 const SHORTEST_STEP_SEC = 5;
 
@@ -30,7 +29,7 @@ function wasPadded(places, lengths) {
   if (all.some(({ last }) => last > 0)) return isAnyOver(all, LONGEST_REPLAY_MIN) ? null : false;
   if (isAnyOver(steps, LONGEST_STEP_MIN)) return true;
   if (steps.some(({ front }) => front < SHORTEST_STEP_SEC)) return false;
-  return isAnyOver(all, LONGEST_CLASS_MIN) ? true : null;
+  return isAnyOver(all, LONGEST_REPLAY_MIN) ? true : null;
 }
 
 /** Returns the reader for a sheet's places in a video and its lengths: 750, "12:30", "0:12:30" or "40 s". */
