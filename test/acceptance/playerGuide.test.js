@@ -222,6 +222,7 @@ test('her shorter version skips what it leaves out and ends where it ends, also 
 
 const PREGNANT = { goEasyOn: ['pregnancy'], birthYear: 1992 };
 const bridge = lesson.moves.find(({ move }) => move.id === 'weighted-bridge');
+const squeezeCue = bridge.move.swaps.find(({ id }) => id === 'standing-glute-squeeze').cue;
 
 test('in pregnancy her own move plays over the class, with no zone, and the stop signs are a tap away', async () => {
   const { page, member } = await play(PREGNANT);
@@ -249,7 +250,23 @@ test('where her clip can’t play, her move’s name and cue cover the picture',
   await page.route('**/media/clips/**', (clip) => clip.abort());
   await playClass(page);
   await seekVideo(page, bridge.startSec);
-  await see(page, bridge.move.swaps.find(({ id }) => id === 'standing-glute-squeeze').cue);
+  await see(page, squeezeCue);
+});
+
+test('while her clip loads, her move’s name and cue stand in for it', async () => {
+  const member = await app.signUp({ subscribed: true, answers: PREGNANT });
+  const page = await app.open({ member, path: CLASS_PATH });
+  let sendClips;
+  const sending = new Promise((resolve) => (sendClips = resolve));
+  await page.route('**/media/clips/**', (clip) => sending.then(() => clip.continue()));
+  await playClass(page);
+  await seekVideo(page, bridge.startSec);
+  const cover = byRole(page, 'img', 'Standing glute squeeze, demonstrated').locator('..');
+  await see(cover, squeezeCue);
+
+  sendClips();
+  await seeNo(cover, squeezeCue);
+  assert.ok(await cover.locator('video').evaluate((video) => video.videoWidth > 0));
 });
 
 test('a class without timings offers short classes, plays by its chapters and logs its exercises', async () => {

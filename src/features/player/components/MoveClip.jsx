@@ -14,16 +14,20 @@ function setUpLoop(player) {
   player.allowsExternalPlayback = false;
 }
 
-function ClipLoop({ uri, isPlaying, contentFit, onFailure }) {
+function ClipLoop({ uri, isPlaying, contentFit, onReady, onFailure }) {
   const player = useVideoPlayer(null, setUpLoop);
   const hostRef = useRef(null);
   const [loadedDriver, setLoadedDriver] = useState(null);
+  const ready = useEffectEvent(() => onReady?.());
   const fail = useEffectEvent(() => onFailure?.());
 
   useEffect(() => {
     const driver = createVideoDriver(player, hostRef);
     let isMounted = true;
-    driver.watch(({ status }) => status === 'error' && fail());
+    driver.watch(({ status }) => {
+      if (status === 'readyToPlay') ready();
+      if (status === 'error') fail();
+    });
     driver.load({ uri }).then(
       () => setLoadedDriver(driver),
       () => isMounted && fail(),
@@ -54,9 +58,9 @@ function ClipLoop({ uri, isPlaying, contentFit, onFailure }) {
 
 /**
  * A move's clip as a silent loop, from her downloads if one has it. Paused, it is a still that is
- * ready to move at once. A move with no clip draws nothing.
+ * ready to move at once. A move with no clip draws nothing. `onReady` and `onFailure` hear how loading it went.
  */
-export function MoveClip({ move, isPlaying = true, contentFit = 'cover', onFailure, style }) {
+export function MoveClip({ move, isPlaying = true, contentFit = 'cover', style, ...listeners }) {
   const uri = useClipAddress(move.clipUrl);
   if (!move.clipUrl) return null;
   return (
@@ -67,7 +71,7 @@ export function MoveClip({ move, isPlaying = true, contentFit = 'cover', onFailu
           uri={uri}
           isPlaying={isPlaying}
           contentFit={contentFit}
-          onFailure={onFailure}
+          {...listeners}
         />
       )}
     </View>

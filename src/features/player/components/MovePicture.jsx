@@ -29,34 +29,35 @@ function useLingering(move, isBuffering) {
 }
 
 function Cover({ move, isShown, isPlaying, size }) {
+  const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <View aria-hidden={!isShown} style={[styles.cover, !isShown && styles.waiting]}>
-      {move.clipUrl && !hasFailed ? (
+      {move.clipUrl && !hasFailed && (
         <View accessible role="img" aria-label={`${move.name}, demonstrated`} style={styles.layer}>
           <MoveClip
             move={move}
             isPlaying={isShown && isPlaying}
             contentFit={size.contentFit}
             style={arrange.fill}
+            onReady={() => setIsReady(true)}
             onFailure={() => setHasFailed(true)}
           />
         </View>
-      ) : (
-        isShown && (
-          <View style={size.isFilled && size.isSideways ? styles.middle : styles.words}>
-            {!size.isFilled && (
-              <Text style={[scaled(text.figure, size.scale), styles.centered]}>{move.name}</Text>
-            )}
-            <Text style={[scaled(text.body, size.scale), styles.centered]}>{move.cue}</Text>
-          </View>
-        )
+      )}
+      {isShown && (!isReady || hasFailed) && (
+        <View style={size.isFilled && size.isSideways ? styles.middle : styles.words}>
+          {!size.isFilled && (
+            <Text style={[scaled(text.figure, size.scale), styles.centered]}>{move.name}</Text>
+          )}
+          <Text style={[scaled(text.body, size.scale), styles.centered]}>{move.cue}</Text>
+        </View>
       )}
     </View>
   );
 }
 
-/** Her own move over the class's picture: its clip, or else its name and cue. The coming one waits unseen, ready to play. */
+/** Her own move over the class's picture: its clip, or until there is one its name and cue. The coming one waits unseen, ready to play. */
 export function MovePicture({ player }) {
   const { clock, guide, size } = player;
   const { interval, intervals } = guide;
