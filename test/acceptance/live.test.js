@@ -71,6 +71,7 @@ test('those who are watching hear of trouble, get the new address, and are told 
   await classmate.ask('PUT /live/barre/presence');
   await page.goto('/app/live/barre');
   await see(page, '1 other member is training with you');
+  await see(page, /^(29|30) min left$/);
   await see(page, 'We’ve lost the instructor’s stream.');
   await startStream();
   await videoPasses(page, 0);
