@@ -7,7 +7,7 @@ import { addBluetoothStrap } from '../support/bluetoothStrap.js';
 import { eventually } from '../support/eventually.js';
 import { liveSessionOf } from '../support/live.js';
 import { button, byRole, field, fill, see, seeNo } from '../support/page.js';
-import { storedRecords, storeRecords } from '../support/records.js';
+import { enrollmentOf, storedRecords, storeRecords } from '../support/records.js';
 import { finishAndLog, playClass, seekVideo, videoPasses, videoTime } from '../support/training.js';
 import { draftAfter } from '../support/workouts.js';
 
@@ -200,4 +200,24 @@ test('a kept workout can be logged after its class is gone', async () => {
   await button(page, 'Log it').click();
   await saveLog(page);
   assert.equal((await recordsOf(member, 'workoutLog', 1))[0].minutes, 10);
+});
+
+test('workouts left on earlier days stand below today’s, and one left today above it', async () => {
+  const member = await app.signUp({ subscribed: true });
+  await storeRecords(member, 'enrollment', [enrollmentOf('method-block-1', today)]);
+  const leftOn = (day, classId) => ({
+    ...draftAfter([0, 70]),
+    positionSec: 70,
+    day,
+    classId,
+    title: classId,
+  });
+  await storeRecords(member, 'workoutDraft', [
+    leftOn(addDays(today, -1), 'desk-break'),
+    leftOn(today, 'plank-primer'),
+  ]);
+  const page = await app.open({ member });
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  assert.ok((await topOf(/^Resume plank-primer/)) < (await topOf('See program')));
+  assert.ok((await topOf('See program')) < (await topOf(/^Resume desk-break/)));
 });

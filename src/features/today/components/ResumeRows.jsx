@@ -18,16 +18,17 @@ function describeDraft({ liveSessionId, title, hasEnded, positionSec, parts }) {
   };
 }
 
-/** Her unfinished workouts. Today's own is resumed from its card. */
-export function ResumeRows({ agenda }) {
+/** The workouts that she left unfinished today, or on `earlier` days. Her planned one is resumed from its card. */
+export function ResumeRows({ agenda, earlier = false }) {
   const navigation = useNavigation();
   const todaysId = todaysLessonOf(agenda)?.id;
   const open = ({ classId, liveSessionId }) =>
     classId
       ? navigation.navigate('Player', { classId })
       : navigation.navigate('LiveLog', { liveSessionId });
+  const isEarlier = (day) => day !== agenda.today;
   return useWorkoutDrafts()
-    .filter(({ classId }) => classId !== todaysId)
+    .filter(({ classId, day }) => classId !== todaysId && isEarlier(day) === earlier)
     .map((draft) => (
       <Row
         key={draft.classId ?? draft.liveSessionId}

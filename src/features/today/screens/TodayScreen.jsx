@@ -161,6 +161,8 @@ export function TodayScreen({ navigation }) {
   const program = !isDayOff(profile.breaks, today) && (
     <TodaysProgram agenda={agenda} leads={!lead && doneLogs.length === 0} onOpenSheet={setSheet} />
   );
+  // After the card with her main button, which old workouts would otherwise push out of sight.
+  const leftEarlier = <ResumeRows agenda={agenda} earlier />;
 
   return (
     <Page
@@ -202,7 +204,9 @@ export function TodayScreen({ navigation }) {
               />
             )}
             {doneLogs.length > 0 && <DoneCard logs={doneLogs} />}
+            {lead && leftEarlier}
             {!isProgramBeside && program}
+            {!lead && leftEarlier}
             {!hasWorkoutCard && <Questions />}
             {!hasWorkoutCard && comingUp}
           </>
