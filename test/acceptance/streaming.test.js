@@ -106,7 +106,7 @@ for (const [id, options] of Object.entries({ light: {}, filmed: needsFfmpeg })) 
     const { page } = await openWatched('/');
     for (const [answer, reason] of [
       [(route) => route.fulfill({ status: 404 }), 'This class’s video is missing'],
-      [(route) => route.fulfill({ status: 500 }), 'Our server is having trouble'],
+      [(route) => route.fulfill({ status: 500 }), 'We’re having trouble sending'],
       [(route) => route.fulfill({ body: 'Not a video' }), 'couldn’t be played on this device'],
       [(route) => route.abort(), 'We can’t reach the video'],
     ]) {
