@@ -31,6 +31,9 @@ export async function tour(app, visit) {
   await strap.send([0, 138]);
   await see(byRole(page, 'img', /^Heart rate, 138/));
   await visit(page, 'linked');
+  await button(page, 'Unlink Bluetooth monitor').click();
+  await see(page, 'Your past workouts keep theirs.');
+  await visit(page, 'unlink');
 
   await page.goto('/app/classes/squat-school');
   await button(page, 'Add to calendar').click();

@@ -32,4 +32,8 @@ export async function tour(app, visit) {
   await button(page, 'Remove Desk Break').click();
   await see(page, 'Remove this download?');
   await visit(page, 'remove');
+  await button(page, 'Cancel').click();
+  await button(page, 'Clear all').click();
+  await see(page, 'Clear all downloads?');
+  await visit(page, 'clear');
 }

@@ -36,6 +36,10 @@ async function tourToday(app, visit) {
   await button(page, 'Save break').click();
   await words(page, 'Rest and get well').scrollIntoViewIfNeeded();
   await visit(page, 'today-break');
+  await button(page, 'Change dates').click();
+  await button(page, 'Remove this break').click();
+  await see(page, 'Remove this break?');
+  await visit(page, 'remove-break');
 
   const weekdays = [...new Set([weekdayOf(today), 1, 2])].slice(0, 2);
   const finisher = await app.signUp({ subscribed: true, answers: { daysPerWeek: 2, weekdays } });
@@ -77,6 +81,10 @@ export async function tour(app, visit) {
     await see(page, sign);
     await visit(page, state);
   }
+  await page.goto('/app/programs/method-block-3');
+  await button(page, 'Start again').click();
+  await see(page, 'the recap of your last time stays');
+  await visit(page, 'start-again');
 
   const paused = await app.open({ member: await app.signIn(TEST_LOGINS.lapsed) });
   await see(paused, /workouts done/);

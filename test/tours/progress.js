@@ -27,4 +27,9 @@ export async function tour(app, visit) {
   await button(page, /^Measurements/).click();
   await see(button(page, /^Edit/));
   await visit(page, 'measurements');
+  await button(page, /^Delete/)
+    .first()
+    .click();
+  await see(page, 'Delete this measurement?');
+  await visit(page, 'delete-measurement');
 }

@@ -8,6 +8,10 @@ export async function tour(app, visit) {
 
   await button(page, /Ana/).click();
   await fill(page, { Name: 'Anastasia Featherstonehaugh-Cholmondeley' });
+  await button(page, 'Back').click();
+  await see(page, 'Leave without saving?');
+  await visit(page, 'unsaved');
+  await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await see(page, 'Saved');
   await visit(page, 'profile');
