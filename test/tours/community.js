@@ -25,11 +25,11 @@ export async function tour(app, visit) {
   await button(page, 'Write a post').click();
   await fill(page, { 'Your post': 'Moved up to the 10s for goblet squats today.' });
   await visit(page, 'new-post');
-  await button(page, 'Post').click();
+  await button(page, 'Close').click();
   await button(page, 'Delete post').first().click();
   await see(page, 'Delete this post?');
   await visit(page, 'delete-post');
-  await button(page, 'Delete').click();
+  await button(page, 'Cancel').click();
 
   const card = page.getByRole('article').filter({ hasText: 'Leaving the mat out' });
   await button(card, '2 comments').click();
