@@ -1,6 +1,8 @@
 import { describeInterval, describeSet } from '@fourte/rules/workouts/intervalWords';
+import PersonStanding from '@lucide/icons/icons/person-standing';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip } from '@/shared/components/controls/Chip';
+import { Icon } from '@/shared/components/display/Icon';
 import { useProfile } from '@/shared/state/useProfile';
 import { arrange, colors, radius, scaled, sizes, spacing, surfaces, text } from '@/shared/theme';
 import { joinFacts } from '@/shared/utils/format';
@@ -74,13 +76,14 @@ export function NextCard({ player }) {
     <View style={[styles.next, { minHeight: 60 * scale }]}>
       {Boolean(move?.clipUrl) && (
         <View style={[styles.still, { width: 72 * scale, height: 46 * scale }]}>
+          <Icon icon={PersonStanding} size={sizes.icon * scale} color={colors.textSecondary} />
           {isDue && (
             <MoveClip
               key={move.id}
               move={move}
               isPlaying={false}
               contentFit="cover"
-              style={arrange.fill}
+              style={styles.overIcon}
             />
           )}
         </View>
@@ -160,5 +163,11 @@ const styles = StyleSheet.create({
   chip: { paddingHorizontal: sizes.rowGap },
   next: { ...surfaces.card, ...arrange.row, gap: 0, padding: 6 },
   nextWords: { ...arrange.fill, paddingLeft: 10 },
-  still: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.raised },
+  overIcon: { position: 'absolute', inset: 0, backgroundColor: colors.clear },
+  still: {
+    ...arrange.center,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.raised,
+  },
 });
