@@ -5,8 +5,6 @@ const LONGEST_PHRASE = 5;
 const RULES_OUT_NEXT = 'no non not without avoid except dont cant cannot'.split(' ');
 const REACTIONS = ['allergy', 'allergic', 'intolerant', 'intolerance'];
 const RULES_OUT_LAST = ['free', ...REACTIONS];
-// One of these turns such a word around: "allergic to nuts", "free from nuts".
-const POINTERS = ['to', 'of', 'from'];
 const JOINERS = ['and', 'or', 'nor'];
 // Beside one of these, an ordinary word is part of a restriction: "low salt", "liver friendly".
 const LIMITS_NEXT = [...RULES_OUT_NEXT, ...'low lower less little reduced light zero'.split(' ')];
@@ -27,7 +25,7 @@ const AMOUNT = new RegExp(
 export const GRAMMAR = [
   ...RULES_OUT_NEXT,
   ...RULES_OUT_LAST,
-  ...POINTERS,
+  'from',
   ...JOINERS,
   ...`${AT_MOST}|${AT_LEAST}|${Object.keys(SPELLED_OUT).join('|')}`.split(/[| ]/),
 ];
@@ -105,23 +103,27 @@ function listFrom(terms, start, step) {
   return [term, ...(goesOn ? listFrom(terms, start + step, step) : [])];
 }
 
-/** What "free" or "allergy" at `index` is about. That may stand on either side of it. */
-function ruledOutBeside(terms, index, words) {
-  const { phrase, end } = terms[index];
+/** What "free" at `index` is about: "nut free", "free of nuts". Where it could be either side, it is both. */
+function ruledOutByFree(terms, index, nextWord) {
   const before = listFrom(terms, index - 1, -1);
-  const after = listFrom(terms, index + (POINTERS.includes(terms[index + 1]?.phrase) ? 2 : 1), 1);
-  const [isAllergenBefore, isAllergenAfter] = [before[0], after[0]].map(isOftenAvoided);
-  // "Nut free to go" is about nuts, and so is "dinner, allergies: nuts".
-  if (isAllergenBefore && !isAllergenAfter) return before;
-  const isPointedAt = POINTERS.includes(words[end]) && after.length > 0;
-  const isLikelier = before.length === 0 || (isAllergenAfter && !isAllergenBefore);
-  return isPointedAt || (REACTIONS.includes(phrase) && isLikelier) ? after : before;
+  if (nextWord !== 'of' && nextWord !== 'from') return before;
+  const after = listFrom(terms, index + (terms[index + 1]?.phrase === nextWord ? 2 : 1), 1);
+  return after.length > 0 ? [...before.filter(isOftenAvoided), ...after] : before;
+}
+
+/** What "allergy" and the like at `index` are about: "nut allergy", "allergic to nuts", "dinner, allergies: nuts". */
+function ruledOutByReaction(terms, index, nextWord) {
+  const [before, after] = [-1, 1].map((step) => listFrom(terms, index + step, step));
+  const namesAllergenAfter = isOftenAvoided(after[0]) && !isOftenAvoided(before[0]);
+  const pointsOn = nextWord === 'to' || before.length === 0 || namesAllergenAfter;
+  return pointsOn && after.length > 0 ? after : before;
 }
 
 /** What the term at `index` rules out, as "no" and "free" do. */
 function ruledOutBy(terms, index, words, { namesSomething, isInTitle }) {
   const [term, next] = [terms[index], terms[index + 1]];
-  if (RULES_OUT_LAST.includes(term.phrase)) return ruledOutBeside(terms, index, words);
+  if (term.phrase === 'free') return ruledOutByFree(terms, index, words[term.end]);
+  if (REACTIONS.includes(term.phrase)) return ruledOutByReaction(terms, index, words[term.end]);
   if (!RULES_OUT_NEXT.includes(term.phrase) || !next) return [];
   // "No-Bake Cookies" and "Legs Without Limits" rule nothing out.
   const isUnderstood =

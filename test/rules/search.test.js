@@ -271,6 +271,7 @@ describe('recipes', () => {
       'free of nuts',
       'bars free from nuts',
       'nut allergic to',
+      'nut free from scratch',
       'gluten and nut free',
       'no gluten, nuts',
     ]) {
@@ -283,6 +284,13 @@ describe('recipes', () => {
   test('another food is ruled out only where the ingredients are known', () => {
     assert.deepEqual(found('without yogurt'), ['Pesto Bake']);
     assert.deepEqual(found('no bake'), ['No-Bake Beet Bars']);
+  });
+
+  test('a food that she wants is told from the one that she is allergic to', () => {
+    const titlesFor = (text) => titlesOf([...searchRecipes(text).scores.keys()]);
+    const wanted = titlesFor('eggs without spinach');
+    assert.ok(wanted.length > 0 && wanted.length < titlesFor('eggs').length);
+    assert.deepEqual(titlesFor('eggs, allergic to spinach'), wanted);
   });
 
   test('a plural is no typo', () => {
