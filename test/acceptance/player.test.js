@@ -22,9 +22,15 @@ after(app.close);
 const { moves: steps } = await (await app.signUp()).ask('GET /classes/squat-school');
 const squatStep = steps.find(({ move }) => move.id === 'goblet-squat');
 
-async function openSquatSchool(answers) {
+async function openSquatSchool(answers, device) {
   const member = await app.signUp({ subscribed: true, answers });
-  return { member, page: await app.open({ member, path: '/classes/squat-school' }) };
+  return { member, page: await app.open({ member, path: '/classes/squat-school', ...device }) };
+}
+
+/** A time zone where it is noon, and so still today eight hours on. Etc zones count hours west. */
+function zoneAtNoon() {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 }
 
 const videoHas = (page, property, value) =>
@@ -74,7 +80,7 @@ test('buttons, keys, the scrub bar and the move list all move the video, and the
 });
 
 test('a killed app resumes at 12:00 with her weights, and after a lapse for as long as its link lasts', async (context) => {
-  const { page, member } = await openSquatSchool();
+  const { page, member } = await openSquatSchool({}, { timezoneId: zoneAtNoon() });
   await playClass(page);
   await seekVideo(page, squatStep.startSec);
   await button(page, 'Edit set').click();
