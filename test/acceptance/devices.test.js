@@ -127,6 +127,8 @@ test('Add to calendar gives an .ics file at her local time, in which the classâ€
     await route.fulfill({ json: { ...lesson, ...text } });
   });
   await page.goto(CLASS_PATH);
+  // The lengths come with the class's moves, and push the button down.
+  await see(byRole(page, 'radio', '15 min'));
   await button(page, 'Add to calendar').click();
   await fill(page, { Day: '2020-06-15', Time: '' });
   await see(page, /^Choose .* or later\.$/);

@@ -36,6 +36,8 @@ export async function tour(app, visit) {
   await visit(page, 'unlink');
 
   await page.goto('/app/classes/squat-school');
+  // The lengths come with the class's moves, and push the button down.
+  await see(byRole(page, 'radio', '15 min'));
   await button(page, 'Add to calendar').click();
   await visit(page, 'calendar');
   await button(page, 'Add').click();
