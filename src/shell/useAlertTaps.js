@@ -6,7 +6,6 @@ import { stackAt } from './linking';
 /** Opens the screen that a tapped alert is about. A tap waits until the member's own screens are up. */
 export function useAlertTaps(routes, navigation) {
   useEffect(() => {
-    if (!('Tabs' in routes)) return undefined;
     return watchAlertTaps((path) => {
       const { name, params, state } = stackAt(`/app${path}`, routes)?.at(-1) ?? {};
       if (state) navigation.dispatch(StackActions.popTo(name, { screen: state.routes[0].name }));

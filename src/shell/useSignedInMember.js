@@ -31,7 +31,7 @@ export function useSignedInMember() {
   }, [auth, restoringAuth]);
 
   useEffect(() => {
-    // Welcome waits for this state. Drawn straight from `auth`, React would run its fetches before its first paint.
+    // After the first draw, Welcome waits for this state. Drawn straight from `auth`, React would run its fetches before its first paint.
     if (member === null) setOpened(SIGNED_OUT);
   }, [member]);
 
